@@ -1,0 +1,53 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const SHIPPED = ['./index.js', './App.js', './src', './rules', './device', './server'];
+
+// Each layer may import only from the layers after it.
+const APP_LAYERS = ['navigation', 'screens', 'components', 'context', 'services', 'utils', 'data'];
+
+const layerZones = APP_LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: APP_LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
+}));
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'playwright-report/'] },
+  expo,
+  {
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-nested-ternary': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/named': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [
+            { target: SHIPPED, from: ['./dev', './test', './bench'] },
+            { target: ['./App.js', './src'], from: ['./device', './server'] },
+            { target: './rules', from: ['./src', './device', './server'] },
+            { target: './server', from: './device' },
+            { target: './server', from: './src', except: ['./data'] },
+            ...layerZones,
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['App.js', 'index.js', 'src/**', 'rules/**', 'device/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator'],
+    },
+  },
+  {
+    files: ['*.config.js', '{server,dev,test,bench,scripts,plugins}/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
+]);
