@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+import { DAY } from '../../time/index.js';
+import { defineKind } from '../defineKind.js';
+import { instant, NAME_LENGTH, note, recordId, requiredText, wholeNumber } from '../fields.js';
+
+export const BOTTLE_ML = { min: 1, max: 400 };
+export const PUMPED_ML = { min: 1, max: 1000 };
+export const TEMPERATURE_C = { min: 30, max: 43 };
+export const MOST_FOODS = 20;
+export const LONGEST_ENTRY = DAY;
+
+const timeOnSide = wholeNumber({ min: 0, max: LONGEST_ENTRY }, 'validation.minutes');
+
+const needs = (type, field, message) => ({
+  field,
+  message,
+  holds: (event) => event.type !== type || Boolean(event[field]),
+});
+
+const amountWithin = (type, { min, max }, message) => ({
+  field: 'amountMl',
+  message,
+  holds: (event) =>
+    event.type !== type ||
+    event.amountMl == null ||
+    (event.amountMl >= min && event.amountMl <= max),
+});
+
+const careEvent = defineKind({
+  name: 'careEvent',
+  historyField: 'startAt',
+  pastFields: ['startAt', 'endAt'],
+  fields: {
+    childId: recordId,
+    type: z.enum(['breast', 'bottle', 'nappy', 'sleep', 'pump', 'solids', 'temperature', 'note']),
+    startAt: instant,
+    endAt: instant.nullish(),
+    note,
+
+    side: z.enum(['left', 'right', 'both']).nullish(),
+    // The side in use while the timer runs, and afterwards the one that the feed ended on.
+    lastSide: z.enum(['left', 'right']).nullish(),
+    leftMs: timeOnSide.nullish(),
+    rightMs: timeOnSide.nullish(),
+    // When the stretch that is not yet in leftMs or rightMs began. Empty while paused.
+    sideSince: instant.nullish(),
+    autoStopped: z.boolean().nullish(),
+
+    amountMl: z.int('validation.amount').nullish(),
+    milkType: z.enum(['breast', 'formula']).nullish(),
+    nappy: z.enum(['wet', 'dirty', 'both']).nullish(),
+    foods: z.array(requiredText(NAME_LENGTH)).max(MOST_FOODS, 'validation.tooManyFoods').nullish(),
+    temperatureC: z
+      .number('validation.temperatureRange')
+      .min(TEMPERATURE_C.min, 'validation.temperatureRange')
+      .max(TEMPERATURE_C.max, 'validation.temperatureRange')
+      .nullish(),
+
+    importId: recordId.nullish(),
+  },
+  checks: [
+    {
+      field: 'endAt',
+      message: 'validation.endBeforeStart',
+      holds: ({ startAt, endAt }) => endAt == null || endAt > startAt,
+    },
+    {
+      field: 'endAt',
+      message: 'validation.entryTooLong',
+      holds: ({ startAt, endAt }) => endAt == null || endAt - startAt <= LONGEST_ENTRY,
+    },
+    needs('bottle', 'amountMl', 'validation.bottleRange'),
+    amountWithin('bottle', BOTTLE_ML, 'validation.bottleRange'),
+    amountWithin('pump', PUMPED_ML, 'validation.pumpedRange'),
+    needs('nappy', 'nappy', 'validation.choiceNeeded'),
+    needs('temperature', 'temperatureC', 'validation.temperatureRange'),
+    needs('note', 'note', 'validation.required'),
+  ],
+});
+
+export const careKinds = [careEvent];

@@ -1,0 +1,3 @@
+export * from './calendar.js';
+export * from './units.js';
+export * from './zones.js';
