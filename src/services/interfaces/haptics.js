@@ -1,0 +1,7 @@
+/**
+ * Neither call ever fails.
+ *
+ * @typedef {object} Haptics
+ * @property {() => void} tap
+ * @property {() => void} success
+ */

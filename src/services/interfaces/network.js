@@ -1,0 +1,5 @@
+/**
+ * @typedef {object} Network
+ * @property {(listener: (isOnline: boolean) => void) => () => void} subscribe
+ *   Reports the present state, then every change. Returns the way to unsubscribe.
+ */
