@@ -1,0 +1,122 @@
+// The building blocks of the tables. A concept finds spans of words, `{ start, end }`, in a reading.
+
+const CLOSE = 3;
+const NEAR = 7;
+
+const concept = (parts, find) => ({ parts, find });
+
+const wordList = (terms, canBeDenied) => {
+  const list = { terms, canBeDenied, parts: [], find: (reading) => reading.mentionsOf(list) };
+  return list;
+};
+
+/** Words for a person, body part, thing or activity. They count even after "no" or "not". */
+export const words = (terms) => wordList(terms, false);
+
+/** Words for a state or an event. They do not count when denied, as in "no fever". */
+export const state = (terms) => wordList(terms, true);
+
+/** A number of one kind, such as 'hours', for which `test(value, situation)` holds. */
+export const measure = (kind, test = () => true) =>
+  concept([], ({ measures, situation }) =>
+    measures.filter((found) => found.kind === kind && test(found.value, situation)),
+  );
+
+export const any = (...parts) => concept(parts, (reading) => parts.flatMap(reading.spansOf));
+
+/** The first concept, provided that the others occur anywhere in the text. */
+export const together = (first, ...others) =>
+  concept([first, ...others], (reading) =>
+    reading.has(first) && others.every(reading.has) ? reading.spansOf(first) : [],
+  );
+
+/** Weaker signals that add up: at least `count` different ones occur. */
+export const atLeast = (count, ...parts) =>
+  concept(parts, (reading) => {
+    const present = parts.filter(reading.reports);
+    return present.length >= count ? present.flatMap(reading.spansOf) : [];
+  });
+
+const nearest = (spanAt, { start, end }, distance) => {
+  for (let position = start; position <= end; position += 1) {
+    if (spanAt.has(position)) return spanAt.get(position);
+  }
+  for (let step = 1; step <= distance; step += 1) {
+    const found = spanAt.get(end + step) ?? spanAt.get(start - step);
+    if (found) return found;
+  }
+  return null;
+};
+
+const join = (one, other) => ({
+  start: Math.min(one.start, other.start),
+  end: Math.max(one.end, other.end),
+});
+
+/** All the concepts in any order, each at most `distance` words from those listed before it. */
+export const within = (distance, first, ...others) =>
+  concept([first, ...others], (reading) =>
+    others.reduce(
+      (spans, other) =>
+        spans.flatMap((span) => {
+          const neighbour = nearest(reading.positionsOf(other), span, distance);
+          return neighbour ? [join(span, neighbour)] : [];
+        }),
+      reading.spansOf(first),
+    ),
+  );
+
+export const close = (...parts) => within(CLOSE, ...parts);
+export const near = (...parts) => within(NEAR, ...parts);
+
+/** One concept and then another in the same clause, with at most `gap` words between them. */
+export const followedBy = (first, second, gap = 2) =>
+  concept([first, second], (reading) =>
+    reading.spansOf(first).flatMap((span) => {
+      for (let position = span.end + 1; position <= span.end + 1 + gap; position += 1) {
+        const next = reading.positionsOf(second).get(position);
+        if (next) return [join(span, next)];
+        if (reading.endsClause(position)) break;
+      }
+      return [];
+    }),
+  );
+
+/** A concept, except where a harmless explanation stands within `distance` words of it. */
+export const unless = (found, explanation, distance = NEAR) =>
+  concept([found, explanation], (reading) =>
+    reading
+      .spansOf(found)
+      .filter((span) => !nearest(reading.positionsOf(explanation), span, distance)),
+  );
+
+/** A concept, provided that none of the others occurs anywhere in the text. */
+export const without = (found, ...others) =>
+  concept([found, ...others], (reading) =>
+    reading.has(found) && !others.some(reading.has) ? reading.spansOf(found) : [],
+  );
+
+/** Any of the concepts, but only where `test(situation)` holds, such as an age. */
+export const only = (test, ...parts) =>
+  concept(parts, (reading) => (test(reading.situation) ? parts.flatMap(reading.spansOf) : []));
+
+const saidOf =
+  (person) =>
+  (...parts) =>
+    concept(parts, (reading) =>
+      parts.flatMap(reading.spansOf).filter(({ end }) => reading.personAt(end) === person),
+    );
+
+export const ofChild = saidOf('child');
+export const ofMother = saidOf('mother');
+
+export const wordListsIn = (concepts) => {
+  const seen = new Set();
+  const visit = (item) => {
+    if (seen.has(item)) return;
+    seen.add(item);
+    item.parts.forEach(visit);
+  };
+  concepts.forEach(visit);
+  return [...seen].filter(({ terms }) => terms);
+};

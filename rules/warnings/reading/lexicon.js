@@ -1,0 +1,77 @@
+// Compiles word lists. Terms are separated by commas, and within a term:
+//   lip/lips   either word        blut*    a word that begins so     *schmerz*  part of a compound
+//   ..         up to three words  *windel  a word that ends so       #          any number
+import { fold } from './tokens.js';
+
+export const GAP = '..';
+const ANY_NUMBER = '#';
+const SHORTEST_STEM = 3;
+
+const WITHOUT_DOTS = { ä: 'a', ö: 'o', ü: 'u' };
+
+// People without umlauts on their keyboard write "hoert" or "hort".
+const spellingsOf = (word) => {
+  if (!/[äöüß]/.test(word)) return [word];
+  return [fold(word), fold(word.replace(/[äöü]/g, (letter) => WITHOUT_DOTS[letter]))];
+};
+
+const toSlot = (text) => (text === GAP ? GAP : new Set(text.split('/').flatMap(spellingsOf)));
+
+const phrasesOf = (list) =>
+  Object.entries(list.terms).flatMap(([language, terms]) =>
+    terms
+      .replace(/\/\s+/g, '/')
+      .split(',')
+      .map((term) => ({ list, language, slots: term.trim().split(/\s+/).map(toSlot) })),
+  );
+
+export const addTo = (map, key, value) => {
+  if (map.has(key)) map.get(key).push(value);
+  else map.set(key, [value]);
+};
+
+const indexStems = (patterns) => {
+  const stemsByOpening = new Map();
+  for (const pattern of patterns) {
+    if (!pattern.includes('*')) continue;
+    const stem = pattern.replace(/\*/g, '');
+    addTo(stemsByOpening, stem.slice(0, SHORTEST_STEM), {
+      pattern,
+      stem,
+      mayFollow: pattern.startsWith('*'),
+      mayGoOn: pattern.endsWith('*'),
+    });
+  }
+  return stemsByOpening;
+};
+
+const fitsAt = (word, offset, { stem, mayFollow, mayGoOn }) =>
+  (mayFollow || offset === 0) &&
+  (mayGoOn || offset + stem.length === word.length) &&
+  word.startsWith(stem, offset);
+
+export const compileLexicon = (lists) => {
+  const patterns = new Set();
+  const phrasesByOpening = new Map();
+  for (const phrase of lists.flatMap(phrasesOf)) {
+    phrase.slots[0].forEach((pattern) => addTo(phrasesByOpening, pattern, phrase));
+    for (const slot of phrase.slots) {
+      if (slot !== GAP) slot.forEach((pattern) => patterns.add(pattern));
+    }
+  }
+  const stemsByOpening = indexStems(patterns);
+
+  const patternsFitting = (word) => {
+    const fitting = patterns.has(word) ? [word] : [];
+    if (/^\d/.test(word)) return [...fitting, ANY_NUMBER];
+
+    for (let offset = 0; offset <= word.length - SHORTEST_STEM; offset += 1) {
+      stemsByOpening.get(word.slice(offset, offset + SHORTEST_STEM))?.forEach((entry) => {
+        if (fitsAt(word, offset, entry)) fitting.push(entry.pattern);
+      });
+    }
+    return fitting;
+  };
+
+  return { patternsFitting, phrasesOpeningWith: (pattern) => phrasesByOpening.get(pattern) ?? [] };
+};

@@ -1,0 +1,58 @@
+import { addTo, GAP } from './lexicon.js';
+import { isDenied } from './negation.js';
+import { respellingsOf } from './spelling.js';
+import { isClauseEnd, languageOf } from './tokens.js';
+
+const LONGEST_GAP = 3;
+const LONGEST_FALSE_FRIEND = 4;
+
+const patternsOfTokens = (tokens, language, { patternsFitting }) => {
+  const known = new Map();
+  const lookUp = (token) => {
+    const fitting = patternsFitting(token);
+    return fitting.length > 0 ? fitting : respellingsOf(token, language).flatMap(patternsFitting);
+  };
+  return tokens.map((token) => {
+    if (!known.has(token)) known.set(token, [...new Set(lookUp(token))]);
+    return known.get(token);
+  });
+};
+
+/** Where each word list is mentioned in the tokens, as a map from list to spans. */
+export const findMentions = (tokens, lexicon) => {
+  const language = languageOf(tokens);
+  const patternsAt = patternsOfTokens(tokens, language, lexicon);
+
+  const endOfMatch = (slots, index, position) => {
+    if (index === slots.length) return position - 1;
+    if (slots[index] !== GAP) {
+      const fits = patternsAt[position]?.some((pattern) => slots[index].has(pattern));
+      return fits ? endOfMatch(slots, index + 1, position + 1) : null;
+    }
+    for (let next = position; next <= position + LONGEST_GAP; next += 1) {
+      const end = endOfMatch(slots, index + 1, next);
+      if (end !== null || isClauseEnd(tokens[next])) return end;
+    }
+    return null;
+  };
+
+  // "fit", "fast" and "Gift" mean something else in the other language.
+  const isFalseFriend = (phrase, token) =>
+    language !== null &&
+    phrase.language !== language &&
+    phrase.slots.length === 1 &&
+    token.length <= LONGEST_FALSE_FRIEND;
+
+  const mentions = new Map();
+  tokens.forEach((token, start) => {
+    for (const pattern of patternsAt[start]) {
+      for (const phrase of lexicon.phrasesOpeningWith(pattern)) {
+        const end = endOfMatch(phrase.slots, 1, start + 1);
+        if (end === null || isFalseFriend(phrase, token)) continue;
+        if (phrase.list.canBeDenied && isDenied(tokens, { start, end })) continue;
+        addTo(mentions, phrase.list, { start, end });
+      }
+    }
+  });
+  return mentions;
+};

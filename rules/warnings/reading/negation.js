@@ -1,0 +1,39 @@
+import { ALTERNATIVES, DENIALS, LATE_DENIALS, SMALL_WORDS } from '../words/grammar.js';
+import { isClauseEnd } from './tokens.js';
+
+const SCOPE = 4;
+const LONGEST_LIST_ITEM = 3;
+
+const followsDenial = (tokens, start) => {
+  for (let position = start - 1; position >= start - SCOPE; position -= 1) {
+    if (DENIALS.has(tokens[position])) return tokens[position - 1] !== 'oh';
+    if (!SMALL_WORDS.before.has(tokens[position])) return false;
+  }
+  return false;
+};
+
+// "no fever or rash"
+const endsDeniedList = (tokens, start) => {
+  const link = SMALL_WORDS.before.has(tokens[start - 1]) ? start - 2 : start - 1;
+  if (!ALTERNATIVES.has(tokens[link])) return false;
+
+  for (let position = link - 1; position >= link - LONGEST_LIST_ITEM; position -= 1) {
+    if (isClauseEnd(tokens[position])) return false;
+    if (followsDenial(tokens, position)) return true;
+  }
+  return false;
+};
+
+// "Fieber hat sie nicht". The denial must close the clause, or it may belong to the next word.
+const precedesDenial = (tokens, end) => {
+  for (let position = end + 1; position <= end + SCOPE + 1; position += 1) {
+    if (LATE_DENIALS.has(tokens[position])) return isClauseEnd(tokens[position + 1]);
+    if (!SMALL_WORDS.after.has(tokens[position])) return false;
+  }
+  return false;
+};
+
+/** Whether the text says that this did not happen. Only small words may stand in between. */
+export const isDenied = (tokens, { start, end }) =>
+  !DENIALS.has(tokens[start]) &&
+  (followsDenial(tokens, start) || endsDeniedList(tokens, start) || precedesDenial(tokens, end));

@@ -1,0 +1,49 @@
+import { findMeasures } from './measures.js';
+import { findMentions } from './mentions.js';
+import { findPersons, findSuppositions } from './scopes.js';
+import { findSituation } from './situation.js';
+import { isClauseEnd, tokenise } from './tokens.js';
+
+const remembering = (compute) => {
+  const results = new Map();
+  return (key) => {
+    if (!results.has(key)) results.set(key, compute(key));
+    return results.get(key);
+  };
+};
+
+const byPosition = (spans) => {
+  const spanAt = new Map();
+  for (const span of spans) {
+    for (let position = span.start; position <= span.end; position += 1) spanAt.set(position, span);
+  }
+  return spanAt;
+};
+
+/** Reads a text once, and answers what the concepts ask about it. */
+export const read = (text, given, lexicon) => {
+  const tokens = tokenise(text);
+  const mentions = findMentions(tokens, lexicon);
+
+  const reading = {
+    tokens,
+    measures: findMeasures(tokens),
+    mentionsOf: (list) => mentions.get(list) ?? [],
+    spansOf: remembering((concept) => concept.find(reading)),
+    positionsOf: remembering((concept) => byPosition(reading.spansOf(concept))),
+    has: (concept) => reading.spansOf(concept).length > 0,
+    endsClause: (position) => isClauseEnd(tokens[position]),
+  };
+
+  const situation = findSituation(reading, given);
+  const hasNoChildYet = situation.isPregnant && situation.ageDays === null;
+  const firstPerson = given.about === 'mother' || hasNoChildYet ? 'mother' : 'child';
+  const persons = findPersons(reading, firstPerson);
+  const isSupposed = findSuppositions(reading);
+
+  return Object.assign(reading, {
+    situation,
+    personAt: (position) => persons[position],
+    reports: (concept) => reading.spansOf(concept).some(({ end }) => !isSupposed[end]),
+  });
+};

@@ -1,0 +1,32 @@
+import { actually, supposing } from '../words/framing.js';
+import { child, mother } from '../words/people.js';
+import { FULL_STOP } from './tokens.js';
+
+const LONGEST_SUPPOSITION = 14;
+
+/** For each token, 'child' or 'mother': whoever was named last. */
+export const findPersons = (reading, firstPerson) => {
+  const childAt = reading.positionsOf(child);
+  const motherAt = reading.positionsOf(mother);
+  let person = firstPerson;
+
+  return reading.tokens.map((_, position) => {
+    if (childAt.has(position)) person = 'child';
+    else if (motherAt.has(position)) person = 'mother';
+    return person;
+  });
+};
+
+/** For each token, whether it stands in a supposition, such as "how do I prevent choking". */
+export const findSuppositions = (reading) => {
+  const opensAt = reading.positionsOf(supposing);
+  const closesAt = reading.positionsOf(actually);
+  let wordsLeft = 0;
+
+  return reading.tokens.map((token, position) => {
+    if (opensAt.has(position)) wordsLeft = LONGEST_SUPPOSITION;
+    else if (token === FULL_STOP || closesAt.has(position)) wordsLeft = 0;
+    else wordsLeft -= 1;
+    return wordsLeft > 0;
+  });
+};

@@ -1,0 +1,3 @@
+import { breathingSigns } from './baby/breathing.js';
+
+export const SIGNS = [...breathingSigns].map((sign) => ({ ...sign, subject: 'baby' }));

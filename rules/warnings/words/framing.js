@@ -1,0 +1,32 @@
+import { words } from '../concepts.js';
+
+/**
+ * Opens a question about what might happen. A plain "if" or "what do I do when" is missing on
+ * purpose, because people ask that way while it is happening.
+ */
+export const supposing = words({
+  en: `in case, if/should .. ever, prevent*, to/i/we avoid, avoiding, reduce/lower .. risk/chance/chances,
+    so .. doesnt/dont/cant/wont/cannot, how will/would i/we know/tell/recognise/recognize/spot,
+    what/which .. signs/symptoms of/should/to/do/would, what are .. signs/symptoms, look/watch out for,
+    hypothetically, for future, for the future, be prepared, first aid class/course/kit/classes/box,
+    what does/do/would/will .. feel/look like, difference between, out of curiosity/interest,
+    just curious, babyproof*, childproof*, baby/child proof*, what does .. mean by,
+    stop/keep him/her/them/baby from, how/to .. stop him/her/them/baby falling/rolling/climbing/getting,
+    is it true, how common/likely, at/what risk of/for`,
+  de: `falls .. mal/jemals/irgendwann, für den fall/notfall/ernstfall, im ernstfall, wenn .. irgendwann/jemals,
+    vorbeug*, vorzubeugen, beuge ich/man, vermeid*, verhinder*, damit .. nicht/kein/keine/nichts,
+    damit er/sie/es, schütze ich, zur vorbereitung, vorbereitet sein, vorsorglich, theoretisch,
+    aus interesse/neugier, interessehalber, woran würde/erkennt, woran merke/erkenne ich später/eigentlich,
+    was sind .. anzeichen/symptome/warnzeichen, welche anzeichen/symptome/warnzeichen,
+    unterschied zwischen, erste hilfe kurs/set, kindersicher*, stimmt es dass, wie häufig ist/sind,
+    sichere ich, wie fühlen/fühlt sich`,
+});
+
+/** Returns from a supposition to what is happening. */
+export const actually = words({
+  en: `because, cos, coz, but, now, today, tonight, yesterday, earlier, since, ago, already, still,
+    this morning/afternoon/evening, last night, and hes/shes/he/she/im/ive, as hes/shes/he/she,
+    he/she/baby/i just/keeps/keep/went, hes/shes/ive got/been/gone/just, mine, anyway, then`,
+  de: `weil, aber, jetzt, gerade, grad, eben, heute, gestern, vorhin, seit, nämlich, trotzdem,
+    und er/sie/ich, dabei, plötzlich`,
+});

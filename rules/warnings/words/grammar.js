@@ -1,0 +1,29 @@
+import { wordSet } from './wordSet.js';
+
+/** Frequent words that exist in only one of the two languages. */
+export const COMMON_WORDS = {
+  en: wordSet(`the and is my she he his shes hes it its to of with for has have had not what how
+    when can do does i ive are but on at this that from should been`),
+  de: wordSet(`der das und ist ich sie er nicht mein meine ein eine mit seit wie wann kann hab habe
+    auf bei zu es sich aber noch nach vom dem ihr ihm ihn soll darf ganz beim mir mich`),
+};
+
+export const CONJUNCTIONS = wordSet('and but because though although und aber weil sondern denn');
+
+export const ALTERNATIVES = wordSet('or nor oder noch');
+
+// "Never" is missing on purpose: "never had a headache like it" reports one.
+export const DENIALS = wordSet(`no not without neither zero isnt arent wasnt werent hasnt havent
+  hadnt doesnt dont didnt nothing kein keine keinen keinem keiner keinerlei nicht nichts nix ohne
+  weder`);
+
+export const LATE_DENIALS = wordSet('nicht keins keines keine keinen nix nichts');
+
+/** What may stand between a denial and the thing denied. */
+export const SMALL_WORDS = {
+  before: wordSet(`a an any got had have has having been being feel feeling look looking seem seems
+    running really actually very too even at all sign signs of in more other obvious real
+    anzeichen von fuer mehr wirklich sehr besonders hohes erhoehte starken`),
+  after: wordSet(`hat hab habe hatte ist sind bin war er sie es ich aber auch zum glueck bisher gar
+    ueberhaupt dabei`),
+};
