@@ -1,0 +1,111 @@
+export default {
+  id: 'pregnancy-food-drink',
+  title: 'What to eat, drink and avoid in pregnancy',
+  stage: 'pregnancy',
+  ageFromDays: -280,
+  ageToDays: 0,
+  premium: false,
+  keywords: [
+    'can I eat',
+    'safe to eat',
+    'foods to avoid',
+    'pregnancy diet',
+    'cheese',
+    'brie',
+    'camembert',
+    'feta',
+    'mozzarella',
+    'parmesan',
+    'blue cheese',
+    "goat's cheese",
+    'unpasteurised',
+    'unpasteurized',
+    'raw milk',
+    'sushi',
+    'smoked salmon',
+    'tuna',
+    'prawns',
+    'shrimp',
+    'shellfish',
+    'oysters',
+    'mercury',
+    'salami',
+    'chorizo',
+    'parma ham',
+    'deli meat',
+    'rare steak',
+    'pate',
+    'liver',
+    'runny egg',
+    'mayonnaise',
+    'tiramisu',
+    'ice cream',
+    'coffee',
+    'caffeine',
+    'latte',
+    'cola',
+    'energy drink',
+    'herbal tea',
+    'alcohol',
+    'wine',
+    'beer',
+    'listeria',
+    'toxoplasmosis',
+    'salad',
+    'sprouts',
+    'peanuts',
+    'ate by accident',
+  ],
+  body: `## In short
+
+Most food is safe in pregnancy. Leave out alcohol, liver, pâté, raw or undercooked meat and fish, unpasteurised milk, and soft cheese with a white rind or blue veins. Keep caffeine to 200 mg a day, roughly two mugs of instant coffee.
+
+## What is normal
+
+Hard cheeses such as cheddar and parmesan are fine in pregnancy, as are pasteurised milk, yoghurt, cream cheese and ice cream. Brie, camembert, rinded goat's cheese and soft blue cheese can carry listeria, so eat them only cooked until steaming hot.
+
+Cooked fish and cooked shellfish, including prawns, are good for you while pregnant. Keep to two portions of oily fish and four cans of tuna a week, and avoid shark, swordfish and marlin because of mercury.
+
+Sushi is suitable in pregnancy when the fish in it has been thoroughly cooked. Skip raw shellfish, and eat smoked salmon or gravlax only if it is heated right through.
+
+A mug of filter coffee holds about 140 mg of caffeine, instant coffee 100 mg, tea 75 mg and a can of cola 40 mg. Chocolate and energy drinks count towards the daily 200 mg too.
+
+No amount of alcohol is known to be safe for an unborn baby, so it is best to have none. If you drank before you knew you were pregnant, stop now and talk it over with your midwife.
+
+## What helps
+
+- Cook meat until no pink remains, to guard against toxoplasmosis. Salami, chorizo and Parma ham are cured but raw, so have them cooked, on a pizza for example.
+- Avoid liver and liver sausage, which are very high in vitamin A, and every kind of pâté, even vegetarian.
+- Wash fruit, vegetables and salad until all soil is gone, and cook sprouts well.
+- Build meals around vegetables, fruit and high-fibre foods. There is no need to give up peanuts unless you are allergic to them.
+- Little is known about most herbal teas in pregnancy, so check with your midwife before drinking one every day.
+- If you have already eaten something on the avoid list, the chance of infection is small. Note what it was and when, in case you feel unwell later.
+
+## When to ask for help
+
+**Phone your midwife or doctor now** if you get a fever or feel ill after a risky food, cannot keep drinks down, or notice your baby moving less.
+
+**Mention it soon** if something you ate is preying on your mind, you follow a vegan or restricted diet, or giving up alcohol is proving hard.`,
+  countryNotes: {
+    GB: `UK advice allows runny or raw hen eggs with the British Lion or Laid in Britain mark, including in mayonnaise and mousse; cook all other eggs until firm. Pasteurised feta, mozzarella, ricotta and halloumi are fine.`,
+    other: `Cook eggs until the white and yolk are firm, and skip home-made mayonnaise, mousse and tiramisu made with raw egg. With fresh cheeses such as feta or mozzarella, check that they are pasteurised and ask your midwife what is advised locally.`,
+  },
+  sources: [
+    {
+      title: 'NHS 111 Wales: Foods to avoid (dairy and meat)',
+      url: 'https://111.wales.nhs.uk/doityourself/pregnancy/FoodsToAvoid/',
+    },
+    {
+      title: 'NHS 111 Wales: Foods to avoid (eggs and fish)',
+      url: 'https://111.wales.nhs.uk/livewell/pregnancy/foodstoavoidhw',
+    },
+    {
+      title: "NCT: What not to eat when you're pregnant",
+      url: 'https://www.nct.org.uk/pregnancy/food-and-nutrition/what-not-eat-when-youre-pregnant-quick-guide',
+    },
+    {
+      title: 'Leeds Teaching Hospitals: Pregnancy questions',
+      url: 'https://www.leedsth.nhs.uk/a-z-of-services/leeds-maternity-care/frequently-asked-questions/faq-for-pregnancy/',
+    },
+  ],
+};
