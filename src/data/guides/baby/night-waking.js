@@ -1,0 +1,86 @@
+export default {
+  id: 'night-waking',
+  title: 'Night waking and early mornings',
+  stage: 'baby',
+  ageFromDays: 90,
+  ageToDays: 730,
+  premium: true,
+  keywords: [
+    'wakes at night',
+    'night wakings',
+    'wakes every hour',
+    'hourly waking',
+    'keeps waking',
+    'frequent waking',
+    'sleep through',
+    'sleeping through the night',
+    'sttn',
+    'sleep regression',
+    '4 month regression',
+    '8 month regression',
+    'used to sleep well',
+    'broken nights',
+    'bad nights',
+    'split night',
+    'wide awake at 2am',
+    'middle of the night',
+    'false start',
+    'early waking',
+    'early riser',
+    'up at 5am',
+    'wakes too early',
+    'dawn',
+    'blackout blind',
+    'night feeds',
+    'night weaning',
+    'drop night feed',
+    'bottle at night',
+    'dream feed',
+    'habit or hunger',
+    'resettle',
+    'back to sleep',
+    'sleep cycles',
+    'wakes crying',
+    'nightmares',
+    'night terrors',
+    'snoring',
+  ],
+  body: `## In short
+
+Waking at night is normal throughout the first two years, and is not a sign that you have done something wrong. Children surface between sleep cycles and often need help to drop off again. Calm, dull, predictable responses make that easier over time.
+
+## What is normal
+
+- Many healthy babies do not sleep through the night. In one study of nearly 400, 57% did not sleep eight hours in a row at 6 months and 43% still did not at a year, with no link to their development.
+- A baby who slept well may start waking often again, which parents call a sleep regression. Changing sleep cycles, a cold, teething or missing you can all play a part, and the timing differs from child to child.
+- Babies under 6 months usually still need milk at night, and breastfed babies may want it for longer.
+- Most older babies sleep 10 to 12 hours overnight, so a child who is asleep by 7 p.m. may simply be rested at 5 or 6 a.m.
+
+## What helps
+
+- When a baby over 6 months stirs or grumbles, give it a minute to see whether they resettle. If the crying builds, go in, soothe them quietly and lay them back in their own bed.
+- If your child is wide awake in the middle of the night, keep the room dark and avoid play. When it keeps happening, look at whether naps have grown too long or too late.
+- Children resettle more easily when they wake where they fell asleep, so practise dropping off in the cot at bedtime first.
+- Night weaning can begin, if you want it to, once your baby is over 6 months, eating solids well and growing steadily. Shrink one night feed at a time and offer comfort in its place.
+- For early waking, black out the window, check for morning noise or a cold room, and keep things night-like until getting-up time. Try moving bedtime a little later for a week.
+
+## When to ask for help
+
+**Phone a doctor now** if your child wakes with a fever and seems unwell, cannot be comforted at all or has a strange, shrill cry. Struggling for breath or pauses in breathing need an ambulance.
+
+**Mention it soon** to your paediatrician if your child snores on most nights, seems woken by pain or itching, or is gaining weight slowly. Tell your own doctor if broken nights are wearing down your mood.`,
+  sources: [
+    {
+      title: 'HSE: Helping your child get back to sleep, 6 months and older',
+      url: 'https://www2.hse.ie/babies-children/sleep/child-back-to-sleep-0-6-months/child-back-to-sleep-6-months-plus/',
+    },
+    {
+      title: 'Pediatrics (2018): Uninterrupted infant sleep, development, and maternal mood',
+      url: 'https://publications.aap.org/pediatrics/article/142/6/e20174330/37494/Uninterrupted-Infant-Sleep-Development-and?autologincheck=redirected',
+    },
+    {
+      title: 'Northern Territory Government: When your child wakes at night',
+      url: 'https://nt.gov.au/community/parents-and-families/sleep-and-your-child-zero-to-six-years/when-your-child-wakes-at-night',
+    },
+  ],
+};

@@ -1,0 +1,108 @@
+export default {
+  id: 'safe-sleep',
+  title: 'Safer sleep',
+  stage: 'baby',
+  ageFromDays: 0,
+  ageToDays: 365,
+  premium: false,
+  keywords: [
+    'sids',
+    'cot death',
+    'crib death',
+    'sudden infant death',
+    'safe sleep',
+    'back to sleep',
+    'sleep position',
+    'sleep on tummy',
+    'sleep on stomach',
+    'sleep on side',
+    'rolls over at night',
+    'face down',
+    'co-sleeping',
+    'cosleep',
+    'bed sharing',
+    'in our bed',
+    'family bed',
+    'fall asleep feeding',
+    'sofa',
+    'couch',
+    'crib',
+    'cot',
+    'bassinet',
+    'moses basket',
+    'bedside crib',
+    'next to me',
+    'mattress',
+    'second hand mattress',
+    'pillow',
+    'duvet',
+    'blanket',
+    'bumper',
+    'nest',
+    'pod',
+    'sleepyhead',
+    'dockatot',
+    'wedge',
+    'positioner',
+    'teddy',
+    'lovey',
+    'comforter',
+    'swaddle',
+    'swaddling',
+    'own room',
+    'room sharing',
+    'sleep in bouncer',
+    'swing',
+    'smoking',
+    'suffocate',
+    'breathing monitor',
+  ],
+  body: `## In short
+
+Put your baby down on their back for every sleep, on a firm, flat mattress in an empty cot in your room. Keep them smoke-free and not too warm, with the head uncovered, and never fall asleep together on a sofa or armchair.
+
+## What is normal
+
+- Sudden infant death (SIDS, or cot death) is rare, and most cases happen in the first 6 months. The same precautions apply to daytime naps and nights.
+- Once your baby can roll both ways alone, keep laying them down on their back and let them find their own position. Until then, gently turn them back if they end up on their tummy.
+- Sleeping on the side or front raises the risk for a young baby, even one who seems to settle better that way.
+
+## What helps
+
+- Keep the cot clear: no pillow, duvet, bumper, soft toy, sheepskin, nest, pod or sleep positioner, since these can cover the face or cause overheating.
+- Use a clean, firm mattress in good condition, lying level, with no raised or cushioned areas.
+- Never share a bed if either adult smokes, has drunk alcohol, has taken drugs or drowsy-making medicine or is extremely tired, or if your baby was born before 37 weeks or weighed under 2.5 kg.
+- If you might doze off while feeding in bed, prepare for it. Move pillows and duvets well away, keep other children and pets out, and check that your baby cannot fall or be trapped against the wall.
+- If you swaddle, use thin cloth, keep it below the shoulders and loose around the hips, and always lay your baby on their back. Stop swaddling at the first sign of rolling.
+- Bouncers, swings and car seats are not beds. Move a baby who has nodded off in one to a flat cot as soon as you can.
+- Breastfeeding and a home where nobody smokes both lower the risk of SIDS, and a dummy at sleep times may too.
+
+## When to ask for help
+
+**Call an ambulance** if your baby stops breathing or has long pauses, looks blue or grey, is floppy or will not wake. **Phone a doctor now** if they are much sleepier than usual or are not feeding.
+
+**Mention it soon** to your midwife or paediatrician if your baby will not sleep on their back, if you keep nodding off while holding them, or if fear of cot death stops you resting.`,
+  countryNotes: {
+    DE: `German advice is for your baby to sleep in their own bed in your room for the whole first year, in a sleeping bag with no blanket, at 16–18 °C.`,
+    GB: `UK advice is to share a room, by day and night, for at least the first 6 months, at 16–20 °C. A separate cot is safest. Use a sleeping bag, or a light blanket tucked in no higher than the shoulders with your baby's feet at the foot of the cot.`,
+    other: `Keep your baby's cot in your bedroom for at least 6 months; some countries advise a full year. A room at about 18 °C and a well-fitting sleeping bag suit most babies.`,
+  },
+  sources: [
+    {
+      title: 'Health for Under 5s (NHS): Safer sleeping',
+      url: 'https://healthforunder5s.co.uk/sections/baby/safer-sleeping/',
+    },
+    {
+      title: 'West Yorkshire Healthier Together (NHS): Safe sleeping',
+      url: 'https://wyhealthiertogether.nhs.uk/parentscarers/keeping-your-child-safe/safe-sleeping',
+    },
+    {
+      title: 'Berkshire Healthcare NHS: Safe sleeping and bed sharing',
+      url: 'https://cypf.berkshirehealthcare.nhs.uk/health-and-development/child-safety/safe-sleeping',
+    },
+    {
+      title: 'Little Lullaby: Swaddling and using slings',
+      url: 'https://littlelullaby.org.uk/safer-sleep-for-babies/swaddling-and-using-slings/',
+    },
+  ],
+};

@@ -1,0 +1,4 @@
+import { babyGuides } from './baby/index.js';
+import { pregnancyGuides } from './pregnancy/index.js';
+
+export const guides = [...pregnancyGuides, ...babyGuides];
