@@ -1,5 +1,17 @@
+import { z } from 'zod';
+
 import { defineKind } from '../defineKind.js';
-import { calendarDate, note, wholeNumber } from '../fields.js';
+import {
+  calendarDate,
+  instant,
+  note,
+  NOTE_LENGTH,
+  recordId,
+  requiredText,
+  wholeNumber,
+} from '../fields.js';
+
+// None of these names a child, so they outlive a pregnancy that was archived or deleted.
 
 const moodEntry = defineKind({
   name: 'moodEntry',
@@ -12,4 +24,29 @@ const moodEntry = defineKind({
   },
 });
 
-export const recoveryKinds = [moodEntry];
+const bodyNote = defineKind({
+  name: 'bodyNote',
+  isPrivate: true,
+  pastFields: ['notedAt'],
+  fields: { notedAt: instant, note: requiredText(NOTE_LENGTH) },
+});
+
+const exerciseTick = defineKind({
+  name: 'exerciseTick',
+  isPrivate: true,
+  pastFields: ['date'],
+  fields: { date: calendarDate, exerciseId: recordId },
+});
+
+const recoveryProfile = defineKind({
+  name: 'recoveryProfile',
+  isPrivate: true,
+  pastFields: ['startDate'],
+  fields: {
+    path: z.enum(['standard', 'caesarean']),
+    // For a birth that no child record holds.
+    startDate: calendarDate.nullish(),
+  },
+});
+
+export const recoveryKinds = [moodEntry, bodyNote, exerciseTick, recoveryProfile];

@@ -1,0 +1,57 @@
+import { derivedId } from '../records/index.js';
+import { addDays, datesBetween, SECOND } from '../time/index.js';
+
+const GET_READY = 3 * SECOND;
+
+export const exerciseTickId = (userId, date, exerciseId) =>
+  derivedId('exerciseTick', userId, date, exerciseId);
+
+/** The furthest stage that has begun. With no date to count from, that is the gentlest. */
+export const stageFor = (stages, { weeks, path }) =>
+  stages.filter(({ fromWeek }) => fromWeek[path] <= (weeks ?? 0)).at(-1);
+
+/** Days are counted and never chained, so a day of rest breaks nothing. */
+export const exerciseProgress = (ticks, today) => {
+  const activeDates = new Set(ticks.map(({ date }) => date));
+  const week = datesBetween(addDays(today, -6), today).map((date) => ({
+    date,
+    isActive: activeDates.has(date),
+  }));
+
+  return {
+    week,
+    daysThisWeek: week.filter(({ isActive }) => isActive).length,
+    daysInAll: activeDates.size,
+    doneToday: new Set(
+      ticks.filter(({ date }) => date === today).map(({ exerciseId }) => exerciseId),
+    ),
+  };
+};
+
+const roundLength = ({ hold, release }) => (hold.seconds + release.seconds) * SECOND;
+
+export const guideLength = (timer) => GET_READY + timer.rounds * roundLength(timer);
+
+const stepOf = (phase, round, timeLeft) => ({
+  phase,
+  round,
+  secondsLeft: Math.ceil(timeLeft / SECOND),
+});
+
+/**
+ * Where the hold-and-release guide stands after `elapsed` milliseconds.
+ *
+ * @returns {{phase: 'ready' | 'hold' | 'release' | 'done', round: number, secondsLeft: number}}
+ */
+export const guideStepAt = (timer, elapsed) => {
+  if (elapsed < GET_READY) return stepOf('ready', 1, GET_READY - elapsed);
+  if (elapsed >= guideLength(timer)) return stepOf('done', timer.rounds, 0);
+
+  const round = Math.floor((elapsed - GET_READY) / roundLength(timer)) + 1;
+  const intoRound = (elapsed - GET_READY) % roundLength(timer);
+  const holdLength = timer.hold.seconds * SECOND;
+
+  return intoRound < holdLength
+    ? stepOf('hold', round, holdLength - intoRound)
+    : stepOf('release', round, roundLength(timer) - intoRound);
+};

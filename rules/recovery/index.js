@@ -1,0 +1,3 @@
+export * from './exercises.js';
+export * from './mood.js';
+export * from './situation.js';
