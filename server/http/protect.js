@@ -1,0 +1,43 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+
+import { HOUR, MINUTE, SECOND } from '../../rules/time/index.js';
+import { ApiError } from './errors.js';
+
+/** Security headers, cross-origin rules and a flood guard, for every route. */
+export const protect = async (app, settings) => {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+  });
+
+  if (settings.corsOrigins.length > 0) {
+    await app.register(cors, {
+      origin: settings.corsOrigins,
+      methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+      maxAge: (2 * HOUR) / SECOND,
+    });
+  }
+
+  // This guards the process, so it counts in memory. Limits on guessing count in the database.
+  await app.register(rateLimit, {
+    max: settings.requestsPerMinute,
+    timeWindow: MINUTE,
+    errorResponseBuilder: () => new ApiError('rateLimited'),
+  });
+
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+
+  app.addHook('onSend', (request, reply, payload, done) => {
+    reply.header('cache-control', 'no-store');
+    // A connection kept alive after its last reply would hold up the shutdown.
+    if (isClosing) reply.header('connection', 'close');
+    done();
+  });
+};

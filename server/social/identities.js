@@ -1,0 +1,24 @@
+import { findOrCreateUser } from '../accounts/queries.js';
+
+/**
+ * Resolves to the user behind a provider's subject. The address counts only the first time, and
+ * is null unless the provider vouches for it.
+ */
+export const userOfIdentity = (database, provider, { subject, email, refreshToken }) =>
+  database.transaction(async (transaction) => {
+    const known = await transaction.row(
+      `UPDATE social_identities SET refresh_token = coalesce($3, refresh_token)
+       WHERE provider = $1 AND subject = $2 RETURNING user_id AS "userId"`,
+      [provider, subject, refreshToken],
+    );
+    if (known) return known.userId;
+
+    const linked = await transaction.row(
+      `INSERT INTO social_identities (provider, subject, refresh_token, user_id)
+       VALUES ($1, $2, $3, $4)
+       ON CONFLICT (provider, subject) DO UPDATE SET refresh_token = $3
+       RETURNING user_id AS "userId"`,
+      [provider, subject, refreshToken, await findOrCreateUser(transaction, email)],
+    );
+    return linked.userId;
+  });

@@ -1,0 +1,46 @@
+import { SYNC_BODY_BYTES } from '../http/limits.js';
+import { openChangeFeed } from './changeFeed.js';
+import { exchange, waitForNews } from './exchange.js';
+import { syncReply, syncRequest } from './schemas.js';
+import { sortChanges } from './sortChanges.js';
+
+/** Records leave the database as JSON text, and go into the reply without being parsed. */
+const toReplyJson = ({ epoch, cursor, remaining, revision, recordsJson }, rejected) => {
+  const rest = JSON.stringify({
+    epoch,
+    cursor,
+    rejected,
+    more: remaining > 0,
+    remaining,
+    revision,
+  });
+  return `{"records":[${recordsJson}],${rest.slice(1)}`;
+};
+
+export const syncRoutes = async (app, { database, settings }) => {
+  const feed = await openChangeFeed({ database, settings, log: app.log });
+  app.addHook('preClose', async () => feed.releaseWaiting());
+  app.addHook('onClose', feed.close);
+
+  app.post('/sync', {
+    config: { access: 'checkedInQuery' },
+    bodyLimit: SYNC_BODY_BYTES,
+    schema: {
+      summary: 'Upload changes and fetch what is new',
+      body: syncRequest,
+      response: { 200: syncReply },
+    },
+    handler: async ({ body, tokenHash }, reply) => {
+      const { accepted, rejected } = sortChanges(body.changes, Date.now());
+      const sync = { ...body, tokenHash, changes: accepted };
+
+      const page =
+        body.wait && body.changes.length === 0
+          ? await waitForNews({ database, feed }, sync, reply.raw)
+          : await exchange({ database, feed }, sync);
+
+      reply.type('application/json; charset=utf-8');
+      return toReplyJson(page, rejected);
+    },
+  });
+};
