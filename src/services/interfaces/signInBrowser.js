@@ -1,17 +1,6 @@
 /**
- * @typedef {object} SignInRequest
- * @property {string} authorizationEndpoint
- * @property {string} clientId
- * @property {string} redirectUri The server's callback, which sends the browser on to `returnUrl`.
- * @property {string} responseType
- * @property {string[]} scopes
- * @property {string} [state] Random unless given, and checked on return.
- * @property {Object<string, string>} [extraParams] Such as `nonce` and `response_mode`.
- */
-
-/**
  * @typedef {object} SignInBrowser
- * @property {() => string} returnUrl The address that closes the browser: `lullwren://sign-in`.
- * @property {(request: SignInRequest) => Promise<Object<string, string> | null>} authorize
- *   Opens the provider's page and gives the parameters that came back. Null when cancelled.
+ * @property {(startUrl: string) => Promise<{code: string, codeVerifier: string} | null>} authorize
+ *   Runs the OAuth code flow with PKCE from the server's `/auth/{provider}/start`, and gives what
+ *   `POST /auth/session` needs. Null when the user cancels.
  */

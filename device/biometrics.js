@@ -1,0 +1,35 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import * as ScreenCapture from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+const FULL_BLUR = 1;
+
+const appSwitcher = Platform.select({
+  ios: {
+    hide: () => ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR),
+    show: () => ScreenCapture.disableAppSwitcherProtectionAsync(),
+  },
+  android: {
+    hide: () => ScreenCapture.preventScreenCaptureAsync(),
+    show: () => ScreenCapture.allowScreenCaptureAsync(),
+  },
+});
+
+const isAvailable = async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
+
+/** @type {Biometrics} */
+export const biometrics = {
+  isAvailable,
+
+  authenticate: async (prompt) => {
+    if (!(await isAvailable())) return 'unavailable';
+    const { success } = await authenticateAsync({
+      promptMessage: prompt,
+      disableDeviceFallback: false,
+      requireConfirmation: false,
+    });
+    return success ? 'unlocked' : 'refused';
+  },
+
+  hideInAppSwitcher: (isHidden) => (isHidden ? appSwitcher.hide() : appSwitcher.show()),
+};
