@@ -1,0 +1,1 @@
+export { deviceServices as platformServices } from '../../device/index.js';
