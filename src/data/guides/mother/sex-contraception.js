@@ -1,0 +1,93 @@
+export default {
+  id: 'sex-contraception',
+  title: 'Sex, periods and contraception after birth',
+  stage: 'mother',
+  ageFromDays: 14,
+  ageToDays: 730,
+  premium: true,
+  keywords: [
+    'sex after birth',
+    'have sex again',
+    'intercourse',
+    'intimacy',
+    'being intimate',
+    'sleep together again',
+    'painful sex',
+    'sex hurts',
+    'dryness',
+    'lube',
+    'libido',
+    'sex drive',
+    'not in the mood',
+    'touched out',
+    'first period',
+    'period back',
+    'periods return',
+    'no period yet',
+    'irregular cycle',
+    'menstruation',
+    'ovulation',
+    'fertile',
+    'get pregnant again',
+    'another baby',
+    'second baby',
+    'age gap',
+    'contraception',
+    'birth control',
+    'protection',
+    'the pill',
+    'mini pill',
+    'combined pill',
+    'coil',
+    'IUD',
+    'Mirena',
+    'implant',
+    'condoms',
+    'morning after pill',
+    'breastfeeding as contraception',
+    'LAM',
+  ],
+  body: `## In short
+
+There is no set date for sex after a birth: wait until soreness has gone and you both want to. You can become pregnant again from three weeks after the birth, before any period and even while breastfeeding. Choose your contraception before you need it.
+
+## What is normal
+
+Having little interest in sex for months after a baby is common, for partners too. Tiredness, tender breasts and fear of pain all play a part.
+
+Hormone changes after birth can leave the vagina drier than usual, which may make sex uncomfortable at first.
+
+Without breastfeeding, periods can return from five or six weeks after the birth. With full breastfeeding they often stay away for many months, and sometimes more than a year.
+
+The first periods after a baby may be irregular, heavier or more crampy than before. Milk supply can dip for a few days around them, and you can carry on feeding.
+
+Breastfeeding is about 98% effective as contraception only while all three of these hold: your baby is under six months, has nothing but breastfeeds by day and night, and your periods have not returned.
+
+## What helps
+
+- The first few times that you have sex, go slowly, use plenty of lubricant and stop if it hurts. Say what feels good, and remember that closeness need not mean penetration.
+- Condoms, the progestogen-only pill and the implant can be started soon after birth and suit breastfeeding.
+- A copper or hormonal coil can be fitted within 48 hours of the birth, or otherwise from about four to six weeks.
+- The combined pill, patch and ring contain oestrogen, which is unsuitable in the first weeks and can reduce milk supply. Do not restart an old packet without asking your doctor.
+- If you hope for another baby, leaving at least a year before the next pregnancy is safest for you both.
+
+## When to ask for help
+
+**Phone a doctor now** for very heavy bleeding, fever with pelvic pain, or one-sided pain when you could be pregnant. After unprotected sex, ask a pharmacist about emergency contraception the same day; it can be used while breastfeeding.
+
+**Mention it soon** to your midwife or doctor if sex keeps hurting, your periods are much heavier than before, or you feel pressured into sex.`,
+  sources: [
+    {
+      title: 'Mid Yorkshire Teaching NHS Trust: Contraception after birth',
+      url: 'https://www.midyorks.nhs.uk/contraception-after-birth',
+    },
+    {
+      title: 'True Relationships and Reproductive Health: After childbirth',
+      url: 'https://www.true.org.au/FAQs/after-childbirth',
+    },
+    {
+      title: 'Somerset Young Parents: Love, sex and contraception',
+      url: 'http://www.somersetyoungparents.org.uk/page/love-sex-amp-contraception/49/',
+    },
+  ],
+};
