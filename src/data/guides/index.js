@@ -1,4 +1,5 @@
 import { babyGuides } from './baby/index.js';
+import { motherGuides } from './mother/index.js';
 import { pregnancyGuides } from './pregnancy/index.js';
 
-export const guides = [...pregnancyGuides, ...babyGuides];
+export const guides = [...pregnancyGuides, ...babyGuides, ...motherGuides];

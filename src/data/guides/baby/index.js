@@ -1,3 +1,11 @@
+import breastfeedingLatch from './breastfeeding-latch.js';
+import milkSupply from './milk-supply.js';
+import feedingRhythm from './feeding-rhythm.js';
+import bottleFeeding from './bottle-feeding.js';
+import expressingStoring from './expressing-storing.js';
+import mixedFeeding from './mixed-feeding.js';
+import spitUpWind from './spit-up-wind.js';
+import vitaminD from './vitamin-d.js';
 import startingSolids from './starting-solids.js';
 import allergensFoodsToAvoid from './allergens-foods-to-avoid.js';
 import drinksCups from './drinks-cups.js';
@@ -8,8 +16,29 @@ import newbornSleep from './newborn-sleep.js';
 import napsWakeWindows from './naps-wake-windows.js';
 import nightWaking from './night-waking.js';
 import settlingBedtime from './settling-bedtime.js';
+import cryingColic from './crying-colic.js';
+import dummies from './dummies.js';
+import nappyContents from './nappy-contents.js';
+import babyConstipation from './baby-constipation.js';
+import nappyRash from './nappy-rash.js';
+import bathingCordCare from './bathing-cord-care.js';
+import babySkin from './baby-skin.js';
+import newbornJaundice from './newborn-jaundice.js';
+import clothingWeather from './clothing-weather.js';
+import colds from './colds.js';
+import temperatureMedicines from './temperature-medicines.js';
+import teethingToothCare from './teething-tooth-care.js';
+import babyVaccinations from './baby-vaccinations.js';
 
 export const babyGuides = [
+  breastfeedingLatch,
+  milkSupply,
+  feedingRhythm,
+  bottleFeeding,
+  expressingStoring,
+  mixedFeeding,
+  spitUpWind,
+  vitaminD,
   startingSolids,
   allergensFoodsToAvoid,
   drinksCups,
@@ -20,4 +49,17 @@ export const babyGuides = [
   napsWakeWindows,
   nightWaking,
   settlingBedtime,
+  cryingColic,
+  dummies,
+  nappyContents,
+  babyConstipation,
+  nappyRash,
+  bathingCordCare,
+  babySkin,
+  newbornJaundice,
+  clothingWeather,
+  colds,
+  temperatureMedicines,
+  teethingToothCare,
+  babyVaccinations,
 ];

@@ -1,0 +1,96 @@
+export default {
+  id: 'colds',
+  title: 'Colds and blocked noses',
+  stage: 'baby',
+  ageFromDays: 0,
+  ageToDays: 730,
+  premium: false,
+  keywords: [
+    'cold',
+    'common cold',
+    'first cold',
+    'blocked nose',
+    'stuffy nose',
+    'congested',
+    'congestion',
+    'runny nose',
+    'snot',
+    'snotty',
+    'green snot',
+    'boogers',
+    'bogies',
+    'sniffles',
+    'snuffly',
+    'sneezing',
+    'cough',
+    'coughing at night',
+    'phlegm',
+    'rattly chest',
+    'saline',
+    'nose drops',
+    'nasal spray',
+    'nasal aspirator',
+    'snot sucker',
+    'nosefrida',
+    'bulb syringe',
+    'humidifier',
+    'steam',
+    'vicks',
+    'vapour rub',
+    'vapor rub',
+    'eucalyptus',
+    'menthol',
+    'essential oils',
+    'cough syrup',
+    'decongestant',
+    'antibiotics',
+    'always ill',
+    'nursery bugs',
+    'virus',
+    'rsv',
+    'bronchiolitis',
+    'croup',
+    'earache',
+    'ear infection',
+    'sore throat',
+  ],
+  body: `## In short
+
+Most colds get better in five to seven days, though small children can take two weeks. Saline nose drops, smaller and more frequent feeds and plenty of comfort are the main treatment. What matters most is how your child is breathing and drinking.
+
+## What is normal
+
+- Eight or more colds a year is normal for a young child. In winter or after starting nursery they can run into each other, so that your child seems never to be well.
+- Green snot or a rattly chest does not mean that antibiotics are needed. Colds are caused by viruses, which antibiotics cannot treat.
+- Coughing clears mucus and can linger for two or three weeks after a cold. A cough that wakes your child at night does not by itself mean a worse illness.
+- Babies breathe mainly through the nose, so a blocked one makes feeds slower and nights more broken.
+
+## What helps
+
+- For a stuffy nose, put saline drops or spray into each nostril before feeds and sleep. A nasal aspirator, used gently, can lift out the loosened mucus.
+- Offer milk little and often during a cold, and count wet nappies. Drinking matters more than eating for a few days.
+- Hold a snuffly baby upright while awake, but still put them to sleep flat on their back, with no pillow or tilted mattress.
+- Keep vapour rubs and essential oils with menthol, camphor, eucalyptus or peppermint away from children under 2, including in diffusers and baths. They can cause a spasm of the airway.
+- Cough syrups do little and shop-bought cold remedies can be unsafe at this age, so give them or decongestant drops only if a doctor says to. Honey may ease a night cough, but only after the first birthday.
+- Wash everyone's hands often and keep your home free of smoke while a cold goes round.
+
+## When to ask for help
+
+**Call an ambulance** if your child breathes very fast, grunts, sucks in under the ribs, has pauses in breathing or blue lips, or is hard to wake. **Phone a doctor now** for wheezing or harsh breathing, less than half the usual feeds, 8 hours without wee, or a temperature from 38 °C under 3 months or 39 °C under 6 months.
+
+**Mention it soon** if there is earache, a returning fever or a cough lasting over three weeks.`,
+  sources: [
+    {
+      title: 'Royal Hospital for Children, Glasgow (NHS): Cough and cold',
+      url: 'https://rhc.nhsggc.org.uk/home/about-your-childs-health-information-resources/concerned-your-child-is-unwell-3-months-and-older/cough-and-cold/',
+    },
+    {
+      title: 'Healthier Together (NHS): Cough and cold',
+      url: 'https://www.what0-18.nhs.uk/parentscarers/worried-your-child-unwell/cough-and-cold',
+    },
+    {
+      title: 'Westfälische Nachrichten: Paediatricians on essential oils (German)',
+      url: 'https://www.wn.de/freizeit/ratgeber/gesundheit/erkaeltung-aetherische-oele-sind-nichts-fuer-kleinkinder-2522645',
+    },
+  ],
+};

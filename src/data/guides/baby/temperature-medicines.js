@@ -1,0 +1,100 @@
+export default {
+  id: 'temperature-medicines',
+  title: 'Taking a temperature and giving medicines',
+  stage: 'baby',
+  ageFromDays: 0,
+  ageToDays: 730,
+  premium: false,
+  keywords: [
+    'temperature',
+    'temp',
+    'fever',
+    'feverish',
+    'feels hot',
+    'feels warm',
+    'normal temperature',
+    'what counts as a fever',
+    'degrees',
+    'celsius',
+    'fahrenheit',
+    'thermometer',
+    'ear thermometer',
+    'forehead thermometer',
+    'rectal',
+    'armpit',
+    'underarm',
+    'paracetamol',
+    'acetaminophen',
+    'calpol',
+    'tylenol',
+    'ben-u-ron',
+    'doliprane',
+    'ibuprofen',
+    'nurofen',
+    'motrin',
+    'advil',
+    'aspirin',
+    'painkiller',
+    'pain relief',
+    'fever reducer',
+    'medicine',
+    'medication',
+    'syrup',
+    'suppository',
+    'syringe',
+    'dose',
+    'dosage',
+    'spits out medicine',
+    'refuses medicine',
+    'alternate medicines',
+    'antibiotics',
+    'bring fever down',
+    'sponging',
+    'medicine cabinet',
+    'chickenpox',
+  ],
+  body: `## In short
+
+A baby's temperature is normally about 36.5 to 37.5 °C, and a digital thermometer is the best way to check it. Under 3 months, 38 °C or more needs a doctor straight away. In older children, give fever medicine for pain or distress rather than for the number alone.
+
+## What is normal
+
+- Fever is usually a sign that the body is fighting an infection. How your child looks, drinks and responds tells you as much as the reading.
+- Body temperature varies between children and through the day, and tends to be highest in the late afternoon and evening.
+- Fever medicine brings comfort without treating the cause, so the temperature often rises again as it wears off.
+
+## What helps
+
+- Forehead strips are unreliable, and ear thermometers are hard to aim in a small baby. Note the reading, the time and how you measured it.
+- Keep a feverish child in ordinary light clothes and offer drinks or feeds often. Do not wrap them up, strip them or sponge them with cold water, and look in on them during the night.
+- For the dose of children's paracetamol or ibuprofen, follow the label or your doctor or pharmacist, since strengths differ between products and countries. Under 3 months, give medicine only on professional advice.
+- Ibuprofen is unsuitable for the youngest babies, and for a child who has chickenpox or is dehydrated; ask first if they have asthma. Never give aspirin unless it is prescribed.
+- Write down every dose so that no other carer repeats it, and check with a doctor before combining or alternating medicines. Suppositories count towards the same daily limit as syrup.
+- Measure liquid medicine with the syringe supplied. Hold your baby upright and release it slowly into the inside of the cheek, rather than mixing it into a bottle.
+- If your child spits out or vomits medicine, ask a pharmacist before giving any more.
+
+## When to ask for help
+
+**Get emergency help** for 38 °C or more under 3 months, or for a fit, stiff neck, rash that does not fade, laboured breathing or a child who is hard to wake. **Phone a doctor now** for 39 °C at 3 to 6 months, a reading below 36 °C, five days of fever, very few wet nappies, too much medicine, or a feeling that something is badly wrong.
+
+**Mention it soon** if fevers keep returning or your child needs painkillers day after day.`,
+  countryNotes: {
+    DE: `In Germany, a baby's temperature is taken in the bottom (rectally), not under the arm; your midwife can show you how. Fever starts at 38.5 °C, or at 38.0 °C in babies under 3 months.`,
+    GB: `In the UK, the advice is to hold a digital thermometer in the armpit until it beeps, and not to measure in the bottom or mouth. A reading of 38 °C or more is a fever.`,
+    other: `Some countries measure a baby's temperature in the armpit and others in the bottom, so ask which your doctor prefers and say which you used. Treat 38 °C or more as a fever.`,
+  },
+  sources: [
+    {
+      title: 'Just One Norfolk (NHS): How to manage a temperature at home',
+      url: 'https://www.justonenorfolk.nhs.uk/childhood-illnesses/how-to-manage-a-temperature-at-home',
+    },
+    {
+      title: "Medicines for babies and children (NHS text on a pharmacy's site)",
+      url: 'https://1stchoicepharmacy.co.uk/nhs_conditions_baby_health_medicines-for-babies-and-children',
+    },
+    {
+      title: 'Countess of Chester Hospital (NHS): Caring for your baby',
+      url: 'https://www.coch.nhs.uk/all-services/maternity-services/after-your-baby-is-born/caring-for-your-baby.aspx',
+    },
+  ],
+};
