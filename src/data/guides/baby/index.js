@@ -29,6 +29,19 @@ import colds from './colds.js';
 import temperatureMedicines from './temperature-medicines.js';
 import teethingToothCare from './teething-tooth-care.js';
 import babyVaccinations from './baby-vaccinations.js';
+import childCheckups from './child-checkups.js';
+import growthPercentiles from './growth-percentiles.js';
+import developmentalLeaps from './developmental-leaps.js';
+import tummyTimeHeadShape from './tummy-time-head-shape.js';
+import movementMilestones from './movement-milestones.js';
+import talking from './talking.js';
+import playScreens from './play-screens.js';
+import separationChildcare from './separation-childcare.js';
+import tantrums from './tantrums.js';
+import homeSafety from './home-safety.js';
+import outAndAbout from './out-and-about.js';
+import pottyReadiness from './potty-readiness.js';
+import siblingsPets from './siblings-pets.js';
 
 export const babyGuides = [
   breastfeedingLatch,
@@ -62,4 +75,17 @@ export const babyGuides = [
   temperatureMedicines,
   teethingToothCare,
   babyVaccinations,
+  childCheckups,
+  growthPercentiles,
+  developmentalLeaps,
+  tummyTimeHeadShape,
+  movementMilestones,
+  talking,
+  playScreens,
+  separationChildcare,
+  tantrums,
+  homeSafety,
+  outAndAbout,
+  pottyReadiness,
+  siblingsPets,
 ];
