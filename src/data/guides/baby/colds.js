@@ -76,7 +76,7 @@ Most colds get better in five to seven days, though small children can take two 
 
 ## When to ask for help
 
-**Call an ambulance** if your child breathes very fast, grunts, sucks in under the ribs, has pauses in breathing or blue lips, or is hard to wake. **Phone a doctor now** for wheezing or harsh breathing, less than half the usual feeds, 8 hours without wee, or a temperature from 38 °C under 3 months or 39 °C under 6 months.
+**Get emergency help** for 38 °C or more under 3 months, or if your child breathes very fast, grunts, sucks in under the ribs, has pauses in breathing or blue lips, or is hard to wake. **Phone a doctor now** for wheezing or harsh breathing, less than half the usual feeds, 8 hours without wee, or 39 °C at 3 to 6 months.
 
 **Mention it soon** if there is earache, a returning fever or a cough lasting over three weeks.`,
   sources: [

@@ -56,7 +56,7 @@ A percentile compares your child with healthy children of the same age and sex: 
 
 ## What is normal
 
-- Newborns lose some weight in the first three or four days, and most are back at their birth weight by 3 weeks. A loss of more than 10% needs to be assessed.
+- Newborns lose some weight in the first three or four days, and most are back at their birth weight by 3 weeks. If your baby drops more than 10% below it, a midwife or doctor should examine them and watch a feed.
 - Weight gain is fastest in the first six months and slows as babies become mobile. Toddlers grow much more slowly than babies do.
 - A small baby on the 9th percentile can be just as healthy as a chubby one on the 91st. Birth size and the parents' build largely decide which line a child follows.
 - Measurements wobble a little above and below the line. An illness can flatten the weight curve, which usually recovers within a few weeks.
@@ -84,5 +84,7 @@ A percentile compares your child with healthy children of the same age and sex: 
       title: 'Healthier Together (NHS Wales): Healthy growth and weight gain',
       url: 'https://abbhealthiertogether.cymru.nhs.uk/pregnant-women/feeding-your-baby-first-six-month/healthy-growth-and-weight-gain',
     },
+{
+title: "Sydney Children's Hospitals Network: Corrected age", url: 'https://www.schn.health.nsw.gov.au/kids-health-hub/growth-and-development/premature-babies/corrected-age-and-milestones' },
   ],
 };

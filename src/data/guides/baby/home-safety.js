@@ -79,7 +79,7 @@ Make your home safe before your baby can roll or crawl, since new skills arrive 
 
 ## When to ask for help
 
-**Call an ambulance** for choking, near-drowning, a serious burn, a fall of over a metre, drowsiness or repeated vomiting after a knock, or a possibly swallowed battery or magnet. **Phone a doctor or poison centre now** about anything harmful swallowed, and do not make your child sick. Any burn or head injury in a baby needs a call too; cool burns under running water for 20 minutes.
+**Call an ambulance** for choking, near-drowning, a serious burn, a fall of over a metre, drowsiness or repeated vomiting after a knock, or a possibly swallowed battery or magnet. **Phone a doctor or poison centre now** about anything harmful swallowed, and do not make your child sick. Any burn or head injury in a baby needs a call too, and the person who answers will guide your first aid.
 
 **Mention it soon** to your midwife or paediatrician if you would like first-aid training.`,
   sources: [

@@ -87,8 +87,8 @@ Healthy children reach movement milestones at very different ages. Most roll by 
       url: 'https://rhc.nhsggc.org.uk/kids-for-families/im-concerned-about/motor-skill-development',
     },
     {
-      title: 'Greenwich 0 to 4: Crawling and walking',
-      url: 'https://www.greenwich0to4.co.uk/0-4-years/development/developing-independence/crawling-and-walking',
+      title: 'WHO Motor Development Study: Windows of achievement',
+      url: 'https://pubmed.ncbi.nlm.nih.gov/16817682/',
     },
     {
       title: 'North East London NHS: Developmental milestones',

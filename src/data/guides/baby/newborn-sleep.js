@@ -64,7 +64,7 @@ Newborns usually sleep 14 to 17 hours in every 24, in short stretches spread acr
 
 ## When to ask for help
 
-**Call an ambulance** if your baby is hard to wake, limp or blue, grunts with each breath, has long pauses in breathing, or has jerks that continue when you hold the limb. **Phone your midwife or doctor now** for a temperature of 38 °C or more, or a baby who is too sleepy to feed or is yellow and drowsy.
+**Get emergency help** if your baby has a temperature of 38 °C or more, is hard to wake, limp or blue, grunts with each breath, has long pauses in breathing, or has jerks that continue when you hold the limb. **Phone your midwife or doctor now** if your baby is too sleepy to feed or has fewer wet nappies.
 
 **Mention it soon** if sleep is regularly far outside the usual range, or you are too exhausted to cope.`,
   sources: [

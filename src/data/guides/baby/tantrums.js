@@ -74,7 +74,7 @@ Tantrums usually begin between 12 and 18 months, when toddlers want far more tha
 
 ## When to ask for help
 
-**Call an ambulance** if your child passes out and does not come round at once, or has a fit. **Phone a doctor now** after a first faint or blue spell while crying, or if you are afraid that you or someone else might hurt your child.
+**Call an ambulance** if your child turns blue or grey, passes out or has a fit while crying, even if it looks like breath-holding. **Phone a doctor now** if you are afraid that you or someone else might hurt your child.
 
 **Mention it soon** to your paediatrician if tantrums are very long or frequent, your child often injures themselves or others, or you also have worries about speech or hearing.`,
   sources: [

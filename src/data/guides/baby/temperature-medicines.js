@@ -69,7 +69,7 @@ A baby's temperature is normally about 36.5 to 37.5 °C, and a digital thermomet
 - Keep a feverish child in ordinary light clothes and offer drinks or feeds often. Do not wrap them up, strip them or sponge them with cold water, and look in on them during the night.
 - For the dose of children's paracetamol or ibuprofen, follow the label or your doctor or pharmacist, since strengths differ between products and countries. Under 3 months, give medicine only on professional advice.
 - Ibuprofen is unsuitable for the youngest babies, and for a child who has chickenpox or is dehydrated; ask first if they have asthma. Never give aspirin unless it is prescribed.
-- Write down every dose so that no other carer repeats it, and check with a doctor before combining or alternating medicines. Suppositories count towards the same daily limit as syrup.
+- Write down every dose so that no other carer repeats it, and check with a doctor before combining or alternating medicines. Read the ingredients, as syrups and suppositories with different names can hold the same medicine.
 - Measure liquid medicine with the syringe supplied. Hold your baby upright and release it slowly into the inside of the cheek, rather than mixing it into a bottle.
 - If your child spits out or vomits medicine, ask a pharmacist before giving any more.
 
@@ -96,5 +96,7 @@ A baby's temperature is normally about 36.5 to 37.5 °C, and a digital thermomet
       title: 'Countess of Chester Hospital (NHS): Caring for your baby',
       url: 'https://www.coch.nhs.uk/all-services/maternity-services/after-your-baby-is-born/caring-for-your-baby.aspx',
     },
+{
+title: "NICE: Caring for your feverish child at home", url: 'https://www.nice.org.uk/guidance/cg160/ifp/chapter/Caring-for-your-child-at-home' },
   ],
 };
