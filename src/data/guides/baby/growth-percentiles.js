@@ -84,7 +84,9 @@ A percentile compares your child with healthy children of the same age and sex: 
       title: 'Healthier Together (NHS Wales): Healthy growth and weight gain',
       url: 'https://abbhealthiertogether.cymru.nhs.uk/pregnant-women/feeding-your-baby-first-six-month/healthy-growth-and-weight-gain',
     },
-{
-title: "Sydney Children's Hospitals Network: Corrected age", url: 'https://www.schn.health.nsw.gov.au/kids-health-hub/growth-and-development/premature-babies/corrected-age-and-milestones' },
+    {
+      title: "Sydney Children's Hospitals Network: Corrected age",
+      url: 'https://www.schn.health.nsw.gov.au/kids-health-hub/growth-and-development/premature-babies/corrected-age-and-milestones',
+    },
   ],
 };

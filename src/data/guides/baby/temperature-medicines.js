@@ -96,7 +96,9 @@ A baby's temperature is normally about 36.5 to 37.5 °C, and a digital thermomet
       title: 'Countess of Chester Hospital (NHS): Caring for your baby',
       url: 'https://www.coch.nhs.uk/all-services/maternity-services/after-your-baby-is-born/caring-for-your-baby.aspx',
     },
-{
-title: "NICE: Caring for your feverish child at home", url: 'https://www.nice.org.uk/guidance/cg160/ifp/chapter/Caring-for-your-child-at-home' },
+    {
+      title: 'NICE: Caring for your feverish child at home',
+      url: 'https://www.nice.org.uk/guidance/cg160/ifp/chapter/Caring-for-your-child-at-home',
+    },
   ],
 };
