@@ -72,6 +72,7 @@ All babies swallow some air as they feed or cry. Some need burping at every feed
 - To reduce spitting up, pause for a burp during the feed, hold your baby upright for up to half an hour afterwards and keep nappies loose at the waist.
 - With a bottle, try smaller feeds more often and check that the teat is not too fast. Use thickened formula or reflux medicine only on a doctor's advice.
 - A baby with reflux should still sleep flat on their back. Do not raise the head of the cot or use a wedge.
+- There is no good evidence that gripe water or simeticone drops settle a windy baby, so talk to your midwife or pharmacist before trying them.
 
 ## When to ask for help
 
@@ -90,6 +91,10 @@ All babies swallow some air as they feed or cry. Some need burping at every feed
     {
       title: 'Soteria: Wind and hiccups in newborns',
       url: 'https://soteria.co.nz/baby-care/wind-and-hiccups/',
+    },
+    {
+      title: 'PubMed Central: Is gripe water baby-friendly?',
+      url: 'https://www.ncbi.nlm.nih.gov/pmc/articles/PMC3356971/',
     },
   ],
 };

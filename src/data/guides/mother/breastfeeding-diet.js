@@ -76,6 +76,7 @@ Alcohol leaves breast milk only as it leaves your blood, which takes two to thre
 - Paracetamol, most antibiotics and asthma inhalers are compatible with breastfeeding, as are vaccinations and dental anaesthetics. Ibuprofen and non-drowsy hay fever tablets usually are too, once a pharmacist has checked that they suit you.
 - While breastfeeding, avoid codeine, aspirin as a painkiller and decongestants that you swallow. Ask before using herbal remedies, and say if your baby was premature.
 - Nicotine passes into milk, so ask for help to stop smoking, and keep all smoke away from your baby.
+- You can keep breastfeeding with a cold or flu, and your milk passes on antibodies. Wash your hands often and avoid coughing near your baby.
 
 ## When to ask for help
 

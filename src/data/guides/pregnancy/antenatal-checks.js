@@ -67,6 +67,8 @@ After a higher-chance screening result, only chorionic villus sampling (CVS) or 
 
 If your blood group is rhesus negative, you may be offered an anti-D injection at about 28 to 30 weeks.
 
+About 1 woman in 4 carries group B strep, which is harmless to her but can, rarely, make a newborn seriously ill. Not every country tests for it routinely; if it is found, you will be offered antibiotics in labour.
+
 ## What helps
 
 - Carry your maternity record with you, on paper or on your phone, since it matters in an emergency.
@@ -95,6 +97,10 @@ If your blood group is rhesus negative, you may be offered an anti-D injection a
     {
       title: 'gesundheitsinformation.de: Schwangerenvorsorge und Mutterpass',
       url: 'https://www.gesundheitsinformation.de/schwangerenvorsorge-und-mutterpass.html',
+    },
+    {
+      title: 'Royal Free London: Group B streptococcus',
+      url: 'https://www.royalfree.nhs.uk/patients-and-visitors/patient-information-leaflets/group-b-streptococcus',
     },
   ],
 };

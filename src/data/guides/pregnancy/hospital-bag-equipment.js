@@ -66,7 +66,7 @@ Second-hand baby clothes, prams and cots are often hardly used. Wash them, check
 - Pack for your baby: several vests and sleepsuits, nappies, cotton wool, muslins, a blanket, and a hat and outer layer for the journey.
 - A birth partner needs a small bag too, with food, a change of clothes and a toothbrush. Let them do the packing, so that they know where everything is.
 - For sleep, get a cot, crib or Moses basket for your room, with a firm, flat mattress that fits without gaps, a few sheets and a newborn sleeping bag. Do not buy pillows or cot bumpers.
-- About six vests and six sleepsuits are enough baby clothes to start with, since the smallest size is soon outgrown.
+- About eight vests and eight sleepsuits are enough baby clothes to start with, since the smallest size is soon outgrown.
 - Practise fitting the car seat a few weeks ahead, and if you plan to use formula, have bottles, teats and a bottle brush at home.
 
 ## When to ask for help
@@ -86,6 +86,10 @@ Second-hand baby clothes, prams and cots are often hardly used. Wash them, check
     {
       title: 'Safe Motherhood: Buying baby equipment second-hand',
       url: 'http://www.safemotherhood.org/becoming-a-mother/pregnancy/Buying-baby-equipment-secondhand.html',
+    },
+    {
+      title: 'Family Friendly HQ: Baby clothes for the hospital bag',
+      url: 'https://familyfriendlyhq.ie/amp/pregnancy/labour-birth/what-baby-clothes-do-i-need-in-my-hospital-bag-3526',
     },
   ],
 };

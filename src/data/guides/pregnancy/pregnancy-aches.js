@@ -60,6 +60,8 @@ Ankles, feet and fingers often swell gradually over the day, more so in hot weat
 
 Tingling or numb fingers in late pregnancy are often due to fluid pressing on a nerve in the wrist (carpal tunnel). A wrist splint can help, and it generally fades in the months after birth.
 
+From the second trimester, a sudden movement can pull on the round ligaments that hold the womb and give a brief twinge low in the bump. It should pass within minutes of resting; tummy pain that is strong or stays needs a call to your maternity unit.
+
 ## What helps
 
 - For a sore back, keep moving within your comfort, use gentle warmth, bend your knees to pick things up and leave heavy loads to someone else. Water takes the weight off, so try a pool.
@@ -70,7 +72,7 @@ Tingling or numb fingers in late pregnancy are often due to fluid pressing on a 
 
 ## When to ask for help
 
-**Phone your maternity unit now** for one painful, red or swollen calf; sudden swelling of your face, hands or feet; a bad headache or disturbed sight; or back pain that comes in waves or with bleeding or fever. Call an ambulance for chest pain or sudden breathlessness.
+**Phone your maternity unit now** for one painful, red or swollen calf; sudden swelling of your face, hands or feet; a bad headache or disturbed sight; lasting tummy pain; or back pain that comes in waves or with bleeding or fever. Call an ambulance for chest pain or sudden breathlessness.
 
 **Mention it soon** to your midwife if an ache lasts beyond a week or two or limits your day, and ask about physiotherapy.`,
   sources: [

@@ -51,6 +51,7 @@ export default {
     'beer',
     'listeria',
     'toxoplasmosis',
+    'cat litter',
     'salad',
     'sprouts',
     'peanuts',
@@ -80,6 +81,7 @@ No amount of alcohol is known to be safe for an unborn baby, so it is best to ha
 - Build meals around vegetables, fruit and high-fibre foods. There is no need to give up peanuts unless you are allergic to them.
 - Little is known about most herbal teas in pregnancy, so check with your midwife before drinking one every day.
 - If you have already eaten something on the avoid list, the chance of infection is small. Note what it was and when, in case you feel unwell later.
+- Cat poo can also carry toxoplasmosis, so leave the litter tray to someone else while you are pregnant.
 
 ## When to ask for help
 
@@ -87,6 +89,8 @@ No amount of alcohol is known to be safe for an unborn baby, so it is best to ha
 
 **Mention it soon** if something you ate is preying on your mind, you follow a vegan or restricted diet, or giving up alcohol is proving hard.`,
   countryNotes: {
+    DE: `German advice also rules out Mett, Teewurst and smear-ripened cheeses such as Limburger. Eat eggs only when cooked through, which excludes home-made tiramisu and mayonnaise, and heat frozen foods and herbs thoroughly.`,
+    CH: `Swiss advice on cheese is stricter: avoid soft and semi-hard cheeses such as Tilsiter, even when pasteurised. Leave out dishes made with raw egg, such as tiramisu, too.`,
     GB: `UK advice allows runny or raw hen eggs with the British Lion or Laid in Britain mark, including in mayonnaise and mousse; cook all other eggs until firm. Pasteurised feta, mozzarella, ricotta and halloumi are fine.`,
     other: `Cook eggs until the white and yolk are firm, and skip home-made mayonnaise, mousse and tiramisu made with raw egg. With fresh cheeses such as feta or mozzarella, check that they are pasteurised and ask your midwife what is advised locally.`,
   },
@@ -100,12 +104,12 @@ No amount of alcohol is known to be safe for an unborn baby, so it is best to ha
       url: 'https://111.wales.nhs.uk/livewell/pregnancy/foodstoavoidhw',
     },
     {
-      title: "NCT: What not to eat when you're pregnant",
-      url: 'https://www.nct.org.uk/pregnancy/food-and-nutrition/what-not-eat-when-youre-pregnant-quick-guide',
+      title: 'swissmom: Listeriose, bedenkliche Lebensmittel',
+      url: 'https://www.swissmom.ch/de/schwangerschaft/vermeidbare-risiken/listeriose-bedenkliche-lebensmittel-13812',
     },
     {
-      title: 'Leeds Teaching Hospitals: Pregnancy questions',
-      url: 'https://www.leedsth.nhs.uk/a-z-of-services/leeds-maternity-care/frequently-asked-questions/faq-for-pregnancy/',
+      title: 'Gesund ins Leben: Listeriose und Toxoplasmose in der Schwangerschaft',
+      url: 'https://www.gesund-ins-leben.de/netzwerk-gesund-ins-leben/aktuelle-meldungen/meldungen-2025/listeriose-und-toxoplasmose-in-der-schwangerschaft',
     },
   ],
 };
