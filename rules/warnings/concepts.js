@@ -33,7 +33,7 @@ export const together = (first, ...others) =>
 /** Weaker signals that add up: at least `count` different ones occur. */
 export const atLeast = (count, ...parts) =>
   concept(parts, (reading) => {
-    const present = parts.filter(reading.reports);
+    const present = parts.filter(reading.reportOf);
     return present.length >= count ? present.flatMap(reading.spansOf) : [];
   });
 

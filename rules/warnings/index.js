@@ -7,6 +7,8 @@ import * as people from './words/people.js';
 
 export { judgeTemperature } from './temperature.js';
 
+const MOST_URGENT_FIRST = ['ambulance', 'poison', 'violence', 'crisis', 'urgent'];
+
 let lexicon;
 
 const getLexicon = () => {
@@ -20,6 +22,17 @@ const getLexicon = () => {
   return lexicon;
 };
 
+const warningsFor = ({ sign, subject, help, helpInPregnancy = help, anyone, when }, reading) => {
+  const report = when.map(reading.reportOf).find(Boolean);
+  if (!report) return [];
+
+  const isHers = subject === 'mother' || (anyone && reading.personAt(report.end) === 'mother');
+  if (!isHers) return [{ sign, subject, help }];
+  return reading.situation.isPregnant
+    ? [{ sign, subject: 'pregnancy', help: helpInPregnancy }]
+    : [{ sign, subject: 'mother', help }];
+};
+
 /**
  * The most urgent warning sign in a text, as `{ sign, subject, help }`, or null.
  * Pass `about: 'mother'` for her own notes, where a bare "38.5" is hers and not the baby's.
@@ -28,10 +41,7 @@ export const findWarning = (text, { ageDays = null, pregnancyWeek = null, about 
   if (!text) return null;
 
   const reading = read(text, { ageDays, pregnancyWeek, about }, getLexicon());
-  const found = SIGNS.find(({ when }) => when.some(reading.reports));
-  if (!found) return null;
-
-  const { sign, subject, help } = found;
-  const isExpecting = subject === 'mother' && reading.situation.isPregnant;
-  return { sign, subject: isExpecting ? 'pregnancy' : subject, help };
+  const warnings = SIGNS.flatMap((sign) => warningsFor(sign, reading));
+  const help = MOST_URGENT_FIRST.find((kind) => warnings.some((found) => found.help === kind));
+  return warnings.find((found) => found.help === help) ?? null;
 };

@@ -41,9 +41,7 @@ export const read = (text, given, lexicon) => {
   const persons = findPersons(reading, firstPerson);
   const isSupposed = findSuppositions(reading);
 
-  return Object.assign(reading, {
-    situation,
-    personAt: (position) => persons[position],
-    reports: (concept) => reading.spansOf(concept).some(({ end }) => !isSupposed[end]),
-  });
+  const reportOf = (concept) => reading.spansOf(concept).find(({ end }) => !isSupposed[end]);
+
+  return Object.assign(reading, { situation, reportOf, personAt: (position) => persons[position] });
 };

@@ -22,7 +22,7 @@ export const LATE_DENIALS = wordSet('nicht keins keines keine keinen nix nichts'
 /** What may stand between a denial and the thing denied. */
 export const SMALL_WORDS = {
   before: wordSet(`a an any got had have has having been being feel feeling look looking seem seems
-    running really actually very too even at all sign signs of in more other obvious real
+    to be running really actually very too even at all sign signs of in more other obvious real
     anzeichen von fuer mehr wirklich sehr besonders hohes erhoehte starken`),
   after: wordSet(`hat hab habe hatte ist sind bin war er sie es ich aber auch zum glueck bisher gar
     ueberhaupt dabei`),

@@ -9,16 +9,30 @@ export const child = words({
     säugling, neugeboren*, rektal, im po, hab/habe .. gemessen`,
 });
 
-/** Words by which a mother speaks of her own body, or a partner of hers. */
-export const mother = words({
-  en: `my, im, i am/feel/felt/keep/get/was/woke/went/started/passed/fainted/collapsed/fell/slipped,
-    i/ive .. coughed/vomited/soaked/bled/lost/blacked/fainted, i have/had/got, ive got/had/been/gone,
-    i cant/cannot/can .. breathe/breath/stand/walk/see/catch/lie/wee/pee, when i, myself, wife, wifes,
-    girlfriend, stitches, lochia, c section, csection, caesarean, postpartum`,
-  de: `mein, meine, meinem, meiner, meinen, mir, mich, ich hab/habe/hatte/bin/fühle/blute/sehe/friere,
-    hab/habe/bin/bekomme/kriege/blute/sehe ich, ich bekomme/bekomm/kriege/krieg, bin, frau, freundin,
-    partnerin, wochenfluss, wochenbett, kaiserschnitt*`,
+const herself = words({
+  en: `im, i am/feel/felt/keep/get/woke/went/started/passed/fainted/collapsed/fell/slipped/see/took,
+    i/ive .. coughed/vomited/soaked/bled/blacked/fainted, i have/had/got, ive got/had/been/gone/taken,
+    i cant/cannot/can .. breathe/breath/stand/walk/see/catch/lie/wee/pee/keep, when i breathe/stand/walk,
+    myself, wife, wifes, girlfriend, stitches, lochia, c section, csection, caesarean, postpartum,
+    my .. temp/temperature/fever/head/headache/vision/eyes/face/chest/heart/ribs/belly/tummy/stomach/bump/
+    leg/legs/calf/ankles/feet/hands/fingers/breast/breasts/boob/scar/wound/bleeding/discharge/pad/skin/wee`,
+  de: `mir ist/wird/war/tut/geht, ist/wird/war/tut mir, ich hab/habe/hatte/bin/fühle/blute/sehe/friere,
+    hab/habe/bin/bekomme/kriege/blute/sehe ich, bekomme, kriege, bin, fühle, sehe, blute, friere,
+    hab/habe seit/fieber/schüttelfrost/starke, frau, freundin, partnerin, wochenfluss, wochenbett,
+    kaiserschnitt*, dammnaht, milchstau, mein/meine/meinem/meiner/meinen .. temperatur/fieber/kopf/augen/
+    gesicht/brust/herz/*bauch/bein/beine/wade/füße/hände/finger/*narbe/*naht/blutung/haut/urin`,
 });
+
+// "I'm worried" and "I have checked" say nothing about whose body is meant.
+const asOnlooker = words({
+  en: `im/am/feel .. worried/scared/panicking/terrified/frightened/sure/wondering/concerned/freaking/alone,
+    have/had/ive .. checked/measured/noticed/tried/given/question`,
+  de: `hab/habe .. angst/gemessen/bemerkt/frage/panik/gefühl, hab/habe ihn/ihm/ihr/sie,
+    bin .. unsicher/sicher/besorgt/allein/verzweifelt, bekomme/kriege ihn/sie`,
+});
+
+/** Words by which a mother speaks of her own body, or a partner of hers. */
+export const mother = unless(herself, asOnlooker, 0);
 
 export const newborn = words({
   en: `my/our newborn/newborns, new baby, newborn brother/sister/has/is, just gave/given birth,

@@ -1,8 +1,136 @@
-import { close, words } from '../../concepts.js';
+import {
+  any,
+  close,
+  followedBy,
+  measure,
+  near,
+  ofChild,
+  state,
+  unless,
+  within,
+  without,
+  words,
+} from '../../concepts.js';
+import * as body from '../../words/body.js';
+import { difficulty, not, unusual } from '../../words/degree.js';
+import { longAgo, play } from '../../words/everyday.js';
+import { seemsWell } from '../../words/states.js';
 
-const breathing = words({ en: 'breath*', de: 'atmet, atmen, atmung, luft' });
-const failing = words({ en: 'not, isnt, cant, stopped, struggling', de: 'nicht, keine, kaum' });
+const breathWord = words({
+  en: `breath, breaths, breathe, breathes, breathing, breathed, resps, respiration*, respiratory rate,
+    inhales, inhaling, exhal*, get/getting .. air, for air`,
+  de: `atmet, atmen, atme, atmete, atem, atmung, atemzug, atemzüge*, atemfrequenz, atemgeräusch*,
+    einatm*, ausatm*, geatmet, schnauft, schnaufen, luftholen, luft holen/holt,
+    keine/kaum/schlecht/schwer/nach/richtig/wenig/genug/um luft`,
+});
+
+const harmlessBreath = state({
+  en: `breath* fine/normal/normally/ok/okay/well/easily/calmly/comfortably,
+    breath* is/seems/sounds/looks/totally/completely/perfectly fine/normal/ok/okay/calm/good,
+    no .. breathing problem*/issue*/trouble/difficult*, no trouble/problem*/difficult*/issue* .. breathing,
+    breathing exercise*/technique*/monitor*/class*/sensor*/space/room, bad/smelly/milky breath,
+    breath smell*, breath* through/out .. nose/contractions/labour, breath of fresh, a deep breath,
+    check*/watch* .. breathing, hypnobirthing breath*`,
+  de: `atmet/atmung normal/ruhig/gut/frei/unauffällig/ok, atmet/atmung ist/aber/ganz/sonst/völlig normal/ruhig/gut/frei/ok,
+    atmet/atmung ist/aber/sonst ganz normal/ruhig, luft durch die nase, durch die nase .. luft/atmen,
+    atem riecht, ob .. atmet`,
+});
+
+export const breath = unless(breathWord, harmlessBreath, 0);
+
+const distress = state({
+  en: `gasp*, apnoea*, apnea*, stridor, retraction*, retracting, recession*, recessing, indrawing,
+    tracheal tug, suffocating, suffocated, respiratory distress, head bob*, head is bobbing,
+    doing/did/started/gave/giving cpr, rescue breaths, no pulse/breathing/breath, turning blue`,
+  de: `atemnot, luftnot, atemaussetzer*, atemstillstand, atempause*, atemprobleme, atembeschwerden,
+    schnappatmung, apnoe*, einziehung*, nasenflügeln, stridor, japst, japsen, ringt nach, erstickt,
+    wiederbeleb*, reanim*, kein/keinen puls`,
+});
+
+const laboured = state({
+  en: `fast, faster, quick, quickly, quicker, rapid*, racing, hard, harder, heavy, heavily, labour*,
+    labored, shallow, effort, working, heaving, ragged, erratic, slow, slowly, tugging, straining`,
+  de: `schnell*, hektisch*, flach, flache, angestrengt*, anstrengend, strengt, stoßweise, langsam*,
+    rasend, hastig, gepresst, pumpt`,
+});
+
+const pausing = state({
+  en: 'pause*, pausing, gap, gaps, stop, stops, stopped, stopping, forget*, hold*, held, skips',
+  de: 'pause, pausen, aussetzer*, setzt, ausgesetzt, hört .. auf, aufgehört, stockt, vergisst, stillstand',
+});
+
+const noisy = state({
+  en: `grunt*, whistl*, squeak*, rasp*, harsh, crackl*, rattl*, high pitched, crowing, moan*, groan*,
+    gurgl*, whoop*, noise/sound with/on/at every/each`,
+  de: `stöhn*, ächz*, pfeif*, quietsch*, rassel*, brodel*, fiep*, ziehend*, knorks*, grunz*, juchz*,
+    geräusch* bei jedem, bei jedem .. geräusch*`,
+});
+
+const wheezing = state({
+  en: 'wheez*, panting, pants like, whoop, whoops, whooping sound/noise, breathless, out/short of breath',
+  de: 'keucht, keuchen, keuchend*, röchel*, hechel*, giemt, giemen, kurzatmig*, außer atem/puste',
+});
+
+const drawnIn = state({
+  en: `suck*/pull*/draw*/cav*/dip*/sink*/tug*/dent* .. in/inwards/inward, going/goes .. inwards,
+    going/goes right/deep in, suck*/pull*/dip*/sink* under/between/below, heaving, see saw*, seesaw*,
+    pumping, hollow*`,
+  de: `zieht/ziehen/saugt .. ein/rein/innen, zieht/ziehen sich, eingezogen, einzieht, nach innen,
+    sinkt/fällt .. ein, kuhle, dellen, pumpt`,
+});
+
+const nostrils = words({ en: 'nostril, nostrils, nose, nasal', de: 'nasenflügel, nasenlöcher' });
+const flaring = state({
+  en: 'flar*, wide, widen*, in and out',
+  de: 'beben, bläh*, gebläht, weit, weiten, flattern, bewegen, gehen',
+});
+
+const moving = words({
+  en: 'moving, move, rising, rise, going up',
+  de: 'hebt, bewegt, heben',
+});
+
+const perMinute = words({
+  en: 'a/per/one/1 minute/min, breaths, counted, rate',
+  de: 'pro/der/einer minute/min, atemzüge*, gezählt, zähle, atemfrequenz',
+});
+
+// NICE NG143: over 60 a minute, over 50 from 6 months, over 40 from 12 months.
+const isTooManyBreaths = (count, { ageDays }) => {
+  if (ageDays === null || ageDays > 365) return count > 40;
+  return count > (ageDays > 182 ? 50 : 59);
+};
+const manyBreaths = any(measure('number', isTooManyBreaths), measure('times', isTooManyBreaths));
+
+const oxygen = words({ en: 'oxygen, sats, saturation, spo', de: '*sättigung, sauerstoff*' });
+const lowSaturation = measure('number', (percent) => percent >= 50 && percent <= 93);
+const longPause = measure('seconds', (seconds) => seconds > 10);
 
 export const breathingSigns = [
-  { sign: 'breathing', help: 'ambulance', when: [close(breathing, failing)] },
+  {
+    sign: 'breathing',
+    help: 'ambulance',
+    anyone: true,
+    when: [
+      unless(distress, any(play, longAgo), 4),
+      followedBy(not, breath, 3),
+      within(1, breath, not),
+      words({
+        de: 'atmet/atme .. nicht/kaum/nich, hält .. luft an, luft weg*, luft bleibt .. weg',
+      }),
+      close(breath, difficulty),
+      within(4, breath, any(laboured, pausing)),
+      near(breath, longPause),
+      without(within(6, breath, noisy), seemsWell),
+      without(close(breath, unusual), seemsWell),
+      unless(ofChild(wheezing), play),
+      near(any(body.ribs, body.chest, body.throat), drawnIn),
+      near(any(body.belly, body.neck, body.skin), drawnIn, breath),
+      near(body.ribs, breath),
+      close(nostrils, flaring),
+      within(2, body.chest, not, moving),
+      near(manyBreaths, perMinute, breath),
+      near(oxygen, lowSaturation),
+    ],
+  },
 ];

@@ -1,0 +1,166 @@
+import {
+  any,
+  close,
+  followedBy,
+  near,
+  state,
+  together,
+  unless,
+  within,
+  without,
+  words,
+} from '../../concepts.js';
+import * as body from '../../words/body.js';
+import { not, sudden, unending } from '../../words/degree.js';
+import { belongings, longAgo } from '../../words/everyday.js';
+import { pale, seemsWell, sleepy, swollen, vomit } from '../../words/states.js';
+
+const choking = state({
+  en: `choking, choked, chokes, wrong way/hole/pipe, back blows/slaps, heimlich, inhaled, aspirated,
+    breathed in a/some`,
+  de: `erstick*, sich .. verschluckt, verschluckt sich, falschen hals, in die luftröhre, eingeatmet,
+    aspiriert, rückenschläge`,
+});
+
+const chokingAsATopic = words({
+  en: `choking hazard*/risk*, gagging and/or/vs/from/versus choking, choking and/or/vs gagging,
+    scared/afraid/worried/terrified/nervous/anxious/fear/risk/paranoid of/about .. choking,
+    wrong way round/around/up, facing the wrong way, choked up`,
+  de: 'erstickungsgefahr, erstickungsrisiko, angst .. erstick*/verschluckt, angst dass .. verschluckt, ersticken kann',
+});
+
+const stuck = state({
+  en: 'stuck, lodged, wedged, blocked, blocking, caught in, closing, closed, tight',
+  de: 'steckt, stecken*, hängt, fest, feststeckt, blockiert, zugeschnürt, eng',
+});
+
+const makingSound = words({
+  en: 'cough, cry, swallow, make/making .. sound/noise',
+  de: 'husten, schreien, schlucken, ton, laut',
+});
+const cannot = words({
+  en: 'cant, cannot, unable to',
+  de: 'kann .. nicht/kaum/weder, keinen, kein',
+});
+
+const mouthful = words({
+  en: `piece, chunk, bit of, grape, nut, peanut, popcorn, sausage, sweet, apple, carrot, bread, something,
+    eating, in his/her mouth, lego, bead*`,
+  de: '*stück*, *traube, *nuss, nüsse*, popcorn, wurst, würstchen, bonbon, im/in mund, in den mund, beim essen, lego*',
+});
+const gagging = state({
+  en: 'gagging, retching, coughing, silent, no sound/noise, drooling, clutching, clawing',
+  de: 'würgt, hustet, lautlos, speichelt, sabbert',
+});
+const everSince = words({
+  en: 'ever since, since then, still',
+  de: 'seitdem, seither, immer noch',
+});
+
+const water = words({
+  en: 'bath, bathtub, tub, water, pool, pond, lake, river, sea, bucket',
+  de: '*wanne, *wasser, *pool, *teich, see, *becken, bach, *eimer, regentonne, baden',
+});
+const goingUnder = state({
+  en: `slip*/slid/went/gone/was/been .. under/underwater, fell/fallen/toppled/tipped .. in/into, face down,
+    submerged, pulled/fished him/her out, head under, under the water`,
+  de: `untergegangen, untergetaucht, unter/unters wasser, reingefallen, hineingefallen, rausgezogen,
+    in/ins .. gefallen/gerutscht/gekippt/gestürzt, gesicht nach unten, gesicht im wasser`,
+});
+const swimmingLesson = words({ en: 'lesson, lessons, class, classes', de: 'babyschwimmen, *kurs' });
+
+const covering = words({
+  en: 'cord, string, strap, ribbon, cable, necklace, plastic/carrier bag, pillow, duvet, cushion*, blanket',
+  de: '*schnur, *kordel, *kabel, *kette, *band, plastiktüte, tüte, *kissen, *decke',
+});
+const trapped = state({
+  en: 'found, wrapped/tangled/caught/tight round/around/in, wedged, trapped, pressed into',
+  de: 'gefunden, um den hals, eingeklemmt, verheddert, lag unter',
+});
+const umbilical = words({
+  en: 'umbilical, scan, at birth, born with',
+  de: 'nabelschnur, ultraschall',
+});
+
+const hives = state({
+  en: 'hives, welts, wheals, weals, nettle rash, urticaria, blotch*, raised .. rash/bumps/lumps',
+  de: '*quaddel*, nesselsucht, nesselausschlag, nesselfieber',
+});
+const allergen = words({
+  en: `peanut*, nut, nuts, cashew*, egg, eggs, sesame, tahini, hummus, fish, prawn*, dairy, yoghurt, kiwi,
+    stung, sting, wasp, bee, antibiotic*, penicillin, amoxicillin, after eating`,
+  de: `erdnuss*, *nuss, nussmus, nüsse*, cashew*, ei, rührei, sesam*, fisch, kuhmilch, joghurt, *gestochen,
+    wespe*, biene*, antibiotik*, penicillin`,
+});
+const hoarse = state({
+  en: 'hoarse, croaky, husky, cough*, voice, drooling',
+  de: 'heiser*, hustet, husten, stimme, krächz*',
+});
+const allOver = words({
+  en: 'all over, everywhere, covered, whole body, head to toe, spreading',
+  de: 'überall, ganzen/ganzer/ganze körper, übersät, voller, breitet/breiten sich',
+});
+const huge = state({ en: 'huge, massive, fat, enormous, bigger', de: 'riesig*, doppelt so' });
+const gums = words({
+  en: 'gum, gums, teething, blister',
+  de: 'zahnfleisch, zahnleiste, saugbläschen',
+});
+
+export const airwaySigns = [
+  {
+    sign: 'choking',
+    help: 'ambulance',
+    when: [
+      unless(unless(choking, chokingAsATopic, 0), longAgo),
+      within(4, body.throat, stuck),
+      followedBy(cannot, makingSound, 1),
+      without(near(gagging, mouthful, any(everSince, unending, sudden, not)), seemsWell),
+    ],
+  },
+  {
+    sign: 'drowning',
+    help: 'ambulance',
+    when: [
+      state({ en: 'drowned, is/hes/shes/nearly/near drowning', de: 'ertrunken, ertrinkt' }),
+      unless(within(4, goingUnder, water), any(belongings, swimmingLesson), 3),
+    ],
+  },
+  {
+    sign: 'smothering',
+    help: 'ambulance',
+    when: [
+      unless(near(covering, trapped, any(body.neck, body.face, body.head)), umbilical),
+      state({
+        en: 'rolled/lay/lying/asleep on/onto .. top of him/her/baby, rolled on/onto him/baby, rolled onto the baby',
+        de: 'auf ihn/sie/ihm/ihr gerollt/gelegen/draufgelegen, stranguliert',
+      }),
+    ],
+  },
+  {
+    sign: 'allergicReaction',
+    help: 'ambulance',
+    anyone: true,
+    when: [
+      unless(
+        state({
+          en: 'anaphyla*, used/gave/given .. epipen/epi, having/severe/bad .. allergic reaction',
+          de: 'anaphyla*, allergischen/allergischer schock, hat/starke/schwere .. allergische reaktion',
+        }),
+        longAgo,
+      ),
+      unless(within(4, any(body.lips, body.throat, body.face), swollen), gums, 2),
+      close(body.lips, huge),
+      together(
+        within(4, body.eyes, swollen),
+        any(allergen, hives, words({ en: 'shut', de: 'zugeschwollen' })),
+      ),
+      together(hives, any(hoarse, vomit, pale, sleepy), allergen),
+      near(hives, allOver),
+      without(together(allergen, vomit, any(pale, sleepy, hoarse, allOver)), seemsWell),
+      near(
+        words({ en: 'stung', de: '*gestochen, wespenstich, bienenstich' }),
+        any(body.lips, body.throat),
+      ),
+    ],
+  },
+];

@@ -1,0 +1,281 @@
+import {
+  any,
+  close,
+  followedBy,
+  measure,
+  near,
+  ofChild,
+  only,
+  state,
+  together,
+  unless,
+  within,
+  without,
+  words,
+} from '../../concepts.js';
+import * as body from '../../words/body.js';
+import { difficulty, not, sudden, today, unending, unusual } from '../../words/degree.js';
+import { belongings, longAgo, play } from '../../words/everyday.js';
+import { fever } from '../../words/fever.js';
+import { childIsBorn } from '../../words/stages.js';
+import { seemsWell } from '../../words/states.js';
+
+const unconscious = state({
+  en: `unconscious, unresponsive, non responsive, unrousable, lifeless, lost/losing/loses consciousness,
+    passed/blacked/passing/knocked out, knocked himself/herself/myself out, out cold, fainted, fainting,
+    collapsed, keeled over, lethargic, lethargy, listless, not/barely/semi conscious, came round/to after`,
+  de: `bewusstlos*, ohnmächtig, ohnmacht, leblos*, reglos, regungslos, apathisch*, lethargisch*,
+    teilnahmslos*, weggesackt, zusammengesackt, zusammengebrochen, zusammengeklappt, weggetreten,
+    kollabiert, bewusstsein verloren, nicht/kaum .. ansprechbar, sackt .. weg/zusammen, bin .. umgekippt`,
+});
+
+const floppy = state({
+  en: `floppy, floppier, limp, rag doll, ragdoll, like a doll, dead weight, no muscle/tone/strength,
+    like jelly, flops, slumped, just hang*/dangl*, wet noodle, boneless`,
+  de: `schlaff*, wie eine/ne *puppe, nasser sack/lappen, ohne/keine/kaum/null *spannung, labberig, wie gummi,
+    hängt/hängen .. nur/runter/schlapp/durch, keine kraft`,
+});
+
+const harmlessSlump = any(
+  belongings,
+  play,
+  words({
+    en: 'milk drunk, ears, pram, buggy, on the boob/breast, into bed, on the sofa, larynx, plug, discharge',
+    de: 'milchkoma, bauchdecke, bauch, beckenboden, brüste, haut',
+  }),
+);
+
+const waking = words({
+  en: 'wake, waken, woken, rouse, roused, stir, stirs, stirring, waking, wakes, stay/keep .. awake, come/coming round',
+  de: 'wach, *wecken, aufwachen, wacht, aufzuwecken, wachzukriegen, wachzubekommen, *weckbar, wachhalten, wachkriegen',
+});
+
+const sleepHabits = words({
+  en: `dont/not/didnt want/need/have/like to wake, not to wake, without waking, so .. wake, or not .. wake,
+    stopped/stops/longer waking, wake/waking/wakes .. at/in/during/until/till .. night/#/morning, dont wake,
+    i/im cant/barely/hardly/struggl* .. awake, i can barely/hardly .. awake,
+    husband/partner/dad/i doesnt/wont/dont/didnt wake, wake/waking .. sibling/brother/sister/toddler/neighbours`,
+  de: `nicht .. wecken will/möchte/soll/muss, will/möchte/soll/muss/lieber/oder .. nicht wecken, ohne .. wecken,
+    nachts nicht .. wach, wacht nachts nicht, nicht .. lange wach, ich .. kaum wach bleiben`,
+});
+
+const hardToWake = any(
+  followedBy(any(not, difficulty), waking, 3),
+  words({
+    en: `wont/cant/not/barely/hardly/doesnt .. open/opens/opening .. eyes, cant keep his/her eyes open,
+      takes/took ages/forever to wake/rouse, nothing wakes/rouses`,
+    de: `wacht .. nicht/kaum .. auf, macht/öffnet/kriegt/bekommt .. augen .. nicht/kaum,
+      augen nicht/kaum .. auf/offen/aufhalten, kommt .. nicht zu sich, dämmert .. weg`,
+  }),
+);
+
+const responding = words({
+  en: `respond*, response, responsive, react*, recognis*, recogniz*, with it, know who/me, flinch*`,
+  de: 'reagiert, reagieren, reaktion, erkennt, bei sich, regt/rührt sich',
+});
+const respondingToOtherThings = words({
+  en: 'name, sleep training, cream, allergic, egg, peanut*, dairy, jabs, vaccin*, told no, say no, food*',
+  de: 'namen, nein, creme, salbe, allergisch*, ei, erdnuss*, *impfung, verbote',
+});
+
+const absent = state({
+  en: `vacant*, glazed, glassy, blank, blankly, dazed, out of it, spaced out, star*/look* .. through me/us,
+    just lies/lying/laying/lays there, not there, in and out of, disorient*, delirious`,
+  de: `abwesend, glasig*, leerer/leeren/starrer/starren blick, ins leere, durch mich/uns *durch, neben sich,
+    liegt nur .. da/rum, nicht .. richtig/ganz da, verwirrt, desorientiert`,
+});
+
+const fit = state({
+  en: `seizure*, seizing, convuls*, epileptic, is/hes/shes/was/started/still/keeps fitting,
+    had/having/has/have/was/like a/another fit, kind/sort of fit, febrile fit, infantile spasms,
+    foam*/froth* at/from .. mouth`,
+  de: `*krampfanf*, fieberkr*, krampft, krampfte, gekrampft, epileptisch*, einen/ein/art anfall, affektkrampf,
+    schaum vor/vorm/am/aus, bns, blitz nick`,
+});
+const otherFits = words({
+  en: 'fit of, fitting in/into/the/his/her, fit when/if/every/whenever/over/about',
+  de: 'anfall von, bauch/wade/bein krampft',
+});
+
+const jerking = state({
+  en: 'jerk*, twitch*, spasm*, shaking, shakes, shook, jolt*, judder*, trembl*, shudder*, flicker*',
+  de: 'zuck, zuckt, zucken, zuckte, zuckten, gezuckt, *zuckung*, zitter*, gezittert, ruckartig*, krampfen',
+});
+const stiff = state({
+  en: 'stiff, stiffen*, rigid, like a board/plank, locked, clenched, tensed',
+  de: 'steif, steife, steifen, steifer, stocksteif, versteift, starr, verkrampft*, wie ein brett, überstreckt',
+});
+const rhythmic = state({
+  en: 'rhythm*, in clusters/runs/batches, clusters of, in a row, uncontrollabl*, one side, whole body, all over, violently',
+  de: 'rhythm*, im takt, in serie*, hintereinander, unkontrolliert*, einseitig, ganzen/ganzer/ganze körper',
+});
+const eyesAstray = within(
+  4,
+  body.eyes,
+  state({
+    en: 'roll*, fixed, stuck to/on, flicker*, deviat*, to one/the side, went back, darting, staring',
+    de: 'verdreh*, rollen, rollt, gerollt, weggedreht, weggerollt, starr*, nach oben/hinten, zur seite',
+  }),
+);
+const drifting = words({
+  en: 'fall*/drift*/drop*/nod* asleep/off, in his/her sleep, dream*, milk drunk, startle*',
+  de: 'einschlafen, einschläft, im schlaf, träum*, moro*',
+});
+const goes = words({ en: 'went, gone, suddenly', de: 'wurde, geworden, plötzlich' });
+
+const softSpot = words({
+  en: 'fontanel*, soft spot/bit/part/patch, softspot, top of .. head',
+  de: '*fontanelle*, weiche/weichen stelle, oben am/auf .. kopf',
+});
+const bulging = state({
+  en: 'bulg*, swollen, swelling, raised, tense, tight, dome*, puff*, protrud*, stick*/pok*/push*/pop*/stand* .. out/up, hard',
+  de: '*gewölbt*, wölbt, *wölbung, gespannt*, prall*, *geschwollen, steht/tritt .. vor/hervor/raus/heraus/hoch, *beult, hart',
+});
+const sunken = state({
+  en: 'sunk*, sink*, caved, dipped, dips, dipping, dip, dent*, hollow, depressed, concave, gone in, indent*',
+  de: 'eingefallen*, eingesunken*, *delle, eingedellt, kuhle, mulde, vertieft, nach innen',
+});
+
+const light = words({ en: 'light, lights', de: 'licht, helligkeit' });
+const shunning = state({
+  en: 'hurts, cant stand/bear, hates, scream*, cries, away from, flinch*, sensitive, hiding, bother*',
+  de: 'weh, *trägt, schreit, weint, empfindlich, stört, weg',
+});
+
+const cry = words({
+  en: 'cry, cries, crying, cried, scream*, shriek*, wail*, moan*, whimper*',
+  de: 'schrei, schreit, schreien, geschrien, geschrei, weint, weinen, geweint, *brüll*, *wimmer*, kreischt, jammert',
+});
+const oddPitch = state({
+  en: `high pitch*, highpitched, shrill, piercing, weak*, feeble, faint, thin, like a cat/kitten, cat like,
+    barely, never heard, not his/her normal/usual, unlike, nothing like, really/very/so high`,
+  de: 'schrill*, hoch, hohe*, spitz*, gellend*, schwach*, kraftlos*, nur noch, wie eine katze, noch nie',
+});
+const inconsolable = state({
+  en: 'inconsolabl*, cant/wont be consoled/comforted, nothing .. calms/settles/soothes/consoles, in agony',
+  de: 'untröstlich, unstillbar*, nicht/nichts .. beruhigen/trösten/beruhigt, am spieß',
+});
+const forHours = any(
+  measure('hours', (hours) => hours >= 2),
+  words({ en: 'for hours, all day/night', de: 'stundenlang, seit stunden' }),
+);
+const habit = words({
+  en: 'every/each/most evening*/night*, evenings, colic*, witching, car seat, car, bedtime',
+  de: 'jeden abend, abends, *kolik*, schreistunde*, autositz, auto',
+});
+
+export const alertnessSigns = [
+  {
+    sign: 'fit',
+    help: 'ambulance',
+    anyone: true,
+    when: [
+      unless(unless(fit, otherFits, 0), longAgo),
+      unless(
+        near(jerking, any(rhythmic, stiff, absent, unending, measure('minutes'))),
+        any(play, belongings),
+        3,
+      ),
+      together(eyesAstray, any(jerking, stiff, absent, fever, floppy)),
+      without(eyesAstray, drifting, seemsWell),
+      without(
+        ofChild(close(jerking, any(body.limbs, body.face, body.skin))),
+        drifting,
+        seemsWell,
+        play,
+        belongings,
+      ),
+      together(jerking, fever),
+      unless(close(stiff, goes), any(play, belongings)),
+      near(stiff, absent),
+    ],
+  },
+  {
+    sign: 'unresponsive',
+    help: 'ambulance',
+    anyone: true,
+    when: [
+      unless(unless(unconscious, harmlessSlump, 2), longAgo),
+      only(
+        childIsBorn,
+        unless(floppy, harmlessSlump, 3),
+        unless(hardToWake, sleepHabits, 0),
+        unless(
+          close(responding, any(not, words({ en: 'no, less, zero' }))),
+          respondingToOtherThings,
+          5,
+        ),
+        without(ofChild(absent), seemsWell),
+        words({
+          en: 'hes/shes/is/and not moving at/or/and, he/she/baby isnt moving',
+          de: 'bewegt sich .. nicht mehr',
+        }),
+      ),
+    ],
+  },
+  { sign: 'bulgingSoftSpot', help: 'ambulance', when: [near(softSpot, bulging)] },
+  { sign: 'sunkenSoftSpot', help: 'urgent', when: [near(softSpot, sunken)] },
+  {
+    sign: 'stiffNeck',
+    help: 'ambulance',
+    when: [
+      ofChild(close(body.neck, stiff)),
+      together(close(body.neck, stiff), fever),
+      state({
+        en: 'cant/wont .. bend/move/turn .. neck, think*/could/might/is .. meningitis/sepsis, photophobi*',
+        de: `nackensteif*, genickstarre, lichtscheu, kopf .. nicht .. beugen, verdacht auf meningitis/sepsis,
+          hirnhautentzündung, blutvergiftung`,
+      }),
+      together(
+        fever,
+        any(near(light, shunning), near(body.neck, shunning), words({ de: 'lichtempfindlich' })),
+      ),
+    ],
+  },
+  {
+    sign: 'abnormalCry',
+    help: 'ambulance',
+    when: [
+      only(
+        childIsBorn,
+        without(ofChild(within(4, cry, oddPitch)), seemsWell, play),
+        without(ofChild(close(cry, unusual)), seemsWell, play, words({ en: 'different cries' })),
+        without(
+          ofChild(
+            near(
+              any(cry, inconsolable),
+              forHours,
+              any(unending, inconsolable, words({ en: 'straight, solid', de: 'am stück' })),
+            ),
+          ),
+          habit,
+        ),
+      ),
+    ],
+  },
+  {
+    sign: 'weakness',
+    help: 'ambulance',
+    anyone: true,
+    when: [
+      close(
+        any(body.face, body.lips),
+        state({ en: 'droop*, lopsided, dropped on, numb', de: 'hängt, hängend*, schief, taub' }),
+      ),
+      state({
+        en: `paralys*, paralyz*, slurr*, having a stroke, one pupil, pupils .. different/unequal/uneven,
+          cant .. words out, weak*/numb* on/down one side, side .. numb/weak`,
+        de: 'gelähmt, lähmung*, verwaschen*, lallt, lalle, schlaganfall, eine pupille, pupillen .. unterschiedlich/ungleich, sprachstörung*',
+      }),
+      ofChild(
+        near(
+          words({
+            en: 'cant/wont stand/walk/sit, stagger*',
+            de: 'nicht mehr stehen/laufen/sitzen, torkelt, taumelt',
+          }),
+          any(sudden, close(today, fever)),
+        ),
+      ),
+    ],
+  },
+];

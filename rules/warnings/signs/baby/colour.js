@@ -1,0 +1,138 @@
+import {
+  any,
+  close,
+  followedBy,
+  near,
+  only,
+  state,
+  together,
+  unless,
+  within,
+  without,
+  words,
+} from '../../concepts.js';
+import * as body from '../../words/body.js';
+import { sudden, worsening } from '../../words/degree.js';
+import { belongings, colourfulFood, longAgo, meal } from '../../words/everyday.js';
+import { notFeeding, pale, seemsWell, sleepy, vomit } from '../../words/states.js';
+
+const blueOrGrey = state({
+  en: 'blue, bluish, blueish, bluey, purple, purplish, purply, grey, gray, greyish, grayish, dusky, lilac, slate',
+  de: `blau, blaue, blauen, blaues, blauer, bläulich*, lila, violett*, grau, graue, grauen, gräulich*,
+    blaugrau*, graublau*, dunkelblau*, blassgrau*`,
+});
+
+const alarmingColour = state({
+  en: `cyano*, ashen, white as a, deathly/ghostly/deadly pale/white, colour/color .. drained,
+    drained of, like a ghost/corpse`,
+  de: `zyano*, aschfahl, aschgrau, kreidebleich, kreideweiß, leichenblass, totenblass, käseweiß,
+    kalkweiß, wachsbleich, weiß wie .. wand/laken/kalk, blau angelaufen, läuft/lief .. blau an`,
+});
+
+const mottled = state({
+  en: 'mottl*, marbl*, lacy, lace pattern, corned beef',
+  de: 'marmor*, netzartig*',
+});
+
+const turning = words({
+  en: 'went, gone, going, goes, turn*, look, looks, looking, looked, hes, shes, he/she/baby is/was, tinge*',
+  de: 'wird, wurde, geworden, verfärbt, sieht, wirkt, er/sie/baby ist/war, ist/war er/sie',
+});
+
+const white = state({ en: 'white', de: 'weiß' });
+const very = words({
+  en: 'very, really, so, extremely, completely, totally, unusually, awfully, gone, went, turned',
+  de: 'ganz, sehr, total, extrem, richtig, auffällig, ungewöhnlich, so',
+});
+
+const colouredThings = any(
+  belongings,
+  body.stool,
+  body.nappy,
+  words({
+    en: `eye colour/color, blue/grey/gray eyes, eyes .. blue/grey/gray, hair, vein, veins, birthmark*, line,
+      strip, light, sofa, blanket, wall, walls, milk, fluff, out of the blue, blue spot/badge/cheese, stump,
+      cord, stretch marks, feel* .. blue, purple crying, grey area, under .. eyes, nipple*, scar`,
+    de: `augenfarbe, blaue/blauen/graue augen, augen .. blau, haare, ader, adern, *linie, *streifen, licht, sofa,
+      decke, milch, fussel*, mongolenfleck, nabel*, blauer/blauen/blaue fleck*, brustwarze*, narbe`,
+  }),
+);
+
+const yellow = state({
+  en: 'yellow, yellowish, yellowy, yellower, yellowing, yellowness, orange, golden, tanned',
+  de: 'gelb, gelbe, gelben, gelber, gelbes, gelblich*, quittegelb, quittengelb, knallgelb, orange, gelbfärbung, gelbstich',
+});
+const yellowThings = any(
+  belongings,
+  body.stool,
+  body.nappy,
+  body.urine,
+  meal,
+  vomit,
+  words({
+    en: `flake*, flaky, crust*, scale*, scaly, scalp, gunk*, goop*, goo, sticky, discharge, snot*, mucus, wax,
+      milk, colostrum, stain*, spots, pimples, heads, seedy, juice, bruise, lochia, cord, teeth, book`,
+    de: `*schuppe*, *kruste*, kopfhaut, verklebt*, sekret, schleim, rotz, ausfluss, *milch, kolostrum, fleck*,
+      pickel*, *heft, wochenfluss, nabel*, zähne, ohrenschmalz, belag`,
+  }),
+);
+
+const jaundice = unless(
+  any(
+    state({ en: 'jaundice*, bilirubin', de: '*gelbsucht, *ikterus, bilirubin*' }),
+    unless(within(5, yellow, any(body.anyPart, turning)), yellowThings, 2),
+  ),
+  any(
+    longAgo,
+    state({
+      en: 'cleared, faded, fading, has/is/all/nearly/completely gone, improving, getting better, less yellow, had .. jaundice',
+      de: 'abgeklungen, verschwunden, ist weg/vorbei, wird besser/weniger, geht zurück, hatte .. *gelbsucht',
+    }),
+  ),
+  0,
+);
+
+const deepening = any(
+  worsening,
+  body.limbs,
+  body.handsOrFeet,
+  body.belly,
+  words({
+    en: 'yellower, more/very/really/deep/bright/so yellow/jaundiced, orange, deeper, darker, spread',
+    de: 'gelber, quittegelb, quittengelb, knallgelb, orange, richtig/ganz/sehr/total gelb, intensiver',
+  }),
+);
+
+// Jaundice is common from the second day to the end of the second week.
+const outsideUsualDays = ({ ageDays }) => ageDays === null || ageDays <= 1 || ageDays >= 14;
+
+export const colourSigns = [
+  {
+    sign: 'skinColour',
+    help: 'ambulance',
+    anyone: true,
+    when: [
+      alarmingColour,
+      unless(
+        within(6, unless(blueOrGrey, colouredThings, 1), any(body.lips, body.face, body.skin)),
+        colourfulFood,
+        12,
+      ),
+      unless(unless(close(blueOrGrey, turning), colouredThings, 2), colourfulFood, 12),
+      without(near(mottled, any(body.anyPart, turning)), seemsWell),
+      without(unless(within(2, pale, any(very, sudden)), colouredThings, 3), seemsWell),
+      unless(followedBy(very, white, 0), any(colouredThings, body.lips, words({ en: 'noise' })), 3),
+    ],
+  },
+  {
+    sign: 'jaundiceAndUnwell',
+    help: 'ambulance',
+    when: [together(jaundice, any(sleepy, notFeeding, state({ en: 'sleepy', de: 'müde' })))],
+  },
+  {
+    sign: 'jaundice',
+    help: 'urgent',
+    anyone: true,
+    when: [only(outsideUsualDays, jaundice), within(10, jaundice, deepening)],
+  },
+];

@@ -1,0 +1,352 @@
+import {
+  any,
+  close,
+  followedBy,
+  measure,
+  near,
+  ofChild,
+  only,
+  state,
+  together,
+  unless,
+  within,
+  without,
+  words,
+} from '../../concepts.js';
+import * as body from '../../words/body.js';
+import { hoursOrMore, not, repeated, today, unending } from '../../words/degree.js';
+import { colourfulFood, meal } from '../../words/everyday.js';
+import { fever } from '../../words/fever.js';
+import { childIsBorn, underOneMonth, underThreeMonths } from '../../words/stages.js';
+import {
+  blood,
+  diarrhoea,
+  notFeeding,
+  red,
+  seemsWell,
+  sleepy,
+  swollen,
+  vomit,
+} from '../../words/states.js';
+
+const broughtUp = any(
+  vomit,
+  words({
+    en: 'sick, spit*, spat, posset*, came up',
+    de: '*spuckt, spucken, spucke, spucktuch, kam .. hoch/raus',
+  }),
+);
+const green = state({
+  en: 'green, greenish, greeny, bile, bilious, like .. spinach/grass/pesto, colour/color of .. spinach/grass/pesto/peas',
+  de: '*grün, grüne*, grünlich*, grasgrün*, dunkelgrün*, giftgrün*, galle, gallig*, wie spinat/gras/pesto',
+});
+const oldBlood = state({
+  en: 'coffee ground*/granules, ground coffee, like coffee, black, dark brown',
+  de: 'kaffeesatz*, schwarz, schwarze*, dunkelbraun*, schwarzbraun*',
+});
+const ateSomethingGreen = close(
+  meal,
+  words({ en: 'ate, had, after, eating, tried', de: 'nach, gegessen, gab' }),
+);
+
+const forceful = state({
+  en: 'projectile, forceful*, across the room, fountain, shoot*, shot, hits/hit the wall, exorcist, like a hose/jet',
+  de: 'schwall*, im strahl, hohen/hohem bogen, fontäne*, schießt',
+});
+const everything = words({
+  en: 'everything, anything, nothing, every/each .. feed/bottle/sip, all .. feeds/fluids/drinks, at all, or, nor, even water',
+  de: 'alles, nichts, nix, jede/jeder/jedem/jeden .. *mahlzeit/flasche/stillen/schluck, gar/überhaupt nicht, weder, komplett',
+});
+export const keepsNothingDown = words({
+  en: `cant/not/cannot/hasnt/havent/wont/isnt/unable/couldnt .. keep/keeping/kept .. down, nothing .. stay* down,
+    keeps/keeping/kept nothing down, wont stay down, even water comes`,
+  de: `behält/behalte .. nichts/nix/keinen/keine, nichts/nix .. behalten, nichts/nix .. bei sich/mir,
+    bleibt .. nichts/nix .. drin*, nichts/nix bleibt .. drin*, nicht mal wasser, kommt .. alles wieder`,
+});
+
+const inNappy = any(
+  body.stool,
+  body.nappy,
+  words({ en: 'from .. bottom/bum', de: 'aus dem po/after' }),
+);
+const likeJam = state({
+  en: 'jam, jelly, redcurrant, currant, maroon',
+  de: '*gelee*, *marmelade*',
+});
+const soreBottom = words({
+  en: 'rash, bum, bottom, skin, sore, cheeks, face, goes/going/turns/gets .. red, marks, area, cream, book, strain*',
+  de: 'po, popo, wund*, haut, *ausschlag, kopf, gesicht, wird/läuft .. rot/knallrot, abdrücke, drückt, backen, wangen',
+});
+const chalky = state({
+  en: 'white, whitish, pale, chalk*, clay, putty, grey, gray, greyish, cream coloured/colour, creamy, beige, colourless, no colour, ivory',
+  de: `weiß, weiße*, weißlich*, *entfärbt*, farblos*, lehm*, kalk*, kitt*, kreide*, grau, graue*, hellgrau*, grauweiß*,
+    beige, hellbeige, tonfarben, cremefarben, ganz/sehr/fast/extrem hell*, blass*, keine/ohne farbe`,
+});
+const otherWhiteThings = words({
+  en: 'bits, seeds, seedy, curds, lumps, specks, noise, vest, clothes, tongue, nappy cream',
+  de: 'ich weiß, weiß nicht/ich/jemand, körnchen, klümpchen, flocken, stückchen, rauschen, body, creme',
+});
+const tarry = state({ en: 'black, tar, tarry', de: 'schwarz, schwarze*, pechschwarz*, teer*' });
+const darkeningFood = any(colourfulFood, meal, words({ en: 'iron', de: 'eisen*' }));
+const pastMeconium = ({ ageDays }) => ageDays === null || ageDays > 5;
+const dark = state({
+  en: 'dark, brown, like tea/cola',
+  de: 'dunkel, dunkler, dunklen, dunkelgelb*, dunkelbraun*, braun*, bierbraun',
+});
+
+const wet = any(
+  body.urine,
+  words({ en: 'wet, wets, wetting', de: 'nass, nasse, nassen, nasses, feuchte, pipiwindel*' }),
+);
+const noUrine = any(
+  followedBy(
+    any(
+      not,
+      words({ en: 'no, without, zero, fewer, less, last', de: 'ohne, letzte, zuletzt, weniger' }),
+    ),
+    wet,
+    3,
+  ),
+  close(
+    body.nappy,
+    state({ en: 'dry, empty, nothing in', de: '*trocken*, leer, nichts/nix in/drin' }),
+  ),
+  near(
+    body.nappy,
+    words({
+      en: 'still/bone/completely dry',
+      de: 'noch/komplett/ganz trocken, staubtrocken, knochentrocken',
+    }),
+  ),
+  words({
+    en: 'only/just .. 1/one/2/two .. wet/wee/wees/damp',
+    de: 'nur/erst .. 1/eine/2/zwei .. nasse/feuchte',
+  }),
+  near(body.nappy, words({ de: 'trocken' }), words({ de: 'seit' })),
+);
+const pottyTraining = words({
+  en: 'potty, toilet, leak*',
+  de: 'töpfchen, toilette, klo, trocken werden',
+});
+const dry = state({
+  en: 'dry, parched, cracked, sticky, tacky',
+  de: 'trocken*, rissig*, aufgesprungen*, klebrig*',
+});
+const noTears = words({ en: 'no/without .. tears', de: 'keine/ohne/kaum tränen' });
+const ill = any(vomit, diarrhoea, fever, notFeeding, sleepy, noUrine);
+
+const feedsOtherwise = words({
+  en: `cup, beaker, sippy, straw, cows milk, back at/to work, nursery, childminder, from .. dad/partner/husband,
+    one side/breast, left/right side/breast/boob, wean*, at night, night feed*, slept/sleeps through, i havent/dont/didnt`,
+  de: `becher, *lernbecher, strohhalm, kuhmilch, kita, krippe, vom papa, eine/linke/rechte seite/brust,
+    abstill*, abgestillt, nachts, durchgeschlafen, tee, alkohol, kaffee`,
+});
+const severalFeeds = words({
+  en: `#/two/three/four/five/six/several/few feeds/bottles, in a row, all .. feeds, every feed,
+    third/fourth/fifth feed/bottle`,
+  de: '#/zwei/drei/vier/fünf/mehrere/dritte/vierte/jede *mahlzeit*/flasche*, hintereinander, in folge',
+});
+const notEating = followedBy(
+  not,
+  words({ en: 'eat, eaten, eating, taken/take/taking/had anything' }),
+  1,
+);
+
+const drawingLegsUp = words({
+  en: 'pull*/draw* .. knees/legs .. up, pull*/draw* up .. knees/legs',
+  de: 'zieht .. beine/beinchen/knie .. an, angezogenen beinen',
+});
+
+export const digestionSigns = [
+  {
+    sign: 'greenOrBloodyVomit',
+    help: 'ambulance',
+    anyone: true,
+    when: [
+      unless(
+        within(
+          10,
+          broughtUp,
+          unless(green, any(body.stool, words({ en: 'snot*', de: 'rotz, schnupfen, *brei' })), 2),
+        ),
+        ateSomethingGreen,
+      ),
+      near(broughtUp, any(blood, unless(oldBlood, body.stool, 2))),
+      unless(within(4, broughtUp, unless(red, soreBottom, 2)), any(colourfulFood, meal)),
+      state({ en: 'like coffee grounds', de: 'kaffeesatz*, bluterbrechen' }),
+    ],
+  },
+  {
+    sign: 'noUrine',
+    help: 'ambulance',
+    anyone: true,
+    when: [
+      unless(
+        within(
+          10,
+          noUrine,
+          any(
+            measure('hours', (hours) => hours >= 12),
+            words({ en: 'since yesterday, since last night', de: 'seit gestern' }),
+          ),
+        ),
+        pottyTraining,
+      ),
+    ],
+  },
+  {
+    sign: 'repeatedVomiting',
+    help: 'urgent',
+    anyone: true,
+    when: [
+      keepsNothingDown,
+      only(underThreeMonths, without(near(broughtUp, forceful), seemsWell)),
+      together(
+        near(broughtUp, forceful),
+        any(
+          everything,
+          repeated,
+          measure('times', (times) => times > 1),
+        ),
+      ),
+      without(
+        ofChild(
+          close(
+            vomit,
+            any(
+              unending,
+              hoursOrMore(8),
+              measure('times', (times) => times >= 5),
+              words({ en: 'everything', de: 'alles' }),
+            ),
+          ),
+        ),
+        seemsWell,
+      ),
+    ],
+  },
+  {
+    sign: 'bloodInStool',
+    help: 'urgent',
+    when: [
+      ofChild(near(inNappy, blood)),
+      unless(near(inNappy, likeJam), colourfulFood, 0),
+      without(within(5, inNappy, unless(red, soreBottom, 3)), colourfulFood, meal),
+      only(pastMeconium, without(within(5, inNappy, tarry), darkeningFood)),
+    ],
+  },
+  {
+    sign: 'paleStool',
+    help: 'urgent',
+    when: [
+      near(body.stool, unless(chalky, otherWhiteThings, 1)),
+      close(body.nappy, unless(chalky, otherWhiteThings, 1)),
+      only(underThreeMonths, ofChild(within(4, body.urine, dark))),
+    ],
+  },
+  {
+    sign: 'dehydration',
+    help: 'urgent',
+    when: [
+      unless(
+        within(
+          10,
+          noUrine,
+          any(
+            hoursOrMore(8),
+            measure('days', (days) => days <= 3),
+          ),
+        ),
+        pottyTraining,
+      ),
+      without(near(noUrine, today), seemsWell, pottyTraining),
+      within(
+        4,
+        body.eyes,
+        state({ en: 'sunk*, hollow*', de: 'eingefallen*, eingesunken*, tief, tiefliegend*' }),
+      ),
+      together(any(noTears, close(body.lips, dry)), ill),
+      together(noTears, close(body.lips, dry)),
+      without(
+        state({
+          en: 'is/hes/shes/seems/looks/be/getting .. dehydrated',
+          de: 'dehydriert, ausgetrocknet, trocknet aus',
+        }),
+        seemsWell,
+      ),
+      words({
+        en: 'skin stays/tents, pinch* .. skin',
+        de: 'hautfalte* bleib*, stehende hautfalte*',
+      }),
+    ],
+  },
+  {
+    sign: 'notFeeding',
+    help: 'urgent',
+    when: [
+      only(
+        underOneMonth,
+        without(
+          ofChild(
+            close(
+              any(notFeeding, notEating),
+              any(
+                today,
+                everything,
+                words({
+                  en: 'wont, refus*, stopped, isnt, not feeding',
+                  de: 'trinkt, verweigert, will',
+                }),
+              ),
+            ),
+          ),
+          seemsWell,
+          feedsOtherwise,
+        ),
+      ),
+      only(
+        childIsBorn,
+        without(near(notFeeding, any(hoursOrMore(8), severalFeeds)), seemsWell, feedsOtherwise),
+        without(within(2, notFeeding, everything), seemsWell, feedsOtherwise),
+      ),
+      only(
+        underThreeMonths,
+        without(
+          near(any(notFeeding, notEating), any(hoursOrMore(6), today)),
+          seemsWell,
+          feedsOtherwise,
+        ),
+      ),
+      near(
+        words({
+          en: 'last .. feed/fed/drink/drank/bottle',
+          de: 'zuletzt/letzte .. getrunken/*mahlzeit/gestillt',
+        }),
+        measure('hours', (hours) => hours >= 8),
+      ),
+    ],
+  },
+  {
+    sign: 'bellyPain',
+    help: 'urgent',
+    when: [
+      ofChild(
+        together(
+          close(
+            body.belly,
+            any(
+              swollen,
+              state({ en: 'hard, distended, like a drum', de: 'hart*, prall*, aufgetrieben*' }),
+            ),
+          ),
+          vomit,
+        ),
+      ),
+      together(drawingLegsUp, any(vomit, sleepy)),
+      near(
+        words({ en: 'groin, testic*, scrotum, balls', de: 'leiste, hoden*' }),
+        any(swollen, state({ en: 'lump, bulge, purple, blue', de: 'beule, knubbel, blau, lila' })),
+      ),
+    ],
+  },
+];

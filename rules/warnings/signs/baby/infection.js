@@ -1,0 +1,185 @@
+import {
+  any,
+  close,
+  followedBy,
+  measure,
+  near,
+  ofChild,
+  only,
+  state,
+  together,
+  unless,
+  within,
+  without,
+  words,
+} from '../../concepts.js';
+import { judgeTemperature } from '../../temperature.js';
+import * as body from '../../words/body.js';
+import { not, worsening } from '../../words/degree.js';
+import { belongings, longAgo } from '../../words/everyday.js';
+import {
+  bodyTemperature,
+  fever,
+  feverMeasured,
+  feverNamed,
+  normalTemperature,
+} from '../../words/fever.js';
+import { childIsBorn, underSixMonths, underThreeMonths } from '../../words/stages.js';
+import { foul, hot, red, seemsWell, shivering, swollen } from '../../words/states.js';
+
+const judgedAs = (sign, help) =>
+  ofChild(
+    bodyTemperature((temperatureC, { ageDays }) => {
+      const verdict = judgeTemperature({ temperatureC, ageDays });
+      return verdict?.sign === sign && verdict.help === help;
+    }),
+  );
+
+const feels = words({
+  en: 'feels, felt, feeling, to touch, to the touch, hes, shes, he/she/baby is, forehead',
+  de: 'fühlt, anfühlt, er/sie/baby ist, ist er/sie, stirn',
+});
+const askingAboutClothes = words({
+  en: 'if/whether .. hot/cold, too hot/cold, tog, weather, heatwave, outside, a/his/her/this cold, of cold',
+  de: 'ob .. heiß/kalt, zu heiß/kalt, tog, wetter, draußen',
+});
+
+const high = state({
+  en: 'high, very/really hot, burning up, raging, soaring, climbing',
+  de: 'hoch, hohes, hohem, hohe, glüht, steigt',
+});
+const notComingDown = words({
+  en: 'wont/not/isnt/doesnt/cant/hasnt .. down/budge/break/budging/dropping',
+  de: 'geht/sinkt .. nicht, nicht .. runter/senken',
+});
+const fiveDays = any(
+  unless(
+    measure('days', (days) => days >= 5 && days <= 21),
+    words({ en: 'old, ago, jabs, after, vaccin*', de: 'alt, vor, nach' }),
+    1,
+  ),
+  words({
+    en: 'day 5/6/7/8/five/six/seven, 5/6/7 th day, for/over/nearly/almost a week, all week, since last week',
+    de: 'tag 5/6/7/8/fünf/sechs/sieben, seit letzter woche, ganze woche',
+  }),
+);
+
+const cold = state({
+  en: 'cold, freezing, icy, like ice, frozen, chilled',
+  de: 'kalt, kalte, kalter, kalten, eiskalt*, kühl, ausgekühlt',
+});
+const trunk = any(body.chest, body.belly, body.skin, body.neck, words({ de: 'brust' }));
+
+export const rash = state({
+  en: `rash, rashes, spot, spots, dot, dots, marks, blotch*, speck*, pinprick*, pin prick*, patches,
+    freckle*, bruises`,
+  de: '*ausschlag, fleck, *flecken, fleckchen, *punkte, *pünktchen, punkten, stippchen, sprenkel',
+});
+const pressing = words({
+  en: 'press*, push*, glass, tumbler, stretch the',
+  de: '*drück*, druck, glas, *glas, glastest',
+});
+const fading = words({
+  en: 'fade*, fading, blanch*, disappear*, vanish*, go/going/goes away/white/pale, change*, lighten',
+  de: '*blass*, verschwind*, weg, wegdrück*, weggeh*, heller',
+});
+const staying = words({
+  en: 'stay*, still see/there/visible/show*/red, remain*, show* through, fail*',
+  de: 'bleib*, blieb*, sichtbar, trotzdem, noch da, noch zu sehen, immer noch',
+});
+const bloodColoured = state({
+  en: `purple, purplish, dark/deep/blood red, like .. bruis*, bruise like, pinprick*, pin prick*, blood spots,
+    like .. biro/pen/ink, wine, maroon, black`,
+  de: `lila*, violett*, dunkelrot*, blutrot*, blaurot*, weinrot*, purpur*, stecknadel*, nadelstich*,
+    wie .. blutergüsse/bluterguss/flohstiche, wie .. blaue flecken`,
+});
+const lifelongMarks = words({
+  en: 'birthmark*, stretch marks, since birth, born with, mongolian, stain*',
+  de: 'muttermal, storchenbiss, seit .. geburt, dehnungsstreifen, mongolenfleck',
+});
+
+const navel = words({
+  en: 'cord, stump, belly/tummy button, bellybutton, navel, umbilic*',
+  de: '*nabel, nabelstumpf, nabelrest, nabelschnurrest',
+});
+const pus = state({ en: 'pus, infected, oozing', de: 'eiter*, eitrig*, vereitert' });
+
+export const infectionSigns = [
+  {
+    sign: 'youngBabyFever',
+    help: 'ambulance',
+    when: [
+      judgedAs('youngBabyFever', 'ambulance'),
+      only(
+        underThreeMonths,
+        without(unless(ofChild(feverNamed), longAgo), normalTemperature),
+        without(unless(ofChild(close(hot, feels)), askingAboutClothes, 3), normalTemperature),
+      ),
+    ],
+  },
+  {
+    sign: 'fever',
+    help: 'urgent',
+    when: [
+      judgedAs('fever', 'urgent'),
+      only(
+        underSixMonths,
+        without(ofChild(close(feverNamed, high)), feverMeasured, normalTemperature),
+      ),
+      without(near(fever, notComingDown), seemsWell),
+      near(fever, fiveDays),
+      ofChild(together(fever, shivering)),
+    ],
+  },
+  {
+    sign: 'lowTemperature',
+    help: 'ambulance',
+    when: [
+      judgedAs('lowTemperature', 'ambulance'),
+      state({
+        en: 'hypotherm*, cant/wont/not/isnt .. warm/warming .. up, cant get him/her warm',
+        de: 'unterkühl*, untertemperatur, wird/kriege/bekomme/krieg .. nicht .. warm',
+      }),
+      only(
+        childIsBorn,
+        without(
+          unless(
+            ofChild(close(cold, any(trunk, feels))),
+            any(askingAboutClothes, body.handsOrFeet, belongings),
+            2,
+          ),
+          normalTemperature,
+          seemsWell,
+        ),
+      ),
+    ],
+  },
+  { sign: 'lowTemperature', help: 'urgent', when: [judgedAs('lowTemperature', 'urgent')] },
+  {
+    sign: 'nonFadingRash',
+    help: 'ambulance',
+    when: [
+      state({
+        en: 'non blanch*/fading, nonblanch*, petechia*, purpur*, bleeding/blood under .. skin, fail* .. glass test',
+        de: 'petechie*, *einblutung*, nicht wegdrückbar*, blut* unter der haut',
+      }),
+      together(close(fading, not), pressing),
+      followedBy(not, words({ en: 'fade, fading, blanch*' }), 1),
+      together(within(10, staying, pressing), rash),
+      unless(
+        within(4, rash, bloodColoured),
+        any(lifelongMarks, belongings, body.stool, body.nappy),
+        4,
+      ),
+      together(near(rash, worsening), fever),
+    ],
+  },
+  {
+    sign: 'infectedNavel',
+    help: 'urgent',
+    when: [
+      together(near(navel, any(pus, foul)), any(red, swollen, hot)),
+      near(navel, red, any(worsening, swollen, hot)),
+    ],
+  },
+];

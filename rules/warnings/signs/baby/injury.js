@@ -1,0 +1,274 @@
+import {
+  any,
+  close,
+  followedBy,
+  measure,
+  near,
+  ofChild,
+  only,
+  state,
+  together,
+  unless,
+  within,
+  without,
+  words,
+} from '../../concepts.js';
+import * as body from '../../words/body.js';
+import { much, unending } from '../../words/degree.js';
+import { belongings, longAgo, meal } from '../../words/everyday.js';
+import { childIsBorn, underOneYear, underSixMonths } from '../../words/stages.js';
+import { blood, pale, red, sleepy, vomit } from '../../words/states.js';
+
+const fallWord = state({
+  en: `fell, fallen, a/the/his/her fall, dropped, tumbled, tumble, toppled, tipped over/out/backwards, plunged,
+    rolled/slid/slipped/wriggled/flipped/launched/dived/flew/came/crawled/went/threw/jumped .. off,
+    rolled/slid/slipped/wriggled/flew/tipped .. out/from, went/rolled/bounced .. down, landed, faceplant*,
+    hit the .. floor/ground/tiles/pavement, found .. on the floor, thud`,
+  de: `gefallen, runtergefallen, heruntergefallen, rausgefallen, herausgefallen, hingefallen, umgefallen,
+    hinuntergefallen, fiel, *gestürzt, stürzte, sturz, *sturz, *geplumpst, *gepurzelt, *gekullert, runtergerollt,
+    vom/von .. gerollt/gerutscht, aus .. gerutscht/geglitten, runtergerutscht, rausgerutscht, fallen gelassen,
+    hab/habe/hat .. fallen lassen, *geknallt, *gekracht, umgekippt, gelandet, aufgeschlagen, runtergeflogen`,
+});
+
+const otherFalls = words({
+  en: `fell/fallen .. asleep, fell/fallen pregnant/ill/behind/apart, fell/fallen in love, fell/fallen out with,
+    dropped .. nap/naps/feed/feeds/centile*/percentile*/weight/size, dropped off/to/from/below/by, dropped him/her off/at,
+    cord/stump/scab/hair/clip/clamp/plaster/nail/weight/supply/bump/temp/temperature/fever .. fell/fallen/dropped/came,
+    has/hes/shes dropped, came/slid/slipped/went .. off .. breast/boob/nipple/pill/food/milk/bottle, went down for/at/to/well,
+    tumble dry*, plane/flight/we landed`,
+  de: `gut/sehr gefallen, einen gefallen, schwer/leicht gefallen, ins bett gefallen, groschen .. gefallen,
+    *perzentile/*kurve/gewicht/fieber/temperatur/nabel* .. gefallen/gerutscht, fiel .. auf dass, fiel mir`,
+});
+
+export const fall = unless(unless(fallWord, otherFalls, 0), longAgo);
+const thingFalls = any(
+  followedBy(belongings, fall, 1),
+  followedBy(words({ en: 'dropped' }), belongings, 1),
+  followedBy(belongings, words({ de: 'ist, sind, auf, in, ins' }), 0),
+);
+const childFalls = unless(fall, thingFalls, 3);
+
+const highPlace = any(
+  measure('centimetres', (height) => height >= 75),
+  words({
+    en: `changing table/unit/station, changer, table, counter*, worktop, kitchen side/island, highchair, high chair,
+      stairs, staircase, steps, flight, window, windowsill, balcony, bunk, trolley, cart, shoulders, my/his/our/dads arms,
+      climbing frame, slide, wall, ladder, drawers, dresser, cot, crib, sling, carrier, trampoline, bike,
+      dropped him/her/baby, dropped the/my baby`,
+    de: `wickel*, *tisch, *kommode, arbeitsplatte, *theke, küchenzeile, hochstuhl, *treppe, *treppen, *stufen, *fenster, fensterbank,
+      balkon, hochbett, einkaufswagen, schultern, vom/dem arm, klettergerüst, rutsche, mauer, leiter, gitterbett,
+      trage, tragetuch, trampolin, *fahrrad*, lernturm, ihn/sie/baby fallen`,
+  }),
+);
+const furniture = words({
+  en: `bed, sofa, couch, settee, chair, pram, buggy, pushchair, stroller, bouncer, seat, basket, lap, swing, floor,
+    ground, tiles, concrete, pavement, laminate, floorboards`,
+  de: `*bett, sofa, couch, stuhl, sessel, kinderwagen, buggy, *wippe, babyschale, maxi cosi, schoß, schaukel, *boden,
+    fliesen, beton, asphalt, parkett, laminat, runtergefallen, heruntergefallen`,
+});
+
+const knock = state({
+  en: `hit, banged, bumped, knocked, whacked, smacked, cracked, bashed, smashed, struck, bonked, clonked, slammed,
+    a/the bang/knock/blow/bump, head bump/injury, came down on, kicked`,
+  de: `*gestoßen, angeschlagen, *gehauen, geschlagen, *geprallt, *gedonnert, getroffen, schlag, stoß,
+    abbekommen, auf den kopf bekommen`,
+});
+const headKnock = unless(
+  any(
+    within(5, body.head, any(knock, fall)),
+    state({ en: 'concuss*', de: 'gehirnerschütterung, kopfverletzung' }),
+  ),
+  words({ en: 'my head, head circumference/control/down', de: 'meinen kopf' }),
+  0,
+);
+const bigLump = state({
+  en: 'egg, golf ball, boggy, squishy, spongy, dent, big/huge/massive/large/soft .. lump/bump/swelling',
+  de: 'riesenbeule, riesige/große/dicke/weiche beule/schwellung, delle, hühnerei*, teigig*, platzwunde',
+});
+const clearFluid = words({
+  en: 'clear/watery fluid/liquid/stuff, fluid, liquid',
+  de: 'flüssigkeit, klares, wässrig*',
+});
+const unsteady = state({
+  en: 'wobbly, unsteady, confused, dazed, sleepy, quiet, not himself/herself/right, acting .. strange*/weird*/odd*, didnt cry',
+  de: 'torkelt, taumelt, wackelig, verwirrt, müde, still, komisch, anders, nicht geweint/geschrien',
+});
+const afterEffects = any(
+  vomit,
+  sleepy,
+  pale,
+  bigLump,
+  unsteady,
+  near(body.earOrNose, any(clearFluid, blood)),
+);
+
+export const crash = state({
+  en: `car/road/traffic/bike accident/crash, crashed, a crash, collision, rear ended, drove/went/ran into .. us/me/back/car,
+    hit by a, run over, knocked down/over by, airbag* went, prang, shunt*`,
+  de: `autounfall, auffahrunfall, verkehrsunfall, fahrradunfall, unfall, angefahren, überfahren, aufgefahren,
+    draufgefahren, reingefahren`,
+});
+
+const baby = words({
+  en: 'him, her, baby, son, daughter, newborn, child, toddler, little one, month/week old',
+  de: 'ihn, sie, baby, kind, sohn, tochter, kleine, kleinen, säugling',
+});
+const shook = state({
+  en: 'shook, shaken, shaked, shaking, jolted, threw, thrown, slammed',
+  de: '*geschüttelt, schüttelte, *gerüttelt',
+});
+const shakenThings = any(
+  belongings,
+  body.head,
+  body.handsOrFeet,
+  body.limbs,
+  meal,
+  words({ en: 'up, milk, fist*, dinner, lunch, shower, party', de: 'milch, sich' }),
+);
+
+const burn = state({
+  en: 'burn, burns, burnt, burned, scald*, sunburn*',
+  de: 'verbrannt, verbrennung*, verbrüh*, brandblase*, brandwunde*, sonnenbrand',
+});
+const hotDrink = words({
+  en: 'tea, coffee, kettle, soup, boiling, hot/boiled water/oil/drink/fat/chocolate, saucepan, pan, mug, cuppa',
+  de: '*tee, *kaffee, teetasse, kaffeetasse, teekanne, wasserkocher, suppe, kochend*, heiße* wasser/öl/fett, topf, pfanne, nudelwasser',
+});
+const spilling = state({
+  en: 'spil*, pulled, tipped, knocked, splash*, poured, went/all over, grabbed',
+  de: '*schüttet, *gekippt, *gezogen, *gerissen, *gespritzt, *gelaufen, abbekommen, *gegossen, umgestoßen, *geschwappt',
+});
+const hotThing = words({
+  en: `oven, hob, stove, cooker, the/hot iron, straightener*, curling, radiator, fire, fireplace, burner, bbq,
+    barbecue, grill, candle, heater, exhaust, hot water bottle`,
+  de: '*ofen, *ofentür, *ofenscheibe, herd*, bügeleisen, glätteisen, lockenstab, heizung, heizkörper, kamin*, grill, kerze, feuer, wärmflasche',
+});
+const touching = state({
+  en: 'touched, grabbed, put .. hand/hands/palm, fell on/against/into, leant, leaned, pressed, caught',
+  de: '*gefasst, *gegriffen, *gelangt, berührt, *gepackt, *gepatscht, gegen',
+});
+const blistered = state({
+  en: 'blister*, peel*, raw, skin .. coming/came off/away',
+  de: 'blase, blasen, haut löst/pellt/schält, löst sich, haut geht ab',
+});
+
+const wound = state({
+  en: 'cut, gash, wound, split, sliced, laceration',
+  de: 'schnitt, *wunde, geschnitten, aufgeplatzt',
+});
+const deep = state({ en: 'deep, gaping, open, bone', de: 'tief*, klaff*, knochen' });
+const animal = words({
+  en: 'dog, cat, snake, adder, rat, fox',
+  de: '*hund, katze, kater, schlange, ratte',
+});
+
+export const injurySigns = [
+  {
+    sign: 'seriousFall',
+    help: 'ambulance',
+    when: [
+      only(
+        childIsBorn,
+        near(childFalls, highPlace),
+        together(any(headKnock, near(childFalls, furniture)), afterEffects),
+        within(12, childFalls, any(vomit, bigLump, sleepy)),
+        near(
+          fall,
+          words({
+            en: 'tv, television, wardrobe, bookcase, shelf, mirror',
+            de: 'fernseher, *schrank, *regal',
+          }),
+        ),
+        unless(crash, longAgo),
+      ),
+    ],
+  },
+  {
+    sign: 'headInjury',
+    help: 'urgent',
+    when: [only(underOneYear, headKnock, near(childFalls, furniture)), near(body.head, bigLump)],
+  },
+  {
+    sign: 'shaken',
+    help: 'ambulance',
+    when: [
+      unless(within(4, shook, baby), shakenThings, 1),
+      words({
+        en: 'gave/given him/her/baby .. shake, shook him, shook the/my/our baby, been/was shaken',
+        de: 'schütteltrauma, hab/habe ihn/sie .. geschüttelt',
+      }),
+    ],
+  },
+  {
+    sign: 'burn',
+    help: 'ambulance',
+    when: [
+      unless(
+        near(
+          burn,
+          any(
+            body.anyPart,
+            blistered,
+            hotDrink,
+            hotThing,
+            words({ en: 'himself, herself, got', de: 'sich' }),
+          ),
+        ),
+        meal,
+        1,
+      ),
+      state({
+        en: 'scalded, electric shock, electrocuted',
+        de: 'verbrüht, stromschlag, brandblase*',
+      }),
+      near(
+        hotDrink,
+        spilling,
+        any(
+          body.anyPart,
+          blistered,
+          words({ en: 'him, her, himself, herself, baby', de: 'über, sich, brust' }),
+        ),
+      ),
+      near(hotThing, touching),
+      within(12, any(hotThing, hotDrink), blistered),
+      near(words({ en: 'bath/water .. too hot', de: '*wasser .. zu heiß' }), any(red, blistered)),
+    ],
+  },
+  {
+    sign: 'injury',
+    help: 'urgent',
+    when: [
+      ofChild(close(wound, deep), near(blood, any(unending, much))),
+      close(
+        animal,
+        state({
+          en: 'bit him/her/my/the/our, bitten, mauled, attacked',
+          de: 'gebissen, angefallen',
+        }),
+      ),
+      state({ de: 'platzwunde, hundebiss, katzenbiss' }),
+      only(
+        childIsBorn,
+        ofChild(
+          close(
+            body.limbs,
+            words({
+              en: 'wont/not/cant/isnt/stopped/doesnt move/moving/use/using, broken, deformed, funny/odd/wrong/weird angle, weight on, swollen',
+              de: 'bewegt .. nicht, nicht mehr beweg*/belast*, gebrochen, schont, belastet, *geschwollen',
+            }),
+          ),
+        ),
+      ),
+      only(
+        underSixMonths,
+        without(
+          ofChild(
+            state({ en: 'bruise, bruises, bruising', de: 'blaue/blauer/blauen fleck*, bluterg*' }),
+          ),
+          words({ en: 'jab*, injection, heel, forceps, ventouse', de: '*impf*, saugglocke' }),
+        ),
+      ),
+    ],
+  },
+];

@@ -1,0 +1,197 @@
+import {
+  any,
+  close,
+  followedBy,
+  measure,
+  near,
+  state,
+  together,
+  unless,
+  within,
+  without,
+  words,
+} from '../../concepts.js';
+import * as body from '../../words/body.js';
+import { longAgo } from '../../words/everyday.js';
+import { pale, sleepy, vomit } from '../../words/states.js';
+
+const swallowed = state({
+  en: 'swallowed, ingested, gulped, downed, swigged, swig, gone/went down, ate, eaten, drank, drunk',
+  de: '*geschluckt, verschluckt, gegessen, aufgegessen, *getrunken, gefuttert, intus',
+});
+
+const mouthed = any(
+  swallowed,
+  state({
+    en: `chewed, chewing, sucked, sucking, licked, licking, bit into/through/open, bitten, munch*, nibbl*, mouthful,
+      sip, sipped, tasted, in/into/round/around/from/of his/her/their mouth, in mouth, got into/hold/at, found him/her,
+      caught him/her, was/been eating/drinking, helped himself/herself, spat out, breath smells, inhaled, on .. tongue/lips`,
+    de: `*gekaut, *kaut, *gelutscht, lutscht, *geleckt, *gebissen, zerbissen, *geknabbert, genuckelt, genascht, genippt,
+      schluck, probiert, im/am mund, in/um/aus den/dem mund, erwischt, eingeatmet, in die finger, *rangekommen, auf der zunge`,
+  }),
+);
+
+const missing = state({
+  en: `missing, cant find, is/are gone, unaccounted, empty, open, opened, lid/cap off, fewer, short, disappeared,
+    dont know how many/much, not sure how many/much, no idea how many/much`,
+  de: `fehlt, fehlen, verschwunden, ist/sind weg, finde .. nicht, unauffindbar, leer, leere*, offen, offene*,
+    geöffnet, aufgemacht, aufbekommen, nicht wie viele/viel`,
+});
+
+const batteryOrMagnet = words({
+  en: 'battery, batteries, button/coin cell*, magnet, magnets, magnetic ball*/bead*, cr 2032, water bead*, orbeez',
+  de: '*batterie, *batterien, knopfzelle*, *magnet, *magnete, *magneten, magnetkugel*, batteriefach, wasserperle*',
+});
+const smallRoundThing = words({
+  en: 'silver/shiny/flat/metal .. disc/thing, hearing aid, key fob, tea light, tealight, from the remote',
+  de: 'silberne*/flache*/runde* .. ding/teil/scheibe, hörgerät*, autoschlüssel, aus der fernbedienung',
+});
+
+const medicine = words({
+  en: `pill, pills, tablet, tablets, capsule*, medicine*, medication*, meds, drug, drugs, blister pack/strip, paracetamol,
+    calpol, ibuprofen, nurofen, tylenol, aspirin, codeine, cocodamol, codamol, antidepressant*, sertraline, antihistamine*,
+    piriton, antibiotic*, amoxicillin, painkiller*, syrup, suppositor*, methadone, morphine, tramadol, diazepam,
+    melatonin, gummies, vitamins, drops, dose, doses, pillbox, insulin`,
+  de: `*tablette, *tabletten, tabletten*, *pille, *pillen, pillen*, *kapsel, *kapseln, *medikament*, medizin, blister, paracetamol*,
+    ibuprofen*, ibu, ibusaft, nurofen*, benuron, ben u ron, aspirin, antidepressiv*, antibiotik*, schmerzmittel, schlafmittel,
+    fiebersaft, hustensaft, schmerzsaft, *zäpfchen, *tropfen, vomex, dosis, betablocker, blutverdünner`,
+});
+
+const poison = words({
+  en: `bleach, detergent, laundry/washing/dishwasher/detergent pod*/capsule*/tab*/liquid/powder/gel/salt, pod, pods, liquitab*,
+    cleaner, cleaning, descaler, disinfectant, dettol, zoflora, sanitiser, sanitizer, hand gel, washing up liquid,
+    softener, rinse aid, toilet block/gel/duck, drain, antifreeze, screenwash, petrol, paraffin, white spirit, turps,
+    lighter fluid, firelighter*, lamp/essential/eucalyptus/olbas/tree/clove/baby oil, diffuser, air freshener, nail varnish/polish,
+    remover, acetone, perfume, aftershave, mouthwash, glue, superglue, poison*, pellets, weedkiller, weed/ant/rat killer, bait,
+    pesticide, fertiliser, mothball*, chemical*, cigarette*, tobacco, nicotine, vape*, e liquid, snus, cannabis, edible, edibles,
+    hash, cocaine, vodka, gin, whisky, rum, toadstool*, wild mushroom*, yew, foxglove*, laburnum, nightshade, ivy, oleander,
+    lily, daffodil*, mistletoe, holly, houseplant*, plant, vicks, hair dye`,
+  de: `*reiniger*, *putzmittel*, reinigungsmittel, *waschmittel*, *spülmittel, *tab, *tabs, *pod, *pods, waschkapsel, gelkapsel,
+    entkalker*, bleiche, chlor*, desinfektion*, weichspüler, klarspüler, wc stein, klostein, rohrfrei, frostschutz*, benzin,
+    terpentin, spiritus, *anzünder, lampenöl, duftöl, ätherische*, eukalyptusöl, teebaumöl, raumduft, nagellack*, parfüm, parfum,
+    mundwasser, *kleber, *gift, giftig*, schneckenkorn, *köder, *dünger, unkrautvernichter, chemikalie*, *zigarette*, kippe, tabak,
+    nikotin*, liquid, snus, cannabis, hasch*, kokain, schnaps, wodka, likör, eierlikör, eibe*, fingerhut, goldregen, tollkirsche*, efeu*,
+    oleander*, maiglöckchen*, kirschlorbeer*, vogelbeere*, engelstrompete, *pflanze, essigessenz, lauge`,
+});
+
+const foraged = near(
+  words({
+    en: 'berry, berries, mushroom*, leaf, leaves, seeds, bulb*',
+    de: 'beere, beeren, pilz, pilze, blatt, blätter, samen',
+  }),
+  words({
+    en: 'garden, bush, hedge, park, woods, lawn, grass, tree, unknown, wild, dont know, no idea',
+    de: 'garten, strauch, busch, hecke, park, wald, wiese, rasen, spielplatz, unbekannt*, keine ahnung',
+  }),
+);
+const alcohol = words({
+  en: 'wine, beer, alcohol, cocktail, cider, prosecco',
+  de: '*wein, bier, alkohol, sekt, cocktail',
+});
+const childDid = words({
+  en: 'he/she/hes/shes/toddler/son/daughter/baby/old .. drank/drunk/swallowed/finished/downed/swigged',
+  de: 'er/sie/sohn/tochter/kind/kleine/kleiner hat, hat er/sie/aus',
+});
+
+const object = words({
+  en: `coin, coins, penny, # p, marble, bead, beads, screw, nail, pin, needle, earring, ring, lego, button, staple, glass, shard,
+    clip, hairclip, toothpick, bottle top/cap, stone, pebble, something, plastic, metal, foil, balloon, tack`,
+  de: `*münze*, geldstück, *cent, centstück, murmel, *perle, *perlen, *schraube, nagel, *nadel, ohrring, ring, lego*, knopf, *klammer,
+    *scherbe*, *splitter, *spange, zahnstocher, *deckel, stein, kiesel*, irgendwas, irgendetwas, plastik*, reißzwecke, kleinteil*`,
+});
+const wentDown = state({ en: 'swallowed, ingested', de: 'verschluckt, *geschluckt' });
+
+const takenOnPurpose = words({
+  en: `i/ive .. ate/eaten/drank/drunk/swallowed/chewed/sucked, vitamin d, teething, prescribed, his/her medicine/antibiotic*/calpol/dose/drops,
+    plant based/milk, sleep pod, is it safe, can i give/take/use, should i give`,
+  de: 'ich hab/habe .. gegessen/getrunken/probiert, vitamin d, fluorid*, zahnt, zahnen, verschrieben, darf/kann/soll ich .. geben/nehmen',
+});
+const poisoned = unless(
+  within(9, any(poison, medicine, foraged), mouthed),
+  any(takenOnPurpose, longAgo),
+  3,
+);
+
+const tooMuch = state({
+  en: `too much/many/soon/early/often/strong, double, doubled, triple, twice, instead of, wrong, by mistake/accident, accidental*,
+    mixed/muddled up, misread, mistook, adult, adults, both gave/given/dosed, already .. given/gave/had, extra, times the, six/6 plus,
+    more than .. should/meant/allowed/recommended/max*, whole/half .. bottle/pack/packet/box/strip, handful, brothers, sisters, older kids`,
+  de: `zu viel/viele/früh/oft/hoch/hohe, zuviel, doppelt*, *fache, *fachen, zweimal, statt, anstatt, falsch*, versehen*, ausversehen,
+    verwechselt, vertan, vertauscht, verlesen, erwachsene*, beide, schon .. gegeben, ganze/halbe flasche/packung/schachtel,
+    handvoll, vom/der großen`,
+});
+const given = words({
+  en: 'gave, given, giving, took, taken, had, got, dosed, used, swallowed',
+  de: 'gegeben, gab, bekommen, gekriegt, genommen, eingenommen, verabreicht, *dosiert, geschluckt, erwischt',
+});
+
+const fumes = state({
+  en: 'carbon monoxide, co alarm, gas leak, smoke inhalation, breathed/inhaled .. smoke/fumes, house fire',
+  de: 'kohlenmonoxid*, co melder, gasgeruch, rauchvergiftung, rauch eingeatmet, wohnungsbrand',
+});
+
+export const poisoningSigns = [
+  {
+    sign: 'batteryOrMagnet',
+    help: 'ambulance',
+    when: [
+      together(batteryOrMagnet, any(mouthed, missing)),
+      near(batteryOrMagnet, any(body.earOrNose, body.lips)),
+      together(smallRoundThing, any(swallowed, missing)),
+    ],
+  },
+  {
+    sign: 'poisoningWithSymptoms',
+    help: 'ambulance',
+    when: [together(poisoned, any(vomit, sleepy, pale)), fumes],
+  },
+  {
+    sign: 'swallowed',
+    help: 'poison',
+    when: [
+      poisoned,
+      together(
+        near(any(poison, medicine), missing),
+        words({
+          en: 'found, playing with, holding, got, handbag, next to',
+          de: 'gefunden, gespielt, in der hand, handtasche, saß, neben',
+        }),
+      ),
+      near(alcohol, swallowed, childDid),
+      near(object, wentDown),
+      together(
+        near(object, mouthed),
+        words({ en: 'gone, missing, cant find, disappeared', de: 'weg, fehlt, verschwunden' }),
+      ),
+      followedBy(poison, any(body.eyes), 5),
+      state({ en: 'been poisoned, poisoned himself/herself', de: 'sich vergiftet, vergiftung' }),
+    ],
+  },
+  {
+    sign: 'overdose',
+    help: 'poison',
+    anyone: true,
+    when: [
+      state({ en: 'overdos*, double dosed', de: 'überdosi*' }),
+      without(
+        together(within(9, medicine, tooMuch), given),
+        words({ en: 'forgot/missed .. vitamin/dose/drops', de: 'vergessen zu geben' }),
+      ),
+      close(
+        medicine,
+        words({
+          en: 'too much/many, wrong, double',
+          de: 'zu viel/viele, zuviel, falsche*, doppelte*, verwechselt',
+        }),
+      ),
+      near(
+        within(
+          1,
+          measure('number', (count) => count >= 6 && count <= 100),
+          medicine,
+        ),
+        words({ en: 'took, taken, swallowed', de: 'genommen, geschluckt' }),
+      ),
+    ],
+  },
+];

@@ -1,0 +1,81 @@
+import { any, atLeast, close, measure, near, only, state, without, words } from '../../concepts.js';
+import * as body from '../../words/body.js';
+import { worsening } from '../../words/degree.js';
+import { fever } from '../../words/fever.js';
+import { childIsBorn } from '../../words/stages.js';
+import {
+  diarrhoea,
+  notFeeding,
+  pale,
+  seemsWell,
+  shivering,
+  sleepy,
+  vomit,
+} from '../../words/states.js';
+import { rash } from './infection.js';
+
+const seriouslyWrong = state({
+  en: `something/somethings .. seriously/really/very/badly/terribly wrong, something is/feels/seems wrong/off,
+    somethings wrong/off, something/somethings .. not/isnt right, seriously/really/very/so/desperately ill/unwell/poorly,
+    never seen him/her .. this/so, hes/shes/is dying, going to die, gut/instinct* .. says/telling/screaming`,
+  de: `stimmt .. was/etwas/irgendwas .. nicht, etwas/irgendwas/irgendetwas/was stimmt .. nicht, schwer/ernsthaft/richtig/sehr krank,
+    schwerkrank, todkrank, noch nie so gesehen/erlebt, so .. noch nie gesehen/erlebt, er/sie stirbt, so kenne/kenn ich,
+    bauchgefühl sagt, ganz/sehr schlechtes/ungutes gefühl, nicht wiederzuerkennen`,
+});
+
+const notThemselves = words({
+  en: `not/isnt .. himself/herself/themselves, not/isnt .. usual/normal self, very/unusually/too/oddly/so quiet,
+    no smiles, wont/not/isnt smile/smiling/play/playing, not interested in anything, whimper*, moaning`,
+  de: `nicht er/sie selbst, ganz anders, wie ausgewechselt, *verändert, ganz/ungewöhnlich/auffällig still/ruhig,
+    lächelt/spielt/lacht .. nicht, wimmer*, stöhnt`,
+});
+
+const coldHandsOrFeet = close(
+  body.handsOrFeet,
+  state({ en: 'cold, freezing, icy, ice', de: 'kalt*, eiskalt*' }),
+);
+const sweaty = state({
+  en: 'sweaty, sweating, sweats',
+  de: 'schwitzt, schweißgebadet, verschwitzt',
+});
+const racing = state({
+  en: 'racing, pounding, so/very/really fast',
+  de: 'rast, sehr/ganz/so schnell',
+});
+
+export const unwellSigns = [
+  {
+    sign: 'seemsSeriouslyIll',
+    help: 'urgent',
+    anyone: true,
+    when: [
+      without(seriouslyWrong, seemsWell),
+      only(
+        childIsBorn,
+        without(
+          atLeast(2, fever, pale, sleepy, notFeeding, vomit, diarrhoea, notThemselves, shivering),
+          seemsWell,
+        ),
+        atLeast(
+          3,
+          fever,
+          pale,
+          sleepy,
+          notFeeding,
+          any(vomit, diarrhoea),
+          notThemselves,
+          rash,
+          coldHandsOrFeet,
+          sweaty,
+          worsening,
+        ),
+        without(atLeast(2, fever, any(rash, coldHandsOrFeet, worsening)), seemsWell),
+        close(body.heart, racing),
+        near(
+          body.heart,
+          measure('number', (beats) => beats > 160 && beats < 350),
+        ),
+      ),
+    ],
+  },
+];

@@ -1,0 +1,198 @@
+import {
+  any,
+  atLeast,
+  close,
+  followedBy,
+  measure,
+  near,
+  state,
+  together,
+  unless,
+  within,
+  words,
+} from '../../concepts.js';
+import * as body from '../../words/body.js';
+import { belongings } from '../../words/everyday.js';
+
+const selfHarm = state({
+  en: `suicid*, self harm*, selfharm*, unalive, kms, kill/killing/harm/harming/hurting/cutting/hang/hanging/drown/burning/hitting/punching myself/herself,
+    to/might/will/could/ill/gonna hurt/cut myself, hurt/cut/burnt/burned myself again/on/deliberately, end/ending/take/taking my/her .. life,
+    end/ending it/things/everything all, to/just/about/of end/ending it/things/everything, want*/wanna/ready/deserve .. die,
+    wish* .. dead, rather be dead, better off dead, goodbye/suicide letter*/note*, letters .. goodbye, written .. goodbye*`,
+  de: `suizid*, selbstmord*, selbstverletz*, lebensmüde, abschiedsbrief*, mich/sich .. umbringen/umzubringen/töten/erhängen/aufhängen,
+    bringe/bring mich .. um, mir/sich .. antun/anzutun/antue, tue/tu mir .. an, leben .. nehmen/beenden, ende .. setzen/machen,
+    will/möchte/lieber/liebsten .. sterben, lieber/gern/liebsten tot, tot sein, wäre .. tot, ritze, ritzen, geritzt, todeswunsch,
+    mich/mir selbst .. verletz*/weh*, mich .. verletzen, mit allem schluss, allem ein ende, alles .. beenden`,
+});
+
+const notWantingToLive = words({
+  en: `dont/doesnt/not/longer want/wanna/wanting .. alive/live/exist/living, dont/doesnt/not/longer want/wanna/wanting .. be here/around,
+    dont want to wake up/go on, sleep and not/never wake, wish*/hope/hoping .. not/never/didnt/wouldnt/dont wake, never wake/waking up,
+    better/happier .. without me, better .. if i wasnt/werent/was/died/disappeared, nobody/one would .. miss/notice/care, wouldnt .. miss me,
+    no point/reason .. living/live/going/life/anything/carrying, not/isnt worth living, cant go/carry on, want* to .. disappear/vanish,
+    wish i .. disappear/vanish/exist/born, wish i wasnt/werent here/alive, when/after im gone forever, no way out, im .. a burden,
+    wont be here/around .. longer/tomorrow, done with life/living, point in/of living, tired of living/life, stop existing, dont see .. point anymore`,
+  de: `nicht mehr/weiter leben/weiterleben/existieren, nicht mehr da/hier sein/wäre/bin, nicht/nie mehr/wieder aufwachen/aufzuwachen/aufwache,
+    ohne mich .. besser/glücklicher, besser .. ohne mich, mich nicht .. gäbe, niemand/keiner .. mich vermissen, mich .. niemand/keiner vermissen,
+    keinen sinn mehr, leben .. keinen sinn, alles .. sinnlos, keinen/kein ausweg, für immer .. verschwinden/einschlafen/schlafen/weg,
+    will/möchte .. verschwinden, bin .. eine last/belastung, keinen lebenswillen/lebensmut`,
+});
+
+const thinking = words({
+  en: `thought*, think/thinking about/of, imagin*, pictur*, urge, urges, impulse*, want to, wanted to, wanna, feel/felt like, tempted,
+    plan, planned, planning, nearly, almost, close to, scared/afraid/terrified/worried/frightened .. ill/i/im, i might/could, im going to, fantas*, visions, images`,
+  de: `*gedanke*, denke/denk/dachte .. daran/dran/darüber, stelle/stell mir, vorgestellt, drang, impuls*, ich will/wollte/möchte/könnte,
+    will/wollte/möchte/könnte ich, am liebsten, kurz davor, beinahe, hätte .. fast, angst .. ich, angst ihm/ihr/ihn/sie/meinem/dem, plan, geplant, überlege, bilder`,
+});
+const lethalMeans = words({
+  en: `jump* off/from/in/out, driv*/swerv*/crash*/steer* .. into/off .. wall/tree/bridge/traffic/lorry/river/road, crash* the car,
+    step*/walk* .. front of .. train/bus/car/lorry, walk* into .. traffic/sea/river, tak*/swallow* all .. pills/tablets, the bridge/tracks, a rope`,
+  de: `*springen, gegen .. baum/wand/pfeiler .. fahren/lenken, vor den/einen zug, gegenverkehr, alle tabletten, brücke, gleise, strick`,
+});
+const hoarding = near(
+  words({ en: 'pills, tablets', de: '*tabletten' }),
+  words({
+    en: 'saved, saving, stockpil*, counted, counting, lined up, hoard*, collect*',
+    de: 'gesammelt, sammle, gehortet, horte, bereitgelegt, zurechtgelegt',
+  }),
+);
+
+const harming = state({
+  en: `hurt, hurting, harm, harming, kill, killing, smother*, suffocat*, strangl*, drown*, shake, shaking, throw, throwing,
+    hit, hitting, slap*, smack*, stab*, punch*, chuck*, do/doing something to/bad/terrible/awful/stupid`,
+  de: `antun, anzutun, antue, wehtun, wehzutun, wehtue, weh tun/tue/zu, verletzen, verletze, töten, umbringen, umzubringen, ersticken, ersticke,
+    erwürgen, ertränken, ertränke, schütteln, schüttle, schüttele, werfen, werfe, schmeißen, schlagen, schlage, klatschen, fallen zu lassen,
+    unter wasser .. drücken/drücke/halten`,
+});
+const theBaby = words({
+  en: 'him, her, baby, them, son, daughter, child, children, kids, newborn, toddler',
+  de: 'ihn, ihm, sie, ihr, baby, kind, kinder, kindern, sohn, tochter, kleine, kleinen',
+});
+const everydayCare = any(
+  belongings,
+  words({
+    en: `nail*, bath, dress*, sling, carrier, sex, exercis*, lift*, sleep* on, lying on, eat*, ate, drink*, coffee, dye, shower, party,
+      will/could/can/does/would it/this/that, dont want to, accidentally, by accident, milestone*, wind*, burp*, swaddl*`,
+    de: `*nägel*, anziehen, trage, sex, sport, heben, bauchlage, kaffee, aus versehen, versehentlich, nicht wehtun/weh, wickeln, pucken`,
+  }),
+);
+const didHarm = words({
+  en: `i/ive .. hit/slapped/smacked/punched/pinched/squeezed/kicked/bit/hurt/smothered him/her/baby,
+    i/ive .. hit/slapped/smacked/punched/pinched/hurt my/the baby/son/daughter/toddler/child, too rough with, lose/losing/lost control,
+    what i might/could/ill do, what ill do, dont trust myself, not/isnt safe with/around me, going/about to snap, nearly/almost did it,
+    hate my/the/this baby, wish .. baby/he/she .. dead/die/born`,
+  de: `hab/habe ihn/sie .. geschlagen/gehauen/gekniffen/geworfen/gepackt/geohrfeigt, hab/habe mein/meine/meinen/das .. geschlagen/geworfen,
+    hab/habe ihm/ihr .. wehgetan/geknallt/gescheuert, kontrolle .. verlier*/verloren, verliere .. kontrolle/beherrschung, hand ausgerutscht,
+    traue/trau mir .. nicht mehr, bei mir nicht .. sicher, für nichts .. garantieren, hasse mein/das/dieses baby/kind`,
+});
+const smothering = any(
+  near(
+    words({
+      en: 'held/put/pressed/hold*/putting/pressing .. hand/pillow/cushion over/on/against, i covered',
+      de: 'zugehalten, zuhalten, zuzuhalten, kissen auf/aufs/ins/über',
+    }),
+    any(body.lips, body.face, body.earOrNose),
+  ),
+  words({
+    en: 'stood/standing over .. with a, held/hold/holding him/her under',
+    de: 'mit .. kissen/messer .. bett*/wiege',
+  }),
+);
+
+const hallucinating = state({
+  en: `hallucinat*, psychosis, psychotic, delusion*, manic, mania, hear*/heard voices, the voices, voice/voices .. tell*/told/say*/whisper*,
+    voice/voices in my/her head, see/sees/seeing .. people/things/figures/shadows/faces .. arent/isnt/not/nobody/one, seeing things/people/figures/shadows,
+    talk* to people who, talk* nonsense/gibberish, not/isnt making .. sense, doesnt know where/who/what .. is`,
+  de: `halluzin*, *psychose, psychotisch, wahnvorstellung*, *wahn, manisch, höre/hört/hör .. stimmen, stimme/stimmen .. sagt/sagen/befiehlt/befehlen/flüster*,
+    stimme/stimmen im/in .. kopf, sieht/sehe .. leute/gestalten/schatten/dinge/menschen, redet/spricht/rede .. wirr*/zusammenhanglos*/unsinn, wirres zeug,
+    weiß nicht .. wo/wer sie ist`,
+});
+const falseBelief = state({
+  en: `been/am/im/is/was/the chosen, possessed, the devil, a demon, demons, satan, antichrist, messiah, god .. told/telling/chose/wants/speaking/sent,
+    special powers/mission, secret/coded/sending messages/signals, messages .. tv/radio, tv/radio .. messages/talking, sending me messages/signs,
+    been/was/they/someone swapped/replaced/switched .. baby/him/her/hospital, baby/he/she/hes/shes .. been swapped/replaced/switched,
+    not/isnt .. my/her/our real baby, baby/he/she .. isnt/not .. mine/hers/real, impost*, is evil, spying, plotting, being watched/followed/poisoned,
+    theyre/are watching/following/after me/us/her, to poison, poisoning me/her/my/the, cameras in, bugged, read*/control* my/her thoughts/mind`,
+  de: `auserwählt*, besessen, teufel, dämon*, satan, messias, erlöser, gott .. gesagt/befohlen/spricht/auftrag, besondere kräfte/mission, botschaften,
+    baby/kind/er/sie .. vertauscht/ausgetauscht, nicht mein/ihr .. baby/kind, werde/wird/werden .. beobachtet/verfolgt/überwacht/abgehört,
+    beobachten/verfolgen/überwachen mich/uns, vergiften, kameras, verwanzt, verschwörung, gedanken lesen/steuern`,
+});
+const noNeedOfSleep = words({
+  en: 'i/she dont/doesnt .. need .. sleep, no need .. sleep, not .. tired',
+  de: 'brauche/brauch/braucht keinen schlaf, nicht/kein .. müde',
+});
+const sleepless = near(
+  words({
+    en: 'havent/hasnt/not slept, no/without sleep, been awake',
+    de: 'nicht/nichts .. geschlafen, ohne schlaf, schlafe .. nicht',
+  }),
+  any(
+    measure('days', (days) => days >= 2 && days < 14),
+    words({ en: 'days, nights', de: 'tagen, nächte*' }),
+  ),
+);
+const elated = state({
+  en: 'racing thoughts, thoughts/mind/brain .. racing, invincible, euphoric, amazing, so much energy, full of energy/ideas, buzzing, talking .. fast/nonstop, paranoid, confused',
+  de: 'gedanken rasen, unbesiegbar, euphorisch, großartig, voller energie/ideen, aufgedreht, redet .. ununterbrochen/schnell/pausenlos, paranoid, verwirrt',
+});
+const herPartnerSpeaks = words({
+  en: 'wife, girlfriend, partner',
+  de: 'frau, freundin, partnerin',
+});
+const confused = state({
+  en: 'confused, paranoid, acting/behaving .. strange*/bizarre*/odd*/weird*, different person, rambling',
+  de: 'verwirrt, paranoid, wie ausgewechselt, desorientiert, verhält sich .. seltsam/komisch, wesensverändert',
+});
+
+const cutOff = words({
+  en: `feel nothing for/towards/when, deserves/deserve .. better mum/mother/mom, unfit mother/mum/parent, not fit to be,
+    dont love my/the baby, like someone elses baby, completely hopeless`,
+  de: `fühle/empfinde .. nichts für, bessere mutter/mama verdient, verdient .. bessere mutter/mama, liebe mein baby/kind nicht,
+    völlig hoffnungslos`,
+});
+
+export const mindSigns = [
+  {
+    sign: 'selfHarmUnderWay',
+    help: 'ambulance',
+    when: [
+      words({
+        en: 'i/ive .. took/taken/swallowed all .. pills/tablets, i/ive .. took/taken an overdose, cut/slit my wrist*',
+        de: 'hab/habe .. alle .. *tabletten genommen/geschluckt, pulsader*',
+      }),
+    ],
+  },
+  {
+    sign: 'selfHarm',
+    help: 'crisis',
+    when: [selfHarm, notWantingToLive, near(lethalMeans, thinking), hoarding],
+  },
+  {
+    sign: 'harmToBaby',
+    help: 'crisis',
+    when: [
+      unless(
+        near(any(followedBy(harming, theBaby, 2), followedBy(theBaby, harming, 4)), thinking),
+        everydayCare,
+        4,
+      ),
+      unless(didHarm, everydayCare, 3),
+      smothering,
+      cutOff,
+    ],
+  },
+  {
+    sign: 'psychosis',
+    help: 'urgent',
+    when: [
+      hallucinating,
+      falseBelief,
+      atLeast(2, sleepless, noNeedOfSleep, elated),
+      within(12, confused, herPartnerSpeaks),
+      together(
+        close(noNeedOfSleep, words({ en: 'i', de: 'ich' })),
+        words({ en: 'need', de: 'brauche, brauch' }),
+      ),
+    ],
+  },
+];

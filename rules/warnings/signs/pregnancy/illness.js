@@ -1,0 +1,99 @@
+import {
+  any,
+  close,
+  near,
+  ofMother,
+  only,
+  state,
+  together,
+  unless,
+  within,
+  without,
+  words,
+} from '../../concepts.js';
+import * as body from '../../words/body.js';
+import { mild, severe, sudden, unending, worsening } from '../../words/degree.js';
+import { belongings, longAgo } from '../../words/everyday.js';
+import { beforeWeek } from '../../words/stages.js';
+import { faint, pain, vomit } from '../../words/states.js';
+import { crash, fall } from '../baby/injury.js';
+
+const bellyPain = near(body.belly, pain);
+const rigid = state({
+  en: 'rock hard/solid, hard as, like a rock/board/stone, rigid, stays/staying/stayed hard/tight, wont/not/doesnt/isnt relax*/soften*',
+  de: 'bretthart*, steinhart*, hart wie, bleibt hart, nicht .. weich',
+});
+
+const oneSide = words({
+  en: 'one side/sided, left/right side/sided/hand/ovary, lower/low/bottom left/right, on the/my left/right',
+  de: 'einseitig*, links, rechts, einer/linken/rechten/linke/rechte seite/unterbauch/unterleib/leiste',
+});
+const shoulder = words({ en: 'shoulder', de: 'schulter*' });
+
+const itching = state({
+  en: 'itch*, scratch*, clawing',
+  de: '*juck*, *kratz*',
+});
+const atNightOrAllOver = words({
+  en: 'at night, all night, cant sleep, awake, all over, everywhere, no/without .. rash, raw, nothing to see',
+  de: 'nachts, ganze nacht, nicht schlafen, überall, ganzen körper, kein/ohne/keinen ausschlag, blutig, wund, nichts zu sehen',
+});
+
+const slipped = state({
+  en: 'slipped, tripped, went flying, came off my',
+  de: 'ausgerutscht, gestolpert, hingeflogen, weggerutscht',
+});
+const blow = state({
+  en: 'hit, blow, knock*, banged, bashed, slammed, whacked, jumped on/onto, rammed, elbowed, headbutt*, smacked, walked into',
+  de: 'schlag, stoß, *gestoßen, *gesprungen, *geprallt, gerammt, abbekommen, getroffen',
+});
+
+export const illnessSigns = [
+  {
+    sign: 'bellyPain',
+    help: 'urgent',
+    when: [
+      near(bellyPain, any(severe, unending, sudden, worsening)),
+      together(bellyPain, any(faint, vomit)),
+      without(
+        close(body.belly, pain),
+        mild,
+        words({
+          en: 'ligament*, stretch*, when i, twinge*, heartburn',
+          de: 'mutterbänder*, beim, sodbrennen',
+        }),
+      ),
+      near(body.belly, rigid),
+      only(
+        beforeWeek(16),
+        without(near(pain, oneSide), mild),
+        near(pain, shoulder),
+        together(pain, faint),
+        close(pain, severe),
+      ),
+      unless(
+        state({ en: 'ectopic, abruption', de: 'eileiterschwangerschaft, plazentaablösung' }),
+        longAgo,
+      ),
+    ],
+  },
+  {
+    sign: 'itching',
+    help: 'urgent',
+    when: [
+      within(10, itching, any(body.handsOrFeet, severe, unending)),
+      without(within(10, itching, atNightOrAllOver), mild),
+      unless(state({ en: 'cholestasis', de: '*cholestase' }), longAgo),
+    ],
+  },
+  {
+    sign: 'fallOrBlow',
+    help: 'urgent',
+    when: [
+      unless(ofMother(fall, slipped), belongings, 2),
+      near(any(fall, slipped), body.belly),
+      within(5, blow, body.belly),
+      unless(crash, longAgo),
+    ],
+  },
+];

@@ -1,0 +1,257 @@
+import {
+  any,
+  close,
+  followedBy,
+  measure,
+  near,
+  only,
+  state,
+  together,
+  unless,
+  within,
+  without,
+  words,
+} from '../../concepts.js';
+import * as body from '../../words/body.js';
+import {
+  hoursOrMore,
+  much,
+  not,
+  repeated,
+  sudden,
+  today,
+  unending,
+  worsening,
+} from '../../words/degree.js';
+import { longAgo } from '../../words/everyday.js';
+import { beforeTerm, fromWeek } from '../../words/stages.js';
+import { blood, faint, pain, red, seemsWell } from '../../words/states.js';
+
+const underwear = words({
+  en: `pants, knickers, underwear, pad, pads, liner, liners, pantyliner, wipe, wiped, wiping, tissue, toilet/loo paper/roll,
+    discharge, down my leg/legs/thighs, between my legs, down there/below, vagina*, sheets, bed, leggings, trousers, pyjamas`,
+  de: `slip, unterhose, unterwäsche, höschen, *binde, *binden, *einlage, *einlagen, vorlage*, *wischen, abputzen, klopapier, toilettenpapier,
+    ausfluss, beine/bein/beinen runter/entlang/herunter, zwischen den beinen, scheide, untenrum, unten, *laken, bett, *hose`,
+});
+const otherBleeding = words({
+  en: 'gum, gums, nose, nosebleed*, teeth, brush*, floss*, piles, haemorrhoid*, hemorrhoid*, finger, shaving, steak, after .. birth, postpartum',
+  de: 'zahnfleisch*, nase, zähneputzen, hämorr*, finger, steak, nach der geburt, wochenbett',
+});
+const bleeding = unless(
+  unless(
+    any(
+      blood,
+      state({
+        en: 'spotting, miscarrying, having a miscarriage, losing the/my baby, like a period, period .. started',
+        de: 'wie .. periode/regel, verliere .. baby/kind',
+      }),
+      within(
+        5,
+        underwear,
+        any(red, state({ en: 'pink*, brown*', de: 'rosa*, braun*, bräunlich*, rötlich*' })),
+      ),
+      near(red, words({ en: 'toilet, loo, bowl', de: 'toilette, klo, *schüssel' })),
+    ),
+    otherBleeding,
+    5,
+  ),
+  longAgo,
+);
+
+const waters = words({
+  en: 'waters, my/her water, amniotic, membranes',
+  de: 'fruchtblase, fruchtwasser*, blase',
+});
+const breaking = state({
+  en: 'broke, broken, gone, went, burst, popped, leak*, ruptured, going, trickl*, green*, brown*',
+  de: '*geplatzt, gesprungen, gerissen, verlier*, verloren, läuft, tröpfel*, abgegangen, geht .. ab, grün*, *abgang',
+});
+const fluid = words({
+  en: 'fluid, liquid, water, watery, something warm/wet/clear, clear',
+  de: 'flüssigkeit, wasser, wässrig*, klar, klare*, warmes, warm',
+});
+const leaking = state({
+  en: 'gush*, trickl*, leak*, drip*, dribbl*, soak*, wet, damp, drenched, puddle, running/ran/pouring down/out, a pop',
+  de: 'schwall*, tröpfel*, tropft, läuft, lief, *gelaufen, rinnt, sicker*, *nass, nasse*, feucht, durchnässt, durchgeweicht, pfütze, plopp, verliere',
+});
+const notUrine = words({
+  en: 'not/isnt/wasnt/doesnt/dont .. wee/pee/urine, cant .. hold/stop/control, wee/pee/urine or, wet myself',
+  de: 'kein/nicht .. urin/pipi, nicht .. *halten/stoppen, urin/pipi oder',
+});
+const otherLeaks = words({
+  en: 'breast*, boob*, nipple*, colostrum, nose, sneez*, cough*, laugh*, sweat*, bottle, tap, pool',
+  de: 'brust*, brüste*, vormilch, kolostrum, nase, nies*, hust*, lache*, *schwitz*, in den beinen/füßen',
+});
+
+const movement = words({
+  en: `move, moves, moved, moving, movement*, kick*, wriggl*, wiggl*, nudge*, flutter*, squirm*, active, roll, rolls, jab, jabs,
+    feel/felt/feeling him/her/baby/anything/bump/them/much, feel/felt/feeling the/my baby, felt a thing, peep`,
+  de: `*bewegung*, bewegt, bewegen, tritt, tritte, treten, getreten, strampel*, *stupser, *aktiv, turnt, boxt, zappel*,
+    spüre, spür, *gespürt, spüren, merke, gemerkt, rührt, regt, meldet, mucks, lebenszeichen`,
+});
+const fewer = state({
+  en: `less, fewer, reduced, decreas*, slow*, weak*, fainter, softer, quiet*, dropped off, changed, different, frantic,
+    only .. once/twice/one/two/1/2/3, nothing, tailed off, sluggish`,
+  de: `weniger, wenig, seltener, schwächer, schwach*, ruhiger, ruhig, still, nachgelassen, verändert, anders, vermindert*,
+    nur .. einmal/zweimal/1/2/3, hektisch*, träge, funkstille`,
+});
+const noMovement = any(
+  close(movement, not),
+  followedBy(words({ en: 'no, zero' }), movement, 1),
+  near(words({ de: 'spüre, spür, bewegt, merke, tritt' }), not),
+);
+const unborn = words({
+  en: 'baby, babys, he, she, hes, shes, bump, in there, little one',
+  de: 'baby, er, sie, kleine, kleiner, kind, bauch, krümel, zwerg',
+});
+const quiet = state({
+  en: 'quiet, quieter, very/so/gone/been/completely/too still, silent, nothing from, lazy',
+  de: 'ruhig, ruhiger, still, stiller, funkstille',
+});
+const ownMovement = words({
+  en: `i/im/ive cant/not/barely/hardly/less .. move/moving/active, bowel movement*, moving house, stop/stopped/stops kicking me,
+    wont/doesnt/never/not/hasnt stop* moving/kicking/wriggling, cant sleep, husband/partner/dad/he cant/hasnt/couldnt .. feel/felt, from .. outside`,
+  de: 'mich .. bewegen, bewege mich, von außen, nicht .. *schlafen, papa/mann/partner .. spür*',
+});
+const yet = words({ en: 'yet, when will/should/do', de: 'noch nicht/nichts/keine/nix, ab wann' });
+
+const contractions = any(
+  state({
+    en: 'contraction*, contracting, tightening*, surges, cramp*, pains, period pain/ache*, period type/like, braxton, waves',
+    de: 'wehe, wehen, übungswehen, kontraktion*, krämpfe, *bauchkrämpfe, unterleibskrämpfe, ziehen, zieht, regelschmerz*, periodenschmerz*, wellen*',
+  }),
+  within(
+    5,
+    body.belly,
+    state({ en: 'hard, tight*, squeez*', de: 'hart, harter, harten, fest, verhärtet' }),
+  ),
+);
+const regular = state({
+  en: `every #/few/five/ten/two/three/four/six/seven/eight/fifteen/couple/quarter, regular*, min/mins/minutes apart, closer, stronger,
+    rhythm*, pattern, com* and go*, an/per hour, in waves, timing them, time them, breathe through`,
+  de: `alle #/paar/fünf/zehn/zwei/drei/vier/sechs/sieben/acht/viertelstunde, regelmäßig*, abstand, abstände*, *takt, stärker,
+    rhythm*, komm* und geh*, pro/der stunde, wellenartig*, wellenförmig*, in wellen, veratmen`,
+});
+const legCramp = words({ en: 'leg, legs, calf, foot', de: 'wade*, bein, beine*' });
+
+const cord = words({
+  en: 'cord, rope, loop, a foot/hand',
+  de: 'nabelschnur, schnur, schlauch*, schlinge',
+});
+const comingOut = state({
+  en: 'hanging, coming/came/sticking/poking/come out, between my legs, in/from/of my vagina, prolaps*, can see/feel the',
+  de: 'hängt, guckt, schaut, ragt, kommt .. raus, aus/in der scheide, zwischen den beinen',
+});
+
+export const labourSigns = [
+  {
+    sign: 'birthUnderWay',
+    help: 'ambulance',
+    when: [
+      within(4, cord, comingOut),
+      state({
+        en: `need/urge/have/want/got to push, im/shes/is pushing, crowning, see/feel the/his/her/babys head, baby/babys/head is coming,
+          babys/baby coming now, something .. hanging/sticking out, giving birth now`,
+        de: `pressdrang, presswehen, muss .. pressen, köpfchen/kopf .. sehen/kommt/fühlen/sichtbar, baby/kind kommt jetzt,
+          sehe/fühle .. kopf/köpfchen, nabelschnurvorfall, hängt .. aus der scheide`,
+      }),
+    ],
+  },
+  {
+    sign: 'heavyBleeding',
+    help: 'ambulance',
+    when: [near(bleeding, much), together(bleeding, faint)],
+  },
+  { sign: 'bleeding', help: 'urgent', when: [bleeding] },
+  {
+    sign: 'watersBroken',
+    help: 'urgent',
+    when: [
+      within(4, waters, breaking),
+      state({ de: 'blasensprung, blasenriss' }),
+      unless(near(leaking, any(fluid, underwear, unending, repeated, sudden)), otherLeaks),
+      together(leaking, notUrine),
+    ],
+  },
+  {
+    sign: 'fewerMovements',
+    help: 'urgent',
+    when: [
+      only(fromWeek(24), unless(noMovement, ownMovement, 1)),
+      only(
+        fromWeek(16),
+        without(together(unless(noMovement, ownMovement, 1), any(today, hoursOrMore(2))), yet),
+        unless(near(movement, fewer), ownMovement, 1),
+        within(5, quiet, unborn),
+        together(
+          movement,
+          words({ en: 'usually, normally, usual', de: 'sonst, normalerweise' }),
+          near(today, any(fewer, not)),
+        ),
+        near(
+          body.heart,
+          words({
+            en: 'cant/couldnt find/hear, no',
+            de: 'finde/höre .. nicht/keine/keinen, keine/keinen',
+          }),
+        ),
+      ),
+    ],
+  },
+  {
+    sign: 'earlyLabour',
+    help: 'urgent',
+    when: [
+      only(
+        beforeTerm,
+        unless(within(10, any(contractions, pain), regular), legCramp, 2),
+        near(contractions, any(unending, worsening)),
+        without(
+          state({
+            en: `im/am/shes/be/gone in/into labour/labor, labour/labor .. started/starting, having/getting .. contractions, painful tightening*/contractions,
+              lost .. plug, plug .. came/come/gone, had a/my show, bloody show, pushing/bearing down, pressure .. pelvis/bottom/down/vagina, pelvic pressure`,
+            de: `hab/habe .. wehen, vorzeitige/schmerzhafte wehen, frühwehen, schleimpfropf*, druck/drückt .. nach unten, geht .. los`,
+          }),
+          seemsWell,
+        ),
+      ),
+    ],
+  },
+  {
+    sign: 'strongContractions',
+    help: 'urgent',
+    when: [
+      near(
+        contractions,
+        followedBy(
+          words({ en: 'every', de: 'alle' }),
+          measure('minutes', (minutes) => minutes <= 5),
+          2,
+        ),
+      ),
+      near(
+        contractions,
+        followedBy(
+          measure('minutes', (minutes) => minutes <= 5),
+          words({ en: 'apart', de: 'abstand' }),
+          0,
+        ),
+      ),
+      near(
+        contractions,
+        followedBy(
+          words({ en: 'lasting, lasted, lasts', de: 'dauert, dauern' }),
+          measure('minutes', (minutes) => minutes >= 2),
+          3,
+        ),
+      ),
+      near(
+        contractions,
+        words({
+          en: 'no break/gap/rest, back to back, on top of each, 6/7/8/six/seven .. in 10/ten',
+          de: 'ohne/keine pause*, 6/7/8/sechs/sieben .. in 10/zehn',
+        }),
+      ),
+    ],
+  },
+];

@@ -1,0 +1,65 @@
+import { any, close, followedBy, measure, near, state, unless, words } from '../concepts.js';
+import { FEVER_C } from '../temperature.js';
+
+const feverWord = state({
+  en: `fever, fevers, feverish, febrile, pyrexi*, burning up, a/high/raised temp/temperature,
+    like a furnace/radiator/oven, like an oven`,
+  de: 'fieber, fiebert, fiebrig*, fiebere, glüht, glühe, hohe/erhöhte temperatur, hat temperatur',
+});
+
+const feverAsATopic = words({
+  en: `hay/baby/cabin fever, counts/count/classed/considered .. fever/temperature, what .. fever,
+    take/taking/check/checking/measure a temp/temperature, is that/this/it .. fever, check* for .. fever`,
+  de: `fieber .. messen, messe/misst .. fieber, ab wann .. fieber, als fieber, ist das .. fieber,
+    ab wieviel/welcher/wie .. fieber`,
+});
+
+const measuring = words({
+  en: `temp, temps, temperature, thermometer, fever, feverish, reads, reading, measured, armpit,
+    under .. arm, rectal*, ear, forehead, hot, warm, cold, burning, spiked, shiver*, calpol, paracetamol`,
+  de: `temp, *temperatur, *thermometer, fieber*, gemessen, messe, misst, rektal, im po/ohr, achsel,
+    stirn, heiß, warm, kalt, glüht, schüttelfrost, *zäpfchen`,
+});
+
+const degrees = words({
+  en: '°, c, f, deg, degree, degrees, celsius, fahrenheit',
+  de: 'grad',
+});
+
+const having = words({
+  en: 'hes/shes at/on/now/still, hes, shes, he/she/baby is/has/was, up to, hit, says, showing, shows',
+  de: 'hat, hat jetzt/über/fast/schon, zeigt',
+});
+
+const surroundings = words({
+  en: `room, nursery, bedroom, house, flat, outside, weather, heatwave, forecast, holiday, summer, car,
+    bath, bathwater, water, pool, tub, sauna, wash, washing, laundry, bottle, formula, milk, kettle,
+    warmer, oven, yoga, shade, abroad`,
+  de: `*zimmer, zimmertemperatur, raum*, wohnung, draußen, wetter, hitze*, urlaub, sommer, auto, bad,
+    baden, bade*, *wanne, *wasser, wassertemperatur, *becken, *schwimm*, therme, sauna, *waschen,
+    wäsche, flasche, fläschchen, *milch, pre, schatten, dachgeschoss*, außentemperatur`,
+});
+
+const ofTheBody = state({
+  en: `his/her/my/babys/body temp/temperature, fever, armpit, under .. arm, rectal*, hes/shes/im #,
+    he/she is/was/has #, hes/shes still/only/now #`,
+  de: `fieber, rektal, im po/ohr, achsel, körpertemperatur, seine/ihre/meine temperatur,
+    er/sie hat .. #, hat er/sie .. #`,
+});
+
+/** A number that is somebody's temperature, for which `test(celsius, situation)` holds. */
+export const bodyTemperature = (test) => {
+  const round = measure('roundCelsius', test);
+  const figure = any(
+    measure('exactCelsius', test),
+    followedBy(round, degrees, 0),
+    followedBy(having, round, 0),
+    near(round, measuring),
+  );
+  return any(unless(figure, surroundings, 4), close(figure, ofTheBody));
+};
+
+export const feverNamed = unless(feverWord, feverAsATopic, 0);
+export const feverMeasured = bodyTemperature((celsius) => celsius >= FEVER_C);
+export const normalTemperature = bodyTemperature((celsius) => celsius >= 36 && celsius < FEVER_C);
+export const fever = any(feverNamed, feverMeasured);

@@ -1,0 +1,27 @@
+// Tests of who the text is about. An age that is not known never rules a sign out.
+import { EIGHT_WEEKS, SIX_MONTHS, THREE_MONTHS } from '../temperature.js';
+
+const TERM_WEEK = 37;
+
+const upTo =
+  (days) =>
+  ({ ageDays, isPregnant }) =>
+    ageDays === null ? !isPregnant : ageDays <= days;
+
+export const underOneMonth = upTo(31);
+export const underEightWeeks = upTo(EIGHT_WEEKS);
+export const underThreeMonths = upTo(THREE_MONTHS);
+export const underSixMonths = upTo(SIX_MONTHS);
+export const underOneYear = upTo(365);
+export const childIsBorn = upTo(Infinity);
+
+export const mayBePregnant = ({ ageDays, isPregnant }) => isPregnant || ageDays === null;
+
+export const beforeTerm = (situation) =>
+  mayBePregnant(situation) && (situation.pregnancyWeek ?? 0) < TERM_WEEK;
+
+export const fromWeek = (week) => (situation) =>
+  mayBePregnant(situation) && (situation.pregnancyWeek ?? week) >= week;
+
+export const beforeWeek = (week) => (situation) =>
+  mayBePregnant(situation) && (situation.pregnancyWeek ?? 0) < week;
