@@ -5,15 +5,15 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../App.js';
 import DevOverlay from './panel/DevOverlay.js';
 import { loadServices } from './services/index.js';
-
-const servicesLoaded = loadServices();
+import { startDelivering } from './services/local/notifications.js';
 
 const DevApp = () => {
   const [services, setServices] = useState(null);
   const [launchCount, restart] = useReducer((count) => count + 1, 0);
 
   useEffect(() => {
-    servicesLoaded.then(setServices);
+    loadServices().then(setServices);
+    return startDelivering();
   }, []);
 
   if (!services) return null;

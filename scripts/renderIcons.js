@@ -12,10 +12,16 @@ const OUTLINE_PARTS = ['legs', 'tail', 'beak', 'body', 'breast'];
 const CUT_OUT_PARTS = ['eye', 'wing'];
 
 const SKY = `
-  <linearGradient id="sky" x2="1" y2="1">
-    <stop stop-color="#FFC9D4"/><stop offset=".5" stop-color="#DEDCFA"/><stop offset="1" stop-color="#BFEFCD"/>
+  <linearGradient id="sky" x2=".5" y2="1">
+    <stop stop-color="#37307F"/><stop offset=".55" stop-color="#7466CB"/><stop offset="1" stop-color="#E9B4D6"/>
   </linearGradient>
   <rect width="100%" height="100%" fill="url(#sky)"/>`;
+
+const MOON_AND_STARS = `
+  <svg viewBox="0 0 100 100" fill="#FFF1DE">
+    <path d="M77 10.5a7.5 7.5 0 1 0 7.7 9.8a6.2 6.2 0 0 1-7.7-9.8Z"/>
+    <circle cx="59" cy="15" r="1.1"/><circle cx="45" cy="23" r=".8"/>
+  </svg>`;
 
 const toPaths = (shapes) =>
   shapes.map((shape) => renderToStaticMarkup(createElement('path', shape))).join('');
@@ -42,7 +48,7 @@ const silhouette = (percent) => {
 
 // Android may crop an adaptive icon to a circle of 61% of its width.
 const PICTURES = [
-  { name: 'icon', size: 1024, content: SKY + wren(80) },
+  { name: 'icon', size: 1024, content: SKY + MOON_AND_STARS + wren(80) },
   { name: 'adaptive-background', size: 432, content: SKY },
   { name: 'adaptive-foreground', size: 1024, content: wren(52) },
   { name: 'adaptive-monochrome', size: 1024, content: silhouette(52) },

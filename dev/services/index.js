@@ -4,7 +4,7 @@ import { fetchSetup } from '../toolsClient.js';
 import { billing } from './local/billing.js';
 import { healthStore } from './local/healthStore.js';
 import { liveActivity, widgets } from './local/lockScreen.js';
-import { notifications, startDelivering } from './local/notifications.js';
+import { notifications } from './local/notifications.js';
 import { withOfflineSwitch } from './offlineSwitch.js';
 import { phoneState } from './phoneState.js';
 
@@ -19,7 +19,6 @@ export const loadServices = async () => {
     fetchSetup(),
     phoneState.load(),
   ]);
-  startDelivering();
 
   const services = {
     ...platformServices,

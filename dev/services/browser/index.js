@@ -1,5 +1,3 @@
-import { maybeCompleteAuthSession } from 'expo-web-browser';
-
 import { signInBrowser } from '../../../device/signInBrowser.js';
 import { phoneState } from '../phoneState.js';
 import { files } from './files.js';
@@ -8,9 +6,6 @@ import { images } from './images.js';
 import { pickers } from './pickers.js';
 import { printing, sharing } from './sharing.js';
 import { storage } from './storage.js';
-
-// A provider's sign-in ends by loading the app in its pop-up, which hands the result back here.
-maybeCompleteAuthSession();
 
 // The browser tests' way in.
 globalThis.standIns = { phoneState, storage, files };

@@ -16,7 +16,10 @@ const deliverDue = () => {
   }
 };
 
-export const startDelivering = () => setInterval(deliverDue, SECOND);
+export const startDelivering = () => {
+  const timer = setInterval(deliverDue, SECOND);
+  return () => clearInterval(timer);
+};
 
 export const dismissNotification = ({ id }) => phoneState.remove('deliveredNotifications', id);
 

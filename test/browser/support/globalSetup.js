@@ -5,9 +5,11 @@ import { startStack } from '../../../dev/server/stack.js';
 import { EXPO_CLI, ROOT } from '../../../scripts/paths.js';
 import { createTestDatabase } from '../../support/database.js';
 
+const DEV_PROJECT = path.join(ROOT, 'dev');
+
 const exportApp = () =>
-  execFileSync(process.execPath, [EXPO_CLI, 'export', '--no-minify', '--platform', 'web', 'dev'], {
-    cwd: ROOT,
+  execFileSync(process.execPath, [EXPO_CLI, 'export', '--no-minify', '--platform', 'web'], {
+    cwd: DEV_PROJECT,
     stdio: 'pipe',
   });
 
@@ -17,7 +19,7 @@ const globalSetup = async () => {
   const database = await createTestDatabase();
   const { apiUrl, webUrl, close } = await startStack({
     env: { DATABASE_URL: database.url },
-    webRoot: path.join(ROOT, 'dev/dist'),
+    webRoot: path.join(DEV_PROJECT, 'dist'),
   });
   process.env.TEST_STACK = JSON.stringify({ apiUrl, webUrl, databaseUrl: database.url });
 

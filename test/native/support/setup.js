@@ -25,6 +25,7 @@ jest.mock('expo-crypto', () => {
 });
 
 // A store build, which carries the app's configuration.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
