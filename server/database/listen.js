@@ -7,9 +7,8 @@ const RECONNECT_DELAY = 500;
 /**
  * Listens to a channel on one connection of its own, and reconnects for as long as it takes.
  * `onListening` runs after every connect, since notifications sent in between are gone.
- * Resolves to a function that stops it.
  */
-export const listen = async ({ databaseUrl, channel, onMessage, onListening, log }) => {
+export const createListener = ({ databaseUrl, channel, onMessage, onListening, log }) => {
   let client;
   let retryTimer;
   let isStopped = false;
@@ -37,11 +36,11 @@ export const listen = async ({ databaseUrl, channel, onMessage, onListening, log
     }
   };
 
-  await connect();
-
-  return async () => {
+  const stop = async () => {
     isStopped = true;
     clearTimeout(retryTimer);
     await client?.end();
   };
+
+  return { start: connect, stop };
 };

@@ -1,4 +1,4 @@
-import { listen } from '../database/listen.js';
+import { createListener } from '../database/listen.js';
 import { createWaitingRoom } from './waitingRoom.js';
 
 const CHANNEL = 'household_changed';
@@ -9,12 +9,12 @@ export const announceChanges = (database, householdIds) =>
   database.query('SELECT pg_notify($1, id) FROM unnest($2::text[]) AS id', [CHANNEL, householdIds]);
 
 /** Carries word of a change from the phone that made it to the phones that are waiting for one. */
-export const openChangeFeed = async ({ database, settings, log }) => {
+export const createChangeFeed = ({ database, settings, log }) => {
   const room = createWaitingRoom();
   const unannounced = new Set();
   let batchTimer = null;
 
-  const stopListening = await listen({
+  const listener = createListener({
     databaseUrl: settings.databaseUrl,
     channel: CHANNEL,
     onMessage: room.wake,
@@ -33,6 +33,8 @@ export const openChangeFeed = async ({ database, settings, log }) => {
   };
 
   return {
+    open: listener.start,
+
     watch: room.enter,
 
     // NOTIFY inside the writing transaction would make all commits queue for one global lock.
@@ -45,7 +47,7 @@ export const openChangeFeed = async ({ database, settings, log }) => {
 
     close: async () => {
       if (batchTimer) await flush();
-      await stopListening();
+      await listener.stop();
     },
   };
 };

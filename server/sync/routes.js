@@ -1,5 +1,5 @@
 import { SYNC_BODY_BYTES } from '../http/limits.js';
-import { openChangeFeed } from './changeFeed.js';
+import { createChangeFeed } from './changeFeed.js';
 import { exchange, waitForNews } from './exchange.js';
 import { syncReply, syncRequest } from './schemas.js';
 import { sortChanges } from './sortChanges.js';
@@ -18,7 +18,8 @@ const toReplyJson = ({ epoch, cursor, remaining, revision, recordsJson }, reject
 };
 
 export const syncRoutes = async (app, { database, settings }) => {
-  const feed = await openChangeFeed({ database, settings, log: app.log });
+  const feed = createChangeFeed({ database, settings, log: app.log });
+  app.addHook('onListen', feed.open);
   app.addHook('preClose', async () => feed.releaseWaiting());
   app.addHook('onClose', feed.close);
 
