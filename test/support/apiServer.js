@@ -4,6 +4,7 @@ import { buildServer } from '../../server/app.js';
 import { connectDatabase } from '../../server/database/connect.js';
 import { migrate } from '../../server/database/migrate.js';
 import { readSettings } from '../../server/settings.js';
+import { startNewEpoch } from '../../server/sync/queries.js';
 import { createCaller } from './apiCaller.js';
 import { createTestDatabase } from './database.js';
 import { startMailbox } from './mailbox.js';
@@ -73,6 +74,7 @@ export const startApiServer = async ({ env: overrides, ...options } = {}) => {
     signIn,
     invite,
     createFamily,
+    startNewEpoch: () => startNewEpoch(database),
     close,
   };
 };

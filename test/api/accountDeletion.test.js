@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+
+import { sha256 } from '../../server/auth/secrets.js';
+import { startApiServer } from '../support/apiServer.js';
+import { bottleRecord, childRecord, documentRecord, moodRecord } from '../support/syncRecords.js';
+import { assertRefused, pullEverything, uploadForm } from './helpers.js';
+
+const start = async (t) => {
+  const api = await startApiServer();
+  t.after(api.close);
+  return api;
+};
+
+/** The tables that hold any of these texts, as they are or hashed. */
+const tablesHolding = async ({ database }, texts) => {
+  const traces = texts.flatMap((text) => [text, sha256(text).toString('hex')]);
+  const tables = await database.rows(
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1`,
+  );
+
+  const holding = [];
+  for (const { tablename } of tables) {
+    const rows = await database.rows(`SELECT whole::text FROM ${tablename} AS whole`);
+    if (rows.some(({ whole }) => traces.some((trace) => whole.includes(trace))))
+      holding.push(tablename);
+  }
+  return holding;
+};
+
+it('leaves nothing in any table once the last member has gone', async (t) => {
+  const api = await start(t);
+  const { owner, partner, householdId } = await api.createFamily();
+  const [child, scan, mood] = [childRecord(), documentRecord(), moodRecord()];
+  await owner.sync({ changes: [child, scan, mood] });
+  await owner.post('/documents', uploadForm(scan));
+  await api.anyone.post('/auth/code', { email: owner.email });
+  const people = [owner, partner].flatMap(({ id, email, token }) => [id, email, token]);
+  const traces = [...people, householdId, child.name, scan.id, mood.note];
+  assert.deepEqual(await tablesHolding(api, traces), [
+    'attempts',
+    'documents',
+    'email_codes',
+    'households',
+    'records',
+    'sessions',
+    'users',
+  ]);
+
+  await partner.post('/account/delete');
+  await owner.post('/account/delete');
+
+  assert.deepEqual(await tablesHolding(api, traces), []);
+  assertRefused(await owner.get('/account'), 401, 'unauthorised');
+});
+
+it('leaves the partner the household and its entries, without their author', async (t) => {
+  const api = await start(t);
+  const { owner, partner } = await api.createFamily();
+  const [bottle, mood] = [bottleRecord({ authorId: owner.id }), moodRecord()];
+  await owner.patch('/account', { displayName: 'Wilhelmina' });
+  await owner.sync({ changes: [bottle, mood] });
+
+  await owner.post('/account/delete');
+
+  assert.deepEqual(await tablesHolding(api, [owner.id, owner.email, 'Wilhelmina', mood.note]), []);
+  assert.deepEqual(await pullEverything(partner), [{ ...bottle, authorId: null }]);
+  assert.deepEqual((await partner.get('/account')).body.household.members, [
+    { id: partner.id, displayName: '', role: 'owner' },
+  ]);
+});
+
+it('removes the author from entries in a household that they had left', async (t) => {
+  const api = await start(t);
+  const { partner } = await api.createFamily();
+  await partner.sync({ changes: [bottleRecord({ authorId: partner.id })] });
+  await partner.delete(`/households/members/${partner.id}`);
+
+  await partner.post('/account/delete');
+
+  assert.deepEqual(await tablesHolding(api, [partner.id]), []);
+});
