@@ -48,7 +48,7 @@ module.exports = {
     'expo-font',
     'expo-localization',
     'expo-web-browser',
-    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: FACE_ID_TEXT }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_TEXT }],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_TEXT }],
     ['expo-notifications', { icon: asset('notification'), color: '#1F66B8' }],
     [
@@ -71,6 +71,7 @@ module.exports = {
       },
     ],
     [plugin('withStorageCap'), { megabytes: 512 }],
+    plugin('withoutIosBackup'),
     plugin('withRequiredApiUrl'),
   ],
 };

@@ -12,8 +12,8 @@ const OUTLINE_PARTS = ['legs', 'tail', 'beak', 'body', 'breast'];
 const CUT_OUT_PARTS = ['eye', 'wing'];
 
 const SKY = `
-  <linearGradient id="sky" x2=".5" y2="1">
-    <stop stop-color="#37307F"/><stop offset=".55" stop-color="#7466CB"/><stop offset="1" stop-color="#E9B4D6"/>
+  <linearGradient id="sky" x2="0" y2="1">
+    <stop stop-color="#1A1A47"/><stop offset=".55" stop-color="#40378F"/><stop offset="1" stop-color="#D9A3D9"/>
   </linearGradient>
   <rect width="100%" height="100%" fill="url(#sky)"/>`;
 
