@@ -1,15 +1,18 @@
 // npm run dev [-- --lan] [-- --days 365]
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
 import { parseArgs } from 'node:util';
 
 import getPort from 'get-port';
-import { lanNetwork } from 'lan-network';
 
 import { EXPO_CLI, ROOT } from '../scripts/paths.js';
 import { prepareDatabase } from './server/database.js';
 import { seedDemoFamilies } from './server/demoFamilies.js';
 import { startStack } from './server/stack.js';
+
+// Expo finds its own address with this package, which can only be required.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network');
 
 const PORTS = { expo: 8081, api: 3000, tools: 3001 };
 const MOST_DAYS = 5000;
