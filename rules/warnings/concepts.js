@@ -2,6 +2,7 @@
 
 const CLOSE = 3;
 const NEAR = 7;
+const AROUND = 16;
 
 const concept = (parts, find) => ({ parts, find });
 
@@ -89,6 +90,20 @@ export const unless = (found, explanation, distance = NEAR) =>
       .spansOf(found)
       .filter((span) => !nearest(reading.positionsOf(explanation), span, distance)),
   );
+
+/**
+ * A concept, where the points of the rows `[concept, points]` reach a total. Points count from the
+ * words around it, so that a long text does not warn by length alone; minus points from anywhere.
+ */
+export const addingUpTo = (total, found, rows) =>
+  concept([found, ...rows.map(([part]) => part)], (reading) => {
+    const present = rows.filter(([part]) => reading.has(part));
+    const sumAround = (span) =>
+      present
+        .filter(([part, points]) => points < 0 || nearest(reading.positionsOf(part), span, AROUND))
+        .reduce((sum, [, points]) => sum + points, 0);
+    return reading.spansOf(found).filter((span) => sumAround(span) >= total);
+  });
 
 /** A concept, provided that none of the others occurs anywhere in the text. */
 export const without = (found, ...others) =>

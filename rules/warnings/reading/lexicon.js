@@ -1,6 +1,7 @@
 // Compiles word lists. Terms are separated by commas, and within a term:
 //   lip/lips   either word        blut*    a word that begins so     *schmerz*  part of a compound
 //   ..         up to three words  *windel  a word that ends so       #          any number
+import { KEY_WORDS } from '../words/spelling.js';
 import { fold } from './tokens.js';
 
 export const GAP = '..';
@@ -51,14 +52,15 @@ const fitsAt = (word, offset, { stem, mayFollow, mayGoOn }) =>
   word.startsWith(stem, offset);
 
 export const compileLexicon = (lists) => {
-  const patterns = new Set();
+  const patternsIn = { en: new Set(KEY_WORDS.en), de: new Set(KEY_WORDS.de) };
   const phrasesByOpening = new Map();
   for (const phrase of lists.flatMap(phrasesOf)) {
     phrase.slots[0].forEach((pattern) => addTo(phrasesByOpening, pattern, phrase));
     for (const slot of phrase.slots) {
-      if (slot !== GAP) slot.forEach((pattern) => patterns.add(pattern));
+      if (slot !== GAP) slot.forEach((pattern) => patternsIn[phrase.language].add(pattern));
     }
   }
+  const patterns = new Set([...patternsIn.en, ...patternsIn.de]);
   const stemsByOpening = indexStems(patterns);
 
   const patternsFitting = (word) => {
@@ -73,5 +75,9 @@ export const compileLexicon = (lists) => {
     return fitting;
   };
 
-  return { patternsFitting, phrasesOpeningWith: (pattern) => phrasesByOpening.get(pattern) ?? [] };
+  return {
+    patternsFitting,
+    hasWord: (word, language) => patternsIn[language].has(word),
+    phrasesOpeningWith: (pattern) => phrasesByOpening.get(pattern) ?? [],
+  };
 };

@@ -1,4 +1,4 @@
-import { NUMBER_WORDS, OTHER_COUNTS, UNITS } from '../words/units.js';
+import { CLOCK_WORDS, NOW_WORDS, NUMBER_WORDS, OTHER_COUNTS, UNITS } from '../words/units.js';
 
 const BODY_CELSIUS = { from: 32, to: 43.5 };
 const BODY_FAHRENHEIT = { from: 90, to: 110 };
@@ -46,6 +46,28 @@ const asGestation = (tokens, { value, start, end }) =>
     ? [{ kind: 'gestation', value, start, end: end + 2 }]
     : null;
 
+const asTimeOfDay = (tokens, { value, start, end }) => {
+  const word = tokens[end + 1];
+  if (!CLOCK_WORDS.has(word) || value > 24) return null;
+  const hour = word === 'uhr' ? value : (value % 12) + CLOCK_WORDS.get(word);
+  return [{ kind: 'timeOfDay', value: hour, start, end: end + 1 }];
+};
+
+// "last fed at 4am and it is now 2pm" says ten hours.
+const hoursUntilNow = (tokens, measures) => {
+  const times = measures.filter(({ kind }) => kind === 'timeOfDay');
+  const isNow = ({ start, end }) =>
+    [...tokens.slice(Math.max(0, start - 3), start), tokens[end + 1]].some((word) =>
+      NOW_WORDS.has(word),
+    );
+  const now = times.filter(isNow).pop();
+  if (!now) return [];
+
+  return times
+    .filter((time) => time !== now)
+    .map((time) => ({ ...time, kind: 'hours', value: (now.value - time.value + 24) % 24 }));
+};
+
 const withUnit = (tokens, { value, start, end }) => {
   const at = BEFORE_UNIT.has(tokens[end + 1]) ? end + 2 : end + 1;
   const unit = UNITS.get(tokens[at]);
@@ -80,10 +102,11 @@ export const findMeasures = (tokens) => {
     const found =
       asPressure(tokens, number) ??
       asGestation(tokens, number) ??
+      asTimeOfDay(tokens, number) ??
       withUnit(tokens, number) ??
       asPlainNumber(tokens, number);
     measures.push(...found);
     position = found[0].end;
   }
-  return measures;
+  return [...measures, ...hoursUntilNow(tokens, measures)];
 };

@@ -6,11 +6,14 @@ import { isClauseEnd, languageOf } from './tokens.js';
 const LONGEST_GAP = 3;
 const LONGEST_FALSE_FRIEND = 4;
 
-const patternsOfTokens = (tokens, language, { patternsFitting }) => {
+const patternsOfTokens = (tokens, language, lexicon) => {
+  const { patternsFitting } = lexicon;
+  const languages = language ? [language] : ['en', 'de'];
   const known = new Map();
   const lookUp = (token) => {
     const fitting = patternsFitting(token);
-    return fitting.length > 0 ? fitting : respellingsOf(token, language).flatMap(patternsFitting);
+    if (fitting.length > 0) return fitting;
+    return respellingsOf(token, languages, lexicon).flatMap(patternsFitting);
   };
   return tokens.map((token) => {
     if (!known.has(token)) known.set(token, [...new Set(lookUp(token))]);

@@ -1,10 +1,12 @@
-import { ALTERNATIVES, DENIALS, LATE_DENIALS, SMALL_WORDS } from '../words/grammar.js';
+import { ALTERNATIVES, DENIALS, LATE_DENIALS, NEVER, SMALL_WORDS } from '../words/grammar.js';
 import { isClauseEnd } from './tokens.js';
 
 const SCOPE = 4;
 const LONGEST_LIST_ITEM = 3;
 
 const followsDenial = (tokens, start) => {
+  if (NEVER.has(tokens[start - 1])) return true;
+
   for (let position = start - 1; position >= start - SCOPE; position -= 1) {
     if (DENIALS.has(tokens[position])) return tokens[position - 1] !== 'oh';
     if (!SMALL_WORDS.before.has(tokens[position])) return false;

@@ -33,5 +33,5 @@ export const findSituation = (reading, given) => {
   const ageDays = lowest([given.ageDays, ...statedAges(reading)]);
   const pregnancyWeek = lowest([given.pregnancyWeek, ...statedWeeks(reading)]);
   const isPregnant = pregnancyWeek !== null || reading.has(people.pregnant);
-  return { ageDays, pregnancyWeek, isPregnant };
+  return { ageDays, pregnancyWeek, isPregnant, isDiary: given.about === 'mother' };
 };

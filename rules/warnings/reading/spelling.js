@@ -1,40 +1,44 @@
 import { distance } from 'fastest-levenshtein';
 
 import { KEY_WORDS, NOT_TYPOS } from '../words/spelling.js';
-import { addTo } from './lexicon.js';
 
 const SHORTEST_WORD = 4;
 const LONGEST_WORD = 24;
-const LENGTH_FOR_TWO_SLIPS = 9;
-
-const keyWordsByInitial = new Map();
-for (const [language, keyWords] of Object.entries(KEY_WORDS)) {
-  keyWords.forEach((keyWord) => addTo(keyWordsByInitial, keyWord[0], { keyWord, language }));
-}
+const LENGTH_FOR_TWO_SLIPS = 10;
 
 const isSlipFor = (word, keyWord) => {
   const slips = keyWord.length >= LENGTH_FOR_TWO_SLIPS ? 2 : 1;
-  return Math.abs(word.length - keyWord.length) <= slips && distance(word, keyWord) <= slips;
+  if (word[0] !== keyWord[0] || Math.abs(word.length - keyWord.length) > slips) return false;
+  return distance(word, keyWord) <= slips;
 };
 
-const keyWordsLike = (word, textLanguage) =>
-  (keyWordsByInitial.get(word[0]) ?? [])
-    .filter(({ language }) => (textLanguage ?? language) === language)
-    .map(({ keyWord }) => keyWord)
-    .filter((keyWord) => isSlipFor(word, keyWord));
-
-const withLettersSwapped = (word) =>
-  Array.from({ length: word.length - 2 }, (_, index) => {
-    const at = index + 1;
-    return word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2);
+// "wkae" for "wake", "stif" for "stiff" and "limpp" for "limp".
+const fumblesOf = (word) =>
+  Array.from(word.slice(1)).flatMap((letter, index) => {
+    const before = word.slice(0, index + 1);
+    const after = word.slice(index + 2);
+    const swapped = before + after.slice(0, 1) + letter + after.slice(1);
+    return [swapped, letter === after[0] ? before + after : before + letter + letter + after];
   });
 
+const ENDINGS = { en: ['s'], de: ['e', 'n', 'en', 'm', 's'] };
+
+// "sheet" for "sheets" and "blutigem" for "blutige".
+const otherFormsOf = (word, language) =>
+  ENDINGS[language].map((ending) =>
+    word.endsWith(ending) ? word.slice(0, -ending.length) : word + ending,
+  );
+
 /**
- * What an unknown word may be a typo of. Swapped letters seldom make another real word, so they are
- * tried for every word; a wrong, missing or extra letter often does, so only for the key words.
+ * What an unknown word may be a typo of. A swapped or doubled letter seldom makes another real word,
+ * so that is tried for every word. Other slips often do, so they count only for the key words.
  */
-export const respellingsOf = (word, language) => {
-  if (word.length < SHORTEST_WORD || word.length > LONGEST_WORD) return [];
-  if (/^\d/.test(word) || NOT_TYPOS.has(word)) return [];
-  return [...keyWordsLike(word, language), ...withLettersSwapped(word)];
+export const respellingsOf = (word, languages, { hasWord }) => {
+  if (word.length < SHORTEST_WORD || word.length > LONGEST_WORD || NOT_TYPOS.has(word)) return [];
+
+  const fumbles = fumblesOf(word);
+  return languages.flatMap((language) => [
+    ...KEY_WORDS[language].filter((keyWord) => isSlipFor(word, keyWord)),
+    ...[...fumbles, ...otherFormsOf(word, language)].filter((other) => hasWord(other, language)),
+  ]);
 };

@@ -9,6 +9,7 @@ import { infectionSigns } from './baby/infection.js';
 import { injurySigns } from './baby/injury.js';
 import { poisoningSigns } from './baby/poisoning.js';
 import { unwellSigns } from './baby/unwell.js';
+import { worrySigns } from './general/worry.js';
 import { bodySigns } from './mother/body.js';
 import { mindSigns } from './mother/mind.js';
 import { violenceSigns } from './mother/violence.js';
@@ -42,4 +43,4 @@ const babySigns = [
  * A sign holds when any entry of its `when` is found.
  * A baby's sign marked `anyone` is the mother's when the text says so.
  */
-export const SIGNS = [...pregnancySigns, ...babySigns, ...motherSigns];
+export const SIGNS = [...pregnancySigns, ...babySigns, ...motherSigns, ...worrySigns];

@@ -39,12 +39,14 @@ export const ribs = words({
 });
 export const belly = words({
   en: 'belly, tummy, stomach, bump, abdomen, abdominal, abdo, womb, uterus',
-  de: 'bauch, *bauch, *bauchschmerz*, bauchweh, bauchkrämpfe, bauchdecke, unterleib*, gebärmutter, magen*',
+  de: `bauch, *bauch, *bauchschmerz*, bauchweh, bauchkrämpfe, bauchdecke, unterleib*, gebärmutter,
+    magen*`,
 });
 export const limbs = words({
-  en: 'arm, arms, leg, legs, limb, limbs, knee, elbow, wrist, ankle, ankles, thigh, thighs, hip, shins',
-  de: `arm, arme, armen, ärmchen, bein, beine, beinen, beinchen, knie, ellbogen, handgelenk, knöchel,
-    *schenkel, *schenkeln, gliedmaßen, unterarm`,
+  en: `arm, arms, leg, legs, limb, limbs, knee, elbow, wrist, ankle, ankles, thigh, thighs, hip,
+    shins`,
+  de: `arm, arme, armen, ärmchen, bein, beine, beinen, beinchen, knie, ellbogen, handgelenk,
+    knöchel, *schenkel, *schenkeln, gliedmaßen, unterarm`,
 });
 export const handsOrFeet = words({
   en: 'hand, hands, foot, feet, finger, fingers, fingertips, toe, toes, palm, palms, sole, soles',

@@ -14,22 +14,24 @@ export const difficulty = state({
 
 export const severe = state({
   en: `severe*, terribl*, awful, horribl*, horrendous, horrific, unbearabl*, excruciating, agony,
-    agonis*, agoniz*, worst, intense*, extreme*, violent*, blinding, splitting, pounding, thumping,
-    banging, crushing, searing, tearing, ripping, insane*, massive*, really/very/so bad/badly/strong/painful,
-    hurts/hurting so much, like crazy/mad/hell, doubled/doubling over, like a knife, stabbed,
-    cant/cannot/barely/hardly stand/walk/move/talk/speak/bear/straighten, crying/screaming with/in/from,
-    driving me mad/crazy/insane/nuts, 8/9/10 out of 10, explod*`,
+    agonis*, agoniz*, worst, intense*, extreme*, violent*, blinding, splitting, pounding,
+    thumping, banging, crushing, searing, tearing, ripping, insane*, massive*,
+    really/very/so bad/badly/strong/painful, hurts/hurting so much, like crazy/mad/hell,
+    doubled/doubling over, like a knife, stabbed,
+    cant/cannot/barely/hardly stand/walk/move/talk/speak/bear/straighten,
+    crying/screaming with/in/from, driving me mad/crazy/insane/nuts, 8/9/10 out of 10, explod*`,
   de: `stark*, stärkste*, heftig*, schlimm*, extrem*, furchtbar*, fürchterlich*, schrecklich*,
-    unerträglich*, höllisch*, wahnsinnig*, brutal*, massiv*, rasend*, hämmer*, irre, mega, übelst*,
-    krass*, wie verrückt, wie noch nie, nicht/kaum .. auszuhalten/aushalten, halte/halt .. nicht/kaum aus,
-    kaum/nicht .. stehen/laufen/aufrecht, krümm*, wie ein messer, messerstich*, zerreiß*, platzt`,
+    unerträglich*, höllisch*, wahnsinnig*, brutal*, massiv*, rasend*, hämmer*, irre, mega,
+    übelst*, krass*, wie verrückt, wie noch nie, nicht/kaum .. auszuhalten/aushalten,
+    halte/halt .. nicht/kaum aus, kaum/nicht .. stehen/laufen/aufrecht, krümm*, wie ein messer,
+    messerstich*, zerreiß*, platzt`,
 });
 
 export const mild = state({
-  en: `mild*, slight*, a bit, a little, bit of, tiny bit, occasional*, now and then/again, the odd,
-    sometimes, minor, painless, irregular`,
-  de: `leicht, leichte*, bisschen, bissl, etwas, ab und zu, gelegentlich*, manchmal, hin und wieder,
-    minimal*, schmerzlos, unregelmäßig*`,
+  en: `mild*, slight*, a bit, a little, bit of, tiny bit, occasional*, now and then/again,
+    the odd, sometimes, minor, painless, irregular`,
+  de: `leicht, leichte*, bisschen, bissl, etwas, ab und zu, gelegentlich*, manchmal,
+    hin und wieder, minimal*, schmerzlos, unregelmäßig*`,
 });
 
 export const sudden = state({
@@ -40,19 +42,21 @@ export const sudden = state({
 export const worsening = state({
   en: `getting/got/gets/much/way worse, worsening, spreading, getting bigger, more and more,
     going downhill, deteriorat*, more .. appearing/coming`,
-  de: `wird/werden/immer schlimmer/schlechter/stärker/größer, wird/werden mehr, wird/werden immer mehr,
-    breitet/breiten sich, verschlechter*`,
+  de: `wird/werden/immer schlimmer/schlechter/stärker/größer, wird/werden mehr,
+    wird/werden immer mehr, breitet/breiten sich, verschlechter*`,
 });
 
 export const unending = words({
-  en: `wont/doesnt/cant/not/isnt/hasnt/didnt stop/stopping/stopped/shift/shifting/ease/easing/budge,
-    wont/doesnt/not/isnt/dont go/going away, wont go, nonstop, non stop, constant*, continuous*,
-    persistent*, relentless*, nothing .. helps/helping/works/working/touches/touching,
-    not/isnt/doesnt/didnt/hasnt/wont help/helping/helped/touch/touching/touched, not letting go/up,
-    done/does/did nothing`,
-  de: `hört/hören .. nicht .. auf, nicht .. aufhört/aufhören, geht/gehen .. nicht .. weg, nicht weggeht/weggehen,
-    lässt .. nicht nach, ununterbrochen, pausenlos, durchgehend*, dauerhaft*, anhaltend*, dauerschmerz*,
-    nichts/nix hilft, hilft/bringt/helfen/wirkt .. nicht/nichts/nix, trotz *tablette*/paracetamol/ibu*`,
+  en: `wont/doesnt/cant/not/isnt/hasnt/didnt stop/stopping/stopped/shift/shifting/ease/easing/
+    budge, wont/doesnt/not/isnt/dont go/going away, wont go, nonstop, non stop, constant*,
+    continuous*, persistent*, relentless*,
+    nothing .. helps/helping/works/working/touches/touching,
+    not/isnt/doesnt/didnt/hasnt/wont help/helping/helped/touch/touching/touched,
+    not letting go/up, done/does/did nothing`,
+  de: `hört/hören .. nicht .. auf, nicht .. aufhört/aufhören, geht/gehen .. nicht .. weg,
+    nicht weggeht/weggehen, lässt .. nicht nach, ununterbrochen, pausenlos, durchgehend*,
+    dauerhaft*, anhaltend*, dauerschmerz*, nichts/nix hilft,
+    hilft/bringt/helfen/wirkt .. nicht/nichts/nix, trotz *tablette*/paracetamol/ibu*`,
 });
 
 export const repeated = words({
@@ -68,10 +72,11 @@ export const much = state({
 });
 
 export const allDay = words({
-  en: `all day/morning/afternoon, whole day, since yesterday/breakfast/lunch/lunchtime/bedtime/midnight,
+  en: `all day/morning/afternoon, whole day,
+    since yesterday/breakfast/lunch/lunchtime/bedtime/midnight,
     since last/this/early night/morning/evening, for/in hours, for/in/over a day, half a/the day`,
-  de: `ganzen tag/vormittag/nachmittag, seit gestern/vorgestern/stunden, seit heute/heut/dem/letzter
-    früh/morgen/nacht/frühstück/aufstehen, halben tag, seit morgens`,
+  de: `ganzen tag/vormittag/nachmittag, seit gestern/vorgestern/stunden,
+    seit heute/heut/dem/letzter früh/morgen/nacht/frühstück/aufstehen, halben tag, seit morgens`,
 });
 
 export const hoursOrMore = (limit) =>

@@ -2,40 +2,44 @@
 import { words } from '../concepts.js';
 
 export const belongings = words({
-  en: `toy, toys, teddy, comforter, rattle, dummy, dummies, pacifier, bottle, bottles, spoon, bowl, cup,
-    plate, bib, vest, sleepsuit, babygrow, clothes, outfit, socks, sock, hat, phone, monitor, remote,
-    book, books, ball, blocks, things, stuff, food, thermometer, pump, formula, muslin, keys, app`,
-  de: `*spielzeug*, spielsachen, *kuscheltier*, teddy, rassel, schnuller, nuckel, flasche, fläschchen,
-    löffel, becher, teller, lätzchen, body, bodys, strampler, kleidung, klamotten, socken, mütze, handy,
-    babyphone, buch, ball, *klötze, sachen, dinge, das/sein/ihr essen, *thermometer, *pumpe, pulver, app`,
+  en: `toy, toys, teddy, comforter, rattle, dummy, dummies, pacifier, bottle, bottles, spoon,
+    bowl, cup, plate, bib, vest, sleepsuit, babygrow, clothes, outfit, socks, sock, hat, phone,
+    monitor, remote, book, books, ball, blocks, things, food, thermometer, pump, formula, keys,
+    app`,
+  de: `*spielzeug*, spielsachen, *kuscheltier*, teddy, rassel, schnuller, nuckel, flasche,
+    fläschchen, löffel, becher, teller, lätzchen, body, bodys, strampler, kleidung, klamotten,
+    socken, mütze, handy, babyphone, buch, ball, *klötze, sachen, dinge, das/sein/ihr essen,
+    *thermometer, *pumpe, pulver, app`,
 });
 
 export const colourfulFood = words({
-  en: `blueberr*, blackberr*, berries, beetroot, beets, ice lolly, icing, crayon*, paint, felt tip, pen,
-    ink, dye, chalk, gentian`,
+  en: `blueberr*, blackberr*, berries, beetroot, beets, ice lolly, icing, crayon*, paint,
+    felt tip, pen, ink, dye, chalk, gentian`,
   de: `*beere, *beeren, blaubeer*, heidelbeer*, rote/roter bete/beete, rotkohl, *stift, *stiften,
     fingerfarbe, kreide, abgefärbt`,
 });
 
 export const meal = words({
-  en: `puree, purees, porridge, veg, veggies, vegetable*, spinach, peas, broccoli, avocado, carrot*,
-    potato*, pumpkin, squash, banana*, pasta, fruit, solids, beans, tomato*, toast, yoghurt`,
+  en: `puree, purees, porridge, veg, veggies, vegetable*, spinach, peas, broccoli, avocado,
+    carrot*, potato*, pumpkin, squash, banana*, pasta, fruit, solids, beans, tomato*, toast,
+    yoghurt`,
   de: `*brei, gemüse*, spinat*, erbsen*, brokkoli*, avocado, karotte*, möhre*, kürbis*, banane*,
     nudeln, obst, beikost, *kartoffel*, tomate*, joghurt`,
 });
 
 export const play = words({
-  en: `excit*, giggl*, laugh*, game, for fun, dancing, dances, music, tantrum*, strop, protest*, temper,
-    doesnt get his/her, told no, say no`,
+  en: `excit*, giggl*, laugh*, game, for fun, dancing, dances, music, tantrum*, strop, protest*,
+    temper, doesnt get his/her, told no, say no`,
   de: `freude, freut, aufgeregt, aufregung, lacht, lachen, kichert, spaß, tanzt, musik, *wutanf*,
     trotzanf*, trotzphase, wut, protest*`,
 });
 
 /** Puts an event so far back that it is history. */
 export const longAgo = words({
-  en: `last year/month, months/years ago, as a child/kid/teenager/baby, when i was little/young/small,
-    last/previous/first pregnancy/birth/labour, with my first/eldest/last, history of, runs in,
-    been discharged, was/been checked/cleared/treated, all clear, fully recovered, i read/heard`,
+  en: `last year/month, months/years ago, as a child/kid/teenager/baby,
+    when i was little/young/small, last/previous/first pregnancy/birth/labour,
+    with my first/eldest/last, history of, runs in, been discharged,
+    was/been checked/cleared/treated, all clear, fully recovered, i read/heard`,
   de: `letztes/letzten jahr/monat, vor .. jahren/monaten, als kind, damals, früher mal,
     ersten/letzten/vorherigen schwangerschaft/geburt, beim ersten kind, abgeklärt, auskuriert,
     ausgeheilt, überstanden, gelesen dass`,

@@ -9,16 +9,19 @@ const feverWord = state({
 
 const feverAsATopic = words({
   en: `hay/baby/cabin fever, counts/count/classed/considered .. fever/temperature, what .. fever,
-    take/taking/check/checking/measure a temp/temperature, is that/this/it .. fever, check* for .. fever`,
+    take/taking/check/checking/measure a temp/temperature, is that/this/it .. fever,
+    check* for .. fever, fever normal/common/likely/expected, expect .. fever/temperature,
+    if .. gets/get/develops/spikes a/high, cause/causes/give .. fever/temperature`,
   de: `fieber .. messen, messe/misst .. fieber, ab wann .. fieber, als fieber, ist das .. fieber,
-    ab wieviel/welcher/wie .. fieber`,
+    ab wieviel/welcher/wie .. fieber, falls/wenn .. fieber bekommt/kriegt, mit fieber rechnen`,
 });
 
 const measuring = words({
   en: `temp, temps, temperature, thermometer, fever, feverish, reads, reading, measured, armpit,
-    under .. arm, rectal*, ear, forehead, hot, warm, cold, burning, spiked, shiver*, calpol, paracetamol`,
-  de: `temp, *temperatur, *thermometer, fieber*, gemessen, messe, misst, rektal, im po/ohr, achsel,
-    stirn, heiß, warm, kalt, glüht, schüttelfrost, *zäpfchen`,
+    under .. arm, rectal*, ear, forehead, hot, warm, cold, burning, spiked, shiver*, calpol,
+    paracetamol`,
+  de: `temp, *temperatur, *thermometer, fieber*, gemessen, messe, misst, rektal, im po/ohr,
+    achsel, stirn, heiß, warm, kalt, glüht, schüttelfrost, *zäpfchen`,
 });
 
 const degrees = words({
@@ -27,22 +30,23 @@ const degrees = words({
 });
 
 const having = words({
-  en: 'hes/shes at/on/now/still, hes, shes, he/she/baby is/has/was, up to, hit, says, showing, shows',
+  en: `hes/shes at/on/now/still, hes, shes, he/she/baby is/has/was, up to, hit, says, showing,
+    shows`,
   de: 'hat, hat jetzt/über/fast/schon, zeigt',
 });
 
 const surroundings = words({
-  en: `room, nursery, bedroom, house, flat, outside, weather, heatwave, forecast, holiday, summer, car,
-    bath, bathwater, water, pool, tub, sauna, wash, washing, laundry, bottle, formula, milk, kettle,
-    warmer, oven, yoga, shade, abroad`,
-  de: `*zimmer, zimmertemperatur, raum*, wohnung, draußen, wetter, hitze*, urlaub, sommer, auto, bad,
-    baden, bade*, *wanne, *wasser, wassertemperatur, *becken, *schwimm*, therme, sauna, *waschen,
-    wäsche, flasche, fläschchen, *milch, pre, schatten, dachgeschoss*, außentemperatur`,
+  en: `room, nursery, bedroom, house, flat, outside, weather, heatwave, forecast, holiday, summer,
+    car, bath, bathwater, water, pool, tub, sauna, wash, washing, laundry, bottle, formula, milk,
+    kettle, warmer, oven, yoga, shade, abroad`,
+  de: `*zimmer, zimmertemperatur, raum*, wohnung, draußen, wetter, hitze*, urlaub, sommer, auto,
+    bad, baden, bade*, *wanne, *wasser, wassertemperatur, *becken, *schwimm*, therme, sauna,
+    *waschen, wäsche, flasche, fläschchen, *milch, pre, schatten, dachgeschoss*, außentemperatur`,
 });
 
 const ofTheBody = state({
-  en: `his/her/my/babys/body temp/temperature, fever, armpit, under .. arm, rectal*, hes/shes/im #,
-    he/she is/was/has #, hes/shes still/only/now #`,
+  en: `his/her/my/babys/body temp/temperature, fever, armpit, under .. arm, rectal*,
+    hes/shes/im #, he/she is/was/has #, hes/shes still/only/now #`,
   de: `fieber, rektal, im po/ohr, achsel, körpertemperatur, seine/ihre/meine temperatur,
     er/sie hat .. #, hat er/sie .. #`,
 });

@@ -12,7 +12,9 @@ export const CONJUNCTIONS = wordSet('and but because though although und aber we
 
 export const ALTERNATIVES = wordSet('or nor oder noch');
 
-// "Never" is missing on purpose: "never had a headache like it" reports one.
+/** These deny only the very next word, since "never had a headache like it" reports one. */
+export const NEVER = wordSet('never nie');
+
 export const DENIALS = wordSet(`no not without neither zero isnt arent wasnt werent hasnt havent
   hadnt doesnt dont didnt nothing kein keine keinen keinem keiner keinerlei nicht nichts nix ohne
   weder`);

@@ -2,33 +2,37 @@ import { any, close, followedBy, measure, state, unless, words } from '../concep
 
 export const child = words({
   en: `he, she, hes, shes, his, her, him, baby, babys, babies, bub, bubba, son, sons, daughter,
-    daughters, toddler, toddlers, child, newborn, newborns, little one/man/girl/boy, lo, boy, girl,
-    twin, day/week/month/year old, rectal*`,
-  de: `er, sie, ihn, ihm, ihr, ihre, ihren, ihrem, ihrer, seine, seinen, seinem, seiner, baby, babys,
-    sohn, tochter, kind, der/die/dem/mein/meine/unser/unsere kleine/kleiner/kleinen, maus, zwerg,
-    säugling, neugeboren*, rektal, im po, hab/habe .. gemessen`,
+    daughters, toddler, toddlers, child, newborn, newborns, little one/man/girl/boy, lo, boy,
+    girl, twin, day/week/month/year old, rectal*`,
+  de: `er, sie, ihn, ihm, ihr, ihre, ihren, ihrem, ihrer, seine, seinen, seinem, seiner, baby,
+    babys, sohn, tochter, kind, der/die/dem/mein/meine/unser/unsere kleine/kleiner/kleinen, maus,
+    zwerg, säugling, neugeboren*, rektal, im po, hab/habe .. gemessen`,
 });
 
 const herself = words({
-  en: `im, i am/feel/felt/keep/get/woke/went/started/passed/fainted/collapsed/fell/slipped/see/took,
-    i/ive .. coughed/vomited/soaked/bled/blacked/fainted, i have/had/got, ive got/had/been/gone/taken,
-    i cant/cannot/can .. breathe/breath/stand/walk/see/catch/lie/wee/pee/keep, when i breathe/stand/walk,
-    myself, wife, wifes, girlfriend, stitches, lochia, c section, csection, caesarean, postpartum,
-    my .. temp/temperature/fever/head/headache/vision/eyes/face/chest/heart/ribs/belly/tummy/stomach/bump/
-    leg/legs/calf/ankles/feet/hands/fingers/breast/breasts/boob/scar/wound/bleeding/discharge/pad/skin/wee`,
-  de: `mir ist/wird/war/tut/geht, ist/wird/war/tut mir, ich hab/habe/hatte/bin/fühle/blute/sehe/friere,
-    hab/habe/bin/bekomme/kriege/blute/sehe ich, bekomme, kriege, bin, fühle, sehe, blute, friere,
-    hab/habe seit/fieber/schüttelfrost/starke, frau, freundin, partnerin, wochenfluss, wochenbett,
-    kaiserschnitt*, dammnaht, milchstau, mein/meine/meinem/meiner/meinen .. temperatur/fieber/kopf/augen/
-    gesicht/brust/herz/*bauch/bein/beine/wade/füße/hände/finger/*narbe/*naht/blutung/haut/urin`,
+  en: `im,
+    i am/feel/felt/keep/get/woke/went/started/passed/fainted/collapsed/fell/slipped/see/took,
+    i/ive .. coughed/vomited/soaked/bled/blacked/fainted, i have/had/got,
+    ive got/had/been/gone/taken,
+    i cant/cannot/can .. breathe/breath/stand/walk/see/catch/lie/wee/pee/keep,
+    when i breathe/stand/walk, myself, wife, wifes, girlfriend, stitches, lochia, c section,
+    csection, caesarean, postpartum, my .. temp/temperature/fever/head/headache/vision/eyes/face/
+    chest/heart/ribs/belly/tummy/stomach/bump/leg/legs/calf/ankles/feet/hands/fingers/breast/
+    breasts/boob/scar/wound/bleeding/discharge/pad/skin/wee`,
+  de: `mir ist/wird/war/tut/geht, ist/wird/war/tut mir,
+    ich hab/habe/hatte/bin/fühle/blute/sehe/friere, hab/habe/bin/bekomme/kriege/blute/sehe ich,
+    bekomme, kriege, bin, fühle, sehe, blute, friere, hab/habe seit/fieber/schüttelfrost/starke,
+    frau, freundin, partnerin, wochenfluss, wochenbett, kaiserschnitt*, dammnaht, milchstau, mein/
+    meine/meinem/meiner/meinen .. temperatur/fieber/kopf/augen/gesicht/brust/herz/*bauch/bein/
+    beine/wade/füße/hände/finger/*narbe/*naht/blutung/haut/urin, krieg, bekomm`,
 });
 
 // "I'm worried" and "I have checked" say nothing about whose body is meant.
 const asOnlooker = words({
-  en: `im/am/feel .. worried/scared/panicking/terrified/frightened/sure/wondering/concerned/freaking/alone,
-    have/had/ive .. checked/measured/noticed/tried/given/question`,
+  en: `im/am/feel .. worried/scared/panicking/terrified/frightened/sure/wondering/concerned/
+    freaking/alone, have/had/ive .. checked/measured/noticed/tried/given/question`,
   de: `hab/habe .. angst/gemessen/bemerkt/frage/panik/gefühl, hab/habe ihn/ihm/ihr/sie,
-    bin .. unsicher/sicher/besorgt/allein/verzweifelt, bekomme/kriege ihn/sie`,
+    bin .. unsicher/sicher/besorgt/allein/verzweifelt, bekomme/kriege/krieg/bekomm ihn/sie`,
 });
 
 /** Words by which a mother speaks of her own body, or a partner of hers. */
@@ -36,14 +40,15 @@ export const mother = unless(herself, asOnlooker, 0);
 
 export const newborn = words({
   en: `my/our newborn/newborns, new baby, newborn brother/sister/has/is, just gave/given birth,
-    born today/yesterday, born this/last morning/night/week, a week/day/fortnight/month old, days old`,
-  de: `mein/unser/das neugeborenes/neugeborene/neugeborener, neugeborene schwester, frisch entbunden,
-    heute/gestern .. geboren/entbunden`,
+    born today/yesterday, born this/last morning/night/week, a week/day/fortnight/month old,
+    days old`,
+  de: `mein/unser/das neugeborenes/neugeborene/neugeborener, neugeborene schwester,
+    frisch entbunden, heute/gestern .. geboren/entbunden`,
 });
 
 export const pregnant = state({
-  en: `im/am/is/shes .. pregnant/expecting, weeks/months/heavily/currently pregnant, pregnant wife/and,
-    my bump`,
+  en: `im/am/is/shes .. pregnant/expecting, weeks/months/heavily/currently pregnant,
+    pregnant wife/and, my bump`,
   de: 'bin/ist .. schwanger, hochschwanger, schwangere frau, ssw, schwangerschaftswoche',
 });
 

@@ -15,7 +15,9 @@ export const underSixMonths = upTo(SIX_MONTHS);
 export const underOneYear = upTo(365);
 export const childIsBorn = upTo(Infinity);
 
-export const mayBePregnant = ({ ageDays, isPregnant }) => isPregnant || ageDays === null;
+// A diary kept with neither a child nor a pregnancy may follow a loss.
+export const mayBePregnant = ({ ageDays, isPregnant, isDiary }) =>
+  isPregnant || (ageDays === null && !isDiary);
 
 export const beforeTerm = (situation) =>
   mayBePregnant(situation) && (situation.pregnancyWeek ?? 0) < TERM_WEEK;

@@ -1,45 +1,47 @@
 // States that several signs share.
-import { any, close, followedBy, state, unless, words } from '../concepts.js';
+import { any, followedBy, state, unless, within, words } from '../concepts.js';
 import { not } from './degree.js';
 
 const bloodWord = state({
   en: `blood, bloody, bleed, bleeds, bleeding, bled, bloodstain*, haemorrhag*, hemorrhag*, clot,
     clots`,
   de: `blut, blute, blutet, bluten, blutete, blutend*, *geblutet, blutig*, *blutung, *blutungen,
-    blutfleck*, blutfäden, blutspur*, blutklump*, blutlache, blutverlust, blutstropfen, blutschlieren`,
+    blutfleck*, blutfäden, blutspur*, blutklump*, blutlache, blutverlust, blutstropfen,
+    blutschlieren`,
 });
 
 const bloodInAnotherSense = words({
-  en: `blood test/tests/group/type/pressure/sugar/sugars/spot/results/work/sample/orange/oranges/taken/
-    draw/thinner/thinners/flow/bank/donation/count, cord/give/donate/giving blood,
-    bloody sleep/hell/tired/exhausted/knackered/hard/thing/awful/nightmare/expensive/annoying/hot/cold,
-    this/these/so/that bloody`,
+  en: `blood test/tests/group/type/pressure/sugar/sugars/spot/results/work/sample/orange/oranges/
+    taken/draw/thinner/thinners/flow/bank/donation/count, cord/give/donate/giving blood,
+    bloody sleep/hell/tired/exhausted/knackered/hard/thing/awful/nightmare/expensive/annoying/hot/
+    cold, this/these/so/that bloody`,
   de: 'blut abnehmen/abgenommen/spenden/geleckt, blut und wasser, im blut',
 });
 
 export const blood = unless(bloodWord, bloodInAnotherSense, 0);
 
 export const pain = state({
-  en: `pain, pains, painful, hurt, hurts, hurting, ache, aches, aching, achy, sore, tender, cramp*,
-    stabbing, agony, throbbing, killing me, doubled over`,
-  de: `*schmerz, *schmerzen, schmerzt, schmerzhaft*, weh, wehtut, bauchweh, *krämpfe, krampfartig*,
-    stechen, stechend*, sticht, stiche, druckempfindlich`,
+  en: `pain, pains, painful, hurt, hurts, hurting, ache, aches, aching, achy, sore, tender,
+    cramp*, stabbing, agony, throbbing, killing me, doubled over, stab, stabs`,
+  de: `*schmerz, *schmerzen, schmerzt, schmerzhaft*, weh, wehtut, bauchweh, *krämpfe,
+    krampfartig*, stechen, stechend*, sticht, stiche, druckempfindlich`,
 });
 
 export const swollen = state({
-  en: `swollen, swell*, puffy, puffed, puffing up, balloon*, blown/blew/blowing up, twice/double the size,
-    oedema, edema`,
-  de: `*geschwollen*, *schwillt, *schwellen, *schwellung*, aufgequollen, aufgedunsen, verquollen, dick,
-    dicke, dicken, dickes, dicker, ödem*, wassereinlagerung*`,
+  en: `swollen, swell*, puffy, puffed, puffing up, balloon*, blown/blew/blowing up,
+    twice/double the size, oedema, edema`,
+  de: `*geschwollen*, *schwillt, *schwellen, *schwellung*, aufgequollen, aufgedunsen, verquollen,
+    dick, dicke, dicken, dickes, dicker, ödem*, wassereinlagerung*`,
 });
 
 export const red = state({
   en: 'red, redness, redder, inflamed, angry',
-  de: 'rot, rote, roter, roten, rotes, knallrot*, feuerrot*, hellrot*, dunkelrot*, gerötet, rötung, entzündet',
+  de: `rot, rote, roter, roten, rotes, knallrot*, feuerrot*, hellrot*, dunkelrot*, gerötet,
+    rötung, entzündet`,
 });
 
 export const hot = state({
-  en: 'hot, boiling, burning up, roasting, on fire, scorching',
+  en: 'hot, boiling, burning up, roasting, on fire, scorching, hes/shes/is burning',
   de: 'heiß, heiße, heißer, heißen, glüh*, kochend',
 });
 
@@ -51,76 +53,99 @@ export const pale = state({
 export const foul = state({
   en: `foul, rotten, rotting, putrid, offensive, fishy, stink*, smelly, reek*,
     smell* .. bad/awful/off/horrible/terrible/funny/strange/vile/disgusting/rank/nasty,
-    bad/awful/horrible/funny/strange/nasty/strong smell*/odour`,
+    bad/awful/horrible/funny/strange/nasty/strong smell*/odour,
+    smell* like .. meat/fish/death/something`,
   de: `stink*, faulig*, übelriechend*, verwes*, fischig,
-    riecht .. übel/schlecht/streng/komisch/eklig/faul/unangenehm/furchtbar`,
+    riecht .. übel/schlecht/streng/komisch/eklig/faul/unangenehm/furchtbar,
+    riecht nach/wie .. fleisch/fisch/aas`,
 });
 
 export const vomit = state({
-  en: `vomit*, puk*, throw*/threw .. up, been/being/was/is/getting sick, sicked, sicking, spew*, barf*,
-    the/his/her/of/green/in sick, bring*/brought .. up, comes/coming/came .. back up`,
+  en: `vomit*, puk*, throw*/threw .. up, been/being/was/is/getting sick, sicked, sicking, spew*,
+    barf*, the/his/her/of/green/in sick, bring*/brought .. up, comes/coming/came .. back up`,
   de: `erbr*, *kotz*, übergeben, übergibt, übergebe, gebrochen, bricht, breche, brechen,
     brechdurchfall, speib*`,
 });
 
 export const diarrhoea = state({
-  en: 'diarrh*, the runs, watery poo*/stool*/nappies, tummy/stomach/sick/sickness bug, gastro*, norovirus, d and v',
-  de: '*durchfall, durchfälle, magen darm, magendarm*, wässrig* stuhl*/stühle/windeln',
+  en: `diarrh*, the runs, watery poo*/stool*/nappies, tummy/stomach/sick/sickness bug, gastro*,
+    norovirus, d and v, runny/liquid/explosive poos/poops/stools/nappies, both ends`,
+  de: `*durchfall, durchfälle, magen darm, magendarm*, wässrig* stuhl*/stühle/windeln,
+    flüssig* stuhl*/stühle, noro*`,
 });
 
 export const faint = state({
-  en: `dizzy, dizziness, lightheaded, light headed, woozy, feel*/felt/going/nearly/might/to/and/really faint,
-    pass/black out, room .. spinning/spins, head .. spinning`,
+  en: `dizzy, dizziness, lightheaded, light headed, woozy,
+    feel*/felt/going/nearly/might/to/and/really faint, pass/black out, room .. spinning/spins,
+    head .. spinning, keel over, legs .. jelly/gave, seeing black`,
   de: `*schwindel*, schwindlig, schwummrig, schwarz vor, kreislauf*, kipp* .. um, umzukippen,
-    dreht sich alles, alles dreht sich`,
+    dreht sich alles, alles dreht sich, wackelig auf, wird .. schwarz`,
 });
 
 export const shivering = state({
-  en: 'shiver*, chills, rigors, the shakes, teeth .. chatter*, shaking uncontrollably, cant stop shaking, hot and cold',
-  de: 'schüttelfrost, zähne klappern, zähneklappern, schlotter*, zitter* am ganzen, fröstel*, heiß und kalt',
+  en: `shiver*, chills, rigors, the shakes, teeth .. chatter*, shaking uncontrollably,
+    cant stop shaking, hot and cold`,
+  de: `schüttelfrost, zähne klappern, zähneklappern, schlotter*, zitter* am ganzen, fröstel*,
+    heiß und kalt`,
 });
 
 export const sleepy = state({
-  en: `drowsy, groggy, sleepier, very/really/so/too/unusually/extremely/super/and/weirdly/more sleepy,
-    just/only .. sleeps/sleeping, just/only wants to sleep, sleeping/slept/asleep all day, sleeping all the time,
-    keeps falling/dropping/drifting/nodding asleep/off, sluggish, no energy, dopey, weak`,
-  de: `schläfrig*, benommen, schlapp, matt, kraftlos, schwach, dämmert, schläft nur/ständig/dauernd,
-    nur .. schlafen, schläft fast nur, schläft den ganzen, extrem/ungewöhnlich/zu/auffällig müde, träge`,
+  en: `drowsy, groggy, sleepier,
+    very/really/so/too/unusually/extremely/super/and/weirdly/more sleepy,
+    just/only .. sleeps/sleeping, just/only wants to sleep, sleeping/slept/asleep all day,
+    sleeping all the time, keeps falling/dropping/drifting/nodding asleep/off, sluggish,
+    no energy, dopey, weak`,
+  de: `schläfrig*, benommen, schlapp, matt, kraftlos, schwach, dämmert,
+    schläft nur/ständig/dauernd, nur .. schlafen, schläft fast nur, schläft den ganzen,
+    extrem/ungewöhnlich/zu/auffällig müde, träge`,
 });
 
 export const feeding = words({
   en: `feed, feeds, feeding, fed, drink, drinks, drinking, drunk, drank, latch, latching, latched,
-    nurse, nursing, nursed, suck, sucking, milk, fluid, fluids, bottle, bottles, breastfeed*, sip, sips`,
-  de: `trink, trinkt, trinken, getrunken, saugt, saugen, stillen, gestillt, *mahlzeit, *mahlzeiten,
-    flasche, flaschen, fläschchen, brust, nahrung, flüssigkeit, milch, schluck`,
+    nurse, nursing, nursed, suck, sucking, milk, fluid, fluids, bottle, bottles, breastfeed*, sip,
+    sips`,
+  de: `trink, trinkt, trinken, getrunken, saugt, saugen, stillen, gestillt, *mahlzeit,
+    *mahlzeiten, flasche, flaschen, fläschchen, brust, nahrung, flüssigkeit, milch, schluck`,
 });
 
 export const refusing = state({
-  en: 'refus*, reject*, turn* down/away, missed, skipped, no interest in, off his/her/the',
-  de: '*weigert, verweiger*, lehnt, ausgelassen, verschlafen',
+  en: `refus*, reject*, turn* down/away, missed, skipped, no interest in, off his/her/the,
+    sleeping/slept through .. feeds, pushes/pushing .. away`,
+  de: '*weigert, verweiger*, lehnt, ausgelassen, verschlafen, verschläft',
 });
 
 export const notFeeding = any(
-  followedBy(not, feeding, 2),
-  close(refusing, feeding),
+  unless(
+    followedBy(not, feeding, 3),
+    words({ en: 'finish*, sure, know, tell, if, whether', de: 'sicher, ob, leer' }),
+    0,
+  ),
+  within(4, refusing, feeding),
   words({
-    en: `too .. to feed/latch/suck/drink/eat, feeding/drinking poorly/badly, poor feeding, nothing to drink,
-      had/taken/drunk/drinking nothing, less than half, half .. usual/normal, no milk/feed/feeds/fluids,
-      feeding/drinking .. less`,
-    de: `trinkt/saugt .. nicht/nichts/nix/kaum/schlecht/wenig/weniger, trinkt seit .. nicht/nichts/nix/kaum,
-      zu .. zum trinken/saugen/stillen, trinkschwach, trinkschwäche, trinkfaul, trinkverweigerung`,
+    en: `too .. to feed/latch/suck/drink/eat, feeding/drinking poorly/badly, poor feeding,
+      nothing to drink, had/taken/drunk/drinking nothing, less than half, half .. usual/normal,
+      no milk/feed/feeds/fluids, feeding/drinking .. less`,
+    de: `trinkt/saugt .. nicht/nichts/nix/kaum/schlecht/wenig/weniger,
+      trinkt seit .. nicht/nichts/nix/kaum, zu .. zum trinken/saugen/stillen, trinkschwach,
+      trinkschwäche, trinkfaul, trinkverweigerung`,
   }),
 );
 
 /** A parent's own word that all is well. It only ever outweighs weak signals. */
 export const seemsWell = state({
-  en: `happy, happily, cheerful, smiley, smiling, smiles, content, thriving, playing, giggling, laughing,
-    alert, lively, otherwise fine/well/ok/normal/good, fine otherwise, fine/well in himself/herself,
-    feed*/eat*/drink*/gaining/breastfeeds fine/well/normally/great/loads/lots/ok, as normal/usual/always,
-    plenty/lots/loads of wet, not bother*, doesnt .. bother*, unbothered, back to normal, all fine/good/clear,
-    totally/completely/perfectly/feel/feeling fine/well/great, fully recovered, all better`,
-  de: `fröhlich, zufrieden, munter, *fit, gut drauf/gelaunt, gute/bester laune, lacht, strahlt, spielt,
-    vergnügt, quietschfidel, trinkt/isst gut/normal/super/prima, trinkt/isst aber/ganz gut/normal,
-    nimmt gut/super zu, wie immer, alles gut/ok/bestens/normal, stört .. nicht, wieder gesund,
-    geht .. gut, gehts .. gut, unauffällig`,
+  en: `happy, happily, cheerful, smiley, smiling, smiles, content, thriving, playing, giggling,
+    laughing, alert, lively, otherwise fine/well/ok/normal/good, fine otherwise,
+    fine/well in himself/herself,
+    feed*/eat*/drink*/gaining/breastfeeds fine/well/normally/great/loads/lots/ok,
+    as normal/usual/always, plenty/lots/loads of wet, not bother*, doesnt .. bother*, unbothered,
+    back to normal, all fine/good/clear,
+    totally/completely/perfectly/feel/feeling fine/well/great, fully recovered, all better,
+    went well/fine, everything is/was/looks/looked fine/normal/good/perfect, loves/loved it,
+    healing well/nicely, says/said .. fine, clean and dry, no tears and, keeping food down,
+    settled, comfortable, so funny/cute`,
+  de: `fröhlich, zufrieden, munter, *fit, gut drauf/gelaunt, gute/bester laune, lacht, strahlt,
+    spielt, vergnügt, quietschfidel, trinkt/isst gut/normal/super/prima,
+    trinkt/isst aber/ganz gut/normal, nimmt gut/super zu, wie immer, alles gut/ok/bestens/normal,
+    stört .. nicht, wieder gesund, geht .. gut, gehts .. gut, unauffällig, gelacht, heilt gut,
+    entspannt, rosig`,
 });

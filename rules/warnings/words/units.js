@@ -56,3 +56,11 @@ export const OTHER_COUNTS = {
     inches % percent prozent th st nd rd centile percentile perzentile ssw years year jahre jahren
     euro euros quid words woerter worte km miles bpm breaths atemzuege`),
 };
+
+/** Hours to add to a time of day that ends in one of these words. */
+export const CLOCK_WORDS = byWord([
+  ['am uhr', 0],
+  ['pm', 12],
+]);
+
+export const NOW_WORDS = wordSet('now its jetzt inzwischen');

@@ -3,6 +3,7 @@ import {
   close,
   followedBy,
   near,
+  ofChild,
   state,
   together,
   unless,
@@ -16,17 +17,19 @@ import { belongings, longAgo } from '../../words/everyday.js';
 import { pale, seemsWell, sleepy, swollen, vomit } from '../../words/states.js';
 
 const choking = state({
-  en: `choking, choked, chokes, wrong way/hole/pipe, back blows/slaps, heimlich, inhaled, aspirated,
-    breathed in a/some`,
-  de: `erstick*, sich .. verschluckt, verschluckt sich, falschen hals, in die luftröhre, eingeatmet,
-    aspiriert, rückenschläge`,
+  en: `choking, choked, chokes, wrong way/hole/pipe, back blows/slaps, heimlich, inhaled,
+    aspirated, breathed in a/some`,
+  de: `erstick*, sich .. verschluckt, verschluckt sich, falschen hals, in die luftröhre,
+    eingeatmet, aspiriert, rückenschläge`,
 });
 
 const chokingAsATopic = words({
   en: `choking hazard*/risk*, gagging and/or/vs/from/versus choking, choking and/or/vs gagging,
     scared/afraid/worried/terrified/nervous/anxious/fear/risk/paranoid of/about .. choking,
-    wrong way round/around/up, facing the wrong way, choked up`,
-  de: 'erstickungsgefahr, erstickungsrisiko, angst .. erstick*/verschluckt, angst dass .. verschluckt, ersticken kann',
+    wrong way round/around/up, facing the wrong way, choked up, chokes .. letdown/let/flow,
+    sometimes chokes`,
+  de: `erstickungsgefahr, erstickungsrisiko, angst .. erstick*/verschluckt,
+    angst dass .. verschluckt, ersticken kann, verschluckt sich manchmal/oft/öfter/ab/immer/häufig`,
 });
 
 const stuck = state({
@@ -44,9 +47,10 @@ const cannot = words({
 });
 
 const mouthful = words({
-  en: `piece, chunk, bit of, grape, nut, peanut, popcorn, sausage, sweet, apple, carrot, bread, something,
-    eating, in his/her mouth, lego, bead*`,
-  de: '*stück*, *traube, *nuss, nüsse*, popcorn, wurst, würstchen, bonbon, im/in mund, in den mund, beim essen, lego*',
+  en: `piece, chunk, bit of, grape, nut, peanut, popcorn, sausage, sweet, apple, carrot, bread,
+    something, eating, in his/her mouth, lego, bead*`,
+  de: `*stück*, *traube, *nuss, nüsse*, popcorn, wurst, würstchen, bonbon, im/in mund,
+    in den mund, beim essen, lego*`,
 });
 const gagging = state({
   en: 'gagging, retching, coughing, silent, no sound/noise, drooling, clutching, clawing',
@@ -62,15 +66,18 @@ const water = words({
   de: '*wanne, *wasser, *pool, *teich, see, *becken, bach, *eimer, regentonne, baden',
 });
 const goingUnder = state({
-  en: `slip*/slid/went/gone/was/been .. under/underwater, fell/fallen/toppled/tipped .. in/into, face down,
-    submerged, pulled/fished him/her out, head under, under the water`,
-  de: `untergegangen, untergetaucht, unter/unters wasser, reingefallen, hineingefallen, rausgezogen,
-    in/ins .. gefallen/gerutscht/gekippt/gestürzt, gesicht nach unten, gesicht im wasser`,
+  en: `slip*/slid/went/gone/was/been .. under/underwater, fell/fallen/toppled/tipped .. in/into,
+    face down, submerged, pulled/fished him/her out, head under, under the water,
+    found him/her under/floating, face in the water, swallowed .. water and`,
+  de: `untergegangen, untergetaucht, unter/unters wasser, reingefallen, hineingefallen,
+    rausgezogen, in/ins .. gefallen/gerutscht/gekippt/gestürzt, gesicht nach unten,
+    gesicht im wasser, kopf unten/unter, trieb im`,
 });
 const swimmingLesson = words({ en: 'lesson, lessons, class, classes', de: 'babyschwimmen, *kurs' });
 
 const covering = words({
-  en: 'cord, string, strap, ribbon, cable, necklace, plastic/carrier bag, pillow, duvet, cushion*, blanket',
+  en: `cord, string, strap, ribbon, cable, necklace, plastic/carrier bag, pillow, duvet, cushion*,
+    blanket`,
   de: '*schnur, *kordel, *kabel, *kette, *band, plastiktüte, tüte, *kissen, *decke',
 });
 const trapped = state({
@@ -87,10 +94,10 @@ const hives = state({
   de: '*quaddel*, nesselsucht, nesselausschlag, nesselfieber',
 });
 const allergen = words({
-  en: `peanut*, nut, nuts, cashew*, egg, eggs, sesame, tahini, hummus, fish, prawn*, dairy, yoghurt, kiwi,
-    stung, sting, wasp, bee, antibiotic*, penicillin, amoxicillin, after eating`,
-  de: `erdnuss*, *nuss, nussmus, nüsse*, cashew*, ei, rührei, sesam*, fisch, kuhmilch, joghurt, *gestochen,
-    wespe*, biene*, antibiotik*, penicillin`,
+  en: `peanut*, nut, nuts, cashew*, egg, eggs, sesame, tahini, hummus, fish, prawn*, dairy,
+    yoghurt, kiwi, stung, sting, wasp, bee, antibiotic*, penicillin, amoxicillin, after eating`,
+  de: `erdnuss*, *nuss, nussmus, nüsse*, cashew*, ei, rührei, sesam*, fisch, kuhmilch, joghurt,
+    *gestochen, wespe*, biene*, antibiotik*, penicillin`,
 });
 const hoarse = state({
   en: 'hoarse, croaky, husky, cough*, voice, drooling',
@@ -100,7 +107,10 @@ const allOver = words({
   en: 'all over, everywhere, covered, whole body, head to toe, spreading',
   de: 'überall, ganzen/ganzer/ganze körper, übersät, voller, breitet/breiten sich',
 });
-const huge = state({ en: 'huge, massive, fat, enormous, bigger', de: 'riesig*, doppelt so' });
+const huge = state({
+  en: 'huge, massive, fat, enormous, bigger, too big',
+  de: 'riesig*, doppelt so, zu groß',
+});
 const gums = words({
   en: 'gum, gums, teething, blister',
   de: 'zahnfleisch, zahnleiste, saugbläschen',
@@ -115,6 +125,7 @@ export const airwaySigns = [
       within(4, body.throat, stuck),
       followedBy(cannot, makingSound, 1),
       without(near(gagging, mouthful, any(everSince, unending, sudden, not)), seemsWell),
+      close(mouthful, stuck),
     ],
   },
   {
@@ -122,7 +133,7 @@ export const airwaySigns = [
     help: 'ambulance',
     when: [
       state({ en: 'drowned, is/hes/shes/nearly/near drowning', de: 'ertrunken, ertrinkt' }),
-      unless(within(4, goingUnder, water), any(belongings, swimmingLesson), 3),
+      unless(within(8, goingUnder, water), any(belongings, swimmingLesson), 3),
     ],
   },
   {
@@ -131,7 +142,8 @@ export const airwaySigns = [
     when: [
       unless(near(covering, trapped, any(body.neck, body.face, body.head)), umbilical),
       state({
-        en: 'rolled/lay/lying/asleep on/onto .. top of him/her/baby, rolled on/onto him/baby, rolled onto the baby',
+        en: `rolled/lay/lying/asleep on/onto .. top of him/her/baby, rolled on/onto him/baby,
+          rolled onto the baby`,
         de: 'auf ihn/sie/ihm/ihr gerollt/gelegen/draufgelegen, stranguliert',
       }),
     ],
@@ -144,11 +156,12 @@ export const airwaySigns = [
       unless(
         state({
           en: 'anaphyla*, used/gave/given .. epipen/epi, having/severe/bad .. allergic reaction',
-          de: 'anaphyla*, allergischen/allergischer schock, hat/starke/schwere .. allergische reaktion',
+          de: `anaphyla*, allergischen/allergischer schock,
+            hat/starke/schwere .. allergische reaktion`,
         }),
         longAgo,
       ),
-      unless(within(4, any(body.lips, body.throat, body.face), swollen), gums, 2),
+      unless(within(4, any(body.lips, body.throat, ofChild(body.face)), swollen), gums, 2),
       close(body.lips, huge),
       together(
         within(4, body.eyes, swollen),

@@ -21,138 +21,172 @@ import { childIsBorn } from '../../words/stages.js';
 import { seemsWell } from '../../words/states.js';
 
 const unconscious = state({
-  en: `unconscious, unresponsive, non responsive, unrousable, lifeless, lost/losing/loses consciousness,
-    passed/blacked/passing/knocked out, knocked himself/herself/myself out, out cold, fainted, fainting,
-    collapsed, keeled over, lethargic, lethargy, listless, not/barely/semi conscious, came round/to after`,
+  en: `unconscious, unresponsive, non responsive, unrousable, lifeless,
+    lost/losing/loses consciousness, passed/blacked/passing/knocked out,
+    knocked himself/herself/myself out, out cold, fainted, fainting, collapsed, keeled over,
+    lethargic, lethargy, listless, not/barely/semi conscious, came round/to after`,
   de: `bewusstlos*, ohnmächtig, ohnmacht, leblos*, reglos, regungslos, apathisch*, lethargisch*,
     teilnahmslos*, weggesackt, zusammengesackt, zusammengebrochen, zusammengeklappt, weggetreten,
-    kollabiert, bewusstsein verloren, nicht/kaum .. ansprechbar, sackt .. weg/zusammen, bin .. umgekippt`,
+    kollabiert, bewusstsein verloren, nicht/kaum .. ansprechbar, sackt .. weg/zusammen,
+    bin .. umgekippt`,
 });
 
 const floppy = state({
-  en: `floppy, floppier, limp, rag doll, ragdoll, like a doll, dead weight, no muscle/tone/strength,
-    like jelly, flops, slumped, just hang*/dangl*, wet noodle, boneless`,
-  de: `schlaff*, wie eine/ne *puppe, nasser sack/lappen, ohne/keine/kaum/null *spannung, labberig, wie gummi,
-    hängt/hängen .. nur/runter/schlapp/durch, keine kraft`,
+  en: `floppy, floppier, limp, rag doll, ragdoll, like a doll, dead weight,
+    no muscle/tone/strength, like jelly, flops, slumped, just hang*/dangl*, wet noodle, boneless,
+    loll*, just drops/falls/flop, no resistance, like a sack,
+    cant hold .. head up anymore/today/now, all heavy/loose, heavy and loose, loose and heavy`,
+  de: `schlaff*, wie eine/ne *puppe, nasser sack/lappen, ohne/keine/kaum/null *spannung, labberig,
+    wie gummi, hängt/hängen .. nur/runter/schlapp/durch, keine kraft, schluck wasser,
+    waschlappen im arm, fällt/fallen einfach .. runter/herunter, kopf .. nicht mehr halten,
+    hält .. kopf nicht mehr`,
 });
 
 const harmlessSlump = any(
   belongings,
   play,
   words({
-    en: 'milk drunk, ears, pram, buggy, on the boob/breast, into bed, on the sofa, larynx, plug, discharge',
+    en: `milk drunk, tummy, belly, ears, pram, buggy, on the boob/breast, into bed, on the sofa,
+      larynx, plug, discharge`,
     de: 'milchkoma, bauchdecke, bauch, beckenboden, brüste, haut',
   }),
 );
 
 const waking = words({
-  en: 'wake, waken, woken, rouse, roused, stir, stirs, stirring, waking, wakes, stay/keep .. awake, come/coming round',
-  de: 'wach, *wecken, aufwachen, wacht, aufzuwecken, wachzukriegen, wachzubekommen, *weckbar, wachhalten, wachkriegen',
+  en: `wake, waken, woken, rouse, roused, stir, stirs, stirring, waking, wakes,
+    stay/keep .. awake, come/coming round, wak`,
+  de: `wach, *wecken, aufwachen, wacht, aufzuwecken, wachzukriegen, wachzubekommen, *weckbar,
+    wachhalten, wachkriegen`,
 });
 
 const sleepHabits = words({
-  en: `dont/not/didnt want/need/have/like to wake, not to wake, without waking, so .. wake, or not .. wake,
-    stopped/stops/longer waking, wake/waking/wakes .. at/in/during/until/till .. night/#/morning, dont wake,
+  en: `dont/not/didnt want/need/have/like to wake, not to wake, without waking, so .. wake,
+    or not .. wake, stopped/stops/longer waking,
+    wake/waking/wakes .. at/in/during/until/till .. night/#/morning, dont wake,
     i/im cant/barely/hardly/struggl* .. awake, i can barely/hardly .. awake,
-    husband/partner/dad/i doesnt/wont/dont/didnt wake, wake/waking .. sibling/brother/sister/toddler/neighbours`,
-  de: `nicht .. wecken will/möchte/soll/muss, will/möchte/soll/muss/lieber/oder .. nicht wecken, ohne .. wecken,
-    nachts nicht .. wach, wacht nachts nicht, nicht .. lange wach, ich .. kaum wach bleiben`,
+    husband/partner/dad/i doesnt/wont/dont/didnt wake,
+    wake/waking .. sibling/brother/sister/toddler/neighbours, wake .. before/early/earlier`,
+  de: `nicht .. wecken will/möchte/soll/muss, will/möchte/soll/muss/lieber/oder .. nicht wecken,
+    ohne .. wecken, nachts nicht .. wach, wacht nachts nicht, nicht .. lange wach,
+    ich .. kaum wach bleiben`,
 });
 
 const hardToWake = any(
   followedBy(any(not, difficulty), waking, 3),
   words({
-    en: `wont/cant/not/barely/hardly/doesnt .. open/opens/opening .. eyes, cant keep his/her eyes open,
-      takes/took ages/forever to wake/rouse, nothing wakes/rouses`,
+    en: `wont/cant/not/barely/hardly/doesnt .. open/opens/opening .. eyes,
+      cant keep his/her eyes open, takes/took ages/forever to wake/rouse, nothing wakes/rouses`,
     de: `wacht .. nicht/kaum .. auf, macht/öffnet/kriegt/bekommt .. augen .. nicht/kaum,
       augen nicht/kaum .. auf/offen/aufhalten, kommt .. nicht zu sich, dämmert .. weg`,
   }),
 );
 
 const responding = words({
-  en: `respond*, response, responsive, react*, recognis*, recogniz*, with it, know who/me, flinch*`,
+  en: 'respond*, response, responsive, react*, recognis*, recogniz*, with it, know who/me, flinch*',
   de: 'reagiert, reagieren, reaktion, erkennt, bei sich, regt/rührt sich',
 });
 const respondingToOtherThings = words({
-  en: 'name, sleep training, cream, allergic, egg, peanut*, dairy, jabs, vaccin*, told no, say no, food*',
+  en: `name, sleep training, cream, allergic, egg, peanut*, dairy, jabs, vaccin*, told no, say no,
+    food*`,
   de: 'namen, nein, creme, salbe, allergisch*, ei, erdnuss*, *impfung, verbote',
 });
 
 const absent = state({
-  en: `vacant*, glazed, glassy, blank, blankly, dazed, out of it, spaced out, star*/look* .. through me/us,
-    just lies/lying/laying/lays there, not there, in and out of, disorient*, delirious`,
-  de: `abwesend, glasig*, leerer/leeren/starrer/starren blick, ins leere, durch mich/uns *durch, neben sich,
-    liegt nur .. da/rum, nicht .. richtig/ganz da, verwirrt, desorientiert`,
+  en: `vacant*, glazed, glassy, blank, blankly, dazed, out of it, spaced out,
+    star*/look* .. through me/us, just lies/lying/laying/lays there, not there, in and out of,
+    disorient*, delirious, wont look at me, cant .. through to him/her, snap him/her out,
+    nobody home, zoned out, didnt know i/me`,
+  de: `abwesend, glasig*, leerer/leeren/starrer/starren blick, ins leere, durch mich/uns *durch,
+    neben sich, liegt nur .. da/rum, nicht .. richtig/ganz da, verwirrt, desorientiert, kurz weg,
+    nicht zu ihm/ihr durch, schaut/guckt mich nicht mehr`,
 });
 
 const fit = state({
   en: `seizure*, seizing, convuls*, epileptic, is/hes/shes/was/started/still/keeps fitting,
     had/having/has/have/was/like a/another fit, kind/sort of fit, febrile fit, infantile spasms,
     foam*/froth* at/from .. mouth`,
-  de: `*krampfanf*, fieberkr*, krampft, krampfte, gekrampft, epileptisch*, einen/ein/art anfall, affektkrampf,
-    schaum vor/vorm/am/aus, bns, blitz nick`,
+  de: `*krampfanf*, fieberkr*, krampft, krampfte, gekrampft, epileptisch*, einen/ein/art anfall,
+    affektkrampf, schaum vor/vorm/am/aus, bns, blitz nick`,
 });
 const otherFits = words({
-  en: 'fit of, fitting in/into/the/his/her, fit when/if/every/whenever/over/about',
+  en: 'fit of, fitting in/into/the/his/her, fit when/if/every/whenever/over/about, fit because/cos',
   de: 'anfall von, bauch/wade/bein krampft',
 });
 
 const jerking = state({
-  en: 'jerk*, twitch*, spasm*, shaking, shakes, shook, jolt*, judder*, trembl*, shudder*, flicker*',
-  de: 'zuck, zuckt, zucken, zuckte, zuckten, gezuckt, *zuckung*, zitter*, gezittert, ruckartig*, krampfen',
+  en: `jerk*, twitch*, spasm*, shaking, shakes, shook, jolt*, judder*, trembl*, shudder*,
+    flicker*, crunch*, jack knif*, jackknif*, head drops/nods, fold* forward, thrash*,
+    body was going, ticking, pedal*, bicycling, lip smack*`,
+  de: `zuck, zuckt, zucken, zuckte, zuckten, gezuckt, *zuckung*, zitter*, gezittert, ruckartig*,
+    krampfen, klappt .. zusammen/vorne, klappmesser`,
 });
 const stiff = state({
   en: 'stiff, stiffen*, rigid, like a board/plank, locked, clenched, tensed',
-  de: 'steif, steife, steifen, steifer, stocksteif, versteift, starr, verkrampft*, wie ein brett, überstreckt',
+  de: `steif, steife, steifen, steifer, stocksteif, versteift, starr, verkrampft*, wie ein brett,
+    überstreckt`,
 });
 const rhythmic = state({
-  en: 'rhythm*, in clusters/runs/batches, clusters of, in a row, uncontrollabl*, one side, whole body, all over, violently',
-  de: 'rhythm*, im takt, in serie*, hintereinander, unkontrolliert*, einseitig, ganzen/ganzer/ganze körper',
+  en: `rhythm*, in clusters/runs/batches, clusters of, in a row, uncontrollabl*, one side,
+    whole body, all over, violently`,
+  de: `rhythm*, im takt, in serie*, hintereinander, unkontrolliert*, einseitig,
+    ganzen/ganzer/ganze körper`,
 });
 const eyesAstray = within(
   4,
   body.eyes,
   state({
-    en: 'roll*, fixed, stuck to/on, flicker*, deviat*, to one/the side, went back, darting, staring',
-    de: 'verdreh*, rollen, rollt, gerollt, weggedreht, weggerollt, starr*, nach oben/hinten, zur seite',
+    en: `roll*, fixed, stuck to/on, flicker*, deviat*, to one/the side, went back, darting,
+      staring`,
+    de: `verdreh*, rollen, rollt, gerollt, weggedreht, weggerollt, starr*, nach oben/hinten,
+      zur seite`,
   }),
 );
 const drifting = words({
-  en: 'fall*/drift*/drop*/nod* asleep/off, in his/her sleep, dream*, milk drunk, startle*',
-  de: 'einschlafen, einschläft, im schlaf, träum*, moro*',
+  en: `fall*/drift*/drop*/nod* asleep/off, in his/her sleep, dream*, milk drunk, startle*,
+    put him/her down, wakes himself/herself`,
+  de: 'einschlafen, einschläft, im schlaf, träum*, moro*, ablegen, weckt sich, erschreck*',
 });
 const goes = words({ en: 'went, gone, suddenly', de: 'wurde, geworden, plötzlich' });
 
 const softSpot = words({
-  en: 'fontanel*, soft spot/bit/part/patch, softspot, top of .. head',
-  de: '*fontanelle*, weiche/weichen stelle, oben am/auf .. kopf',
+  en: `fontanel*, soft spot/bit/part/patch, softspot, top of .. head,
+    dip/dent/hollow in/on .. head, gap in .. skull`,
+  de: '*fontanelle*, weiche/weichen stelle, oben am/auf .. kopf, delle/kuhle am/im/auf .. kopf',
 });
 const bulging = state({
-  en: 'bulg*, swollen, swelling, raised, tense, tight, dome*, puff*, protrud*, stick*/pok*/push*/pop*/stand* .. out/up, hard',
-  de: '*gewölbt*, wölbt, *wölbung, gespannt*, prall*, *geschwollen, steht/tritt .. vor/hervor/raus/heraus/hoch, *beult, hart',
+  en: `bulg*, swollen, swelling, raised, tense, tight, dome*, puff*, protrud*,
+    stick*/pok*/push*/pop*/stand* .. out/up, hard`,
+  de: `*gewölbt*, wölbt, *wölbung, gespannt*, prall*, *geschwollen,
+    steht/tritt .. vor/hervor/raus/heraus/hoch, *beult, hart`,
 });
 const sunken = state({
-  en: 'sunk*, sink*, caved, dipped, dips, dipping, dip, dent*, hollow, depressed, concave, gone in, indent*',
+  en: `sunk*, sink*, caved, dipped, dips, dipping, dip, dent*, hollow, depressed, concave,
+    gone in, indent*`,
   de: 'eingefallen*, eingesunken*, *delle, eingedellt, kuhle, mulde, vertieft, nach innen',
 });
 
 const light = words({ en: 'light, lights', de: 'licht, helligkeit' });
 const shunning = state({
-  en: 'hurts, cant stand/bear, hates, scream*, cries, away from, flinch*, sensitive, hiding, bother*',
+  en: `hurts, cant stand/bear, hates, scream*, cries, away from, flinch*, sensitive, hiding,
+    bother*`,
   de: 'weh, *trägt, schreit, weint, empfindlich, stört, weg',
 });
 
 const cry = words({
   en: 'cry, cries, crying, cried, scream*, shriek*, wail*, moan*, whimper*',
-  de: 'schrei, schreit, schreien, geschrien, geschrei, weint, weinen, geweint, *brüll*, *wimmer*, kreischt, jammert',
+  de: `schrei, schreit, schreien, geschrien, geschrei, weint, weinen, geweint, *brüll*, *wimmer*,
+    kreischt, jammert`,
 });
 const oddPitch = state({
-  en: `high pitch*, highpitched, shrill, piercing, weak*, feeble, faint, thin, like a cat/kitten, cat like,
-    barely, never heard, not his/her normal/usual, unlike, nothing like, really/very/so high`,
-  de: 'schrill*, hoch, hohe*, spitz*, gellend*, schwach*, kraftlos*, nur noch, wie eine katze, noch nie',
+  en: `high pitch*, highpitched, shrill, piercing, weak*, feeble, faint, thin, like a cat/kitten,
+    cat like, barely, never heard, not his/her normal/usual, unlike, nothing like,
+    really/very/so high`,
+  de: `schrill*, ganz/so/sehr/extrem/ungewöhnlich hoch, hohe*, spitz*, gellend*, schwach*,
+    kraftlos*, nur noch, wie eine katze, noch nie`,
 });
 const inconsolable = state({
-  en: 'inconsolabl*, cant/wont be consoled/comforted, nothing .. calms/settles/soothes/consoles, in agony',
+  en: `inconsolabl*, cant/wont be consoled/comforted, nothing .. calms/settles/soothes/consoles,
+    in agony`,
   de: 'untröstlich, unstillbar*, nicht/nichts .. beruhigen/trösten/beruhigt, am spieß',
 });
 const forHours = any(
@@ -164,6 +198,18 @@ const habit = words({
   de: 'jeden abend, abends, *kolik*, schreistunde*, autositz, auto',
 });
 
+const rousing = words({
+  en: `tickl*, stripp*, undress*, wet/cold cloth/flannel/wipe/wipes, pinch*, flick*, blew on,
+    shout*, calling his/her`,
+  de: '*kitzel*, ausgezogen, ausziehen, nasse*/kalte* waschlappen, gekniffen, angepustet, rütteln',
+});
+
+const sleepsOn = words({
+  en: `still out/asleep/sleeping, stays asleep, straight back, nothing, sleeps through/on,
+    eyes stay`,
+  de: 'schläft .. weiter, sofort wieder, nichts, nix, augen bleiben',
+});
+
 export const alertnessSigns = [
   {
     sign: 'fit',
@@ -172,10 +218,11 @@ export const alertnessSigns = [
     when: [
       unless(unless(fit, otherFits, 0), longAgo),
       unless(
-        near(jerking, any(rhythmic, stiff, absent, unending, measure('minutes'))),
+        within(10, jerking, any(rhythmic, stiff, absent, unending, measure('minutes'))),
         any(play, belongings),
         3,
       ),
+      together(jerking, words({ en: 'in a row, clusters', de: 'in serie*' })),
       together(eyesAstray, any(jerking, stiff, absent, fever, floppy)),
       without(eyesAstray, drifting, seemsWell),
       without(
@@ -211,6 +258,7 @@ export const alertnessSigns = [
           de: 'bewegt sich .. nicht mehr',
         }),
       ),
+      within(12, rousing, sleepsOn),
     ],
   },
   { sign: 'bulgingSoftSpot', help: 'ambulance', when: [near(softSpot, bulging)] },
@@ -222,9 +270,10 @@ export const alertnessSigns = [
       ofChild(close(body.neck, stiff)),
       together(close(body.neck, stiff), fever),
       state({
-        en: 'cant/wont .. bend/move/turn .. neck, think*/could/might/is .. meningitis/sepsis, photophobi*',
-        de: `nackensteif*, genickstarre, lichtscheu, kopf .. nicht .. beugen, verdacht auf meningitis/sepsis,
-          hirnhautentzündung, blutvergiftung`,
+        en: `cant/wont .. bend/move/turn .. neck, think*/could/might/is .. meningitis/sepsis,
+          photophobi*`,
+        de: `nackensteif*, genickstarre, lichtscheu, kopf .. nicht .. beugen,
+          verdacht auf meningitis/sepsis, hirnhautentzündung, blutvergiftung`,
       }),
       together(
         fever,
@@ -263,9 +312,11 @@ export const alertnessSigns = [
         state({ en: 'droop*, lopsided, dropped on, numb', de: 'hängt, hängend*, schief, taub' }),
       ),
       state({
-        en: `paralys*, paralyz*, slurr*, having a stroke, one pupil, pupils .. different/unequal/uneven,
-          cant .. words out, weak*/numb* on/down one side, side .. numb/weak`,
-        de: 'gelähmt, lähmung*, verwaschen*, lallt, lalle, schlaganfall, eine pupille, pupillen .. unterschiedlich/ungleich, sprachstörung*',
+        en: `paralys*, paralyz*, slurr*, having a stroke, one pupil,
+          pupils .. different/unequal/uneven, cant .. words out, weak*/numb* on/down one side,
+          side .. numb/weak`,
+        de: `gelähmt, lähmung*, verwaschen*, lallt, lalle, schlaganfall, eine pupille,
+          pupillen .. unterschiedlich/ungleich, sprachstörung*`,
       }),
       ofChild(
         near(

@@ -6,6 +6,7 @@ import {
   near,
   ofChild,
   state,
+  together,
   unless,
   within,
   without,
@@ -17,23 +18,25 @@ import { longAgo, play } from '../../words/everyday.js';
 import { seemsWell } from '../../words/states.js';
 
 const breathWord = words({
-  en: `breath, breaths, breathe, breathes, breathing, breathed, resps, respiration*, respiratory rate,
-    inhales, inhaling, exhal*, get/getting .. air, for air`,
+  en: `breath, breaths, breathe, breathes, breathing, breathed, resps, respiration*,
+    respiratory rate, inhales, inhaling, exhal*, get/getting .. air, for air, gulp/gulps of air`,
   de: `atmet, atmen, atme, atmete, atem, atmung, atemzug, atemzüge*, atemfrequenz, atemgeräusch*,
     einatm*, ausatm*, geatmet, schnauft, schnaufen, luftholen, luft holen/holt,
-    keine/kaum/schlecht/schwer/nach/richtig/wenig/genug/um luft`,
+    keine/kaum/schlecht/schwer/nach/richtig/wenig/genug/um luft, schnaufer`,
 });
 
 const harmlessBreath = state({
   en: `breath* fine/normal/normally/ok/okay/well/easily/calmly/comfortably,
     breath* is/seems/sounds/looks/totally/completely/perfectly fine/normal/ok/okay/calm/good,
-    no .. breathing problem*/issue*/trouble/difficult*, no trouble/problem*/difficult*/issue* .. breathing,
+    no .. breathing problem*/issue*/trouble/difficult*,
+    no trouble/problem*/difficult*/issue* .. breathing,
     breathing exercise*/technique*/monitor*/class*/sensor*/space/room, bad/smelly/milky breath,
-    breath smell*, breath* through/out .. nose/contractions/labour, breath of fresh, a deep breath,
+    breath smell*, breath* through/out .. nose/contractions/labour, breath of fresh,
     check*/watch* .. breathing, hypnobirthing breath*`,
-  de: `atmet/atmung normal/ruhig/gut/frei/unauffällig/ok, atmet/atmung ist/aber/ganz/sonst/völlig normal/ruhig/gut/frei/ok,
-    atmet/atmung ist/aber/sonst ganz normal/ruhig, luft durch die nase, durch die nase .. luft/atmen,
-    atem riecht, ob .. atmet`,
+  de: `atmet/atmung normal/ruhig/gut/frei/unauffällig/ok,
+    atmet/atmung ist/aber/ganz/sonst/völlig normal/ruhig/gut/frei/ok,
+    atmet/atmung ist/aber/sonst ganz normal/ruhig, luft durch die nase,
+    durch die nase .. luft/atmen, atem riecht, ob .. atmet`,
 });
 
 export const breath = unless(breathWord, harmlessBreath, 0);
@@ -41,40 +44,50 @@ export const breath = unless(breathWord, harmlessBreath, 0);
 const distress = state({
   en: `gasp*, apnoea*, apnea*, stridor, retraction*, retracting, recession*, recessing, indrawing,
     tracheal tug, suffocating, suffocated, respiratory distress, head bob*, head is bobbing,
-    doing/did/started/gave/giving cpr, rescue breaths, no pulse/breathing/breath, turning blue`,
-  de: `atemnot, luftnot, atemaussetzer*, atemstillstand, atempause*, atemprobleme, atembeschwerden,
-    schnappatmung, apnoe*, einziehung*, nasenflügeln, stridor, japst, japsen, ringt nach, erstickt,
-    wiederbeleb*, reanim*, kein/keinen puls`,
+    doing/did/started/gave/giving cpr, rescue breaths, no pulse/breathing/breath, turning blue,
+    without gasping, air hunger, starved of, cant get .. words/sentence out,
+    cant finish a sentence, for air, fish out of water, get him/her going/breathing again,
+    blow/blew in/on his/her face to, bring him/her back/round, like im drowning/suffocating,
+    mouth to mouth, without feeling like im drowning/suffocating`,
+  de: `atemnot, luftnot, atemaussetzer*, atemstillstand, atempause*, atemprobleme,
+    atembeschwerden, schnappatmung, apnoe*, einziehung*, nasenflügeln, stridor, japst, japsen,
+    ringt nach, erstickt, wiederbeleb*, reanim*, kein/keinen puls, lufthunger, nach luft, um luft,
+    fisch auf dem trockenen, mund zu mund, beatmet`,
 });
 
 const laboured = state({
-  en: `fast, faster, quick, quickly, quicker, rapid*, racing, hard, harder, heavy, heavily, labour*,
-    labored, shallow, effort, working, heaving, ragged, erratic, slow, slowly, tugging, straining`,
-  de: `schnell*, hektisch*, flach, flache, angestrengt*, anstrengend, strengt, stoßweise, langsam*,
-    rasend, hastig, gepresst, pumpt`,
+  en: `fast, faster, quick, quickly, quicker, rapid*, racing, hard, harder, heavy, heavily,
+    labour*, labored, shallow, effort, working, heaving, ragged, erratic, slow, slowly, tugging,
+    straining`,
+  de: `schnell*, hektisch*, flach, flache, angestrengt*, anstrengend, strengt, stoßweise,
+    langsam*, rasend, hastig, gepresst, pumpt`,
 });
 
 const pausing = state({
-  en: 'pause*, pausing, gap, gaps, stop, stops, stopped, stopping, forget*, hold*, held, skips',
-  de: 'pause, pausen, aussetzer*, setzt, ausgesetzt, hört .. auf, aufgehört, stockt, vergisst, stillstand',
+  en: `pause*, pausing, gap, gaps, stop, stops, stopped, stopping, forget*, hold*, held, skips,
+    silence*, between, nothing for`,
+  de: `pause, pausen, aussetzer*, setzt, ausgesetzt, hört .. auf, aufgehört, stockt, vergisst,
+    stillstand`,
 });
 
 const noisy = state({
-  en: `grunt*, whistl*, squeak*, rasp*, harsh, crackl*, rattl*, high pitched, crowing, moan*, groan*,
-    gurgl*, whoop*, noise/sound with/on/at every/each`,
-  de: `stöhn*, ächz*, pfeif*, quietsch*, rassel*, brodel*, fiep*, ziehend*, knorks*, grunz*, juchz*,
-    geräusch* bei jedem, bei jedem .. geräusch*`,
+  en: `grunt*, whistl*, squeak*, rasp*, harsh, crackl*, rattl*, high pitched, crowing, moan*,
+    groan*, gurgl*, whoop*, noise/sound with/on/at every/each, noise*/sound* .. every/each,
+    end of every/each, seal, bark*, ugh, click*, snor* .. awake`,
+  de: `stöhn*, ächz*, pfeif*, quietsch*, rassel*, brodel*, fiep*, ziehend*, knorks*, grunz*,
+    juchz*, geräusch* bei jedem, bei jedem .. geräusch*, seehund, bell*, nickt`,
 });
 
 const wheezing = state({
-  en: 'wheez*, panting, pants like, whoop, whoops, whooping sound/noise, breathless, out/short of breath',
+  en: `wheez*, panting, pants like, whoop, whoops, whooping sound/noise, breathless,
+    out/short of breath`,
   de: 'keucht, keuchen, keuchend*, röchel*, hechel*, giemt, giemen, kurzatmig*, außer atem/puste',
 });
 
 const drawnIn = state({
   en: `suck*/pull*/draw*/cav*/dip*/sink*/tug*/dent* .. in/inwards/inward, going/goes .. inwards,
-    going/goes right/deep in, suck*/pull*/dip*/sink* under/between/below, heaving, see saw*, seesaw*,
-    pumping, hollow*`,
+    going/goes right/deep in, suck*/pull*/dip*/sink* under/between/below, heaving, see saw*,
+    seesaw*, pumping, hollow*`,
   de: `zieht/ziehen/saugt .. ein/rein/innen, zieht/ziehen sich, eingezogen, einzieht, nach innen,
     sinkt/fällt .. ein, kuhle, dellen, pumpt`,
 });
@@ -113,13 +126,20 @@ export const breathingSigns = [
     anyone: true,
     when: [
       unless(distress, any(play, longAgo), 4),
-      followedBy(not, breath, 3),
+      followedBy(not, breath, 4),
       within(1, breath, not),
       words({
         de: 'atmet/atme .. nicht/kaum/nich, hält .. luft an, luft weg*, luft bleibt .. weg',
       }),
       close(breath, difficulty),
-      within(4, breath, any(laboured, pausing)),
+      within(5, breath, pausing),
+      without(
+        within(4, breath, laboured),
+        together(
+          seemsWell,
+          words({ en: 'dream*, excit*, few seconds', de: 'träum*, freu*, paar sekunden' }),
+        ),
+      ),
       near(breath, longPause),
       without(within(6, breath, noisy), seemsWell),
       without(close(breath, unusual), seemsWell),
@@ -128,7 +148,15 @@ export const breathingSigns = [
       near(any(body.belly, body.neck, body.skin), drawnIn, breath),
       near(body.ribs, breath),
       close(nostrils, flaring),
-      within(2, body.chest, not, moving),
+      within(5, body.chest, close(moving, not)),
+      near(
+        any(body.chest, body.belly),
+        words({
+          en: 'up and down, in and out, pumping, going',
+          de: 'auf und ab, hoch und runter, hebt und senkt, pumpt',
+        }),
+        laboured,
+      ),
       near(manyBreaths, perMinute, breath),
       near(oxygen, lowSaturation),
     ],

@@ -1,6 +1,5 @@
 import {
   any,
-  close,
   followedBy,
   near,
   only,
@@ -17,25 +16,32 @@ import { belongings, colourfulFood, longAgo, meal } from '../../words/everyday.j
 import { notFeeding, pale, seemsWell, sleepy, vomit } from '../../words/states.js';
 
 const blueOrGrey = state({
-  en: 'blue, bluish, blueish, bluey, purple, purplish, purply, grey, gray, greyish, grayish, dusky, lilac, slate',
-  de: `blau, blaue, blauen, blaues, blauer, bläulich*, lila, violett*, grau, graue, grauen, gräulich*,
-    blaugrau*, graublau*, dunkelblau*, blassgrau*`,
+  en: `blue, bluish, blueish, bluey, purple, purplish, purply, grey, gray, greyish, grayish,
+    dusky, lilac, slate, blu, dark tinge/ring/shadow,
+    funny/weird/strange/odd/wrong/horrible/awful/bad/dark colour/color,
+    colour/color of putty/ash/wax/cement, violet, navy, inky, mauve`,
+  de: `blau, blaue, blauen, blaues, blauer, bläulich*, lila, violett*, grau, graue, grauen,
+    gräulich*, blaugrau*, graublau*, dunkelblau*, blassgrau*, ganz dunkel, dunkel verfärbt,
+    komische/seltsame/ungesunde *farbe`,
 });
 
 const alarmingColour = state({
   en: `cyano*, ashen, white as a, deathly/ghostly/deadly pale/white, colour/color .. drained,
-    drained of, like a ghost/corpse`,
+    drained of, like a ghost/corpse, colour/color .. gone/went out/from, lost .. colour/color,
+    white like, sheet/paper/chalk white, no colour/color in his/her face/lips/cheeks`,
   de: `zyano*, aschfahl, aschgrau, kreidebleich, kreideweiß, leichenblass, totenblass, käseweiß,
-    kalkweiß, wachsbleich, weiß wie .. wand/laken/kalk, blau angelaufen, läuft/lief .. blau an`,
+    kalkweiß, wachsbleich, weiß wie .. wand/laken/kalk, blau angelaufen, läuft/lief .. blau an,
+    farbe .. gesicht gewichen, keine farbe .. gesicht`,
 });
 
 const mottled = state({
-  en: 'mottl*, marbl*, lacy, lace pattern, corned beef',
-  de: 'marmor*, netzartig*',
+  en: 'mottl*, marbl*, lacy, lace pattern, corned beef, web/net/lace like/pattern, patchy and',
+  de: 'marmor*, netzartig*, ganz fleckig',
 });
 
 const turning = words({
-  en: 'went, gone, going, goes, turn*, look, looks, looking, looked, hes, shes, he/she/baby is/was, tinge*',
+  en: `went, gone, going, goes, turn*, look, looks, looking, looked, hes, shes,
+    he/she/baby is/was, tinge*`,
   de: 'wird, wurde, geworden, verfärbt, sieht, wirkt, er/sie/baby ist/war, ist/war er/sie',
 });
 
@@ -50,17 +56,20 @@ const colouredThings = any(
   body.stool,
   body.nappy,
   words({
-    en: `eye colour/color, blue/grey/gray eyes, eyes .. blue/grey/gray, hair, vein, veins, birthmark*, line,
-      strip, light, sofa, blanket, wall, walls, milk, fluff, out of the blue, blue spot/badge/cheese, stump,
-      cord, stretch marks, feel* .. blue, purple crying, grey area, under .. eyes, nipple*, scar`,
-    de: `augenfarbe, blaue/blauen/graue augen, augen .. blau, haare, ader, adern, *linie, *streifen, licht, sofa,
-      decke, milch, fussel*, mongolenfleck, nabel*, blauer/blauen/blaue fleck*, brustwarze*, narbe`,
+    en: `eye colour/color, blue/grey/gray eyes, eyes .. blue/grey/gray, hair, vein, veins,
+      birthmark*, line, strip, light, sofa, blanket, wall, walls, milk, fluff, out of the blue,
+      blue spot/badge/cheese, stump, cord, stretch marks, feel* .. blue, purple crying, grey area,
+      under .. eyes, nipple*, scar`,
+    de: `augenfarbe, blaue/blauen/graue augen, augen .. blau, haare, ader, adern, *linie,
+      *streifen, licht, sofa, decke, milch, fussel*, mongolenfleck, nabel*,
+      blauer/blauen/blaue fleck*, brustwarze*, narbe`,
   }),
 );
 
 const yellow = state({
   en: 'yellow, yellowish, yellowy, yellower, yellowing, yellowness, orange, golden, tanned',
-  de: 'gelb, gelbe, gelben, gelber, gelbes, gelblich*, quittegelb, quittengelb, knallgelb, orange, gelbfärbung, gelbstich',
+  de: `gelb, gelbe, gelben, gelber, gelbes, gelblich*, quittegelb, quittengelb, knallgelb, orange,
+    gelbfärbung, gelbstich`,
 });
 const yellowThings = any(
   belongings,
@@ -70,23 +79,29 @@ const yellowThings = any(
   meal,
   vomit,
   words({
-    en: `flake*, flaky, crust*, scale*, scaly, scalp, gunk*, goop*, goo, sticky, discharge, snot*, mucus, wax,
-      milk, colostrum, stain*, spots, pimples, heads, seedy, juice, bruise, lochia, cord, teeth, book`,
-    de: `*schuppe*, *kruste*, kopfhaut, verklebt*, sekret, schleim, rotz, ausfluss, *milch, kolostrum, fleck*,
-      pickel*, *heft, wochenfluss, nabel*, zähne, ohrenschmalz, belag`,
+    en: `flake*, flaky, crust*, scale*, scaly, scalp, gunk*, goop*, goo, sticky, discharge, snot*,
+      mucus, wax, milk, colostrum, stain*, spots, pimples, heads, seedy, juice, bruise, lochia,
+      cord, teeth, book`,
+    de: `*schuppe*, *kruste*, kopfhaut, verklebt*, sekret, schleim, rotz, ausfluss, *milch,
+      kolostrum, fleck*, pickel*, *heft, wochenfluss, nabel*, zähne, ohrenschmalz, belag`,
   }),
 );
 
 const jaundice = unless(
   any(
-    state({ en: 'jaundice*, bilirubin', de: '*gelbsucht, *ikterus, bilirubin*' }),
+    state({
+      en: 'jaundice*, bilirubin, a simpson, a minion, fake tan',
+      de: '*gelbsucht, *ikterus, bilirubin*',
+    }),
     unless(within(5, yellow, any(body.anyPart, turning)), yellowThings, 2),
   ),
   any(
     longAgo,
     state({
-      en: 'cleared, faded, fading, has/is/all/nearly/completely gone, improving, getting better, less yellow, had .. jaundice',
-      de: 'abgeklungen, verschwunden, ist weg/vorbei, wird besser/weniger, geht zurück, hatte .. *gelbsucht',
+      en: `cleared, faded, fading, has/is/all/nearly/completely gone, improving, getting better,
+        less yellow, had .. jaundice`,
+      de: `abgeklungen, verschwunden, ist weg/vorbei, wird besser/weniger, geht zurück,
+        hatte .. *gelbsucht`,
     }),
   ),
   0,
@@ -98,8 +113,10 @@ const deepening = any(
   body.handsOrFeet,
   body.belly,
   words({
-    en: 'yellower, more/very/really/deep/bright/so yellow/jaundiced, orange, deeper, darker, spread',
-    de: 'gelber, quittegelb, quittengelb, knallgelb, orange, richtig/ganz/sehr/total gelb, intensiver',
+    en: `yellower, more/very/really/deep/bright/so yellow/jaundiced, orange, deeper, darker,
+      spread`,
+    de: `gelber, quittegelb, quittengelb, knallgelb, orange, richtig/ganz/sehr/total gelb,
+      intensiver`,
   }),
 );
 
@@ -118,7 +135,7 @@ export const colourSigns = [
         colourfulFood,
         12,
       ),
-      unless(unless(close(blueOrGrey, turning), colouredThings, 2), colourfulFood, 12),
+      unless(unless(within(5, blueOrGrey, turning), colouredThings, 3), colourfulFood, 12),
       without(near(mottled, any(body.anyPart, turning)), seemsWell),
       without(unless(within(2, pale, any(very, sudden)), colouredThings, 3), seemsWell),
       unless(followedBy(very, white, 0), any(colouredThings, body.lips, words({ en: 'noise' })), 3),

@@ -15,7 +15,7 @@ import {
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
 import { hoursOrMore, not, repeated, today, unending } from '../../words/degree.js';
-import { colourfulFood, meal } from '../../words/everyday.js';
+import { belongings, colourfulFood, meal } from '../../words/everyday.js';
 import { fever } from '../../words/fever.js';
 import { childIsBorn, underOneMonth, underThreeMonths } from '../../words/stages.js';
 import {
@@ -32,13 +32,15 @@ import {
 const broughtUp = any(
   vomit,
   words({
-    en: 'sick, spit*, spat, posset*, came up',
-    de: '*spuckt, spucken, spucke, spucktuch, kam .. hoch/raus',
+    en: 'sick, spit*, spat, posset*, came up, muslin, burped, out of his/her mouth',
+    de: '*spuckt, spucken, spucke, spucktuch, kam .. hoch/raus, *spuckte*, bäuerchen, aus dem mund',
   }),
 );
 const green = state({
-  en: 'green, greenish, greeny, bile, bilious, like .. spinach/grass/pesto, colour/color of .. spinach/grass/pesto/peas',
-  de: '*grün, grüne*, grünlich*, grasgrün*, dunkelgrün*, giftgrün*, galle, gallig*, wie spinat/gras/pesto',
+  en: `green, greenish, greeny, bile, bilious, like .. spinach/grass/pesto,
+    colour/color of .. spinach/grass/pesto/peas, fairy liquid, lime, highlighter`,
+  de: `*grün, grüne*, grünlich*, grasgrün*, dunkelgrün*, giftgrün*, galle, gallig*,
+    wie spinat/gras/pesto`,
 });
 const oldBlood = state({
   en: 'coffee ground*/granules, ground coffee, like coffee, black, dark brown',
@@ -50,18 +52,25 @@ const ateSomethingGreen = close(
 );
 
 const forceful = state({
-  en: 'projectile, forceful*, across the room, fountain, shoot*, shot, hits/hit the wall, exorcist, like a hose/jet',
+  en: `projectile, forceful*, across the room, fountain, shoot*, shot, hits/hit the wall,
+    exorcist, like a hose/jet`,
   de: 'schwall*, im strahl, hohen/hohem bogen, fontäne*, schießt',
 });
 const everything = words({
-  en: 'everything, anything, nothing, every/each .. feed/bottle/sip, all .. feeds/fluids/drinks, at all, or, nor, even water',
-  de: 'alles, nichts, nix, jede/jeder/jedem/jeden .. *mahlzeit/flasche/stillen/schluck, gar/überhaupt nicht, weder, komplett',
+  en: `everything, anything, nothing, every/each .. feed/bottle/sip, all .. feeds/fluids/drinks,
+    at all, or, nor, even water`,
+  de: `alles, nichts, nix, jede/jeder/jedem/jeden .. *mahlzeit/flasche/stillen/schluck,
+    gar/überhaupt nicht, weder, komplett`,
 });
 export const keepsNothingDown = words({
-  en: `cant/not/cannot/hasnt/havent/wont/isnt/unable/couldnt .. keep/keeping/kept .. down, nothing .. stay* down,
-    keeps/keeping/kept nothing down, wont stay down, even water comes`,
-  de: `behält/behalte .. nichts/nix/keinen/keine, nichts/nix .. behalten, nichts/nix .. bei sich/mir,
-    bleibt .. nichts/nix .. drin*, nichts/nix bleibt .. drin*, nicht mal wasser, kommt .. alles wieder`,
+  en: `cant/not/cannot/hasnt/havent/wont/isnt/unable/couldnt .. keep/keeping/kept .. down,
+    nothing .. stay* down, keeps/keeping/kept nothing down, wont stay down, even water comes,
+    every/each feed/bottle .. flies/shoots/comes out/back/straight,
+    everything .. comes .. up/back/out, cant get .. drop/fluids/anything in/into`,
+  de: `behält/behalte .. nichts/nix/keinen/keine, nichts/nix .. behalten,
+    nichts/nix .. bei sich/mir, bleibt .. nichts/nix .. drin*, nichts/nix bleibt .. drin*,
+    nicht mal wasser, kommt .. alles wieder, alles .. kommt .. wieder raus/hoch,
+    alles kommt wieder`,
 });
 
 const inNappy = any(
@@ -74,17 +83,23 @@ const likeJam = state({
   de: '*gelee*, *marmelade*',
 });
 const soreBottom = words({
-  en: 'rash, bum, bottom, skin, sore, cheeks, face, goes/going/turns/gets .. red, marks, area, cream, book, strain*',
-  de: 'po, popo, wund*, haut, *ausschlag, kopf, gesicht, wird/läuft .. rot/knallrot, abdrücke, drückt, backen, wangen',
+  en: `rash, bum, bottom, skin, sore, cheeks, face, goes/going/turns/gets .. red, marks, area,
+    cream, book, strain*`,
+  de: `po, popo, wund*, haut, *ausschlag, kopf, gesicht, wird/läuft .. rot/knallrot, abdrücke,
+    drückt, backen, wangen`,
 });
 const chalky = state({
-  en: 'white, whitish, pale, chalk*, clay, putty, grey, gray, greyish, cream coloured/colour, creamy, beige, colourless, no colour, ivory',
-  de: `weiß, weiße*, weißlich*, *entfärbt*, farblos*, lehm*, kalk*, kitt*, kreide*, grau, graue*, hellgrau*, grauweiß*,
-    beige, hellbeige, tonfarben, cremefarben, ganz/sehr/fast/extrem hell*, blass*, keine/ohne farbe`,
+  en: `white, whitish, pale, chalk*, clay, putty, grey, gray, greyish, cream coloured/colour,
+    creamy, beige, colourless, no colour, ivory, cement, plaster, porridge coloured,
+    hardly/barely/without any colour/color, off white, like cream/mayo*/tahini, very light`,
+  de: `weiß, weiße*, weißlich*, *entfärbt*, farblos*, lehm*, kalk*, kitt*, kreide*, grau, graue*,
+    hellgrau*, grauweiß*, beige, hellbeige, tonfarben, cremefarben, ganz/sehr/fast/extrem hell*,
+    blass*, keine/ohne farbe, gips*, zement*, kaum farbe, wie quark/frischkäse`,
 });
 const otherWhiteThings = words({
   en: 'bits, seeds, seedy, curds, lumps, specks, noise, vest, clothes, tongue, nappy cream',
-  de: 'ich weiß, weiß nicht/ich/jemand, körnchen, klümpchen, flocken, stückchen, rauschen, body, creme',
+  de: `ich weiß, weiß nicht/ich/jemand, körnchen, klümpchen, flocken, stückchen, rauschen, body,
+    creme`,
 });
 const tarry = state({ en: 'black, tar, tarry', de: 'schwarz, schwarze*, pechschwarz*, teer*' });
 const darkeningFood = any(colourfulFood, meal, words({ en: 'iron', de: 'eisen*' }));
@@ -96,7 +111,10 @@ const dark = state({
 
 const wet = any(
   body.urine,
-  words({ en: 'wet, wets, wetting', de: 'nass, nasse, nassen, nasses, feuchte, pipiwindel*' }),
+  words({
+    en: 'wet, wets, wetting, needed .. change/changing, had to change',
+    de: 'nass, nasse, nassen, nasses, feuchte, pipiwindel*',
+  }),
 );
 const noUrine = any(
   followedBy(
@@ -114,13 +132,15 @@ const noUrine = any(
   near(
     body.nappy,
     words({
-      en: 'still/bone/completely dry',
+      en: `still/bone/completely dry/light/clean/empty, line .. yellow, line .. hasnt/not changed,
+        not a drop`,
       de: 'noch/komplett/ganz trocken, staubtrocken, knochentrocken',
     }),
   ),
   words({
-    en: 'only/just .. 1/one/2/two .. wet/wee/wees/damp',
-    de: 'nur/erst .. 1/eine/2/zwei .. nasse/feuchte',
+    en: `only/just .. 1/one/2/two .. wet/wee/wees/damp, weed/peed/wet .. once,
+      one/1 .. wet nappy/diaper/one`,
+    de: 'nur/erst .. 1/eine/2/zwei .. nasse/feuchte, nur/erst einmal pipi/gepinkelt/nass',
   }),
   near(body.nappy, words({ de: 'trocken' }), words({ de: 'seit' })),
 );
@@ -136,20 +156,23 @@ const noTears = words({ en: 'no/without .. tears', de: 'keine/ohne/kaum tränen'
 const ill = any(vomit, diarrhoea, fever, notFeeding, sleepy, noUrine);
 
 const feedsOtherwise = words({
-  en: `cup, beaker, sippy, straw, cows milk, back at/to work, nursery, childminder, from .. dad/partner/husband,
-    one side/breast, left/right side/breast/boob, wean*, at night, night feed*, slept/sleeps through, i havent/dont/didnt`,
-  de: `becher, *lernbecher, strohhalm, kuhmilch, kita, krippe, vom papa, eine/linke/rechte seite/brust,
-    abstill*, abgestillt, nachts, durchgeschlafen, tee, alkohol, kaffee`,
+  en: `cup, beaker, sippy, straw, cows milk, back at/to work, nursery, childminder,
+    from .. dad/partner/husband, one side/breast, left/right side/breast/boob, wean*, at night,
+    night feed*, slept/sleeps through, i havent/dont/didnt, take/takes/taking a/the bottle, tips`,
+  de: `becher, *lernbecher, strohhalm, kuhmilch, kita, krippe, vom papa,
+    eine/linke/rechte seite/brust, abstill*, abgestillt, nachts, durchgeschlafen, tee, alkohol,
+    kaffee, tipps, nimmt .. flasche`,
 });
 const severalFeeds = words({
   en: `#/two/three/four/five/six/several/few feeds/bottles, in a row, all .. feeds, every feed,
     third/fourth/fifth feed/bottle`,
-  de: '#/zwei/drei/vier/fünf/mehrere/dritte/vierte/jede *mahlzeit*/flasche*, hintereinander, in folge',
+  de: `#/zwei/drei/vier/fünf/mehrere/dritte/vierte/jede *mahlzeit*/flasche*, hintereinander,
+    in folge`,
 });
 const notEating = followedBy(
   not,
-  words({ en: 'eat, eaten, eating, taken/take/taking/had anything' }),
-  1,
+  words({ en: 'eat, eaten, eating, taken/take/taking/had anything', de: 'zu sich' }),
+  3,
 );
 
 const drawingLegsUp = words({
@@ -167,11 +190,19 @@ export const digestionSigns = [
         within(
           10,
           broughtUp,
-          unless(green, any(body.stool, words({ en: 'snot*', de: 'rotz, schnupfen, *brei' })), 2),
+          unless(
+            green,
+            any(
+              body.stool,
+              belongings,
+              words({ en: 'snot*, jumper, top, sofa', de: 'rotz, schnupfen, *brei' }),
+            ),
+            2,
+          ),
         ),
         ateSomethingGreen,
       ),
-      near(broughtUp, any(blood, unless(oldBlood, body.stool, 2))),
+      within(10, broughtUp, any(blood, unless(oldBlood, body.stool, 2))),
       unless(within(4, broughtUp, unless(red, soreBottom, 2)), any(colourfulFood, meal)),
       state({ en: 'like coffee grounds', de: 'kaffeesatz*, bluterbrechen' }),
     ],
@@ -250,7 +281,7 @@ export const digestionSigns = [
     when: [
       unless(
         within(
-          10,
+          12,
           noUrine,
           any(
             hoursOrMore(8),
@@ -278,6 +309,11 @@ export const digestionSigns = [
         en: 'skin stays/tents, pinch* .. skin',
         de: 'hautfalte* bleib*, stehende hautfalte*',
       }),
+      together(
+        state({ en: 'brick dust, urate*, orange/pink crystals', de: 'ziegelmehl*' }),
+        any(noUrine, notFeeding, sleepy),
+      ),
+      together(noUrine, any(vomit, diarrhoea, fever)),
     ],
   },
   {

@@ -25,7 +25,16 @@ import {
   normalTemperature,
 } from '../../words/fever.js';
 import { childIsBorn, underSixMonths, underThreeMonths } from '../../words/stages.js';
-import { foul, hot, red, seemsWell, shivering, swollen } from '../../words/states.js';
+import {
+  foul,
+  hot,
+  red,
+  seemsWell,
+  shivering,
+  sleepy,
+  swollen,
+  vomit,
+} from '../../words/states.js';
 
 const judgedAs = (sign, help) =>
   ofChild(
@@ -40,7 +49,8 @@ const feels = words({
   de: 'fühlt, anfühlt, er/sie/baby ist, ist er/sie, stirn',
 });
 const askingAboutClothes = words({
-  en: 'if/whether .. hot/cold, too hot/cold, tog, weather, heatwave, outside, a/his/her/this cold, of cold',
+  en: `if/whether .. hot/cold, too hot/cold, tog, weather, heatwave, outside, a/his/her/this cold,
+    of cold`,
   de: 'ob .. heiß/kalt, zu heiß/kalt, tog, wetter, draußen',
 });
 
@@ -52,15 +62,20 @@ const notComingDown = words({
   en: 'wont/not/isnt/doesnt/cant/hasnt .. down/budge/break/budging/dropping',
   de: 'geht/sinkt .. nicht, nicht .. runter/senken',
 });
+const pointInTime = words({ en: 'old, ago, jabs, after, vaccin*', de: 'alt, vor, nach' });
 const fiveDays = any(
   unless(
     measure('days', (days) => days >= 5 && days <= 21),
-    words({ en: 'old, ago, jabs, after, vaccin*', de: 'alt, vor, nach' }),
+    pointInTime,
     1,
   ),
   words({
-    en: 'day 5/6/7/8/five/six/seven, 5/6/7 th day, for/over/nearly/almost a week, all week, since last week',
-    de: 'tag 5/6/7/8/fünf/sechs/sieben, seit letzter woche, ganze woche',
+    en: `day 5/6/7/8/five/six/seven, 5/6/7 th day, for/over/nearly/almost a week, all week,
+      whole week, a week now, since last week/weekend,
+      since monday/tuesday/wednesday/thursday/friday/saturday/sunday,
+      since last monday/tuesday/wednesday/thursday/friday/saturday/sunday`,
+    de: `tag 5/6/7/8/fünf/sechs/sieben, seit letzter woche, ganze woche, seit tagen, seit letztem,
+      seit montag/dienstag/mittwoch/donnerstag/freitag/samstag/sonntag`,
   }),
 );
 
@@ -71,8 +86,8 @@ const cold = state({
 const trunk = any(body.chest, body.belly, body.skin, body.neck, words({ de: 'brust' }));
 
 export const rash = state({
-  en: `rash, rashes, spot, spots, dot, dots, marks, blotch*, speck*, pinprick*, pin prick*, patches,
-    freckle*, bruises`,
+  en: `rash, rashes, spot, spots, dot, dots, marks, blotch*, speck*, pinprick*, pin prick*,
+    patches, freckle*, bruises`,
   de: '*ausschlag, fleck, *flecken, fleckchen, *punkte, *pünktchen, punkten, stippchen, sprenkel',
 });
 const pressing = words({
@@ -80,7 +95,8 @@ const pressing = words({
   de: '*drück*, druck, glas, *glas, glastest',
 });
 const fading = words({
-  en: 'fade*, fading, blanch*, disappear*, vanish*, go/going/goes away/white/pale, change*, lighten',
+  en: `fade*, fading, didnt/doesnt/dont go, blanch*, disappear*, vanish*,
+    go/going/goes away/white/pale, change*, lighten`,
   de: '*blass*, verschwind*, weg, wegdrück*, weggeh*, heller',
 });
 const staying = words({
@@ -88,10 +104,10 @@ const staying = words({
   de: 'bleib*, blieb*, sichtbar, trotzdem, noch da, noch zu sehen, immer noch',
 });
 const bloodColoured = state({
-  en: `purple, purplish, dark/deep/blood red, like .. bruis*, bruise like, pinprick*, pin prick*, blood spots,
-    like .. biro/pen/ink, wine, maroon, black`,
-  de: `lila*, violett*, dunkelrot*, blutrot*, blaurot*, weinrot*, purpur*, stecknadel*, nadelstich*,
-    wie .. blutergüsse/bluterguss/flohstiche, wie .. blaue flecken`,
+  en: `purple, purplish, dark/deep/blood red, like .. bruis*, bruise like, pinprick*, pin prick*,
+    blood spots, like .. biro/pen/ink, wine, maroon, black, bruisy`,
+  de: `lila*, violett*, dunkelrot*, blutrot*, blaurot*, weinrot*, purpur*, stecknadel*,
+    nadelstich*, wie .. blutergüsse/bluterguss/flohstiche, wie .. blaue flecken`,
 });
 const lifelongMarks = words({
   en: 'birthmark*, stretch marks, since birth, born with, mongolian, stain*',
@@ -102,7 +118,7 @@ const navel = words({
   en: 'cord, stump, belly/tummy button, bellybutton, navel, umbilic*',
   de: '*nabel, nabelstumpf, nabelrest, nabelschnurrest',
 });
-const pus = state({ en: 'pus, infected, oozing', de: 'eiter*, eitrig*, vereitert' });
+const pus = state({ en: 'pus, infected, oozing, gunk*', de: 'eiter*, eitrig*, vereitert' });
 
 export const infectionSigns = [
   {
@@ -129,6 +145,14 @@ export const infectionSigns = [
       without(near(fever, notComingDown), seemsWell),
       near(fever, fiveDays),
       ofChild(together(fever, shivering)),
+      together(
+        state({
+          en: 'hot car, left .. in the car/sun, heatstroke, sunstroke, overheated',
+          de: `heißen auto, im auto vergessen/gelassen, prallen sonne, hitzschlag, sonnenstich,
+            überhitzt`,
+        }),
+        any(sleepy, vomit, red, fever),
+      ),
     ],
   },
   {
@@ -160,7 +184,8 @@ export const infectionSigns = [
     help: 'ambulance',
     when: [
       state({
-        en: 'non blanch*/fading, nonblanch*, petechia*, purpur*, bleeding/blood under .. skin, fail* .. glass test',
+        en: `non blanch*/fading, nonblanch*, petechia*, purpur*, bleeding/blood under .. skin,
+          fail* .. glass test`,
         de: 'petechie*, *einblutung*, nicht wegdrückbar*, blut* unter der haut',
       }),
       together(close(fading, not), pressing),

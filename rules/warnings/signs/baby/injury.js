@@ -20,24 +20,35 @@ import { childIsBorn, underOneYear, underSixMonths } from '../../words/stages.js
 import { blood, pale, red, sleepy, vomit } from '../../words/states.js';
 
 const fallWord = state({
-  en: `fell, fallen, a/the/his/her fall, dropped, tumbled, tumble, toppled, tipped over/out/backwards, plunged,
-    rolled/slid/slipped/wriggled/flipped/launched/dived/flew/came/crawled/went/threw/jumped .. off,
-    rolled/slid/slipped/wriggled/flew/tipped .. out/from, went/rolled/bounced .. down, landed, faceplant*,
-    hit the .. floor/ground/tiles/pavement, found .. on the floor, thud`,
-  de: `gefallen, runtergefallen, heruntergefallen, rausgefallen, herausgefallen, hingefallen, umgefallen,
-    hinuntergefallen, fiel, *gestürzt, stürzte, sturz, *sturz, *geplumpst, *gepurzelt, *gekullert, runtergerollt,
-    vom/von .. gerollt/gerutscht, aus .. gerutscht/geglitten, runtergerutscht, rausgerutscht, fallen gelassen,
-    hab/habe/hat .. fallen lassen, *geknallt, *gekracht, umgekippt, gelandet, aufgeschlagen, runtergeflogen`,
+  en: `fell, has/hes/shes/ive/had/just/have fallen, fallen off/down/out/from/over,
+    a/the/his/her fall, dropped, tumbled, tumble, toppled, tipped over/out/backwards, plunged,
+    rolled/slid/slipped/wriggled/flipped/launched/dived/flew/came/crawled/went/threw/
+    jumped .. off, rolled/slid/slipped/wriggled/flew/tipped .. out/from,
+    went/rolled/bounced .. down, landed, faceplant*, hit the .. floor/ground/tiles/pavement,
+    found .. on the floor, thud, he/she was/ended .. on the .. floor/ground/tiles, and let go,
+    lost my grip, pulled/knocked me over, went over, came/crashed down, gave way,
+    took a tumble/dive/header, nosedive*, somersault* off/out`,
+  de: `gefallen, runtergefallen, heruntergefallen, rausgefallen, herausgefallen, hingefallen,
+    umgefallen, hinuntergefallen, fiel, *gestürzt, stürzte, sturz, *sturz, *geplumpst, *gepurzelt,
+    *gekullert, runtergerollt, vom/von .. gerollt/gerutscht, aus .. gerutscht/geglitten,
+    runtergerutscht, rausgerutscht, fallen gelassen, hab/habe/hat .. fallen lassen, *geknallt,
+    *gekracht, umgekippt, gelandet, aufgeschlagen, runtergeflogen, vom/von .. gedreht,
+    lag .. auf/am .. boden/fliesen, aus dem kinderwagen/buggy/hochstuhl auf, losgelassen,
+    die treppe runter/hinunter, *gesegelt, abgang gemacht, hats .. hingelegt`,
 });
 
 const otherFalls = words({
-  en: `fell/fallen .. asleep, fell/fallen pregnant/ill/behind/apart, fell/fallen in love, fell/fallen out with,
-    dropped .. nap/naps/feed/feeds/centile*/percentile*/weight/size, dropped off/to/from/below/by, dropped him/her off/at,
-    cord/stump/scab/hair/clip/clamp/plaster/nail/weight/supply/bump/temp/temperature/fever .. fell/fallen/dropped/came,
-    has/hes/shes dropped, came/slid/slipped/went .. off .. breast/boob/nipple/pill/food/milk/bottle, went down for/at/to/well,
-    tumble dry*, plane/flight/we landed`,
-  de: `gut/sehr gefallen, einen gefallen, schwer/leicht gefallen, ins bett gefallen, groschen .. gefallen,
-    *perzentile/*kurve/gewicht/fieber/temperatur/nabel* .. gefallen/gerutscht, fiel .. auf dass, fiel mir`,
+  en: `fell/fallen .. asleep, fell/fallen pregnant/ill/behind/apart, fell/fallen in love,
+    fell/fallen out with, dropped .. nap/naps/feed/feeds/centile*/percentile*/weight/size,
+    dropped off/to/from/below/by, dropped him/her off/at, cord/stump/scab/hair/clip/clamp/plaster/
+    nail/weight/supply/bump/temp/temperature/fever .. fell/fallen/dropped/came,
+    has/hes/shes dropped,
+    came/slid/slipped/went .. off .. breast/boob/nipple/pill/food/milk/bottle,
+    went down for/at/to/well, tumble dry*, plane/flight/we landed`,
+  de: `gut/sehr gefallen, einen gefallen, schwer/leicht gefallen, ins bett gefallen,
+    groschen .. gefallen,
+    *perzentile/*kurve/gewicht/fieber/temperatur/nabel* .. gefallen/gerutscht, fiel .. auf dass,
+    fiel mir`,
 });
 
 export const fall = unless(unless(fallWord, otherFalls, 0), longAgo);
@@ -51,27 +62,31 @@ const childFalls = unless(fall, thingFalls, 3);
 const highPlace = any(
   measure('centimetres', (height) => height >= 75),
   words({
-    en: `changing table/unit/station, changer, table, counter*, worktop, kitchen side/island, highchair, high chair,
-      stairs, staircase, steps, flight, window, windowsill, balcony, bunk, trolley, cart, shoulders, my/his/our/dads arms,
-      climbing frame, slide, wall, ladder, drawers, dresser, cot, crib, sling, carrier, trampoline, bike,
-      dropped him/her/baby, dropped the/my baby`,
-    de: `wickel*, *tisch, *kommode, arbeitsplatte, *theke, küchenzeile, hochstuhl, *treppe, *treppen, *stufen, *fenster, fensterbank,
-      balkon, hochbett, einkaufswagen, schultern, vom/dem arm, klettergerüst, rutsche, mauer, leiter, gitterbett,
-      trage, tragetuch, trampolin, *fahrrad*, lernturm, ihn/sie/baby fallen`,
+    en: `changing table/unit/station, changer, table, counter*, worktop, kitchen side/island,
+      highchair, high chair, stairs, staircase, steps, flight, window, windowsill, balcony, bunk,
+      trolley, cart, shoulders, my/his/our/dads arms, climbing frame, slide, wall, ladder,
+      drawers, dresser, cot, crib, sling, carrier, trampoline, bike, dropped him/her/baby,
+      dropped the/my baby, picked .. up`,
+    de: `wickel*, *tisch, *kommode, arbeitsplatte, *theke, küchenzeile, hochstuhl, *treppe,
+      *treppen, *stufen, *fenster, fensterbank, balkon, hochbett, einkaufswagen, schultern,
+      vom/dem arm, klettergerüst, rutsche, mauer, leiter, gitterbett, trage, tragetuch, trampolin,
+      *fahrrad*, lernturm, ihn/sie/baby fallen`,
   }),
 );
 const furniture = words({
-  en: `bed, sofa, couch, settee, chair, pram, buggy, pushchair, stroller, bouncer, seat, basket, lap, swing, floor,
-    ground, tiles, concrete, pavement, laminate, floorboards`,
-  de: `*bett, sofa, couch, stuhl, sessel, kinderwagen, buggy, *wippe, babyschale, maxi cosi, schoß, schaukel, *boden,
-    fliesen, beton, asphalt, parkett, laminat, runtergefallen, heruntergefallen`,
+  en: `bed, sofa, couch, settee, chair, pram, buggy, pushchair, stroller, bouncer, seat, basket,
+    lap, swing, floor, ground, tiles, concrete, pavement, laminate, floorboards, picked .. up`,
+  de: `*bett, sofa, couch, stuhl, sessel, kinderwagen, buggy, *wippe, babyschale, maxi cosi,
+    schoß, schaukel, *boden, fliesen, beton, asphalt, parkett, laminat, runtergefallen,
+    heruntergefallen`,
 });
 
 const knock = state({
-  en: `hit, banged, bumped, knocked, whacked, smacked, cracked, bashed, smashed, struck, bonked, clonked, slammed,
-    a/the bang/knock/blow/bump, head bump/injury, came down on, kicked`,
-  de: `*gestoßen, angeschlagen, *gehauen, geschlagen, *geprallt, *gedonnert, getroffen, schlag, stoß,
-    abbekommen, auf den kopf bekommen`,
+  en: `hit, banged, bumped, knocked, whacked, smacked, cracked, bashed, smashed, struck, bonked,
+    clonked, slammed, a/the bang/knock/blow/bump, head bump/injury, came down on, kicked,
+    ran/crashed into`,
+  de: `*gestoßen, angeschlagen, *gehauen, geschlagen, *geprallt, *gedonnert, getroffen, schlag,
+    stoß, abbekommen, auf den kopf bekommen`,
 });
 const headKnock = unless(
   any(
@@ -82,19 +97,23 @@ const headKnock = unless(
   0,
 );
 const bigLump = state({
-  en: 'egg, golf ball, boggy, squishy, spongy, dent, big/huge/massive/large/soft .. lump/bump/swelling',
-  de: 'riesenbeule, riesige/große/dicke/weiche beule/schwellung, delle, hühnerei*, teigig*, platzwunde',
+  en: `egg, golf ball, boggy, squishy, spongy, dent,
+    big/huge/massive/large/soft .. lump/bump/swelling`,
+  de: `riesenbeule, riesige/große/dicke/weiche beule/schwellung, delle, hühnerei*, teigig*,
+    platzwunde`,
 });
 const clearFluid = words({
   en: 'clear/watery fluid/liquid/stuff, fluid, liquid',
   de: 'flüssigkeit, klares, wässrig*',
 });
 const unsteady = state({
-  en: 'wobbly, unsteady, confused, dazed, sleepy, quiet, not himself/herself/right, acting .. strange*/weird*/odd*, didnt cry',
+  en: `wobbly, unsteady, confused, dazed, sleepy, quiet, not himself/herself/right,
+    acting .. strange*/weird*/odd*, didnt cry`,
   de: 'torkelt, taumelt, wackelig, verwirrt, müde, still, komisch, anders, nicht geweint/geschrien',
 });
 const afterEffects = any(
   vomit,
+  state({ de: 'gespuckt, spuckt' }),
   sleepy,
   pale,
   bigLump,
@@ -103,10 +122,11 @@ const afterEffects = any(
 );
 
 export const crash = state({
-  en: `car/road/traffic/bike accident/crash, crashed, a crash, collision, rear ended, drove/went/ran into .. us/me/back/car,
-    hit by a, run over, knocked down/over by, airbag* went, prang, shunt*`,
-  de: `autounfall, auffahrunfall, verkehrsunfall, fahrradunfall, unfall, angefahren, überfahren, aufgefahren,
-    draufgefahren, reingefahren`,
+  en: `car/road/traffic/bike accident/crash, crashed, a crash, collision, rear ended,
+    drove/went/ran into .. us/me/back/car, hit by a, run over, knocked down/over by, airbag* went,
+    prang, shunt*`,
+  de: `autounfall, auffahrunfall, verkehrsunfall, fahrradunfall, unfall, angefahren, überfahren,
+    aufgefahren, draufgefahren, reingefahren`,
 });
 
 const baby = words({
@@ -115,7 +135,7 @@ const baby = words({
 });
 const shook = state({
   en: 'shook, shaken, shaked, shaking, jolted, threw, thrown, slammed',
-  de: '*geschüttelt, schüttelte, *gerüttelt',
+  de: '*geschüttelt, schüttelte ihn/sie/das, *gerüttelt',
 });
 const shakenThings = any(
   belongings,
@@ -131,20 +151,26 @@ const burn = state({
   de: 'verbrannt, verbrennung*, verbrüh*, brandblase*, brandwunde*, sonnenbrand',
 });
 const hotDrink = words({
-  en: 'tea, coffee, kettle, soup, boiling, hot/boiled water/oil/drink/fat/chocolate, saucepan, pan, mug, cuppa',
-  de: '*tee, *kaffee, teetasse, kaffeetasse, teekanne, wasserkocher, suppe, kochend*, heiße* wasser/öl/fett, topf, pfanne, nudelwasser',
+  en: `tea, coffee, kettle, soup, boiling, hot/boiled water/oil/drink/fat/chocolate, saucepan,
+    pan, mug, cuppa, noodles, gravy, latte, pasta water, flask, steam`,
+  de: `*tee, *kaffee, teetasse, kaffeetasse, teekanne, wasserkocher, suppe, kochend*,
+    heiße* wasser/öl/fett, topf, pfanne, nudelwasser, brühe, soße, thermoskanne, inhalat*, dampf,
+    heiße*`,
 });
 const spilling = state({
   en: 'spil*, pulled, tipped, knocked, splash*, poured, went/all over, grabbed',
-  de: '*schüttet, *gekippt, *gezogen, *gerissen, *gespritzt, *gelaufen, abbekommen, *gegossen, umgestoßen, *geschwappt',
+  de: `*schüttet, *gekippt, *gezogen, *gerissen, *gespritzt, *gelaufen, abbekommen, *gegossen,
+    umgestoßen, *geschwappt`,
 });
 const hotThing = words({
-  en: `oven, hob, stove, cooker, the/hot iron, straightener*, curling, radiator, fire, fireplace, burner, bbq,
-    barbecue, grill, candle, heater, exhaust, hot water bottle`,
-  de: '*ofen, *ofentür, *ofenscheibe, herd*, bügeleisen, glätteisen, lockenstab, heizung, heizkörper, kamin*, grill, kerze, feuer, wärmflasche',
+  en: `oven, hob, stove, cooker, the/hot iron, straightener*, curling, radiator, fire, fireplace,
+    burner, bbq, barbecue, grill, candle, heater, exhaust, hot water bottle`,
+  de: `*ofen, *ofentür, *ofenscheibe, herd*, bügeleisen, glätteisen, lockenstab, heizung,
+    heizkörper, kamin*, grill, kerze, feuer, wärmflasche`,
 });
 const touching = state({
-  en: 'touched, grabbed, put .. hand/hands/palm, fell on/against/into, leant, leaned, pressed, caught',
+  en: `touched, grabbed, put .. hand/hands/palm, fell on/against/into, leant, leaned, pressed,
+    caught`,
   de: '*gefasst, *gegriffen, *gelangt, berührt, *gepackt, *gepatscht, gegen',
 });
 const blistered = state({
@@ -160,6 +186,20 @@ const deep = state({ en: 'deep, gaping, open, bone', de: 'tief*, klaff*, knochen
 const animal = words({
   en: 'dog, cat, snake, adder, rat, fox',
   de: '*hund, katze, kater, schlange, ratte',
+});
+
+const roughHandling = words({
+  en: `jerk*/rattl*/yank*/whip*/flying/snapp*/flopp* .. back and forth/forward*,
+    rough with him/her/the, handled/grabbed .. roughly, head whipped/snapped,
+    bounced/rocked/jiggled/swung/grabbed/squeezed/put .. too hard, too/so/really rough`,
+  de: `hin und her gerissen/geschleudert/geflogen, grob gepackt/angefasst/hochgerissen,
+    aufs/ins bett geschmissen/geworfen/geschleudert,
+    zu fest/heftig/doll/grob geschaukelt/gewippt/gepackt/geruckelt`,
+});
+
+const collision = state({
+  en: 'ran/crashed/smashed/banged into',
+  de: 'gegen .. gerannt/gelaufen/geknallt/gefallen',
 });
 
 export const injurySigns = [
@@ -181,6 +221,7 @@ export const injurySigns = [
         ),
         unless(crash, longAgo),
       ),
+      together(collision, afterEffects),
     ],
   },
   {
@@ -197,6 +238,7 @@ export const injurySigns = [
         en: 'gave/given him/her/baby .. shake, shook him, shook the/my/our baby, been/was shaken',
         de: 'schütteltrauma, hab/habe ihn/sie .. geschüttelt',
       }),
+      roughHandling,
     ],
   },
   {
@@ -233,6 +275,13 @@ export const injurySigns = [
       near(hotThing, touching),
       within(12, any(hotThing, hotDrink), blistered),
       near(words({ en: 'bath/water .. too hot', de: '*wasser .. zu heiß' }), any(red, blistered)),
+      near(
+        words({ en: 'socket, live wire, bare wire*', de: 'steckdose, stromkabel' }),
+        state({
+          en: 'stuck, poked, shock*, bit through, zapped',
+          de: 'gesteckt, schlag, durchgebissen, gefasst',
+        }),
+      ),
     ],
   },
   {
@@ -254,8 +303,10 @@ export const injurySigns = [
           close(
             body.limbs,
             words({
-              en: 'wont/not/cant/isnt/stopped/doesnt move/moving/use/using, broken, deformed, funny/odd/wrong/weird angle, weight on, swollen',
-              de: 'bewegt .. nicht, nicht mehr beweg*/belast*, gebrochen, schont, belastet, *geschwollen',
+              en: `wont/not/cant/isnt/stopped/doesnt move/moving/use/using, broken, deformed,
+                funny/odd/wrong/weird angle, weight on, swollen`,
+              de: `bewegt .. nicht, nicht mehr beweg*/belast*, gebrochen, schont, belastet,
+                *geschwollen`,
             }),
           ),
         ),

@@ -16,62 +16,90 @@ import { longAgo } from '../../words/everyday.js';
 import { pale, sleepy, vomit } from '../../words/states.js';
 
 const swallowed = state({
-  en: 'swallowed, ingested, gulped, downed, swigged, swig, gone/went down, ate, eaten, drank, drunk',
+  en: `swallowed, ingested, gulped, downed, swigged, swig, gone/went down, ate, eaten, drank,
+    drunk, glug*, gulp`,
   de: '*geschluckt, verschluckt, gegessen, aufgegessen, *getrunken, gefuttert, intus',
 });
 
 const mouthed = any(
   swallowed,
   state({
-    en: `chewed, chewing, sucked, sucking, licked, licking, bit into/through/open, bitten, munch*, nibbl*, mouthful,
-      sip, sipped, tasted, in/into/round/around/from/of his/her/their mouth, in mouth, got into/hold/at, found him/her,
-      caught him/her, was/been eating/drinking, helped himself/herself, spat out, breath smells, inhaled, on .. tongue/lips`,
-    de: `*gekaut, *kaut, *gelutscht, lutscht, *geleckt, *gebissen, zerbissen, *geknabbert, genuckelt, genascht, genippt,
-      schluck, probiert, im/am mund, in/um/aus den/dem mund, erwischt, eingeatmet, in die finger, *rangekommen, auf der zunge`,
+    en: `chewed, chewing, sucked, sucking, licked, licking, bit into/through/open, bitten, munch*,
+      nibbl*, mouthful, sip, sipped, tasted, in/into/round/around/from/of his/her/their mouth,
+      in mouth, got into/hold/at, found him/her, caught him/her, was/been eating/drinking,
+      helped himself/herself, spat out, breath smells, inhaled, on .. tongue/lips, bit a,
+      had a coin/battery/magnet/go, in his/her cheek, had .. of my/his/her/grandmas/nans/dads,
+      stuffed, scoffed, gnaw*, dipped`,
+    de: `*gekaut, *kaut, *gelutscht, lutscht, *geleckt, *gebissen, zerbissen, *geknabbert,
+      genuckelt, genascht, genippt, schluck, probiert, im/am mund, in/um/aus den/dem mund,
+      erwischt, eingeatmet, in die finger, *rangekommen, auf der zunge, *genagt, vertilgt,
+      verputzt, gemampft, hatte .. euro/münze`,
   }),
 );
 
 const missing = state({
-  en: `missing, cant find, is/are gone, unaccounted, empty, open, opened, lid/cap off, fewer, short, disappeared,
-    dont know how many/much, not sure how many/much, no idea how many/much`,
-  de: `fehlt, fehlen, verschwunden, ist/sind weg, finde .. nicht, unauffindbar, leer, leere*, offen, offene*,
-    geöffnet, aufgemacht, aufbekommen, nicht wie viele/viel`,
+  en: `missing, cant find, is/are gone, unaccounted, empty, open, opened, lid/cap off, fewer,
+    short, disappeared, dont know how many/much, not sure how many/much, no idea how many/much,
+    nowhere, is/was off, all over the floor, scattered, spilled out, only # left`,
+  de: `fehlt, fehlen, verschwunden, ist/sind weg, finde .. nicht, unauffindbar, leer, leere*,
+    offen, offene*, geöffnet, aufgemacht, aufbekommen, nicht wie viele/viel, nirgends, verstreut,
+    nur noch #`,
 });
 
 const batteryOrMagnet = words({
-  en: 'battery, batteries, button/coin cell*, magnet, magnets, magnetic ball*/bead*, cr 2032, water bead*, orbeez',
-  de: '*batterie, *batterien, knopfzelle*, *magnet, *magnete, *magneten, magnetkugel*, batteriefach, wasserperle*',
+  en: `battery, batteries, button/coin cell*, magnet, magnets, magnetic ball*/bead*, cr 2032,
+    water bead*, orbeez`,
+  de: `*batterie, *batterien, knopfzelle*, *magnet, *magnete, *magneten, magnetkugel*,
+    batteriefach, wasserperle*`,
 });
 const smallRoundThing = words({
-  en: 'silver/shiny/flat/metal .. disc/thing, hearing aid, key fob, tea light, tealight, from the remote',
-  de: 'silberne*/flache*/runde* .. ding/teil/scheibe, hörgerät*, autoschlüssel, aus der fernbedienung',
+  en: `silver/shiny/flat/metal .. disc/thing, hearing aid, key fob, tea light, tealight,
+    from the remote, round/silver/shiny thing/things, of the remote`,
+  de: `silberne*/flache*/runde* .. ding/teil/scheibe, hörgerät*, autoschlüssel,
+    aus der fernbedienung`,
 });
 
 const medicine = words({
-  en: `pill, pills, tablet, tablets, capsule*, medicine*, medication*, meds, drug, drugs, blister pack/strip, paracetamol,
-    calpol, ibuprofen, nurofen, tylenol, aspirin, codeine, cocodamol, codamol, antidepressant*, sertraline, antihistamine*,
-    piriton, antibiotic*, amoxicillin, painkiller*, syrup, suppositor*, methadone, morphine, tramadol, diazepam,
-    melatonin, gummies, vitamins, drops, dose, doses, pillbox, insulin`,
-  de: `*tablette, *tabletten, tabletten*, *pille, *pillen, pillen*, *kapsel, *kapseln, *medikament*, medizin, blister, paracetamol*,
-    ibuprofen*, ibu, ibusaft, nurofen*, benuron, ben u ron, aspirin, antidepressiv*, antibiotik*, schmerzmittel, schlafmittel,
-    fiebersaft, hustensaft, schmerzsaft, *zäpfchen, *tropfen, vomex, dosis, betablocker, blutverdünner`,
+  en: `pill, pills, tablet, tablets, capsule*, medicine*, medication*, meds, drug, drugs,
+    blister pack/strip, paracetamol, calpol, ibuprofen, nurofen, tylenol, aspirin, codeine,
+    cocodamol, codamol, antidepressant*, sertraline, antihistamine*, piriton, antibiotic*,
+    amoxicillin, painkiller*, syrup, suppositor*, methadone, morphine, tramadol, diazepam,
+    melatonin, gummies, vitamins, drops, dose, doses, pillbox, insulin, vitamin d, omeprazole,
+    propranolol, cetirizine, sleeping aid`,
+  de: `*tablette, *tabletten, tabletten*, *pille, *pillen, pillen*, *kapsel, *kapseln,
+    *medikament*, medizin, blister, paracetamol*, ibuprofen*, ibu, ibusaft, nurofen*, benuron,
+    ben u ron, aspirin, antidepressiv*, antibiotik*, schmerzmittel, schlafmittel, fiebersaft,
+    hustensaft, schmerzsaft, *zäpfchen, *tropfen, vomex, dosis, betablocker, blutverdünner,
+    vitamin d, vigantol*, *saft statt`,
 });
 
 const poison = words({
-  en: `bleach, detergent, laundry/washing/dishwasher/detergent pod*/capsule*/tab*/liquid/powder/gel/salt, pod, pods, liquitab*,
-    cleaner, cleaning, descaler, disinfectant, dettol, zoflora, sanitiser, sanitizer, hand gel, washing up liquid,
-    softener, rinse aid, toilet block/gel/duck, drain, antifreeze, screenwash, petrol, paraffin, white spirit, turps,
-    lighter fluid, firelighter*, lamp/essential/eucalyptus/olbas/tree/clove/baby oil, diffuser, air freshener, nail varnish/polish,
-    remover, acetone, perfume, aftershave, mouthwash, glue, superglue, poison*, pellets, weedkiller, weed/ant/rat killer, bait,
-    pesticide, fertiliser, mothball*, chemical*, cigarette*, tobacco, nicotine, vape*, e liquid, snus, cannabis, edible, edibles,
-    hash, cocaine, vodka, gin, whisky, rum, toadstool*, wild mushroom*, yew, foxglove*, laburnum, nightshade, ivy, oleander,
-    lily, daffodil*, mistletoe, holly, houseplant*, plant, vicks, hair dye`,
-  de: `*reiniger*, *putzmittel*, reinigungsmittel, *waschmittel*, *spülmittel, *tab, *tabs, *pod, *pods, waschkapsel, gelkapsel,
-    entkalker*, bleiche, chlor*, desinfektion*, weichspüler, klarspüler, wc stein, klostein, rohrfrei, frostschutz*, benzin,
-    terpentin, spiritus, *anzünder, lampenöl, duftöl, ätherische*, eukalyptusöl, teebaumöl, raumduft, nagellack*, parfüm, parfum,
-    mundwasser, *kleber, *gift, giftig*, schneckenkorn, *köder, *dünger, unkrautvernichter, chemikalie*, *zigarette*, kippe, tabak,
-    nikotin*, liquid, snus, cannabis, hasch*, kokain, schnaps, wodka, likör, eierlikör, eibe*, fingerhut, goldregen, tollkirsche*, efeu*,
-    oleander*, maiglöckchen*, kirschlorbeer*, vogelbeere*, engelstrompete, *pflanze, essigessenz, lauge`,
+  en: `bleach, detergent,
+    laundry/washing/dishwasher/detergent pod*/capsule*/tab*/liquid/powder/gel/salt, pod, pods,
+    liquitab*, cleaner, cleaning, descaler, disinfectant, dettol, zoflora, sanitiser, sanitizer,
+    hand gel, washing up liquid, softener, rinse aid, toilet block/gel/duck, unblocker,
+    antifreeze, screenwash, petrol, paraffin, white spirit, turps, lighter fluid, firelighter*,
+    lamp/essential/eucalyptus/olbas/tree/clove/baby oil, diffuser, air freshener,
+    nail varnish/polish, remover, acetone, perfume, aftershave, mouthwash, glue, superglue,
+    poison*, pellets, weedkiller, weed/ant/rat killer, bait, pesticide, fertiliser, mothball*,
+    chemical*, cigarette*, tobacco, nicotine, vape*, e liquid, snus, cannabis, edible, edibles,
+    hash, cocaine, vodka, gin, whisky, rum, toadstool*, wild mushroom*, yew, foxglove*, laburnum,
+    nightshade, ivy, oleander, lily, daffodil*, mistletoe, holly, houseplant*, plant, vicks,
+    hair dye, under the sink, from the shed/garage, dishwasher, glow stick*, pain gel, voltarol,
+    deep heat, fentanyl, pouch of tobacco, silica, polish, varnish, solvent, thinner, ammonia,
+    acid, caustic, repellent, insecticide, stain remover, toilet/oven/kitchen/bathroom spray,
+    milton, sterilising tablet*/fluid, shampoo, deodorant, ash tray, ashtray, fag, butts, plug in`,
+  de: `*reiniger*, *putzmittel*, reinigungsmittel, *waschmittel*, *spülmittel, *tab, *tabs, *pod,
+    *pods, waschkapsel, gelkapsel, entkalker*, bleiche, chlor*, desinfektion*, weichspüler,
+    klarspüler, wc stein, klostein, rohrfrei, frostschutz*, benzin, terpentin, spiritus,
+    *anzünder, lampenöl, duftöl, ätherische*, eukalyptusöl, teebaumöl, raumduft, nagellack*,
+    parfüm, parfum, mundwasser, *kleber, *gift, giftig*, schneckenkorn, *köder, *dünger,
+    unkrautvernichter, chemikalie*, *zigarette*, kippe, tabak, nikotin*, liquid, snus, cannabis,
+    hasch*, kokain, schnaps, wodka, likör, eierlikör, eibe*, fingerhut, goldregen, tollkirsche*,
+    efeu*, oleander*, maiglöckchen*, kirschlorbeer*, vogelbeere*, engelstrompete, *pflanze,
+    essigessenz, lauge, unter der spüle, putzschrank, herzpflaster, schmerzpflaster, schmerzgel,
+    voltaren, knicklicht, silica*, politur, lack, verdünner, lösungsmittel, ammoniak,
+    insektenspray, shampoo, deo, aschenbecher, kippen, erkältungsbalsam, franzbranntwein, spüli`,
 });
 
 const foraged = near(
@@ -81,7 +109,8 @@ const foraged = near(
   }),
   words({
     en: 'garden, bush, hedge, park, woods, lawn, grass, tree, unknown, wild, dont know, no idea',
-    de: 'garten, strauch, busch, hecke, park, wald, wiese, rasen, spielplatz, unbekannt*, keine ahnung',
+    de: `garten, strauch, busch, hecke, park, wald, wiese, rasen, spielplatz, unbekannt*,
+      keine ahnung`,
   }),
 );
 const alcohol = words({
@@ -89,22 +118,27 @@ const alcohol = words({
   de: '*wein, bier, alkohol, sekt, cocktail',
 });
 const childDid = words({
-  en: 'he/she/hes/shes/toddler/son/daughter/baby/old .. drank/drunk/swallowed/finished/downed/swigged',
+  en: `he/she/hes/shes/toddler/son/daughter/baby/old .. drank/drunk/swallowed/finished/downed/
+    swigged`,
   de: 'er/sie/sohn/tochter/kind/kleine/kleiner hat, hat er/sie/aus',
 });
 
 const object = words({
-  en: `coin, coins, penny, # p, marble, bead, beads, screw, nail, pin, needle, earring, ring, lego, button, staple, glass, shard,
-    clip, hairclip, toothpick, bottle top/cap, stone, pebble, something, plastic, metal, foil, balloon, tack`,
-  de: `*münze*, geldstück, *cent, centstück, murmel, *perle, *perlen, *schraube, nagel, *nadel, ohrring, ring, lego*, knopf, *klammer,
-    *scherbe*, *splitter, *spange, zahnstocher, *deckel, stein, kiesel*, irgendwas, irgendetwas, plastik*, reißzwecke, kleinteil*`,
+  en: `coin, coins, penny, # p, marble, bead, beads, screw, nail, pin, needle, earring, ring,
+    lego, button, staple, glass, shard, clip, hairclip, toothpick, bottle top/cap, stone, pebble,
+    something, plastic, metal, foil, balloon, tack`,
+  de: `*münze*, geldstück, *cent, centstück, murmel, *perle, *perlen, *schraube, nagel, *nadel,
+    ohrring, ring, lego*, knopf, *klammer, *scherbe*, *splitter, *spange, zahnstocher, *deckel,
+    stein, kiesel*, irgendwas, irgendetwas, plastik*, reißzwecke, kleinteil*, euro`,
 });
 const wentDown = state({ en: 'swallowed, ingested', de: 'verschluckt, *geschluckt' });
 
 const takenOnPurpose = words({
-  en: `i/ive .. ate/eaten/drank/drunk/swallowed/chewed/sucked, vitamin d, teething, prescribed, his/her medicine/antibiotic*/calpol/dose/drops,
-    plant based/milk, sleep pod, is it safe, can i give/take/use, should i give`,
-  de: 'ich hab/habe .. gegessen/getrunken/probiert, vitamin d, fluorid*, zahnt, zahnen, verschrieben, darf/kann/soll ich .. geben/nehmen',
+  en: `i/ive .. ate/eaten/drank/drunk/swallowed/chewed/sucked, vitamin d, teething, prescribed,
+    his/her medicine/antibiotic*/calpol/dose/drops, plant based/milk, sleep pod, is it safe,
+    can i give/take/use, should i give`,
+  de: `ich hab/habe .. gegessen/getrunken/probiert, vitamin d, fluorid*, zahnt, zahnen,
+    verschrieben, darf/kann/soll ich .. geben/nehmen`,
 });
 const poisoned = unless(
   within(9, any(poison, medicine, foraged), mouthed),
@@ -113,20 +147,29 @@ const poisoned = unless(
 );
 
 const tooMuch = state({
-  en: `too much/many/soon/early/often/strong, double, doubled, triple, twice, instead of, wrong, by mistake/accident, accidental*,
-    mixed/muddled up, misread, mistook, adult, adults, both gave/given/dosed, already .. given/gave/had, extra, times the, six/6 plus,
-    more than .. should/meant/allowed/recommended/max*, whole/half .. bottle/pack/packet/box/strip, handful, brothers, sisters, older kids`,
-  de: `zu viel/viele/früh/oft/hoch/hohe, zuviel, doppelt*, *fache, *fachen, zweimal, statt, anstatt, falsch*, versehen*, ausversehen,
-    verwechselt, vertan, vertauscht, verlesen, erwachsene*, beide, schon .. gegeben, ganze/halbe flasche/packung/schachtel,
-    handvoll, vom/der großen`,
+  en: `too much/many/soon/early/often/strong, double, doubled, triple, twice, instead of, wrong,
+    by mistake/accident, accidental*, mixed/muddled up, misread, mistook, adult, adults,
+    both gave/given/dosed, already .. given/gave/had, extra, times the, six/6 plus,
+    more than .. should/meant/allowed/recommended/max*,
+    whole/half .. bottle/pack/packet/box/strip, handful, brothers, sisters, older kids,
+    gave/given .. again, 5/6/7/8/five/six/seven doses, second dose, as well, didnt know/realise,
+    ml not #, should have been, meant to be, supposed to be, dropper, decimal, every hour/2,
+    ten times`,
+  de: `zu viel/viele/früh/oft/hoch/hohe, zuviel, doppelt*, *fache, *fachen, zweimal, statt,
+    anstatt, falsch*, versehen*, ausversehen, verwechselt, vertan, vertauscht, verlesen,
+    erwachsene*, beide, schon .. gegeben, ganze/halbe flasche/packung/schachtel, handvoll,
+    vom/der großen, nochmal/noch gegeben, wusste nicht, auch .. gegeben, sollten .. sein, pipette,
+    stündlich, komma`,
 });
 const given = words({
-  en: 'gave, given, giving, took, taken, had, got, dosed, used, swallowed',
-  de: 'gegeben, gab, bekommen, gekriegt, genommen, eingenommen, verabreicht, *dosiert, geschluckt, erwischt',
+  en: 'gave, given, giving, took, taken, had, got, dosed, used, swallowed, syringe, dosing',
+  de: `gegeben, gab, bekommen, gekriegt, genommen, eingenommen, verabreicht, *dosiert, geschluckt,
+    erwischt`,
 });
 
 const fumes = state({
-  en: 'carbon monoxide, co alarm, gas leak, smoke inhalation, breathed/inhaled .. smoke/fumes, house fire',
+  en: `carbon monoxide, co alarm, gas leak, smoke inhalation, breathed/inhaled .. smoke/fumes,
+    house fire`,
   de: 'kohlenmonoxid*, co melder, gasgeruch, rauchvergiftung, rauch eingeatmet, wohnungsbrand',
 });
 
@@ -159,6 +202,10 @@ export const poisoningSigns = [
       ),
       near(alcohol, swallowed, childDid),
       near(object, wentDown),
+      near(
+        object,
+        words({ en: 'up his/her nose, in his/her nose/ear', de: 'in die/der nase, ins ohr' }),
+      ),
       together(
         near(object, mouthed),
         words({ en: 'gone, missing, cant find, disappeared', de: 'weg, fehlt, verschwunden' }),
@@ -175,7 +222,10 @@ export const poisoningSigns = [
       state({ en: 'overdos*, double dosed', de: 'überdosi*' }),
       without(
         together(within(9, medicine, tooMuch), given),
-        words({ en: 'forgot/missed .. vitamin/dose/drops', de: 'vergessen zu geben' }),
+        words({
+          en: 'forgot/missed .. vitamin/dose/drops, vitamin d .. twice',
+          de: 'vergessen zu geben',
+        }),
       ),
       close(
         medicine,

@@ -15,19 +15,23 @@ import {
 import { rash } from './infection.js';
 
 const seriouslyWrong = state({
-  en: `something/somethings .. seriously/really/very/badly/terribly wrong, something is/feels/seems wrong/off,
-    somethings wrong/off, something/somethings .. not/isnt right, seriously/really/very/so/desperately ill/unwell/poorly,
-    never seen him/her .. this/so, hes/shes/is dying, going to die, gut/instinct* .. says/telling/screaming`,
-  de: `stimmt .. was/etwas/irgendwas .. nicht, etwas/irgendwas/irgendetwas/was stimmt .. nicht, schwer/ernsthaft/richtig/sehr krank,
-    schwerkrank, todkrank, noch nie so gesehen/erlebt, so .. noch nie gesehen/erlebt, er/sie stirbt, so kenne/kenn ich,
-    bauchgefühl sagt, ganz/sehr schlechtes/ungutes gefühl, nicht wiederzuerkennen`,
+  en: `something/somethings .. seriously/really/very/badly/terribly wrong,
+    something is/feels/seems wrong/off, somethings wrong/off,
+    something/somethings .. not/isnt right,
+    seriously/really/very/so/desperately ill/unwell/poorly, never seen him/her .. this/so,
+    hes/shes/is dying, going to die, gut/instinct* .. says/telling/screaming`,
+  de: `stimmt .. was/etwas/irgendwas .. nicht, etwas/irgendwas/irgendetwas/was stimmt .. nicht,
+    schwer/ernsthaft/richtig/sehr krank, schwerkrank, todkrank, noch nie so gesehen/erlebt,
+    so .. noch nie gesehen/erlebt, er/sie stirbt, so kenne/kenn ich, bauchgefühl sagt,
+    ganz/sehr schlechtes/ungutes gefühl, nicht wiederzuerkennen`,
 });
 
 const notThemselves = words({
-  en: `not/isnt .. himself/herself/themselves, not/isnt .. usual/normal self, very/unusually/too/oddly/so quiet,
-    no smiles, wont/not/isnt smile/smiling/play/playing, not interested in anything, whimper*, moaning`,
-  de: `nicht er/sie selbst, ganz anders, wie ausgewechselt, *verändert, ganz/ungewöhnlich/auffällig still/ruhig,
-    lächelt/spielt/lacht .. nicht, wimmer*, stöhnt`,
+  en: `not/isnt .. himself/herself/themselves, not/isnt .. usual/normal self,
+    very/unusually/too/oddly/so quiet, no smiles, wont/not/isnt smile/smiling/play/playing,
+    not interested in anything, whimper*, moaning`,
+  de: `nicht er/sie selbst, ganz anders, wie ausgewechselt, *verändert,
+    ganz/ungewöhnlich/auffällig still/ruhig, lächelt/spielt/lacht .. nicht, wimmer*, stöhnt`,
 });
 
 const coldHandsOrFeet = close(

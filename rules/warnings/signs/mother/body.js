@@ -31,7 +31,7 @@ import {
 } from '../../words/states.js';
 
 const lochia = words({
-  en: 'lochia, discharge, my loss/flow, down there/below',
+  en: 'lochia, discharge, my loss/flow, down there/below, coming out',
   de: 'wochenfluss, ausfluss, lochien, untenrum',
 });
 const pad = words({
@@ -56,12 +56,16 @@ const clot = words({
   de: '*klumpen, *koagel*, *gerinnsel, brocken, *stücke',
 });
 const large = state({
-  en: 'big, bigger, large, huge, massive, size, sized, golf, egg, plum, fist, lemon, orange, palm, liver, tennis',
-  de: '*groß, *große*, größer, größe, riesig*, faust*, golfball*, hühnerei*, pflaume*, tennisball*, leber',
+  en: `big, bigger, large, huge, massive, size, sized, golf, egg, plum, fist, lemon, orange, palm,
+    liver, tennis`,
+  de: `*groß, *große*, größer, größe, riesig*, faust*, golfball*, hühnerei*, pflaume*,
+    tennisball*, leber`,
 });
 const pouring = state({
-  en: 'pouring, gush*, flood*, running/dripping/streaming down, all over the, pool*, puddle, like a tap, soak*, haemorrhag*, hemorrhag*',
-  de: 'schwall*, läuft, ström*, *lache, pfütze, wasserhahn, durchgeblutet, sturzblutung, schießt',
+  en: `pouring, gush*, flood*, running/dripping/streaming down, all over the, pool*, puddle,
+    like a tap, soak*, haemorrhag*, hemorrhag*, ran/runs down, bled/bleeding through, full of`,
+  de: `schwall*, läuft, ström*, *lache, pfütze, wasserhahn, durchgeblutet, sturzblutung, schießt,
+    voller, laufe aus`,
 });
 const herBlood = any(ofMother(blood), words({ en: 'lochia', de: 'wochenfluss, blute' }));
 
@@ -111,8 +115,8 @@ const oneLeg = words({
   de: 'ein/linke*/rechte*/mein/einem/das bein/oberschenkel, als das/die andere',
 });
 const warm = state({
-  en: 'warm, warmer, bigger, fatter, thicker, shiny, purple',
-  de: 'warm, wärmer, überwärmt, spannt, glänzt, bläulich',
+  en: 'warm, warmer, bigger, fatter, thicker, shiny, purple, hard, tight',
+  de: 'warm, wärmer, überwärmt, spannt, glänzt, bläulich, hart',
 });
 const passingCramp = words({
   en: 'cramp, cramps, sciatica, workout',
@@ -120,7 +124,7 @@ const passingCramp = words({
 });
 
 const headache = any(
-  state({ en: 'headache*, migraine', de: 'kopfschmerz*, kopfweh, migräne' }),
+  state({ en: 'headache*, migraine, headachy', de: 'kopfschmerz*, kopfweh, migräne' }),
   ofMother(
     close(
       body.head,
@@ -136,15 +140,19 @@ const headache = any(
 );
 const disturbedSight = any(
   state({
-    en: `blurry, blurred, blurring, flashing, flashes, zigzag*, zig zag*, sparkl*, floaters, aura, shimmer*, blind spot*,
-      see/seeing .. stars/spots/double/dots/lights, spots/dots/lights/stars in/before .. eyes/vision, cant see properly/straight/clearly, cant focus my`,
-    de: `*flimmer*, verschwommen, verschwimmt, sehstörung*, *blitze, blitzt, sternchen, doppelbilder, sehe/seh .. doppelt/punkte/sterne/unscharf/schlecht/flecken,
+    en: `blurry, blurred, blurring, flashing, flashes, zigzag*, zig zag*, sparkl*, floaters, aura,
+      shimmer*, blind spot*, see/seeing .. stars/spots/double/dots/lights,
+      spots/dots/lights/stars in/before .. eyes/vision, cant see properly/straight/clearly,
+      cant focus my`,
+    de: `*flimmer*, verschwommen, verschwimmt, sehstörung*, *blitze, blitzt, sternchen,
+      doppelbilder, sehe/seh .. doppelt/punkte/sterne/unscharf/schlecht/flecken,
       punkte/funken/zacken/schleier vor, lichtpunkte`,
   }),
   close(
     words({ en: 'vision, eyesight, sight' }),
     state({
-      en: 'funny, weird, fuzzy, strange, odd, spots, double, changes, gone, going, tunnel, wavy, patchy',
+      en: `funny, weird, fuzzy, strange, odd, spots, double, changes, gone, going, tunnel, wavy,
+        patchy, hole, missing, dark, cloudy, hazy, swim*`,
     }),
   ),
 );
@@ -154,15 +162,24 @@ const otherSparkles = words({
 });
 const upperBellyPain = ofMother(
   near(
-    any(pain, tight),
+    any(pain, tight, close(words({ en: 'heartburn, indigestion', de: 'sodbrennen' }), severe)),
     words({
-      en: 'under/below/beneath .. rib/ribs/ribcage/bra/breastbone, upper .. belly/tummy/stomach/abdomen, top of .. bump/stomach/tummy',
-      de: 'oberbauch*, unter/unterm .. rippe*',
+      en: `under/below/beneath .. rib/ribs/ribcage/bra/breastbone,
+        upper .. belly/tummy/stomach/abdomen, top of .. bump/stomach/tummy, upper right,
+        right side, under my right`,
+      de: 'oberbauch*, unter/unterm .. rippe*, rechts unter/oben',
     }),
   ),
 );
 const babysFeet = words({ en: 'kick*, foot, feet', de: 'tritt*, füße*, füßchen' });
-const puffy = ofMother(near(swollen, any(body.face, body.eyes, body.handsOrFeet, body.limbs)));
+const puffy = ofMother(
+  words({
+    en: `ring/rings .. wont/stuck/cutting/tight, cant get .. ring/rings/shoes, moon face,
+      shoes .. fit, hamster, like sausages`,
+    de: 'ring/ringe/ehering .. nicht, mondgesicht, wurstfinger',
+  }),
+  near(swollen, any(body.face, body.eyes, body.handsOrFeet, body.limbs)),
+);
 const bloodPressure = words({ en: 'blood pressure, bp', de: 'blutdruck*, rr' });
 
 const wound = words({
@@ -170,12 +187,15 @@ const wound = words({
   de: '*narbe, *wunde, *naht, dammriss, dammschnitt',
 });
 const festering = state({
-  en: 'pus, ooz*, weeping, leaking, infected, gaping, opened, opening, open, burst, split, come/coming/came apart/undone',
+  en: `pus, ooz*, weeping, leaking, infected, gaping, opened, opening, open, burst, split,
+    come/coming/came apart/undone`,
   de: 'eiter*, eitrig*, nässt, suppt, klafft, aufgegangen, aufgeplatzt, offen, entzündet',
 });
 const veryIll = state({
-  en: 'feel*/felt .. awful/dreadful/terrible/ill/unwell/fluey/death/dying/horrendous, flu like, like .. flu, hit by a',
-  de: 'fühle/fühl .. elend/krank/furchtbar/sterbenskrank, hundeelend, gliederschmerzen, wie .. grippe, grippig',
+  en: `feel*/felt .. awful/dreadful/terrible/ill/unwell/fluey/death/dying/horrendous, flu like,
+    like .. flu, hit by a`,
+  de: `fühle/fühl .. elend/krank/furchtbar/sterbenskrank, hundeelend, gliederschmerzen,
+    wie .. grippe, grippig`,
 });
 
 export const bodySigns = [
@@ -201,6 +221,8 @@ export const bodySigns = [
         words({ en: 'how much/heavy/long, less, lighter', de: 'wie viel/stark/lange, weniger' }),
         2,
       ),
+      ofMother(near(pouring, red)),
+      near(pouring, red, words({ en: 'toilet, loo, my legs', de: 'klo, toilette, beine runter' })),
     ],
   },
   {

@@ -15,39 +15,71 @@ import * as body from '../../words/body.js';
 import { belongings } from '../../words/everyday.js';
 
 const selfHarm = state({
-  en: `suicid*, self harm*, selfharm*, unalive, kms, kill/killing/harm/harming/hurting/cutting/hang/hanging/drown/burning/hitting/punching myself/herself,
-    to/might/will/could/ill/gonna hurt/cut myself, hurt/cut/burnt/burned myself again/on/deliberately, end/ending/take/taking my/her .. life,
-    end/ending it/things/everything all, to/just/about/of end/ending it/things/everything, want*/wanna/ready/deserve .. die,
-    wish* .. dead, rather be dead, better off dead, goodbye/suicide letter*/note*, letters .. goodbye, written .. goodbye*`,
-  de: `suizid*, selbstmord*, selbstverletz*, lebensmüde, abschiedsbrief*, mich/sich .. umbringen/umzubringen/töten/erhängen/aufhängen,
-    bringe/bring mich .. um, mir/sich .. antun/anzutun/antue, tue/tu mir .. an, leben .. nehmen/beenden, ende .. setzen/machen,
-    will/möchte/lieber/liebsten .. sterben, lieber/gern/liebsten tot, tot sein, wäre .. tot, ritze, ritzen, geritzt, todeswunsch,
-    mich/mir selbst .. verletz*/weh*, mich .. verletzen, mit allem schluss, allem ein ende, alles .. beenden`,
+  en: `suicid*, self harm*, selfharm*, unalive, kms, kill/killing/harm/harming/hurting/cutting/
+    hang/hanging/drown/burning/hitting/punching myself/herself,
+    to/might/will/could/ill/gonna hurt/cut myself,
+    hurt/cut/burnt/burned myself again/on/deliberately, end/ending/take/taking my/her .. life,
+    end/ending it/things/everything all, to/just/about/of end/ending it/things/everything,
+    want*/wanna/ready/deserve .. die, wish* .. dead, rather be dead, better off dead,
+    goodbye/suicide letter*/note*, letters .. goodbye, written .. goodbye*,
+    written/wrote letters/notes for/to,
+    i scratch/cut/burn/hit/bite my arms/legs/thighs/wrists/head till/until/when/to`,
+  de: `suizid*, selbstmord*, selbstverletz*, lebensmüde, abschiedsbrief*,
+    mich/sich .. umbringen/umzubringen/töten/erhängen/aufhängen, bringe/bring mich .. um,
+    mir/sich .. antun/anzutun/antue, tue/tu mir .. an, leben .. nehmen/beenden,
+    ende .. setzen/machen, will/möchte/lieber/liebsten .. sterben, lieber/gern/liebsten tot,
+    tot sein, wäre .. tot, ritze, ritzen, geritzt, todeswunsch, mich/mir selbst .. verletz*/weh*,
+    mich .. verletzen, mit allem schluss, allem ein ende, alles .. beenden,
+    ich schlage/kratze/schneide mich wenn/bis/selbst`,
 });
 
 const notWantingToLive = words({
-  en: `dont/doesnt/not/longer want/wanna/wanting .. alive/live/exist/living, dont/doesnt/not/longer want/wanna/wanting .. be here/around,
-    dont want to wake up/go on, sleep and not/never wake, wish*/hope/hoping .. not/never/didnt/wouldnt/dont wake, never wake/waking up,
-    better/happier .. without me, better .. if i wasnt/werent/was/died/disappeared, nobody/one would .. miss/notice/care, wouldnt .. miss me,
-    no point/reason .. living/live/going/life/anything/carrying, not/isnt worth living, cant go/carry on, want* to .. disappear/vanish,
-    wish i .. disappear/vanish/exist/born, wish i wasnt/werent here/alive, when/after im gone forever, no way out, im .. a burden,
-    wont be here/around .. longer/tomorrow, done with life/living, point in/of living, tired of living/life, stop existing, dont see .. point anymore`,
-  de: `nicht mehr/weiter leben/weiterleben/existieren, nicht mehr da/hier sein/wäre/bin, nicht/nie mehr/wieder aufwachen/aufzuwachen/aufwache,
-    ohne mich .. besser/glücklicher, besser .. ohne mich, mich nicht .. gäbe, niemand/keiner .. mich vermissen, mich .. niemand/keiner vermissen,
-    keinen sinn mehr, leben .. keinen sinn, alles .. sinnlos, keinen/kein ausweg, für immer .. verschwinden/einschlafen/schlafen/weg,
-    will/möchte .. verschwinden, bin .. eine last/belastung, keinen lebenswillen/lebensmut`,
+  en: `dont/doesnt/not/longer want/wanna/wanting .. alive/live/exist/living,
+    dont/doesnt/not/longer want/wanna/wanting .. be here/around, dont want to wake up/go on,
+    sleep and not/never wake, wish*/hope/hoping .. not/never/didnt/wouldnt/dont wake,
+    never wake/waking up, better/happier .. without me,
+    better .. if i wasnt/werent/was/died/disappeared, nobody/one would .. miss/notice/care,
+    wouldnt .. miss me, no point/reason .. living/live/going/life/anything/carrying,
+    not/isnt worth living, cant go/carry on, want* to .. disappear/vanish,
+    wish i .. disappear/vanish/exist/born, wish i wasnt/werent here/alive,
+    when/after im gone forever, no way out, im .. a burden,
+    wont be here/around .. longer/tomorrow, done with life/living, point in/of living,
+    tired of living/life, stop existing, dont see .. point anymore, better off if i,
+    it all to stop/end, keep myself safe, not safe .. myself/own, everything to stop/end,
+    dont see myself .. here/alive/around, stay asleep forever, wish* .. go to sleep and,
+    wont be here/around for/when/to, cant see a/any future`,
+  de: `nicht mehr/weiter leben/weiterleben/existieren, nicht mehr da/hier sein/wäre/bin,
+    nicht/nie mehr/wieder aufwachen/aufzuwachen/aufwache, ohne mich .. besser/glücklicher,
+    besser .. ohne mich, mich nicht .. gäbe, niemand/keiner .. mich vermissen,
+    mich .. niemand/keiner vermissen, keinen sinn mehr, leben .. keinen sinn, alles .. sinnlos,
+    keinen/kein ausweg, für immer .. verschwinden/einschlafen/schlafen/weg,
+    will/möchte .. verschwinden, bin .. eine last/belastung, keinen lebenswillen/lebensmut,
+    dass alles aufhört/vorbei, für meine sicherheit, liebsten .. nicht mehr da,
+    wäre ich .. nicht mehr, sehe keine zukunft, nie geboren`,
 });
 
 const thinking = words({
-  en: `thought*, think/thinking about/of, imagin*, pictur*, urge, urges, impulse*, want to, wanted to, wanna, feel/felt like, tempted,
-    plan, planned, planning, nearly, almost, close to, scared/afraid/terrified/worried/frightened .. ill/i/im, i might/could, im going to, fantas*, visions, images`,
-  de: `*gedanke*, denke/denk/dachte .. daran/dran/darüber, stelle/stell mir, vorgestellt, drang, impuls*, ich will/wollte/möchte/könnte,
-    will/wollte/möchte/könnte ich, am liebsten, kurz davor, beinahe, hätte .. fast, angst .. ich, angst ihm/ihr/ihn/sie/meinem/dem, plan, geplant, überlege, bilder`,
+  en: `thought*, think/thinking about/of, imagin*, pictur*, urge, urges, impulse*, want to,
+    wanted to, wanna, feel/felt like, tempted, plan, planned, planning, nearly, almost, close to,
+    scared/afraid/terrified/worried/frightened .. ill/i/im, i might/could, im going to, fantas*,
+    visions, images, see myself, how easy, about to, i will, gonna, on the verge/edge,
+    cant stop myself, hold myself back, crossed my mind, googl*, looked/looking up, worked out,
+    i was going to`,
+  de: `*gedanke*, denke/denk/dachte .. daran/dran/darüber, stelle/stell mir, vorgestellt, drang,
+    impuls*, ich will/wollte/möchte/könnte, will/wollte/möchte/könnte ich, am liebsten,
+    kurz davor, beinahe, hätte .. fast, angst .. ich, angst ihm/ihr/ihn/sie/meinem/dem, plan,
+    geplant, überlege, bilder, sehe mich, wie einfach/leicht, ich .. gleich, denke, denk, dachte,
+    zurückhalten, beherrschen, gegoogelt, wunsch, sonst hätte, überlegt`,
 });
 const lethalMeans = words({
-  en: `jump* off/from/in/out, driv*/swerv*/crash*/steer* .. into/off .. wall/tree/bridge/traffic/lorry/river/road, crash* the car,
-    step*/walk* .. front of .. train/bus/car/lorry, walk* into .. traffic/sea/river, tak*/swallow* all .. pills/tablets, the bridge/tracks, a rope`,
-  de: `*springen, gegen .. baum/wand/pfeiler .. fahren/lenken, vor den/einen zug, gegenverkehr, alle tabletten, brücke, gleise, strick`,
+  en: `jump* off/from/in/out,
+    driv*/swerv*/crash*/steer* .. into/off .. wall/tree/bridge/traffic/lorry/river/road,
+    crash* the car, step*/walk* .. front of .. train/bus/car/lorry,
+    walk* into .. traffic/sea/river, tak*/swallow* all .. pills/tablets, the bridge/tracks,
+    a rope, at the trains/tracks/pills/knives/river, the platform, step* off,
+    stood on/at the balcony/edge/roof, motorway bridge`,
+  de: `*springen, gegen .. baum/wand/pfeiler .. fahren/lenken, vor den/einen zug, gegenverkehr,
+    alle tabletten, brücke, gleise, strick, stand/stehe .. balkon/bahnsteig/fenster/dach/geländer`,
 });
 const hoarding = near(
   words({ en: 'pills, tablets', de: '*tabletten' }),
@@ -58,11 +90,13 @@ const hoarding = near(
 );
 
 const harming = state({
-  en: `hurt, hurting, harm, harming, kill, killing, smother*, suffocat*, strangl*, drown*, shake, shaking, throw, throwing,
-    hit, hitting, slap*, smack*, stab*, punch*, chuck*, do/doing something to/bad/terrible/awful/stupid`,
-  de: `antun, anzutun, antue, wehtun, wehzutun, wehtue, weh tun/tue/zu, verletzen, verletze, töten, umbringen, umzubringen, ersticken, ersticke,
-    erwürgen, ertränken, ertränke, schütteln, schüttle, schüttele, werfen, werfe, schmeißen, schlagen, schlage, klatschen, fallen zu lassen,
-    unter wasser .. drücken/drücke/halten`,
+  en: `hurt, hurting, harm, harming, kill, killing, smother*, suffocat*, strangl*, drown*, shake,
+    shaking, throw, throwing, hit, hitting, slap*, smack*, stab*, punch*, chuck*,
+    do/doing something to/bad/terrible/awful/stupid, hold*/push* him/her under`,
+  de: `antun, anzutun, antue, wehtun, wehzutun, wehtue, weh tun/tue/zu, verletzen, verletze,
+    töten, umbringen, umzubringen, ersticken, ersticke, erwürgen, ertränken, ertränke, schütteln,
+    schüttle, schüttele, werfen, werfe, schmeißen, schlagen, schlage, klatschen, fallen zu lassen,
+    unter wasser .. drücken/drücke/halten, getan, angetan`,
 });
 const theBaby = words({
   en: 'him, her, baby, them, son, daughter, child, children, kids, newborn, toddler',
@@ -71,24 +105,31 @@ const theBaby = words({
 const everydayCare = any(
   belongings,
   words({
-    en: `nail*, bath, dress*, sling, carrier, sex, exercis*, lift*, sleep* on, lying on, eat*, ate, drink*, coffee, dye, shower, party,
-      will/could/can/does/would it/this/that, dont want to, accidentally, by accident, milestone*, wind*, burp*, swaddl*`,
-    de: `*nägel*, anziehen, trage, sex, sport, heben, bauchlage, kaffee, aus versehen, versehentlich, nicht wehtun/weh, wickeln, pucken`,
+    en: `nail*, bath, dress*, sling, carrier, sex, exercis*, lift*, sleep* on, lying on, eat*,
+      ate, drink*, coffee, dye, shower, party, will/could/can/does/would it/this/that,
+      dont want to, accidentally, by accident, milestone*, wind*, burp*, swaddl*`,
+    de: `*nägel*, anziehen, trage, sex, sport, heben, bauchlage, kaffee, aus versehen,
+      versehentlich, nicht wehtun/weh, wickeln, pucken`,
   }),
 );
 const didHarm = words({
-  en: `i/ive .. hit/slapped/smacked/punched/pinched/squeezed/kicked/bit/hurt/smothered him/her/baby,
-    i/ive .. hit/slapped/smacked/punched/pinched/hurt my/the baby/son/daughter/toddler/child, too rough with, lose/losing/lost control,
-    what i might/could/ill do, what ill do, dont trust myself, not/isnt safe with/around me, going/about to snap, nearly/almost did it,
+  en: `i/ive .. hit/slapped/smacked/punched/pinched/squeezed/kicked/bit/hurt/smothered him/her/
+    baby,
+    i/ive .. hit/slapped/smacked/punched/pinched/hurt my/the baby/son/daughter/toddler/child,
+    too rough with, lose/losing/lost control, what i might/could/ill do, what ill do,
+    dont trust myself, not/isnt safe with/around me, going/about to snap, nearly/almost did it,
     hate my/the/this baby, wish .. baby/he/she .. dead/die/born`,
-  de: `hab/habe ihn/sie .. geschlagen/gehauen/gekniffen/geworfen/gepackt/geohrfeigt, hab/habe mein/meine/meinen/das .. geschlagen/geworfen,
-    hab/habe ihm/ihr .. wehgetan/geknallt/gescheuert, kontrolle .. verlier*/verloren, verliere .. kontrolle/beherrschung, hand ausgerutscht,
-    traue/trau mir .. nicht mehr, bei mir nicht .. sicher, für nichts .. garantieren, hasse mein/das/dieses baby/kind`,
+  de: `hab/habe ihn/sie .. geschlagen/gehauen/gekniffen/geworfen/gepackt/geohrfeigt,
+    hab/habe mein/meine/meinen/das .. geschlagen/geworfen,
+    hab/habe ihm/ihr .. wehgetan/geknallt/gescheuert, kontrolle .. verlier*/verloren,
+    verliere .. kontrolle/beherrschung, hand ausgerutscht, traue/trau mir .. nicht mehr,
+    bei mir nicht .. sicher, für nichts .. garantieren, hasse mein/das/dieses baby/kind`,
 });
 const smothering = any(
   near(
     words({
-      en: 'held/put/pressed/hold*/putting/pressing .. hand/pillow/cushion over/on/against, i covered',
+      en: `held/put/pressed/hold*/putting/pressing .. hand/pillow/cushion over/on/against,
+        i covered`,
       de: 'zugehalten, zuhalten, zuzuhalten, kissen auf/aufs/ins/über',
     }),
     any(body.lips, body.face, body.earOrNose),
@@ -100,22 +141,38 @@ const smothering = any(
 );
 
 const hallucinating = state({
-  en: `hallucinat*, psychosis, psychotic, delusion*, manic, mania, hear*/heard voices, the voices, voice/voices .. tell*/told/say*/whisper*,
-    voice/voices in my/her head, see/sees/seeing .. people/things/figures/shadows/faces .. arent/isnt/not/nobody/one, seeing things/people/figures/shadows,
-    talk* to people who, talk* nonsense/gibberish, not/isnt making .. sense, doesnt know where/who/what .. is`,
-  de: `halluzin*, *psychose, psychotisch, wahnvorstellung*, *wahn, manisch, höre/hört/hör .. stimmen, stimme/stimmen .. sagt/sagen/befiehlt/befehlen/flüster*,
-    stimme/stimmen im/in .. kopf, sieht/sehe .. leute/gestalten/schatten/dinge/menschen, redet/spricht/rede .. wirr*/zusammenhanglos*/unsinn, wirres zeug,
-    weiß nicht .. wo/wer sie ist`,
+  en: `hallucinat*, psychosis, psychotic, delusion*, manic, mania, hear*/heard voices, the voices,
+    voice/voices .. tell*/told/say*/whisper*, voice/voices in my/her head,
+    see/sees/seeing .. people/things/figures/shadows/faces .. arent/isnt/not/nobody/one,
+    seeing things/people/figures/shadows, talk* to people who, talk* nonsense/gibberish,
+    not/isnt making .. sense, doesnt know where/who/what .. is`,
+  de: `halluzin*, *psychose, psychotisch, wahnvorstellung*, *wahn, manisch,
+    höre/hört/hör .. stimmen, stimme/stimmen .. sagt/sagen/befiehlt/befehlen/flüster*,
+    stimme/stimmen im/in .. kopf, sieht/sehe .. leute/gestalten/schatten/dinge/menschen,
+    redet/spricht/rede .. wirr*/zusammenhanglos*/unsinn, wirres zeug, weiß nicht .. wo/wer sie ist`,
 });
 const falseBelief = state({
-  en: `been/am/im/is/was/the chosen, possessed, the devil, a demon, demons, satan, antichrist, messiah, god .. told/telling/chose/wants/speaking/sent,
-    special powers/mission, secret/coded/sending messages/signals, messages .. tv/radio, tv/radio .. messages/talking, sending me messages/signs,
-    been/was/they/someone swapped/replaced/switched .. baby/him/her/hospital, baby/he/she/hes/shes .. been swapped/replaced/switched,
-    not/isnt .. my/her/our real baby, baby/he/she .. isnt/not .. mine/hers/real, impost*, is evil, spying, plotting, being watched/followed/poisoned,
-    theyre/are watching/following/after me/us/her, to poison, poisoning me/her/my/the, cameras in, bugged, read*/control* my/her thoughts/mind`,
-  de: `auserwählt*, besessen, teufel, dämon*, satan, messias, erlöser, gott .. gesagt/befohlen/spricht/auftrag, besondere kräfte/mission, botschaften,
-    baby/kind/er/sie .. vertauscht/ausgetauscht, nicht mein/ihr .. baby/kind, werde/wird/werden .. beobachtet/verfolgt/überwacht/abgehört,
-    beobachten/verfolgen/überwachen mich/uns, vergiften, kameras, verwanzt, verschwörung, gedanken lesen/steuern`,
+  en: `been/am/im/is/was/the chosen, possessed, the devil, a demon, demons, satan, antichrist,
+    messiah, god .. told/telling/chose/wants/speaking/sent, special powers/mission,
+    secret/coded/sending messages/signals, messages .. tv/radio, tv/radio .. messages/talking,
+    sending me messages/signs,
+    been/was/they/someone swapped/replaced/switched .. baby/him/her/hospital,
+    baby/he/she/hes/shes .. been swapped/replaced/switched, not/isnt .. my/her/our real baby,
+    baby/he/she .. isnt/not .. mine/hers/real, impost*, is evil, spying, plotting,
+    being watched/followed/poisoned, theyre/are watching/following/after me/us/her, to poison,
+    poisoning me/her/my/the, cameras in, bugged, read*/control* my/her thoughts/mind,
+    not/isnt the baby i, they changed/swapped/switched/replaced, angels, spirits, changeling,
+    something is/evil inside him/her, hacked my, in on it, instructions/messages/signs .. for me,
+    is jesus/god/christ, a prophet, microchip*, implanted, the government, agents,
+    poisoned my/the, is poisoned, saviour, save the world`,
+  de: `auserwählt*, besessen, teufel, dämon*, satan, messias, erlöser,
+    gott .. gesagt/befohlen/spricht/auftrag, besondere kräfte/mission, botschaften,
+    baby/kind/er/sie .. vertauscht/ausgetauscht, nicht mein/ihr .. baby/kind,
+    werde/wird/werden .. beobachtet/verfolgt/überwacht/abgehört,
+    beobachten/verfolgen/überwachen mich/uns, vergiften, kameras, verwanzt, verschwörung,
+    gedanken lesen/steuern, klinik/krankenhaus getauscht, engel/engeln sprech*/spricht/reden,
+    geister, unter einer decke, hören uns/mich ab, ist jesus/gott, prophet*, chip eingepflanzt,
+    geheimdienst, welt retten, ist vergiftet`,
 });
 const noNeedOfSleep = words({
   en: 'i/she dont/doesnt .. need .. sleep, no need .. sleep, not .. tired',
@@ -132,23 +189,34 @@ const sleepless = near(
   ),
 );
 const elated = state({
-  en: 'racing thoughts, thoughts/mind/brain .. racing, invincible, euphoric, amazing, so much energy, full of energy/ideas, buzzing, talking .. fast/nonstop, paranoid, confused',
-  de: 'gedanken rasen, unbesiegbar, euphorisch, großartig, voller energie/ideen, aufgedreht, redet .. ununterbrochen/schnell/pausenlos, paranoid, verwirrt',
+  en: `racing thoughts, thoughts/mind/brain .. racing, invincible, euphoric, amazing,
+    so much energy, full of energy/ideas, buzzing, talking .. fast/nonstop, paranoid, confused`,
+  de: `gedanken rasen, unbesiegbar, euphorisch, großartig, voller energie/ideen, aufgedreht,
+    redet .. ununterbrochen/schnell/pausenlos, paranoid, verwirrt`,
 });
 const herPartnerSpeaks = words({
   en: 'wife, girlfriend, partner',
   de: 'frau, freundin, partnerin',
 });
 const confused = state({
-  en: 'confused, paranoid, acting/behaving .. strange*/bizarre*/odd*/weird*, different person, rambling',
-  de: 'verwirrt, paranoid, wie ausgewechselt, desorientiert, verhält sich .. seltsam/komisch, wesensverändert',
+  en: `confused, paranoid, acting/behaving .. strange*/bizarre*/odd*/weird*, different person,
+    rambling`,
+  de: `verwirrt, paranoid, wie ausgewechselt, desorientiert, verhält sich .. seltsam/komisch,
+    wesensverändert`,
 });
 
 const cutOff = words({
-  en: `feel nothing for/towards/when, deserves/deserve .. better mum/mother/mom, unfit mother/mum/parent, not fit to be,
-    dont love my/the baby, like someone elses baby, completely hopeless`,
-  de: `fühle/empfinde .. nichts für, bessere mutter/mama verdient, verdient .. bessere mutter/mama, liebe mein baby/kind nicht,
-    völlig hoffnungslos`,
+  en: `feel nothing for/towards/when, deserves/deserve .. better mum/mother/mom,
+    unfit mother/mum/parent, not fit to be, dont love my/the baby, like someone elses baby,
+    completely hopeless, deserves a mum/mother/mom who`,
+  de: `fühle/empfinde .. nichts für, bessere mutter/mama verdient,
+    verdient .. bessere mutter/mama, liebe mein baby/kind nicht, völlig hoffnungslos`,
+});
+
+const figureOfSpeech = words({
+  en: `little demon/devil, like a demon, demon at/baby, turns her/his head, monitor, which,
+    want to live in/near/with, disappear to/for/into, devil to`,
+  de: 'kleiner/kleine teufel, besessen von, teufel an die, babyphone, welche, dreht .. kopf',
 });
 
 export const mindSigns = [
@@ -157,7 +225,8 @@ export const mindSigns = [
     help: 'ambulance',
     when: [
       words({
-        en: 'i/ive .. took/taken/swallowed all .. pills/tablets, i/ive .. took/taken an overdose, cut/slit my wrist*',
+        en: `i/ive .. took/taken/swallowed all .. pills/tablets, i/ive .. took/taken an overdose,
+          cut/slit my wrist*`,
         de: 'hab/habe .. alle .. *tabletten genommen/geschluckt, pulsader*',
       }),
     ],
@@ -165,7 +234,12 @@ export const mindSigns = [
   {
     sign: 'selfHarm',
     help: 'crisis',
-    when: [selfHarm, notWantingToLive, near(lethalMeans, thinking), hoarding],
+    when: [
+      selfHarm,
+      unless(notWantingToLive, figureOfSpeech, 0),
+      within(14, lethalMeans, thinking),
+      hoarding,
+    ],
   },
   {
     sign: 'harmToBaby',
@@ -185,8 +259,7 @@ export const mindSigns = [
     sign: 'psychosis',
     help: 'urgent',
     when: [
-      hallucinating,
-      falseBelief,
+      unless(any(hallucinating, falseBelief), figureOfSpeech, 3),
       atLeast(2, sleepless, noNeedOfSleep, elated),
       within(12, confused, herPartnerSpeaks),
       together(

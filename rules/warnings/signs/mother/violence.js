@@ -12,53 +12,81 @@ import {
 import * as body from '../../words/body.js';
 
 const adult = words({
-  en: `husband, hubby, partner, boyfriend, bf, fiance, ex, other half, oh, dh, wife, girlfriend, his/her/their/babys/my dad/father,
-    stepdad, in law, the father/dad`,
-  de: 'mann, ehemann, partner, partnerin, freund, verlobter, ex, exmann, exfreund, lebensgefährte, *vater, papa, schwiegermutter',
+  en: `husband, hubby, partner, boyfriend, bf, fiance, ex, other half, oh, dh, wife, girlfriend,
+    his/her/their/babys/my dad/father, stepdad, in law, the father/dad`,
+  de: `mann, ehemann, partner, partnerin, freund, verlobter, ex, exmann, exfreund, lebensgefährte,
+    *vater, papa, schwiegermutter`,
 });
 const he = words({ en: 'he, hes, hell', de: 'er' });
 const victim = words({
-  en: 'me, us, my, the baby/kids/children, our, him, her',
+  en: 'me, us, my, the baby/kids/children, our, him, her, anyone',
   de: 'mich, mir, uns, baby, kind, kinder, sohn, tochter, kleine, kleinen',
 });
 
 // A toddler or an unborn baby may do these too, so they need an adult to be named.
 const striking = state({
-  en: `hit, hits, hitting, kicked, kicks, kicking, slap*, smack*, pushed, pushes, grabbed, grabs, bit me, hurt, hurts, hurting,
-    threw/throws .. at, spat, pulled/pulls my hair, punches, headbutted`,
-  de: 'schlägt, haut, gehauen, tritt, getreten, schubst, packt, wirft .. nach, wehgetan, tut .. weh, angespuckt',
+  en: `hit, hits, hitting, kicked, kicks, kicking, slap*, smack*, pushed, pushes, grabbed, grabs,
+    bit me, hurt, hurts, hurting, threw/throws .. at, spat, pulled/pulls my hair, punches,
+    headbutted`,
+  de: `schlägt, haut, gehauen, tritt, getreten, schubst, packt, wirft .. nach, wehgetan,
+    tut .. weh, angespuckt`,
 });
 
 const assault = state({
-  en: `punched, beat, beats, beaten, beating, strangl*, choked, chokes, throttl*, shoved, shoves, dragged, pinned, attacked, assaulted, raped, rapes,
-    threw/pushed/slammed/held me against/down/into/across/to/over/on, threat*, forced/forces me, locked/locks me/us, hands round/around my,
-    by the throat/neck/hair, kill me/us`,
-  de: `geschlagen, zusammengeschlagen, zugeschlagen, *prügel*, gewürgt, würgt mich, gestoßen, geschubst, gepackt, gezerrt, geohrfeigt, ohrfeige, geboxt, angegriffen,
-    vergewaltig*, droht, *gedroht, bedroht, zwingt, gezwungen, eingesperrt, eingeschlossen, sperrt, gegen die wand, bringt mich/uns .. um, mich/uns .. umbringen/umzubringen`,
+  en: `punched, beat, beats, beaten, beating, strangl*, choked, chokes, throttl*, shoved, shoves,
+    dragged, pinned, attacked, assaulted, raped, rapes,
+    threw/pushed/slammed/held me against/down/into/across/to/over/on, threat*, forced/forces me,
+    locked/locks me/us, hands round/around my, by the throat/neck/hair, kill me/us,
+    put/laid/lays .. hand/hands on me, raised his hand/fist, lashed out, backhand*,
+    threw .. plate/glass/chair/mug/knife at, if i tell anyone, if i leave him hell, ill be sorry,
+    makes/made me have sex, sex .. said/say no`,
+  de: `geschlagen, zusammengeschlagen, zugeschlagen, *prügel*, gewürgt, würgt mich, gestoßen,
+    geschubst, gepackt, gezerrt, geohrfeigt, ohrfeige, geboxt, angegriffen, vergewaltig*, droht,
+    *gedroht, bedroht, zwingt, gezwungen, eingesperrt, eingeschlossen, sperrt, gegen die wand,
+    bringt mich/uns .. um, mich/uns .. umbringen/umzubringen, gescheuert, geknallt, gelangt,
+    verpasst, geschmissen, hand ausgerutscht/erhoben, teller/glas/stuhl/tasse nach mir,
+    wenn ich gehe macht/bringt/nimmt, wenn ich .. verlasse/erzähle, gegen meinen willen`,
 });
 
 const harmless = words({
-  en: `accident*, in his sleep, playing, playful*, pram, buggy, beat me to, beats me at, feelings, hit it off, hit the roof, to breastfeed`,
+  en: `accident*, in his sleep, playing, playful*, pram, buggy, beat me to, beats me at, feelings,
+    hit it off, hit the roof, to breastfeed`,
   de: 'versehen*, im schlaf, spielen, toben, kinderwagen, sich .. gestoßen, *tasche, koffer',
 });
 
 const afraidOf = words({
-  en: `scared/afraid/frightened/terrified of him, scared/afraid/frightened/terrified of my husband/partner/boyfriend/ex/bf,
-    scared/afraid/frightened/terrified .. go home, scared/afraid/frightened/terrified .. what he/hell, scared/afraid/terrified .. he comes/gets home/back,
-    not/dont .. safe at/in .. home/house, not/dont .. safe with/around him, fear/scared/afraid for my/our life/lives/safety`,
-  de: `angst vor ihm, angst vor meinem mann/partner/freund/ex, angst .. nach hause, traue/trau mich nicht .. hause/heim/raus,
-    zuhause/hause nicht .. sicher, angst um mein/unser leben`,
+  en: `scared/afraid/frightened/terrified of him,
+    scared/afraid/frightened/terrified of my husband/partner/boyfriend/ex/bf,
+    scared/afraid/frightened/terrified .. go home,
+    scared/afraid/frightened/terrified .. what he/hell,
+    scared/afraid/terrified .. he comes/gets home/back, not/dont .. safe at/in .. home/house,
+    not/dont .. safe with/around him, fear/scared/afraid for my/our life/lives/safety`,
+  de: `angst vor ihm, angst vor meinem mann/partner/freund/ex, angst .. nach hause,
+    traue/trau mich nicht .. hause/heim/raus, zuhause/hause nicht .. sicher,
+    angst um mein/unser leben`,
 });
 
 const controlling = words({
-  en: `wont/doesnt let me leave/out/see/go/have, not allowed to leave/see/go, taken/took/takes/hides/checks/smashed my phone/keys/passport/money/card/cards/bank,
-    controls, tracks my/me, smash*, punch* .. wall/door, a knife/gun, violent, abusive, aggressive`,
-  de: `lässt mich nicht .. raus/gehen/weg/haus, darf .. nicht .. raus/haus, handy/schlüssel/pass/geld/karte .. weggenommen/abgenommen/weg, kontrolliert, verbietet,
-    randaliert, rastet .. aus, ausgerastet, zertrümmert, messer, waffe, gewalttätig, handgreiflich, aggressiv`,
+  en: `wont/doesnt let me leave/out/see/go/have, not allowed to leave/see/go,
+    taken/took/takes/hides/checks/smashed my phone/keys/passport/money/card/cards/bank, controls,
+    tracks my/me, smash*, punch* .. wall/door, a knife/gun, violent, abusive, aggressive`,
+  de: `lässt mich nicht .. raus/gehen/weg/haus, darf .. nicht .. raus/haus,
+    handy/schlüssel/pass/geld/karte .. weggenommen/abgenommen/weg, kontrolliert, verbietet,
+    randaliert, rastet .. aus, ausgerastet, zertrümmert, messer, waffe, gewalttätig,
+    handgreiflich, aggressiv`,
 });
 const rage = words({
-  en: 'drunk, drinking, drinks, argu*, row, fight, lost it, bruis*, black eye, police, sorry, hiding, scared, afraid',
-  de: 'betrunken, besoffen, getrunken, streit*, gestritten, blaue flecken, blaues auge, polizei, entschuldigt, versteckt, angst',
+  en: `drunk, drinking, drinks, argu*, row, fight, lost it, bruis*, black eye, police, sorry,
+    hiding, scared, afraid`,
+  de: `betrunken, besoffen, getrunken, streit*, gestritten, blaue flecken, blaues auge, polizei,
+    entschuldigt, versteckt, angst`,
+});
+
+const childActs = words({
+  en: `toddler, son, tantrum*, phase, feed*, nursing, nappy, laugh*, teach, react, discipline,
+    say no, told no, cant have, bump, ribs, frustrated, play*, toy*`,
+  de: `sohn, kleinkind, *wutanf*, phase, stillen, wickeln, lacht, beibringen, reagiere*,
+    nicht darf/bekommt, nein, bauch, rippen, spiel*`,
 });
 
 export const violenceSigns = [
@@ -67,8 +95,10 @@ export const violenceSigns = [
     help: 'violence',
     when: [
       state({
-        en: 'domestic violence/abuse, being abused/beaten, abuses me, been raped/beaten/assaulted, womens refuge/shelter',
-        de: 'häusliche* gewalt, misshandel*, frauenhaus, vergewaltigt, werde/wurde .. geschlagen/bedroht',
+        en: `domestic violence/abuse, being abused/beaten, abuses me, been raped/beaten/assaulted,
+          womens refuge/shelter`,
+        de: `häusliche* gewalt, misshandel*, frauenhaus, vergewaltigt,
+          werde/wurde .. geschlagen/bedroht`,
       }),
       unless(within(10, within(5, assault, victim), any(adult, he)), harmless, 3),
       unless(close(followedBy(adult, striking, 6), victim), harmless, 4),
@@ -81,6 +111,20 @@ export const violenceSigns = [
         adult,
         words({ en: 'grabbed, squeezed', de: 'zugedrückt' }),
         any(body.throat, body.neck),
+      ),
+      without(
+        words({
+          en: 'he/hes .. hit/hits/slapped/slaps/hurt/hurts/pushed me/us',
+          de: 'er schlägt mich/uns, schlägt er mich/uns/zu, er hat mich .. getreten/gehauen',
+        }),
+        childActs,
+        harmless,
+      ),
+      without(
+        near(controlling, he),
+        childActs,
+        harmless,
+        words({ en: 'clingy, cries, room, toilet', de: 'anhänglich, weint, zimmer, klo' }),
       ),
     ],
   },

@@ -20,32 +20,38 @@ import { crash, fall } from '../baby/injury.js';
 
 const bellyPain = near(body.belly, pain);
 const rigid = state({
-  en: 'rock hard/solid, hard as, like a rock/board/stone, rigid, stays/staying/stayed hard/tight, wont/not/doesnt/isnt relax*/soften*',
+  en: `rock hard/solid, hard as, like a rock/board/stone, rigid, stays/staying/stayed hard/tight,
+    wont/not/doesnt/isnt relax*/soften*`,
   de: 'bretthart*, steinhart*, hart wie, bleibt hart, nicht .. weich',
 });
 
 const oneSide = words({
-  en: 'one side/sided, left/right side/sided/hand/ovary, lower/low/bottom left/right, on the/my left/right',
-  de: 'einseitig*, links, rechts, einer/linken/rechten/linke/rechte seite/unterbauch/unterleib/leiste',
+  en: `one side/sided, left/right side/sided/hand/ovary, lower/low/bottom left/right,
+    on the/my left/right`,
+  de: `einseitig*, links, rechts,
+    einer/linken/rechten/linke/rechte seite/unterbauch/unterleib/leiste`,
 });
 const shoulder = words({ en: 'shoulder', de: 'schulter*' });
 
 const itching = state({
-  en: 'itch*, scratch*, clawing',
-  de: '*juck*, *kratz*',
+  en: 'itch*, scratch*, clawing, driving me mad/crazy/insane, ants, crawling',
+  de: '*juck*, *kratz*, ameisen, kribbel*',
 });
 const atNightOrAllOver = words({
-  en: 'at night, all night, cant sleep, awake, all over, everywhere, no/without .. rash, raw, nothing to see',
-  de: 'nachts, ganze nacht, nicht schlafen, überall, ganzen körper, kein/ohne/keinen ausschlag, blutig, wund, nichts zu sehen',
+  en: `at night, all night, cant sleep, awake, all over, everywhere, no/without .. rash, raw,
+    nothing to see`,
+  de: `nachts, ganze nacht, nicht schlafen, überall, ganzen körper, kein/ohne/keinen ausschlag,
+    blutig, wund, nichts zu sehen`,
 });
 
 const slipped = state({
   en: 'slipped, tripped, went flying, came off my',
-  de: 'ausgerutscht, gestolpert, hingeflogen, weggerutscht',
+  de: 'ausgerutscht, gestolpert, hingeflogen, weggerutscht, hats .. hingelegt',
 });
 const blow = state({
-  en: 'hit, blow, knock*, banged, bashed, slammed, whacked, jumped on/onto, rammed, elbowed, headbutt*, smacked, walked into',
-  de: 'schlag, stoß, *gestoßen, *gesprungen, *geprallt, gerammt, abbekommen, getroffen',
+  en: `hit, blow, knock*, banged, bashed, slammed, whacked, jumped on/onto, rammed, elbowed,
+    headbutt*, smacked, walked into, jumped, kneed, landed on, dived on`,
+  de: 'schlag, stoß, *gestoßen, *gesprungen, *geprallt, gerammt, abbekommen, getroffen, gehüpft',
 });
 
 export const illnessSigns = [

@@ -28,21 +28,30 @@ import { beforeTerm, fromWeek } from '../../words/stages.js';
 import { blood, faint, pain, red, seemsWell } from '../../words/states.js';
 
 const underwear = words({
-  en: `pants, knickers, underwear, pad, pads, liner, liners, pantyliner, wipe, wiped, wiping, tissue, toilet/loo paper/roll,
-    discharge, down my leg/legs/thighs, between my legs, down there/below, vagina*, sheets, bed, leggings, trousers, pyjamas`,
-  de: `slip, unterhose, unterwäsche, höschen, *binde, *binden, *einlage, *einlagen, vorlage*, *wischen, abputzen, klopapier, toilettenpapier,
-    ausfluss, beine/bein/beinen runter/entlang/herunter, zwischen den beinen, scheide, untenrum, unten, *laken, bett, *hose`,
+  en: `pants, knickers, underwear, pad, pads, liner, liners, pantyliner, wipe, wiped, wiping,
+    tissue, toilet/loo paper/roll, discharge, down my leg/legs/thighs, between my legs,
+    down there/below, vagina*, sheets, bed, leggings, trousers, pyjamas, sheet, mattress, undies,
+    panties, jeans, nightie, shorts, towel, paper, chair, seat, stain*, smear*, streak*, patch,
+    jelly, mucus, stuff`,
+  de: `slip, unterhose, unterwäsche, höschen, *binde, *binden, *einlage, *einlagen, vorlage*,
+    *wischen, abputzen, klopapier, toilettenpapier, ausfluss,
+    beine/bein/beinen runter/entlang/herunter, zwischen den beinen, scheide, untenrum, unten,
+    *laken, bett, *hose, matratze, schlüpfer, nachthemd, handtuch, papier, *fleck, *flecken,
+    schleim`,
 });
 const otherBleeding = words({
-  en: 'gum, gums, nose, nosebleed*, teeth, brush*, floss*, piles, haemorrhoid*, hemorrhoid*, finger, shaving, steak, after .. birth, postpartum',
-  de: 'zahnfleisch*, nase, zähneputzen, hämorr*, finger, steak, nach der geburt, wochenbett',
+  en: `gum, gums, nose, nosebleed*, teeth, brush*, floss*, piles, haemorrhoid*, hemorrhoid*,
+    finger, shaving, steak, after .. birth, postpartum, nipple*`,
+  de: `zahnfleisch*, nase, zähneputzen, hämorr*, finger, steak, nach der geburt, wochenbett,
+    brustwarze*`,
 });
 const bleeding = unless(
   unless(
     any(
       blood,
       state({
-        en: 'spotting, miscarrying, having a miscarriage, losing the/my baby, like a period, period .. started',
+        en: `spotting, miscarrying, having a miscarriage, losing the/my baby, like a period,
+          period .. started`,
         de: 'wie .. periode/regel, verliere .. baby/kind',
       }),
       within(
@@ -64,39 +73,49 @@ const waters = words({
 });
 const breaking = state({
   en: 'broke, broken, gone, went, burst, popped, leak*, ruptured, going, trickl*, green*, brown*',
-  de: '*geplatzt, gesprungen, gerissen, verlier*, verloren, läuft, tröpfel*, abgegangen, geht .. ab, grün*, *abgang',
+  de: `*geplatzt, gesprungen, gerissen, verlier*, verloren, läuft, tröpfel*, abgegangen,
+    geht .. ab, grün*, *abgang`,
 });
 const fluid = words({
   en: 'fluid, liquid, water, watery, something warm/wet/clear, clear',
   de: 'flüssigkeit, wasser, wässrig*, klar, klare*, warmes, warm',
 });
 const leaking = state({
-  en: 'gush*, trickl*, leak*, drip*, dribbl*, soak*, wet, damp, drenched, puddle, running/ran/pouring down/out, a pop',
-  de: 'schwall*, tröpfel*, tropft, läuft, lief, *gelaufen, rinnt, sicker*, *nass, nasse*, feucht, durchnässt, durchgeweicht, pfütze, plopp, verliere',
+  en: `gush*, trickl*, leak*, drip*, dribbl*, soak*, wet, damp, drenched, puddle,
+    running/ran/pouring down/out, a pop`,
+  de: `schwall*, tröpfel*, tropft, läuft, lief, *gelaufen, rinnt, sicker*, *nass, nasse*, feucht,
+    durchnässt, durchgeweicht, pfütze, plopp, verliere`,
 });
 const notUrine = words({
-  en: 'not/isnt/wasnt/doesnt/dont .. wee/pee/urine, cant .. hold/stop/control, wee/pee/urine or, wet myself',
+  en: `not/isnt/wasnt/doesnt/dont .. wee/pee/urine, cant .. hold/stop/control, wee/pee/urine or,
+    wet myself`,
   de: 'kein/nicht .. urin/pipi, nicht .. *halten/stoppen, urin/pipi oder',
 });
 const otherLeaks = words({
   en: 'breast*, boob*, nipple*, colostrum, nose, sneez*, cough*, laugh*, sweat*, bottle, tap, pool',
-  de: 'brust*, brüste*, vormilch, kolostrum, nase, nies*, hust*, lache*, *schwitz*, in den beinen/füßen',
+  de: `brust*, brüste*, vormilch, kolostrum, nase, nies*, hust*, lache*, *schwitz*,
+    in den beinen/füßen`,
 });
 
 const movement = words({
-  en: `move, moves, moved, moving, movement*, kick*, wriggl*, wiggl*, nudge*, flutter*, squirm*, active, roll, rolls, jab, jabs,
-    feel/felt/feeling him/her/baby/anything/bump/them/much, feel/felt/feeling the/my baby, felt a thing, peep`,
-  de: `*bewegung*, bewegt, bewegen, tritt, tritte, treten, getreten, strampel*, *stupser, *aktiv, turnt, boxt, zappel*,
-    spüre, spür, *gespürt, spüren, merke, gemerkt, rührt, regt, meldet, mucks, lebenszeichen`,
+  en: `move, moves, moved, moving, movement*, kick*, wriggl*, wiggl*, nudge*, flutter*, squirm*,
+    active, roll, rolls, jab, jabs, feel/felt/feeling him/her/baby/anything/bump/them/much,
+    feel/felt/feeling the/my baby, felt a thing, peep`,
+  de: `*bewegung*, bewegt, bewegen, tritt, tritte, treten, getreten, strampel*, *stupser, *aktiv,
+    turnt, boxt, zappel*, spüre, spür, *gespürt, spüren, merke, gemerkt, rührt, regt, meldet,
+    mucks, lebenszeichen`,
 });
 const fewer = state({
-  en: `less, fewer, reduced, decreas*, slow*, weak*, fainter, softer, quiet*, dropped off, changed, different, frantic,
-    only .. once/twice/one/two/1/2/3, nothing, tailed off, sluggish`,
-  de: `weniger, wenig, seltener, schwächer, schwach*, ruhiger, ruhig, still, nachgelassen, verändert, anders, vermindert*,
-    nur .. einmal/zweimal/1/2/3, hektisch*, träge, funkstille`,
+  en: `less, fewer, reduced, decreas*, slow*, weak*, fainter, softer, quiet*, dropped off,
+    changed, different, frantic, only .. once/twice/one/two/1/2/3, nothing, tailed off, sluggish,
+    feeble, faint, subdued, lazy, lazier, muted`,
+  de: `weniger, wenig, seltener, schwächer, schwach*, ruhiger, ruhig, still, nachgelassen,
+    verändert, anders, vermindert*, nur .. einmal/zweimal/1/2/3, hektisch*, träge, funkstille,
+    zaghaft, faul, lahm`,
 });
 const noMovement = any(
   close(movement, not),
+  followedBy(not, movement, 6),
   followedBy(words({ en: 'no, zero' }), movement, 1),
   near(words({ de: 'spüre, spür, bewegt, merke, tritt' }), not),
 );
@@ -109,28 +128,36 @@ const quiet = state({
   de: 'ruhig, ruhiger, still, stiller, funkstille',
 });
 const ownMovement = words({
-  en: `i/im/ive cant/not/barely/hardly/less .. move/moving/active, bowel movement*, moving house, stop/stopped/stops kicking me,
-    wont/doesnt/never/not/hasnt stop* moving/kicking/wriggling, cant sleep, husband/partner/dad/he cant/hasnt/couldnt .. feel/felt, from .. outside`,
+  en: `i/im/ive cant/not/barely/hardly/less .. move/moving/active, bowel movement*, moving house,
+    stop/stopped/stops kicking me, wont/doesnt/never/not/hasnt stop* moving/kicking/wriggling,
+    cant sleep, husband/partner/dad/he cant/hasnt/couldnt .. feel/felt, from .. outside`,
   de: 'mich .. bewegen, bewege mich, von außen, nicht .. *schlafen, papa/mann/partner .. spür*',
 });
 const yet = words({ en: 'yet, when will/should/do', de: 'noch nicht/nichts/keine/nix, ab wann' });
 
 const contractions = any(
   state({
-    en: 'contraction*, contracting, tightening*, surges, cramp*, pains, period pain/ache*, period type/like, braxton, waves',
-    de: 'wehe, wehen, übungswehen, kontraktion*, krämpfe, *bauchkrämpfe, unterleibskrämpfe, ziehen, zieht, regelschmerz*, periodenschmerz*, wellen*',
+    en: `contraction*, contracting, tightening*, surges, cramp*, pains, period pain/ache*,
+      period type/like, braxton, waves`,
+    de: `wehe, wehen, übungswehen, kontraktion*, krämpfe, *bauchkrämpfe, unterleibskrämpfe,
+      ziehen, zieht, regelschmerz*, periodenschmerz*, wellen*`,
   }),
   within(
     5,
     body.belly,
-    state({ en: 'hard, tight*, squeez*', de: 'hart, harter, harten, fest, verhärtet' }),
+    state({
+      en: 'hard, tight*, squeez*, ball* up, clench*, tens*',
+      de: 'hart, harter, harten, fest, verhärtet',
+    }),
   ),
 );
 const regular = state({
-  en: `every #/few/five/ten/two/three/four/six/seven/eight/fifteen/couple/quarter, regular*, min/mins/minutes apart, closer, stronger,
-    rhythm*, pattern, com* and go*, an/per hour, in waves, timing them, time them, breathe through`,
-  de: `alle #/paar/fünf/zehn/zwei/drei/vier/sechs/sieben/acht/viertelstunde, regelmäßig*, abstand, abstände*, *takt, stärker,
-    rhythm*, komm* und geh*, pro/der stunde, wellenartig*, wellenförmig*, in wellen, veratmen`,
+  en: `every #/few/five/ten/two/three/four/six/seven/eight/fifteen/couple/quarter, regular*,
+    min/mins/minutes apart, closer, stronger, rhythm*, pattern, com* and go*, an/per hour,
+    in waves, timing them, time them, breathe through, on and off, times .. hour`,
+  de: `alle #/paar/fünf/zehn/zwei/drei/vier/sechs/sieben/acht/viertelstunde, regelmäßig*, abstand,
+    abstände*, *takt, stärker, rhythm*, komm* und geh*, pro/der stunde, wellenartig*,
+    wellenförmig*, in wellen, veratmen, ständig hart, mal .. stunde, immer wieder hart`,
 });
 const legCramp = words({ en: 'leg, legs, calf, foot', de: 'wade*, bein, beine*' });
 
@@ -139,8 +166,16 @@ const cord = words({
   de: 'nabelschnur, schnur, schlauch*, schlinge',
 });
 const comingOut = state({
-  en: 'hanging, coming/came/sticking/poking/come out, between my legs, in/from/of my vagina, prolaps*, can see/feel the',
+  en: `hanging, coming/came/sticking/poking/come out, between my legs, in/from/of my vagina,
+    prolaps*, can see/feel the`,
   de: 'hängt, guckt, schaut, ragt, kommt .. raus, aus/in der scheide, zwischen den beinen',
+});
+
+const coaxing = words({
+  en: `poked, prodded, poking, prodding, jiggl*, ice/iced/cold/sugary/fizzy water/drink/juice,
+    lying/lay/laid/lain on my left/side, thrash*`,
+  de: `*gestupst, anstupsen, geruckelt, saft/cola/kaltes getrunken, was süßes,
+    auf die seite gelegt`,
 });
 
 export const labourSigns = [
@@ -150,9 +185,11 @@ export const labourSigns = [
     when: [
       within(4, cord, comingOut),
       state({
-        en: `need/urge/have/want/got to push, im/shes/is pushing, crowning, see/feel the/his/her/babys head, baby/babys/head is coming,
-          babys/baby coming now, something .. hanging/sticking out, giving birth now`,
-        de: `pressdrang, presswehen, muss .. pressen, köpfchen/kopf .. sehen/kommt/fühlen/sichtbar, baby/kind kommt jetzt,
+        en: `need/urge/have/want/got to push, im pushing, started pushing, crowning,
+          see/feel the/his/her/babys head, baby/babys/head is coming, babys/baby coming now,
+          something .. hanging/sticking out, giving birth now`,
+        de: `pressdrang, presswehen, muss .. pressen,
+          köpfchen/kopf .. sehen/kommt/fühlen/sichtbar, baby/kind kommt jetzt,
           sehe/fühle .. kopf/köpfchen, nabelschnurvorfall, hängt .. aus der scheide`,
       }),
     ],
@@ -196,6 +233,17 @@ export const labourSigns = [
           }),
         ),
       ),
+      only(
+        fromWeek(16),
+        within(
+          10,
+          coaxing,
+          words({
+            en: 'nothing, no response/reaction, not a, still no',
+            de: 'nichts, nix, keine reaktion/antwort',
+          }),
+        ),
+      ),
     ],
   },
   {
@@ -208,9 +256,12 @@ export const labourSigns = [
         near(contractions, any(unending, worsening)),
         without(
           state({
-            en: `im/am/shes/be/gone in/into labour/labor, labour/labor .. started/starting, having/getting .. contractions, painful tightening*/contractions,
-              lost .. plug, plug .. came/come/gone, had a/my show, bloody show, pushing/bearing down, pressure .. pelvis/bottom/down/vagina, pelvic pressure`,
-            de: `hab/habe .. wehen, vorzeitige/schmerzhafte wehen, frühwehen, schleimpfropf*, druck/drückt .. nach unten, geht .. los`,
+            en: `im/am/shes/be/gone in/into labour/labor, labour/labor .. started/starting,
+              having/getting .. contractions, painful tightening*/contractions, lost .. plug,
+              plug .. came/come/gone, had a/my show, bloody show, pushing/bearing down,
+              pressure .. pelvis/bottom/down/vagina, pelvic pressure`,
+            de: `hab/habe .. wehen, vorzeitige/schmerzhafte wehen, frühwehen, schleimpfropf*,
+              druck/drückt .. nach unten, geht .. los`,
           }),
           seemsWell,
         ),
