@@ -1,7 +1,8 @@
+import { least } from 'd3-array';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 
-import { fromDayNumber, toDayNumber } from './calendar.js';
-import { DAY, MINUTE, MINUTES_PER_DAY } from './units.js';
+import { addDays, fromDayNumber, toDayNumber } from './calendar.js';
+import { DAY, HOUR, MINUTE, MINUTES_PER_DAY } from './units.js';
 
 const WEEK = 7 * DAY;
 
@@ -57,4 +58,16 @@ export const startOfDate = (date, timeZone) => instantAt(date, 0, timeZone);
 export const clockDistance = (minutesA, minutesB) => {
   const distance = Math.abs(minutesA - minutesB);
   return Math.min(distance, MINUTES_PER_DAY - distance);
+};
+
+/**
+ * The instant nearest to `near` at which the clock shows a time. A time that is still to come by
+ * more than a slip of an hour means the day before: 23:50, typed at 00:10, was last night.
+ */
+export const nearestInstantAt = (clockMinutes, { near, now, timeZone }) => {
+  const nearDate = dateAt(near, timeZone);
+  const candidates = [-1, 0, 1]
+    .map((days) => instantAt(addDays(nearDate, days), clockMinutes, timeZone))
+    .filter((instant, index) => index === 0 || instant <= now + HOUR);
+  return least(candidates, (instant) => Math.abs(instant - near));
 };

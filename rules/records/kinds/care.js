@@ -45,12 +45,12 @@ const careEvent = defineKind({
     rightMs: timeOnSide.nullish(),
     // When the stretch that is not yet in leftMs or rightMs began. Empty while paused.
     sideSince: instant.nullish(),
-    autoStopped: z.boolean().nullish(),
 
     amountMl: z.int('validation.amount').nullish(),
     milkType: z.enum(['breast', 'formula']).nullish(),
     nappy: z.enum(['wet', 'dirty', 'both']).nullish(),
     foods: z.array(requiredText(NAME_LENGTH)).max(MOST_FOODS, 'validation.tooManyFoods').nullish(),
+    firstTries: z.array(requiredText(NAME_LENGTH)).max(MOST_FOODS).nullish(),
     temperatureC: z
       .number('validation.temperatureRange')
       .min(TEMPERATURE_C.min, 'validation.temperatureRange')
