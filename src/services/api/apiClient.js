@@ -1,0 +1,43 @@
+import { create } from 'axios';
+
+import { SECOND } from '../../../rules/time/index.js';
+
+const TIMEOUT = 30 * SECOND;
+
+/** Carries no part of the request, so that it is safe to report. */
+export class ApiError extends Error {
+  constructor({ code, status }) {
+    super(`The request failed: ${code}`);
+    this.name = 'ApiError';
+    this.code = code;
+    this.status = status;
+  }
+}
+
+const toApiError = ({ response }) =>
+  response
+    ? new ApiError({ code: response.data?.code ?? 'unexpected', status: response.status })
+    : new ApiError({ code: 'unreachable' });
+
+/** An axios instance whose calls resolve to the reply's body, or reject with an ApiError. */
+export const createApiClient = ({ apiUrl, getToken, onUnauthorised }) => {
+  const client = create({ baseURL: apiUrl, timeout: TIMEOUT });
+  const currentHeader = () => `Bearer ${getToken()}`;
+
+  client.interceptors.request.use((request) => {
+    if (getToken()) request.headers.Authorization = currentHeader();
+    return request;
+  });
+
+  client.interceptors.response.use(
+    (response) => response.data,
+    (error) => {
+      // A late refusal of an earlier token must not end the session that followed it.
+      const usedCurrentToken = error.config?.headers.Authorization === currentHeader();
+      if (error.response?.status === 401 && usedCurrentToken) onUnauthorised();
+      throw toApiError(error);
+    },
+  );
+
+  return client;
+};

@@ -1,0 +1,22 @@
+import { METRIC_UNITS } from '../../rules/units/index.js';
+import { createObservable } from './observable.js';
+import { readJson, writeJson } from './storedJson.js';
+
+const STORAGE_KEY = 'preferences';
+
+const DEFAULTS = { theme: 'system', units: METRIC_UNITS, selectedChildId: null };
+
+/** Choices that belong to this phone and are never synced. */
+export const createPreferences = (storage) => {
+  const preferences = createObservable(DEFAULTS);
+
+  return {
+    get: preferences.get,
+    subscribe: preferences.subscribe,
+    load: async () => preferences.update({ ...(await readJson(storage, STORAGE_KEY)) }),
+    change: (changes) => {
+      preferences.update(changes);
+      return writeJson(storage, STORAGE_KEY, preferences.get());
+    },
+  };
+};

@@ -1,0 +1,19 @@
+import { randomUUID } from 'expo-crypto';
+
+import { createPreferences } from './preferences.js';
+import { openSession } from './session/index.js';
+
+/** Reads what the first screen needs. There is no `session` if the phone's storage cannot be read. */
+export const startApp = async (services) => {
+  const preferences = createPreferences(services.storage);
+  try {
+    const [session] = await Promise.all([
+      openSession({ ...services, createId: randomUUID }),
+      preferences.load(),
+    ]);
+    return { preferences, session };
+  } catch (error) {
+    services.crashReports?.report(error);
+    return { preferences };
+  }
+};

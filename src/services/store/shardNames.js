@@ -1,0 +1,31 @@
+// Each kind has a base shard, which is always in memory. Kinds that pile up also have one shard per
+// child and month, because Android reads at most 2 MB from a key and start-up must not grow with age.
+import { recordKinds } from '../../../rules/records/index.js';
+
+const NO_CHILD = '-';
+
+const monthOf = (instant) => new Date(instant).toISOString().slice(0, 7);
+
+/** The instant that files a record by month, if its kind has one. */
+export const historyTimeOf = (record) => record[recordKinds.get(record.kind)?.historyField];
+
+/** Where a record lives unless it has been moved. */
+export const homeShardName = (record) => {
+  const time = historyTimeOf(record);
+  if (!Number.isFinite(time)) return record.kind;
+  return [record.kind, record.childId ?? NO_CHILD, monthOf(time)].join('/');
+};
+
+export const parseShardName = (name) => {
+  const [kind, childId, month] = name.split('/');
+  return { kind, childId, month };
+};
+
+/** Whether a shard can hold records that a query asks for. */
+export const mayHold = (name, { kind, childId, from, to }) => {
+  const shard = parseShardName(name);
+  if (kind && shard.kind !== kind) return false;
+  if (!shard.month) return true;
+  if (childId && shard.childId !== childId) return false;
+  return (!from || shard.month >= monthOf(from)) && (!to || shard.month <= monthOf(to));
+};

@@ -1,0 +1,43 @@
+import { recordKinds } from '../../../rules/records/index.js';
+import { parseShardName } from './shardNames.js';
+
+const FORMAT_VERSION = 1;
+
+const userPrefix = (userId) => `records/v${FORMAT_VERSION}/${userId}/`;
+const householdsPrefix = (userId) => `${userPrefix(userId)}households/`;
+const householdPrefix = (userId, householdId) => `${householdsPrefix(userId)}${householdId}/`;
+
+/** Private records are kept beside the household's, so that they outlast a removal from it. */
+export const createStorageKeys = ({ userId, householdId }) => {
+  const sharedShards = `${householdPrefix(userId, householdId)}shards/`;
+  const privateShards = `${userPrefix(userId)}shards/`;
+
+  return {
+    outbox: `${userPrefix(userId)}outbox`,
+    position: `${householdPrefix(userId, householdId)}position`,
+    shard: (name) => {
+      const isPrivate = recordKinds.get(parseShardName(name).kind)?.isPrivate;
+      return (isPrivate ? privateShards : sharedShards) + name;
+    },
+    shardNamesIn: (keys) =>
+      [sharedShards, privateShards].flatMap((prefix) =>
+        keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length)),
+      ),
+  };
+};
+
+const removeKeys = async (storage, isUnwanted) => {
+  const keys = (await storage.getAllKeys()).filter(isUnwanted);
+  if (keys.length > 0) await storage.multiRemove(keys);
+};
+
+export const wipeUser = (storage, userId) =>
+  removeKeys(storage, (key) => key.startsWith(userPrefix(userId)));
+
+export const wipeFormerHouseholds = (storage, { userId, householdId }) =>
+  removeKeys(
+    storage,
+    (key) =>
+      key.startsWith(householdsPrefix(userId)) &&
+      !key.startsWith(householdPrefix(userId, householdId)),
+  );
