@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '../constants/theme.js';
+import AppText from './AppText.js';
+import Card from './Card.js';
+import IconCircle from './IconCircle.js';
+import WrenMark from './WrenMark.js';
+
+/** Says what to do next. Without an icon it shows the wren. */
+const EmptyState = ({ icon, tone, title, text, children }) => (
+  <Card style={styles.card}>
+    {icon ? <IconCircle icon={icon} tone={tone} size={64} /> : <WrenMark size={96} />}
+    <AppText role="heading" aria-level={2} variant="heading" centred>
+      {title}
+    </AppText>
+    <AppText tone="muted" centred>
+      {text}
+    </AppText>
+    {children}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', padding: SPACE.xl },
+});
+
+export default EmptyState;

@@ -1,0 +1,14 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+
+import { useInk } from '../context/usePalette.js';
+
+/** Decoration only. The community set, which Paper needs anyway, has the bottle that Material lacks. */
+const Icon = ({ name, size = 22, tone = 'text', color, style }) => {
+  const ink = useInk(tone);
+  const IconSet = name in MaterialIcons.glyphMap ? MaterialIcons : MaterialCommunityIcons;
+
+  return <IconSet aria-hidden name={name} size={size} color={color ?? ink} style={style} />;
+};
+
+export default Icon;

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../constants/theme.js';
+import AppText from './AppText.js';
+import Row from './Row.js';
+
+const Section = ({ title, action, children }) => (
+  <View style={styles.section}>
+    <Row spread style={styles.heading}>
+      <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
+        {title}
+      </AppText>
+      {action}
+    </Row>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.md, marginTop: SPACE.sm },
+  heading: { paddingLeft: SPACE.xs },
+  title: { flexShrink: 1 },
+});
+
+export default Section;

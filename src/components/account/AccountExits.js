@@ -1,0 +1,3 @@
+const AccountExits = () => null;
+
+export default AccountExits;

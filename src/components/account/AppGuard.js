@@ -1,0 +1,3 @@
+const AppGuard = ({ children }) => children;
+
+export default AppGuard;

@@ -1,0 +1,3 @@
+const GlanceKeeper = () => null;
+
+export default GlanceKeeper;

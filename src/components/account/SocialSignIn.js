@@ -1,0 +1,3 @@
+const SocialSignIn = () => null;
+
+export default SocialSignIn;

@@ -1,0 +1,3 @@
+const DiscoverCards = () => null;
+
+export default DiscoverCards;

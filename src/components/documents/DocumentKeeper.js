@@ -1,0 +1,3 @@
+const DocumentKeeper = () => null;
+
+export default DocumentKeeper;

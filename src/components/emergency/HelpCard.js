@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useEmergencyCountry, useOwnNumbers } from '../../context/EmergencyContext.js';
+import { useTone } from '../../context/usePalette.js';
+import { phoneLinesIn } from '../../data/phoneNumbers/index.js';
+import AppButton from '../AppButton.js';
+import AppText from '../AppText.js';
+import Card from '../Card.js';
+import IconCircle from '../IconCircle.js';
+import Row from '../Row.js';
+import CallButton from './CallButton.js';
+import CallRow from './CallRow.js';
+import PublicLines from './PublicLines.js';
+
+const ROUTES_TO_HELP = {
+  ambulance: { emergency: 'ambulance' },
+  poison: { lines: 'poison', emergency: 'ambulance' },
+  urgent: { ownCarers: true, lines: 'outOfHours', ifWorse: 'ambulance' },
+  crisis: { lines: 'crisis', ifWorse: 'ambulance' },
+  violence: { lines: 'violence', emergency: 'police' },
+};
+
+/** Who to phone for a result of the warning check. `title` and `text` replace the usual wording. */
+const HelpCard = ({ help, subject = 'baby', title, text }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { ink } = useTone('danger');
+  const { country } = useEmergencyCountry();
+  const carers = useOwnNumbers().filter(({ role }) => role !== 'other');
+  const { ownCarers, lines, emergency, ifWorse } = ROUTES_TO_HELP[help];
+  const numberFor = (purpose) => phoneLinesIn(country)[purpose][0].number;
+
+  return (
+    <Card role="alert" testID="help-card" style={[styles.card, { borderColor: ink }]}>
+      <Row>
+        <IconCircle icon="health-and-safety" tone="danger" />
+        <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
+          {title ?? t(`help.${help}.title`)}
+        </AppText>
+      </Row>
+      <AppText>{text ?? t(`help.${help}.text`, { context: subject })}</AppText>
+      {emergency && <CallButton purpose={emergency} number={numberFor(emergency)} />}
+      {ownCarers &&
+        carers.map(({ id, label, number }) => <CallRow key={id} label={label} number={number} />)}
+      {lines && <PublicLines country={country} purpose={lines} />}
+      {ifWorse && (
+        <>
+          <AppText variant="detail">{t(`help.${help}.ifWorse`)}</AppText>
+          <CallButton purpose={ifWorse} number={numberFor(ifWorse)} variant="soft" />
+        </>
+      )}
+      <AppButton
+        compact
+        variant="text"
+        label={t('help.allNumbers', { country: t(`countries.${country}`) })}
+        onPress={() => navigation.navigate('Emergency')}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 2, paddingBottom: 4 },
+  title: { flex: 1 },
+});
+
+export default HelpCard;

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFeedback } from '../../context/FeedbackContext.js';
+import { useServices } from '../../context/ServicesContext.js';
+
+export const useCall = (number) => {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const { toast } = useFeedback();
+
+  return () => links.call(number).catch(() => toast(t('emergency.cannotCall', { number })));
+};

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { COMPACT_FONT_SCALE, RADIUS, SPACE, TOUCH_TARGET } from '../../constants/theme.js';
+import { useChild } from '../../context/ChildContext.js';
+import { useFormat } from '../../context/FormatContext.js';
+import { usePalette } from '../../context/usePalette.js';
+import AppText from '../AppText.js';
+import Icon from '../Icon.js';
+import Tappable from '../Tappable.js';
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+
+const ChildSwitcher = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const palette = usePalette();
+  const format = useFormat();
+  const child = useChild();
+
+  if (!child) return null;
+
+  const name = format.childName(child);
+  const age = format.age(child);
+
+  return (
+    <Tappable
+      aria-label={t('children.switchLabel', { name, age })}
+      style={[styles.pill, { backgroundColor: palette.card, boxShadow: palette.shadow }]}
+      onPress={() => navigation.navigate('Children')}
+    >
+      <View style={styles.text}>
+        <AppText variant="label" {...ONE_LINE}>
+          {name}
+        </AppText>
+        <AppText variant="caption" tone="muted" {...ONE_LINE}>
+          {age}
+        </AppText>
+      </View>
+      <Icon name="expand-more" tone="muted" />
+    </Tappable>
+  );
+};
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: SPACE.xs,
+    minHeight: TOUCH_TARGET,
+    maxWidth: '40%',
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.sm,
+    borderRadius: RADIUS.pill,
+  },
+  text: { flexShrink: 1 },
+});
+
+export default ChildSwitcher;

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Dialog, Snackbar } from 'react-native-paper';
+
+import { RADIUS, SPACE, TAB_BAR_HEIGHT } from '../../constants/theme.js';
+import { useFeedback } from '../../context/FeedbackContext.js';
+import { useAction } from '../../context/useAction.js';
+import { useObservable } from '../../context/useObservable.js';
+import AppButton from '../AppButton.js';
+import AppText from '../AppText.js';
+
+const TOAST_DURATION = 6000;
+
+const Toast = ({ toast, bottom, onDismiss }) => {
+  const { t } = useTranslation();
+  const [handleUndo] = useAction(() => toast.onUndo());
+
+  return (
+    <Snackbar
+      visible
+      duration={TOAST_DURATION}
+      onDismiss={onDismiss}
+      action={toast.onUndo && { label: t('common.undo'), onPress: handleUndo }}
+      wrapperStyle={{ bottom }}
+      style={styles.toast}
+    >
+      {toast.text}
+    </Snackbar>
+  );
+};
+
+const Question = ({ title, message, confirmLabel, cancelLabel, isDestructive, answer }) => {
+  const { t } = useTranslation();
+
+  return (
+    <Dialog visible onDismiss={() => answer(false)}>
+      <View role="alertdialog" aria-label={title}>
+        <View style={styles.question}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <AppText tone="muted">{message}</AppText>
+          <AppButton
+            label={confirmLabel}
+            tone={isDestructive ? 'danger' : 'primary'}
+            onPress={() => answer(true)}
+          />
+          <AppButton
+            label={cancelLabel ?? t('common.cancel')}
+            variant="soft"
+            tone="neutral"
+            onPress={() => answer(false)}
+          />
+        </View>
+      </View>
+    </Dialog>
+  );
+};
+
+const FeedbackHost = () => {
+  const { state, dismissToast } = useFeedback();
+  const { toast, question, footer } = useObservable(state);
+
+  return (
+    <>
+      {toast && (
+        <Toast
+          key={toast.key}
+          toast={toast}
+          bottom={footer?.top ?? TAB_BAR_HEIGHT}
+          onDismiss={dismissToast}
+        />
+      )}
+      {question && <Question {...question} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  toast: { marginHorizontal: SPACE.lg, borderRadius: RADIUS.row },
+  question: { gap: SPACE.md, padding: SPACE.xl, paddingTop: 0 },
+});
+
+export default FeedbackHost;

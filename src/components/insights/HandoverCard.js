@@ -1,0 +1,3 @@
+const HandoverCard = () => null;
+
+export default HandoverCard;

@@ -1,0 +1,3 @@
+const TrackRecord = () => null;
+
+export default TrackRecord;

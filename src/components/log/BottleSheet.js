@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { lastOfType } from '../../../rules/care/index.js';
+import { useRecentRecords } from '../../context/useRecords.js';
+import ChoiceField from '../forms/ChoiceField.js';
+import EntrySheet from './EntrySheet.js';
+import { useEntryForm } from './useEntryForm.js';
+import VolumeField from './VolumeField.js';
+
+const MILK_TYPES = ['breast', 'formula'];
+
+const BottleSheet = (entry) => {
+  const { t } = useTranslation();
+  const last = lastOfType(useRecentRecords('careEvent', entry.child.id), 'bottle');
+  const likeTheLast = { amountMl: last?.amountMl ?? null, milkType: last?.milkType ?? null };
+  const form = useEntryForm({ ...entry, defaults: entry.event ? { milkType: null } : likeTheLast });
+
+  return (
+    <EntrySheet form={form}>
+      <VolumeField form={form} />
+      <ChoiceField
+        control={form.control}
+        name="milkType"
+        label={t('log.milk.label')}
+        options={MILK_TYPES.map((value) => ({ value, label: t(`log.milk.${value}`) }))}
+      />
+    </EntrySheet>
+  );
+};
+
+export default BottleSheet;

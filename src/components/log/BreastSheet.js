@@ -1,0 +1,105 @@
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  followFeedEdit,
+  sideToStartOn,
+  startFeed,
+  withSettledSide,
+} from '../../../rules/care/index.js';
+import { useNow } from '../../context/useClock.js';
+import { useRecentRecords } from '../../context/useRecords.js';
+import AmountField from '../forms/AmountField.js';
+import FieldFrame from '../forms/FieldFrame.js';
+import Row from '../Row.js';
+import Tile from '../Tile.js';
+import EndField from './EndField.js';
+import EntrySheet from './EntrySheet.js';
+import { useEntryForm } from './useEntryForm.js';
+
+const SIDES = ['left', 'right'];
+
+const StartTiles = ({ form }) => {
+  const { t } = useTranslation();
+  const suggested = sideToStartOn(useRecentRecords('careEvent', form.child.id), useNow());
+
+  const handleStart = (side) => {
+    form.setValues(startFeed(side, form.getValues('startAt')));
+    form.save();
+  };
+
+  return (
+    <Row>
+      {SIDES.map((side) => (
+        <Tile
+          key={side}
+          icon="play-arrow"
+          tone="breast"
+          soft={Boolean(suggested) && side !== suggested}
+          label={t(`log.startOn.${side}`)}
+          detail={side === suggested && t('log.nextSide')}
+          onPress={() => handleStart(side)}
+        />
+      ))}
+    </Row>
+  );
+};
+
+const BreastSheet = (entry) => {
+  const { t } = useTranslation();
+  const form = useEntryForm({
+    ...entry,
+    defaults: { endAt: null, leftMs: null, rightMs: null },
+    toFields: withSettledSide,
+  });
+  const { control, subscribe, setValues } = form;
+  const endAt = useWatch({ control, name: 'endAt' });
+  const startsTimer = !form.isEditing && endAt === null;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values, name, type }) => {
+          if (type === 'change') setValues(followFeedEdit(values, name, Date.now()));
+        },
+      }),
+    [subscribe, setValues],
+  );
+
+  return (
+    <EntrySheet
+      form={form}
+      timeLabel={t('log.started')}
+      footer={startsTimer ? <StartTiles form={form} /> : null}
+      afterTime={
+        <>
+          <FieldFrame hint={startsTimer && t('log.alreadyFinished')}>
+            <Row gap="sm" style={styles.sides}>
+              {SIDES.map((side) => (
+                <AmountField
+                  key={side}
+                  control={control}
+                  name={`${side}Ms`}
+                  label={t(`log.side.${side}`)}
+                  unit="min"
+                  style={styles.side}
+                />
+              ))}
+            </Row>
+          </FieldFrame>
+          {!startsTimer && <EndField control={control} />}
+        </>
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  sides: { alignItems: 'flex-start' },
+  side: { flex: 1 },
+});
+
+export default BreastSheet;

@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { asCounted, withLengthKept } from '../../../rules/care/index.js';
+import { useRecordForm } from '../../context/useRecordForm.js';
+
+/** The form behind each log sheet, for adding and for editing. */
+export const useEntryForm = ({ type, child, event, defaults, ...options }) => {
+  const { t } = useTranslation();
+  const [openedAt] = useState(Date.now);
+
+  const form = useRecordForm({
+    kind: 'careEvent',
+    record: event,
+    defaults: { type, childId: child.id, startAt: openedAt, note: null, ...defaults },
+    proposed: event && asCounted(event, openedAt),
+    toFields: (values) => withLengthKept(values, event),
+    savedText: t(event ? 'log.changed' : `log.saved.${type}`),
+    ...options,
+  });
+
+  return { ...form, type, child };
+};

@@ -1,0 +1,3 @@
+const DueMedicines = () => null;
+
+export default DueMedicines;

@@ -1,0 +1,3 @@
+const PastPregnancyLinks = () => null;
+
+export default PastPregnancyLinks;

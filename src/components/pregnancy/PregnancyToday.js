@@ -1,0 +1,3 @@
+const PregnancyToday = () => null;
+
+export default PregnancyToday;

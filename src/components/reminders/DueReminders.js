@@ -1,0 +1,3 @@
+const DueReminders = () => null;
+
+export default DueReminders;

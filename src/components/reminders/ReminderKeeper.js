@@ -1,0 +1,3 @@
+const ReminderKeeper = () => null;
+
+export default ReminderKeeper;

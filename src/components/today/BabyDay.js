@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '../../context/useClock.js';
+import { useRecentRecords, useStoreValue } from '../../context/useRecords.js';
+import EmptyState from '../EmptyState.js';
+import CorridorCard from './CorridorCard.js';
+import ForecastCard from './ForecastCard.js';
+import ForgottenTimers from './ForgottenTimers.js';
+import LatestEntries from './LatestEntries.js';
+
+const NothingRecent = ({ child }) => {
+  const { t } = useTranslation();
+  const query = { kind: 'careEvent', childId: child.id };
+  const hasOlder = useStoreValue((store) => !store.isLoaded(query) || store.list(query).length > 0);
+  const words = hasOlder ? 'today.quiet' : 'today.empty';
+
+  return <EmptyState title={t(`${words}.title`)} text={t(`${words}.text`, { name: child.name })} />;
+};
+
+/** What happened last, what is likely next, and the day so far. `children` go before the totals. */
+const BabyDay = ({ child, children }) => {
+  const events = useRecentRecords('careEvent', child.id);
+  const now = useNow();
+  const day = { child, events, now };
+  const hasEntries = events.length > 0;
+
+  return (
+    <>
+      <ForgottenTimers {...day} />
+      {hasEntries ? <LatestEntries {...day} /> : <NothingRecent child={child} />}
+      <ForecastCard {...day} />
+      {children}
+      {hasEntries && <CorridorCard {...day} />}
+    </>
+  );
+};
+
+export default BabyDay;

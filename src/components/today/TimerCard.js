@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { breastTimeOf, endOf, isPaused } from '../../../rules/care/index.js';
+import { CARE_LOOK } from '../../constants/careTypes.js';
+import { SPACE } from '../../constants/theme.js';
+import { joinDetails } from '../../utils/format.js';
+import AppButton from '../AppButton.js';
+import AppText from '../AppText.js';
+import Card from '../Card.js';
+import IconCircle from '../IconCircle.js';
+import Row from '../Row.js';
+import Stopwatch from '../Stopwatch.js';
+import Tappable from '../Tappable.js';
+import FeedControls from './FeedControls.js';
+import { useTimerActions } from './useTimerActions.js';
+
+const stateOf = (event) => {
+  if (event.type === 'sleep') return 'asleep';
+  return isPaused(event) ? 'paused' : 'feeding';
+};
+
+const elapsedOf = (event, now) =>
+  event.type === 'breast' ? breastTimeOf(event, now) : endOf(event, now) - event.startAt;
+
+const TimerCard = ({ event, childName, withControls }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { stop } = useTimerActions();
+  const { icon, tone } = CARE_LOOK[event.type];
+  const title = joinDetails(childName, t(`log.timer.${stateOf(event)}`));
+
+  return (
+    <Card role="group" aria-label={title} style={styles.card}>
+      <Row>
+        <Tappable
+          aria-label={t('log.timer.open', { title })}
+          style={styles.summary}
+          onPress={() => navigation.navigate('Log', { type: event.type, id: event.id })}
+        >
+          <IconCircle icon={icon} tone={tone} />
+          <View style={styles.text}>
+            <AppText variant="detail" tone="muted" numberOfLines={1}>
+              {title}
+            </AppText>
+            <Stopwatch variant="title" elapsedAt={(now) => elapsedOf(event, now)} />
+          </View>
+        </Tappable>
+        <AppButton
+          icon={event.type === 'sleep' ? 'wb-sunny' : 'stop'}
+          tone={tone}
+          label={t(`log.timer.stop.${event.type}`)}
+          style={styles.stop}
+          onPress={() => stop(event)}
+        />
+      </Row>
+      {event.type === 'breast' && withControls && <FeedControls feed={event} />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm, padding: SPACE.md },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  text: { flex: 1 },
+  stop: { minWidth: 112 },
+});
+
+export default TimerCard;

@@ -1,0 +1,4 @@
+import { useSyncExternalStore } from 'react';
+
+export const useObservable = (observable) =>
+  useSyncExternalStore(observable.subscribe, observable.get);

@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+
+import { summariseWeek } from '../../rules/summaries/index.js';
+import { useTimeZone } from './PhoneContext.js';
+import { useNow } from './useClock.js';
+import { useRecentRecords } from './useRecords.js';
+
+export const useWeekSummary = (child) => {
+  const events = useRecentRecords('careEvent', child.id);
+  const now = useNow();
+  const timeZone = useTimeZone();
+
+  return useMemo(
+    () => summariseWeek({ child, events, now, timeZone }),
+    [child, events, now, timeZone],
+  );
+};

@@ -1,0 +1,42 @@
+import GlanceKeeper from '../components/account/GlanceKeeper.js';
+import DocumentKeeper from '../components/documents/DocumentKeeper.js';
+import ReminderKeeper from '../components/reminders/ReminderKeeper.js';
+import { usePreference } from '../context/PreferencesContext.js';
+import { useAccount, useSyncState } from '../context/SessionContext.js';
+import { useStoreValue } from '../context/useRecords.js';
+import { mainRoutes } from './routes/index.js';
+import { downloadRoutes, firstChildRoutes } from './routes/start.js';
+import RouteStack from './RouteStack.js';
+
+// Deleted children count: nobody is asked for a new baby after removing one.
+const hasEverHadChild = (store) => store.list({ kind: 'child', withDeleted: true }).length > 0;
+
+const useRoutes = () => {
+  const { user, household } = useAccount();
+  const hasCaughtUp = useSyncState('hasCaughtUp');
+  const hasHadChild = useStoreValue(hasEverHadChild);
+  const [skippedIn] = usePreference('firstChildSkippedIn');
+
+  if (!hasCaughtUp) return downloadRoutes;
+  const needsFirstChild = user.role === 'owner' && !hasHadChild && skippedIn !== household.id;
+  return needsFirstChild ? firstChildRoutes : mainRoutes;
+};
+
+const HouseholdNavigator = () => {
+  const routes = useRoutes();
+
+  return (
+    <>
+      <RouteStack routes={routes} />
+      {routes === mainRoutes && (
+        <>
+          <ReminderKeeper />
+          <DocumentKeeper />
+          <GlanceKeeper />
+        </>
+      )}
+    </>
+  );
+};
+
+export default HouseholdNavigator;

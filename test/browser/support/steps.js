@@ -1,0 +1,31 @@
+// What a parent does and sees in many tests.
+import { expect } from '@playwright/test';
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+
+export const sheet = (phone) => phone.getByRole('dialog');
+
+export const openTab = (phone, name) => phone.getByRole('tab', { name, exact: true }).click();
+
+export const tapTile = (phone, name) =>
+  button(phone.getByRole('toolbar', { name: 'Quick log' }), name).click();
+
+export const logNappy = async (phone, contents = 'Wet') => {
+  await tapTile(phone, 'Nappy');
+  await button(phone, contents).click();
+  await expect(sheet(phone)).toBeHidden();
+};
+
+export const logBottle = async (phone, amountMl, time) => {
+  await tapTile(phone, 'Bottle');
+  await field(phone, 'Amount (ml)').fill(String(amountMl));
+  if (time) await field(phone, 'Time').fill(time);
+  await button(phone, 'Save').click();
+  await expect(sheet(phone)).toBeHidden();
+};
+
+/** The rows in History whose text begins with `type`. */
+export const entries = (phone, type) =>
+  phone.getByRole('button', { name: new RegExp(`^${type} `) });
