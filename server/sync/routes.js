@@ -32,11 +32,12 @@ export const syncRoutes = async (app, { database, settings }) => {
       response: { 200: syncReply },
     },
     handler: async ({ body, tokenHash }, reply) => {
-      const { accepted, rejected } = sortChanges(body.changes, Date.now());
-      const sync = { ...body, tokenHash, changes: accepted };
+      const { epoch, cursor, changes, householdId, wait } = body;
+      const { accepted, rejected } = sortChanges(changes, Date.now());
+      const sync = { tokenHash, householdId, epoch, cursor, changes: accepted };
 
       const page =
-        body.wait && body.changes.length === 0
+        wait && changes.length === 0
           ? await waitForNews({ database, feed }, sync, reply.raw)
           : await exchange({ database, feed }, sync);
 
