@@ -18,6 +18,7 @@ const projectFor = (platform) => ({
   testMatch: ['<rootDir>/test/native/**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js', './test/native/support/setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,
     '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',

@@ -1,5 +1,4 @@
 import { useEffect, useReducer, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import App from '../App.js';
@@ -20,16 +19,10 @@ const DevApp = () => {
 
   return (
     <SafeAreaProvider>
-      <View style={styles.phone}>
-        <App key={launchCount} services={services} />
-        <DevOverlay services={services} onRestart={restart} />
-      </View>
+      <App key={launchCount} services={services} />
+      <DevOverlay services={services} onRestart={restart} />
     </SafeAreaProvider>
   );
 };
-
-const styles = StyleSheet.create({
-  phone: { flex: 1, width: '100%', maxWidth: 480, alignSelf: 'center', overflow: 'hidden' },
-});
 
 export default DevApp;

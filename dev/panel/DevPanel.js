@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { SPACE } from '../../src/constants/theme.js';
 import ActivityTab from './ActivityTab.js';
 import LoginsTab from './LoginsTab.js';
-import { palette } from './look.js';
+import { palette, PANEL_WIDTH } from './look.js';
 import MailTab from './MailTab.js';
 import { Action, Label, Segments } from './parts.js';
 import PhoneTab from './PhoneTab.js';
@@ -25,11 +25,7 @@ const DevPanel = ({ services, onRestart, onClose }) => {
   const Tab = TABS[tabName];
 
   return (
-    <SafeAreaView
-      role="region"
-      aria-label="Dev panel"
-      style={[StyleSheet.absoluteFill, styles.panel]}
-    >
+    <SafeAreaView role="region" aria-label="Dev panel" style={styles.panel}>
       <View style={styles.header}>
         <View style={styles.titleRow}>
           <Label type="title">Dev panel</Label>
@@ -45,7 +41,16 @@ const DevPanel = ({ services, onRestart, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  panel: { backgroundColor: palette.inset },
+  // In a wide window it stands beside the app.
+  panel: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: '100%',
+    maxWidth: PANEL_WIDTH,
+    backgroundColor: palette.inset,
+  },
   header: { gap: SPACE.md, padding: SPACE.lg },
   titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   content: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: 0 },

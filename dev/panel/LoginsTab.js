@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ACCOUNT_KEY, TOKEN_KEY } from '../../src/services/session/index.js';
 import { DEMO_FAMILIES } from '../demo/families.js';
 import { startTestLogin } from '../toolsClient.js';
 import { Action, Group, Label, Line } from './parts.js';
@@ -10,7 +11,8 @@ const LoginsTab = ({ services, onRestart }) => {
   const handleSignIn = async (email) => {
     try {
       const { token } = await startTestLogin(email);
-      await services.secrets.set('session', token);
+      await services.storage.removeItem(ACCOUNT_KEY);
+      await services.secrets.set(TOKEN_KEY, token);
       onRestart();
     } catch (error) {
       setFailure(error);

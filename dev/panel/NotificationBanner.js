@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import WrenMark from '../../src/components/WrenMark.js';
 import { RADIUS, SPACE } from '../../src/constants/theme.js';
 import { dismissNotification, openNotification } from '../services/local/notifications.js';
-import { palette } from './look.js';
+import { palette, PANEL_WIDTH } from './look.js';
 import { Action, Label } from './parts.js';
 
 const NotificationBanner = ({ notification }) => {
@@ -35,8 +35,9 @@ const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
     top: SPACE.sm,
-    left: SPACE.sm,
-    right: SPACE.sm,
+    alignSelf: 'center',
+    width: '96%',
+    maxWidth: PANEL_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,

@@ -4,3 +4,5 @@ import { THEMES } from '../../src/constants/theme.js';
 export const { palette } = THEMES.dark;
 
 export const GLASS = 'rgba(255, 255, 255, 0.12)';
+
+export const PANEL_WIDTH = 440;
