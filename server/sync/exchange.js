@@ -1,11 +1,28 @@
+import DataLoader from 'dataloader';
+
 import { POLL_INTERVAL } from '../../rules/sync/limits.js';
 import { keepSessionAlive } from '../auth/sessions.js';
 import { ApiError } from '../http/errors.js';
-import { syncRecords } from './queries.js';
+import { readIdlePages, syncRecords } from './queries.js';
+
+/** Nearly every sync is an idle poll. Those that arrive together share one statement. */
+export const createIdlePages = (database) =>
+  new DataLoader((tokenHashes) => readIdlePages(database, tokenHashes), {
+    batchScheduleFn: (dispatch) => setImmediate(dispatch),
+    cache: false,
+  });
+
+const findIdlePage = async (idlePages, { tokenHash, householdId, epoch, cursor, changes }) => {
+  if (changes.length > 0) return null;
+
+  const page = await idlePages.load(tokenHash);
+  const isOwnHousehold = !householdId || householdId === page.householdId;
+  return isOwnHousehold && epoch === page.epoch && cursor === page.cursor ? page : null;
+};
 
 /** Stores a phone's changes, and resolves to the page of records that follows its cursor. */
-export const exchange = async ({ database, feed }, sync) => {
-  const page = await syncRecords(database, sync);
+export const exchange = async ({ database, feed, idlePages }, sync) => {
+  const page = (await findIdlePage(idlePages, sync)) ?? (await syncRecords(database, sync));
   if (!page.sessionExpiresAt) throw new ApiError('unauthorised');
   if (!page.householdId) throw new ApiError('notAMember');
 

@@ -18,6 +18,25 @@ export const syncRecords = (database, { tokenHash, householdId, epoch, cursor, c
   });
 };
 
+/**
+ * For each token in order, the empty page that a phone gets if it is up to date. The subselect and
+ * the LIMIT keep PostgreSQL to one cached plan of index look-ups, whatever the number of tokens.
+ */
+export const readIdlePages = (database, tokenHashes) =>
+  database.rows({
+    name: 'readIdlePages',
+    text: `SELECT member.*, (SELECT epoch FROM sync_epoch), 0 AS remaining, '' AS "recordsJson"
+           FROM unnest((SELECT $1::bytea[])) WITH ORDINALITY AS asked (token, place)
+           LEFT JOIN LATERAL (
+             SELECT expires_at AS "sessionExpiresAt", household_id AS "householdId",
+               revision, sync_cursor AS cursor
+             FROM callers JOIN households ON households.id = household_id
+             WHERE token_hash = token LIMIT 1
+           ) AS member ON true
+           ORDER BY place`,
+    values: [tokenHashes],
+  });
+
 /** Numbers a newcomer's private records on from the cursor of the household, which must be locked. */
 export const bringPrivateRecords = (transaction, householdId, userId) =>
   transaction.query(

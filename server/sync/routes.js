@@ -1,6 +1,6 @@
 import { SYNC_BODY_BYTES } from '../http/limits.js';
 import { createChangeFeed } from './changeFeed.js';
-import { exchange, waitForNews } from './exchange.js';
+import { createIdlePages, exchange, waitForNews } from './exchange.js';
 import { syncReply, syncRequest } from './schemas.js';
 import { sortChanges } from './sortChanges.js';
 
@@ -22,6 +22,7 @@ export const syncRoutes = async (app, { database, settings }) => {
   app.addHook('onListen', feed.open);
   app.addHook('preClose', async () => feed.releaseWaiting());
   app.addHook('onClose', feed.close);
+  const context = { database, feed, idlePages: createIdlePages(database) };
 
   app.post('/sync', {
     config: { access: 'checkedInQuery' },
@@ -38,8 +39,8 @@ export const syncRoutes = async (app, { database, settings }) => {
 
       const page =
         wait && changes.length === 0
-          ? await waitForNews({ database, feed }, sync, reply.raw)
-          : await exchange({ database, feed }, sync);
+          ? await waitForNews(context, sync, reply.raw)
+          : await exchange(context, sync);
 
       reply.type('application/json; charset=utf-8');
       return toReplyJson(page, rejected);

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { after, it } from 'node:test';
 
 import { createWaitingRoom } from '../../server/sync/waitingRoom.js';
+import { createCaller } from '../support/apiCaller.js';
 import { startApiServer } from '../support/apiServer.js';
 import { bottleRecord } from '../support/syncRecords.js';
 import { assertRefused, startWaiting, times } from './helpers.js';
@@ -19,6 +20,30 @@ it('holds many more phones than it has database connections', async () => {
   await owner.sync({ changes: [bottle] });
 
   for (const { reply } of polls) assert.deepEqual((await reply).body.records, [bottle]);
+});
+
+it('gives each of many polls that arrive together its own answer', async () => {
+  const [ours, theirs] = await Promise.all(times(2, api.createFamily));
+  await ours.owner.delete(`/households/members/${ours.partner.id}`);
+  const [ourPage, theirPage] = [(await ours.owner.sync()).body, (await theirs.owner.sync()).body];
+  const polls = [
+    [ours.owner, ourPage, ourPage],
+    [createCaller(api.url, 'unknown'), ourPage, 'unauthorised'],
+    [theirs.owner, theirPage, theirPage],
+    [ours.partner, ourPage, 'notAMember'],
+    [theirs.partner, { ...theirPage, householdId: ours.householdId }, 'notAMember'],
+  ];
+
+  const check = async ([caller, position, expected]) => {
+    const { body } = await caller.sync(position);
+    assert.deepEqual(body.code ?? body, expected);
+  };
+
+  await Promise.all(
+    times(10, () => polls)
+      .flat()
+      .map(check),
+  );
 });
 
 it('wakes with a new revision when a member changes their name', async () => {
