@@ -3,7 +3,7 @@ import pg from 'pg';
 import { SECOND } from '../../rules/time/index.js';
 import { ApiError } from '../http/errors.js';
 
-// SQLSTATE classes: connection lost, transaction rolled back, out of resources, shutting down.
+// SQLSTATE classes: connection lost, transaction rolled back, out of resources, not open, stopping.
 const PASSING_FAULT = /^(08|40|53|55|57)/;
 
 const { INT8, DATE, TIMESTAMPTZ } = pg.types.builtins;
@@ -17,6 +17,8 @@ types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).getTime());
 export const connectionOptions = (databaseUrl) => ({
   connectionString: databaseUrl,
   connectionTimeoutMillis: 5 * SECOND,
+  // A copy that vanishes mid-transaction must not keep a household locked.
+  idle_in_transaction_session_timeout: 30 * SECOND,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10 * SECOND,
   types,

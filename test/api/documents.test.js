@@ -3,6 +3,7 @@ import { Buffer } from 'node:buffer';
 import { after, it } from 'node:test';
 
 import { DOCUMENT_MAX_BYTES } from '../../rules/records/kinds/documents.js';
+import { HOUSEHOLD_DOCUMENT_BYTES, MEGABYTE } from '../../server/http/limits.js';
 import { startApiServer } from '../support/apiServer.js';
 import { documentRecord, edited } from '../support/syncRecords.js';
 import { assertRefused, PDF, times, uploadForm } from './helpers.js';
@@ -54,6 +55,22 @@ it('takes a file at the size limit, and names the limit for one over it', async 
     assertRefused(refusal, 413, 'documentTooLarge');
     assert.match(refusal.body.message, /10 MB/);
   }
+});
+
+it('refuses a file once the household has used up its room', async () => {
+  const full = await api.createFamily();
+  // Compressed, a gigabyte of zeros takes little time or space.
+  await api.database.query('ALTER TABLE documents ALTER bytes SET STORAGE EXTENDED');
+  await full.owner.post('/documents', uploadForm(documentRecord(), Buffer.concat([PDF], MEGABYTE)));
+  await api.database.query(
+    `INSERT INTO documents SELECT household_id, copy, mime_type, bytes
+     FROM documents, generate_series(2, $2) AS copy WHERE household_id = $1`,
+    [full.householdId, HOUSEHOLD_DOCUMENT_BYTES / MEGABYTE],
+  );
+
+  const refusal = await full.owner.post('/documents', uploadForm(documentRecord()));
+
+  assertRefused(refusal, 413, 'documentsFull');
 });
 
 it('names the field that is wrong', async () => {

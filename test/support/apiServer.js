@@ -15,9 +15,9 @@ export const newEmail = () => `${randomUUID()}@example.org`;
 
 /**
  * The real API on a free loopback port, with a database and a mailbox of its own.
- * `env` overrides settings, and any other option goes to `buildServer`.
+ * `env` overrides settings, `dump` is SQL to start from, and any other option goes to `buildServer`.
  */
-export const startApiServer = async ({ env: overrides, ...options } = {}) => {
+export const startApiServer = async ({ env: overrides, dump, ...options } = {}) => {
   const [testDatabase, mailbox] = await Promise.all([createTestDatabase(), startMailbox()]);
   const env = {
     DATABASE_URL: testDatabase.url,
@@ -30,6 +30,7 @@ export const startApiServer = async ({ env: overrides, ...options } = {}) => {
     ...overrides,
   };
   const settings = readSettings(env);
+  if (dump) await testDatabase.restore(dump);
   await migrate(settings.databaseUrl);
 
   const app = await buildServer({ settings, ...options });

@@ -10,8 +10,8 @@ const serverUrl = (databaseName) => {
   return url.href;
 };
 
-const administer = async (statement, values) => {
-  const client = new pg.Client(serverUrl('postgres'));
+const administer = async (statement, values, databaseName = 'postgres') => {
+  const client = new pg.Client(serverUrl(databaseName));
   await client.connect();
   try {
     return await client.query(statement, values);
@@ -27,6 +27,7 @@ export const createTestDatabase = async () => {
 
   return {
     url: serverUrl(name),
+    restore: (dump) => administer(dump, [], name),
     cutConnections: () =>
       administer(
         'SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1',
