@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
 
 import { SPACE } from '../constants/theme.js';
 import { countries, ELSEWHERE, listedCountry } from '../data/phoneNumbers/index.js';
-import AppText from './AppText.js';
 import CheckRow from './CheckRow.js';
 import Icon from './Icon.js';
 import ListRow from './ListRow.js';
+import PickerDialog from './PickerDialog.js';
 
 const CountryDialog = ({ label, country, onPick }) => {
   const { t } = useTranslation();
@@ -16,10 +15,7 @@ const CountryDialog = ({ label, country, onPick }) => {
   const sorted = [...countries].sort((a, b) => nameOf(a).localeCompare(nameOf(b)));
 
   return (
-    <Dialog visible onDismiss={() => onPick(country)} style={styles.dialog}>
-      <AppText role="heading" variant="title" style={styles.title}>
-        {label}
-      </AppText>
+    <PickerDialog title={label} onClose={() => onPick(country)}>
       <ScrollView role="radiogroup" aria-label={label} contentContainerStyle={styles.list}>
         {[...sorted, ELSEWHERE].map((code) => (
           <CheckRow
@@ -32,7 +28,7 @@ const CountryDialog = ({ label, country, onPick }) => {
           />
         ))}
       </ScrollView>
-    </Dialog>
+    </PickerDialog>
   );
 };
 
@@ -57,17 +53,13 @@ const CountryRow = ({ label, country, onChange }) => {
         onPress={() => setIsChoosing(true)}
       />
       {isChoosing && (
-        <Portal>
-          <CountryDialog label={t('common.chooseCountry')} country={listed} onPick={handlePick} />
-        </Portal>
+        <CountryDialog label={t('common.chooseCountry')} country={listed} onPick={handlePick} />
       )}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '80%', overflow: 'hidden' },
-  title: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.sm },
   list: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.lg },
   row: { minHeight: 0 },
 });

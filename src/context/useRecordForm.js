@@ -26,7 +26,7 @@ const changedFields = (fields, record) =>
  * @param {(values: object) => object} [form.toFields] From the form's values to the record's fields.
  * @param {(fields: object) => Promise<boolean>} [form.beforeSave] False keeps the form open.
  * @param {(record: object) => void} [form.onSaved]
- * @param {string} [form.savedText]
+ * @param {string | ((fields: object) => string)} [form.savedText]
  */
 export const useRecordForm = ({
   kind,
@@ -64,7 +64,8 @@ export const useRecordForm = ({
     if (beforeSave && !(await beforeSave(fields))) return;
     // Only what was changed here, so that what the other parent changed meanwhile stays.
     const changes = original ? changedFields(fields, original) : fields;
-    const saved = await edits.save(kind, { ...changes, id }, savedText ?? t('common.saved'));
+    const text = typeof savedText === 'function' ? savedText(fields) : savedText;
+    const saved = await edits.save(kind, { ...changes, id }, text ?? t('common.saved'));
     close();
     await onSaved?.(saved);
   };

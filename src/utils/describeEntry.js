@@ -35,6 +35,15 @@ export const describeEntry = (event, wording) =>
     ? wording.t('log.entry.running')
     : DESCRIBERS[event.type](event, wording);
 
+/** The one thing to know about a finished entry: "120 ml", "Both sides 16 min". */
+export const describeEntryBriefly = (event, wording) => {
+  const { t, format, now } = wording;
+  if (event.type === 'bottle') return format.volume(event.amountMl);
+  if (event.type !== 'breast' || !event.side) return describeEntry(event, wording);
+  const duration = format.duration(breastTimeOf(event, now));
+  return t('log.entry.onSide', { side: t(`log.side.${event.side}`), duration });
+};
+
 /** "14:05", "21:00–05:30" or "Since 13:00". */
 export const describeEntryTime = (event, { t, format, now }) => {
   const from = format.time(event.startAt);

@@ -1,40 +1,42 @@
 import { useTranslation } from 'react-i18next';
-import { DatePickerModal, enGB, registerTranslation } from 'react-native-paper-dates';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
 import { fromLocalDate, toLocalDate } from '../../../rules/time/index.js';
 import { useToday } from '../../context/useClock.js';
+import PickerDialog from '../PickerDialog.js';
 
-const LOCALE = 'en-GB';
-
-registerTranslation(LOCALE, enGB);
+registerTranslation('en-GB', enGB);
 
 const CalendarPicker = ({ label, date, allowsFuture = false, onPick, onClose }) => {
   const { t } = useTranslation();
   const today = useToday();
 
-  const handleConfirm = ({ date: picked }) => {
+  const handleChange = ({ date: picked }) => {
     onClose();
-    if (picked) onPick(fromLocalDate(picked));
+    onPick(fromLocalDate(picked));
   };
 
   return (
-    <DatePickerModal
-      visible
-      mode="single"
-      locale={LOCALE}
-      label={label}
-      saveLabel={t('common.done')}
-      startWeekOnMonday
-      inputEnabled={false}
-      allowEditing={false}
-      startYear={2000}
-      endYear={2099}
-      date={date ? toLocalDate(date) : undefined}
-      validRange={{ endDate: allowsFuture ? undefined : toLocalDate(today) }}
-      onConfirm={handleConfirm}
-      onDismiss={onClose}
-    />
+    <PickerDialog title={label} onClose={onClose}>
+      <View style={styles.month}>
+        <Calendar
+          mode="single"
+          locale={t('common.locale')}
+          startWeekOnMonday
+          startYear={2000}
+          endYear={2099}
+          date={date ? toLocalDate(date) : undefined}
+          validRange={{ endDate: allowsFuture ? undefined : toLocalDate(today) }}
+          onChange={handleChange}
+        />
+      </View>
+    </PickerDialog>
   );
 };
+
+const styles = StyleSheet.create({
+  month: { height: 420, flexShrink: 1 },
+});
 
 export default CalendarPicker;

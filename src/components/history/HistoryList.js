@@ -13,7 +13,7 @@ import RowGroup from '../RowGroup.js';
 import SyncNotices from '../SyncNotices.js';
 import DayHeading from './DayHeading.js';
 import EntryRow from './EntryRow.js';
-import { useHistoryItems } from './useHistoryItems.js';
+import { SCREENFUL, useHistoryItems } from './useHistoryItems.js';
 import WeekCard from './WeekCard.js';
 
 const Overview = ({ child }) => {
@@ -43,7 +43,7 @@ const HistoryList = ({ child, until, onBackToToday }) => {
   const now = useNow();
   const { items, isLoaded, hasEarlier, showEarlier } = useHistoryItems(child, until);
   const isEmpty = isLoaded && items.length === 0;
-  const emptyWords = hasEarlier || until ? 'history.gap' : 'history.empty';
+  const emptyWords = until ? 'history.gap' : 'history.empty';
 
   const renderItem = ({ item }) =>
     item.day ? (
@@ -56,7 +56,7 @@ const HistoryList = ({ child, until, onBackToToday }) => {
     <FlatList
       data={items}
       renderItem={renderItem}
-      initialNumToRender={8}
+      initialNumToRender={SCREENFUL}
       windowSize={7}
       onEndReached={showEarlier}
       contentContainerStyle={styles.content}

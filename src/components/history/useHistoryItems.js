@@ -7,6 +7,8 @@ import { useTimeZone } from '../../context/PhoneContext.js';
 import { useNow, useToday } from '../../context/useClock.js';
 import { useRecords, useStoreValue } from '../../context/useRecords.js';
 
+export const SCREENFUL = 8;
+
 const toItems = ({ child, events, from, to, now, timeZone }) => {
   const entries = entriesByDate(events, { now, timeZone });
   const { days } = summarise({ child, events, from, to, now, timeZone });
@@ -49,13 +51,11 @@ export const useHistoryItems = (child, until) => {
   );
   const hasEarlier = oldest !== undefined && dateAt(oldest, timeZone) < from;
 
-  return {
-    items,
-    isLoaded,
-    hasEarlier,
-    // Doubling crosses a long gap in a few steps.
-    showEarlier: () => {
-      if (hasEarlier && isLoaded) setDayCount(2 * dayCount);
-    },
+  // Doubling crosses a long gap in a few steps.
+  const showEarlier = () => {
+    if (hasEarlier && isLoaded) setDayCount(2 * dayCount);
   };
+  if (items.length < SCREENFUL) showEarlier();
+
+  return { items, isLoaded, hasEarlier, showEarlier };
 };

@@ -14,7 +14,7 @@ import {
 import { CARE_LOOK } from '../../constants/careTypes.js';
 import { SPACE } from '../../constants/theme.js';
 import { useFormat } from '../../context/FormatContext.js';
-import { describeEntry, describeEntryTime } from '../../utils/describeEntry.js';
+import { describeEntryBriefly, describeEntryTime } from '../../utils/describeEntry.js';
 import AppText from '../AppText.js';
 import Badge from '../Badge.js';
 import Card from '../Card.js';
@@ -29,7 +29,10 @@ const wordsFor = (event, wording) => {
     return { when: t('today.latest.now'), what: describeEntryTime(event, wording) };
   }
   const moment = event.type === 'sleep' ? endOf(event, now) : event.startAt;
-  return { when: format.ago(moment, now), what: describeEntry(asCounted(event, now), wording) };
+  return {
+    when: format.ago(moment, now),
+    what: describeEntryBriefly(asCounted(event, now), wording),
+  };
 };
 
 const Latest = ({ name, emptyType, event, now, children }) => {
@@ -48,10 +51,10 @@ const Latest = ({ name, emptyType, event, now, children }) => {
           {t(`today.latest.${name}`)}
         </AppText>
       </Row>
-      <AppText variant="strong">{when}</AppText>
+      <AppText variant="label">{when}</AppText>
       {Boolean(what) && (
         <AppText variant="caption" tone="muted">
-          {what.replaceAll(' · ', '\n')}
+          {what}
         </AppText>
       )}
       {children}

@@ -18,7 +18,7 @@ export const useTimerActions = () => {
     edits.save(
       'careEvent',
       { childId, type: 'sleep', startAt: Date.now() },
-      t('log.timer.sleepStarted'),
+      t('log.timer.started.sleep'),
     ),
   );
 

@@ -1,6 +1,7 @@
 export default {
   common: {
     appName: 'Lullwren',
+    locale: 'en-GB',
     add: 'Add',
     back: 'Back',
     cancel: 'Cancel',

@@ -30,7 +30,8 @@ export default {
     noLine: {
       outOfHours:
         'Phone your doctor, midwife or local out-of-hours service. If you cannot reach anyone, call {{number}}.',
-      poison: 'We know of no public poison line here. Phone a doctor at once, or call {{number}}.',
+      poison:
+        'We have no poison line for this country. Phone a doctor at once, or call {{number}}.',
       crisis: 'Phone your doctor or midwife now, and ask someone you trust to be with you.',
       violence: 'Your midwife or doctor can put you in touch with confidential support nearby.',
       parents: 'Your midwife or doctor can put you in touch with support nearby.',

@@ -39,8 +39,8 @@ export default {
       text: 'Log a feed, a nappy or a sleep on Today, and you’ll both see it in this list.',
     },
     gap: {
-      title: 'Nothing on these days',
-      text: 'Look further back, or choose another day with the calendar button.',
+      title: 'Nothing logged by then',
+      text: 'Choose a later day with the calendar button.',
     },
   },
 };

@@ -61,7 +61,7 @@ export default {
       resume: 'Resume',
       stop: { breast: 'Stop', sleep: 'Awake' },
       open: 'Edit the running entry: {{title}}',
-      sleepStarted: 'Sleep started',
+      started: { breast: 'Feed started', sleep: 'Sleep started' },
       stopped: { breast: 'Fed for {{duration}}', sleep: 'Slept for {{duration}}' },
       autoStoppedTitle: {
         breast: 'The feed timer stopped after {{limit}}',

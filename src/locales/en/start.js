@@ -1,7 +1,7 @@
 export default {
   start: {
     tagline: 'Feeds, naps and what comes next, shared by the two of you.',
-    promise: 'Stored in the EU and seen only by your household. No ads, no tracking.',
+    promise: 'Stored in the EU and seen only by your household.\nNo ads, no tracking.',
     expired: 'Please sign in again. Anything not yet uploaded is safe on this phone.',
     email: 'Email address',
     sendCode: 'Email me a code',

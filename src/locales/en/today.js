@@ -6,7 +6,7 @@ export default {
       bottle: 'Bottle',
       nappy: 'Nappy',
       sleep: 'Sleep',
-      wake: 'Woke',
+      wake: 'Awake',
       more: 'More',
     },
     empty: {
@@ -29,8 +29,8 @@ export default {
       title: 'Today so far',
       feeds_one: '1 feed',
       feeds_other: '{{today}} feeds',
-      bottleMl: '{{today}} by bottle',
-      breastMs: '{{today}} at the breast',
+      bottleMl: '{{today}} bottle',
+      breastMs: '{{today}} breast',
       usually: 'usually {{from}} to {{to}}',
       usuallyAbout: 'usually {{to}}',
       explained: 'The band is {{name}}’s usual whole day, not a target.',
@@ -49,7 +49,7 @@ export default {
       ahead: 'in {{duration}} or so',
       soon: 'soon',
       open: 'about now',
-      past: 'later than usual today',
+      past: 'window has passed',
     },
     cues: '{{name}}’s cues matter more than the clock.',
     why: {

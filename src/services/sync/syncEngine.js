@@ -35,6 +35,7 @@ export const createSyncEngine = ({ store, send }) => {
     const { request, applyReply } = store.prepareSync();
     const reply = await send({ ...request, wait }, { signal });
     await applyReply(reply);
+    if (!reply.more) await store.flush();
 
     received = reply.more ? received + reply.records.length : 0;
     state.update({

@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { RADIUS, SPACE } from '../constants/theme.js';
+import { usePalette } from '../context/usePalette.js';
+import Header from './frame/Header.js';
+import RoundButton from './RoundButton.js';
+
+/** Picks one value over a screen or a sheet, low enough for a thumb. */
+const PickerDialog = ({ title, onClose, children }) => {
+  const { t } = useTranslation();
+  const palette = usePalette();
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <Modal visible onDismiss={onClose} style={styles.place} contentContainerStyle={styles.frame}>
+        <View
+          role="dialog"
+          aria-label={title}
+          style={[styles.card, { backgroundColor: palette.card }]}
+        >
+          <Header title={title}>
+            <RoundButton soft icon="close" label={t('common.cancel')} onPress={onClose} />
+          </Header>
+          {children}
+        </View>
+      </Modal>
+    </Portal>
+  );
+};
+
+const styles = StyleSheet.create({
+  place: { justifyContent: 'flex-end', padding: SPACE.sm },
+  frame: { maxHeight: '85%', borderRadius: RADIUS.sheet },
+  card: { flexShrink: 1, paddingTop: SPACE.xs, borderRadius: RADIUS.sheet, overflow: 'hidden' },
+});
+
+export default PickerDialog;
