@@ -35,7 +35,7 @@ const printDirections = ({ webUrl, apiUrl }, phoneUrl) => {
 
   console.log(`
   App    ${webUrl}
-         Test logins and caught mail are behind the handle on its right edge.
+         Test logins and caught mail are behind the DEV handle on its right edge.
   API    ${apiUrl}
   Phone  ${phoneLine}
 

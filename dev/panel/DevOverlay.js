@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, Text } from 'react-native';
 
-import { RADIUS } from '../../src/constants/theme.js';
+import { SPACE } from '../../src/constants/theme.js';
 import DevPanel from './DevPanel.js';
 import { usePhoneState } from './hooks.js';
 import { palette } from './look.js';
@@ -26,7 +26,9 @@ const DevOverlay = ({ services, onRestart }) => {
           style={styles.handle}
           onPress={() => setIsOpen(true)}
         >
-          <View style={styles.grip} />
+          <Text allowFontScaling={false} style={styles.letters}>
+            {'D\nE\nV'}
+          </Text>
         </Pressable>
       )}
       {newest && <NotificationBanner notification={newest} />}
@@ -39,8 +41,23 @@ const DevOverlay = ({ services, onRestart }) => {
 
 const styles = StyleSheet.create({
   // Narrower than the screens' margin, so it covers no control.
-  handle: { position: 'absolute', top: '38%', right: 0, width: 14, height: 72, padding: 4 },
-  grip: { flex: 1, borderRadius: RADIUS.pill, backgroundColor: palette.border, opacity: 0.7 },
+  handle: {
+    position: 'absolute',
+    top: '38%',
+    right: 0,
+    width: 13,
+    paddingVertical: SPACE.md,
+    borderTopLeftRadius: SPACE.sm,
+    borderBottomLeftRadius: SPACE.sm,
+    backgroundColor: palette.tones.neutral.fill,
+  },
+  letters: {
+    color: palette.text,
+    fontSize: 9,
+    lineHeight: 11,
+    fontWeight: '700',
+    textAlign: 'center',
+  },
 });
 
 export default DevOverlay;
