@@ -1,1 +1,95 @@
-export default {};
+export default {
+  discover: {
+    places: { Leaps: 'Leaps', Journey: 'Journey', Milestones: 'Milestones', Guides: 'Guides' },
+    areas: {
+      movement: 'Movement',
+      senses: 'Senses',
+      language: 'Language',
+      relationships: 'Relationships',
+    },
+    relatedGuides: 'Guides that may help',
+    correctedAge:
+      '{{name}} arrived early, so ages here count from the due date until the second birthday.',
+    leapReminder: '{{name}}’s next leap may begin in about two days: {{title}}',
+    expecting: {
+      title: 'A look ahead',
+      text: 'The journey and a daily play idea begin with the birth. Until then, the guides cover pregnancy, and you can read on as far as you like.',
+      action: 'Read about the first month',
+    },
+    leaps: {
+      number: 'Leap {{number}}',
+      current: 'Leap {{number}} · around now',
+      ahead: 'Leap {{number}} · still to come',
+      past: 'Leap {{number}} · behind you',
+      now: 'Now',
+      next: 'Next',
+      dates: '{{from}} to {{to}}',
+      eases: 'Likely to ease around {{date}}',
+      easesToday: 'Likely to ease about now',
+      begins: 'May begin around {{date}}',
+      beginsLabel: 'May begin',
+      easesLabel: 'Likely to ease',
+      pastFrom: 'From around',
+      pastTo: 'Until around',
+      timeline: 'Timeline of leap windows, with today marked. {{state}}',
+      allPast: 'All ten leap windows are behind you. The journey carries on to the third birthday.',
+      countedFrom: 'Each hill is a window, counted from the due date of {{date}}.',
+      all: 'All ten leaps',
+      signs: 'Signs you may notice',
+      happening: 'What is happening',
+      afterwards: 'What may emerge afterwards',
+      help: 'How to help',
+      remind: 'Remind us before this leap',
+      remindNext: 'Remind us before the next leap',
+      remindAll: 'Remind us before every leap',
+      remindAllDetail: 'Two days ahead, at 09:00',
+      reminderOn: 'Reminder on',
+      illnessTitle: 'A leap never explains illness',
+      illness:
+        'A fever, poor feeding, fewer wet nappies, unusual sleepiness or a cry that sounds different needs a doctor or midwife straight away. Tap for numbers.',
+      evidence:
+        'Timing varies a great deal, and some babies show no such phases. The idea of fixed leaps rests on a few small, disputed studies.',
+    },
+    journey: {
+      here: 'You are here',
+      latest: 'The last chapter',
+      beforeDueDate: 'Before the due date',
+      firstMonth: 'The first month',
+      months: '{{from}} to {{to}} months',
+      progress: 'How far through this chapter',
+      tip: 'One thing to try',
+      mention: 'When to ask for advice',
+      mentionIntro:
+        'Children keep their own pace. Talk to your doctor, midwife or health visitor about any of these:',
+      mentionAlways:
+        'At any age, ask promptly if your child loses a skill, or if something just feels wrong.',
+    },
+    milestones: {
+      moving: 'Learning to move',
+      movingIntro:
+        'Each band shows when nearly all healthy children in a WHO study got there. The order varies, and sooner is not better.',
+      firsts: 'Firsts to remember',
+      window: 'Anywhere from {{from}} to {{to}} months',
+      months: '{{from}}–{{to}} months',
+      when: 'When did you first see it?',
+      saved: 'Milestone saved',
+      concern:
+        'If a window has gone by, or anything is on your mind, talk to your doctor or health visitor. There is no need to wait for a check-up.',
+      expectingTitle: 'So much still to come',
+      expecting:
+        'After the birth, this is where you keep the first smile, the first steps and everything between.',
+    },
+    play: {
+      title: 'Play of the day',
+      open: 'How to play',
+      another: 'Another idea',
+      noMaterials: 'Nothing needed',
+      nurtures: 'What it nurtures',
+      care: 'Take care',
+      cues: 'Play when you both feel like it, and stop when either of you has had enough.',
+    },
+  },
+  validation: {
+    milestoneBeforeBirth: 'That’s before the birth. Please check the date.',
+  },
+};

@@ -1,5 +1,62 @@
-import Screen from '../../components/Screen.js';
+import { useTranslation } from 'react-i18next';
 
-const DiscoverScreen = () => <Screen title="Discover" />;
+import { isBorn } from '../../../rules/children/index.js';
+import { itemsForAge } from '../../../rules/development/index.js';
+import AppButton from '../../components/AppButton.js';
+import NoChild from '../../components/children/NoChild.js';
+import ChapterCard from '../../components/discover/ChapterCard.js';
+import LeapCard from '../../components/discover/LeapCard.js';
+import { JOURNEY_TONE, LEAP_TONE, MILESTONE_TONE } from '../../components/discover/looks.js';
+import PlayCard from '../../components/discover/PlayCard.js';
+import EmptyState from '../../components/EmptyState.js';
+import Row from '../../components/Row.js';
+import Screen from '../../components/Screen.js';
+import Tile from '../../components/Tile.js';
+import { useChild } from '../../context/ChildContext.js';
+import { chapters } from '../../data/chapters/index.js';
+
+const [NEWBORN_CHAPTER] = itemsForAge(chapters, 0);
+
+const DiscoverScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const child = useChild();
+  const hasBaby = Boolean(child) && isBorn(child);
+
+  const tileTo = (screen) => ({
+    compact: true,
+    label: t(`discover.places.${screen}`),
+    onPress: () => navigation.navigate(screen),
+  });
+
+  return (
+    <Screen title={t('tabs.Discover')}>
+      <Row gap="sm">
+        {child && <Tile icon="landscape" tone={LEAP_TONE} {...tileTo('Leaps')} />}
+        {child && <Tile icon="explore" tone={JOURNEY_TONE} {...tileTo('Journey')} />}
+        {hasBaby && <Tile icon="star" tone={MILESTONE_TONE} {...tileTo('Milestones')} />}
+        <Tile icon="menu-book" {...tileTo('Guides')} />
+      </Row>
+
+      {hasBaby && (
+        <>
+          <ChapterCard child={child} />
+          <LeapCard child={child} showsHills />
+          <PlayCard child={child} />
+        </>
+      )}
+      {child && !hasBaby && (
+        <EmptyState title={t('discover.expecting.title')} text={t('discover.expecting.text')}>
+          <AppButton
+            variant="soft"
+            tone={JOURNEY_TONE}
+            label={t('discover.expecting.action')}
+            onPress={() => navigation.navigate('Chapter', { chapterId: NEWBORN_CHAPTER.id })}
+          />
+        </EmptyState>
+      )}
+      {!child && <NoChild />}
+    </Screen>
+  );
+};
 
 export default DiscoverScreen;

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { milestoneTick } from '../../../rules/development/index.js';
+import { MILESTONE_TONE } from '../../components/discover/looks.js';
+import DateField from '../../components/forms/DateField.js';
+import FormActions from '../../components/forms/FormActions.js';
+import Sheet from '../../components/Sheet.js';
+import { useToday } from '../../context/useClock.js';
+import { useRecordForm } from '../../context/useRecordForm.js';
+import { useRecord } from '../../context/useRecords.js';
+import { milestones } from '../../data/milestones/index.js';
+
+const MilestoneScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const { childId, milestoneId } = route.params;
+  const child = useRecord('child', childId);
+  const { title, hint } = milestones.find(({ id }) => id === milestoneId);
+  const defaults = milestoneTick(childId, milestoneId, useToday());
+
+  const form = useRecordForm({
+    kind: 'milestone',
+    record: useRecord('milestone', defaults.id),
+    defaults,
+    savedText: t('discover.milestones.saved'),
+    beforeSave: ({ date }) => {
+      const isBeforeBirth = date < child?.birthDate;
+      if (isBeforeBirth) form.setError('date', { message: 'validation.milestoneBeforeBirth' });
+      return !isBeforeBirth;
+    },
+  });
+
+  return (
+    <Sheet title={title} footer={<FormActions form={form} tone={MILESTONE_TONE} />}>
+      <DateField
+        control={form.control}
+        name="date"
+        label={t('discover.milestones.when')}
+        hint={hint}
+      />
+    </Sheet>
+  );
+};
+
+export default MilestoneScreen;
