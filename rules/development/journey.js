@@ -14,6 +14,7 @@ export const journeyOn = (child, date, allChapters) => {
 
   const months = developmentMonthsOn(child, date);
   const [current] = itemsForAge(chapters, months);
-  const share = (months - current.fromMonths) / (current.toMonths - current.fromMonths);
+  const start = Math.max(current.fromMonths, developmentMonthsOn(child, child.birthDate));
+  const share = (months - start) / (current.toMonths - start);
   return { chapters, current, progress: Math.min(share, 1) };
 };

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { leapSignTick, milestoneTick, playChoiceTick } from '../../rules/development/index.js';
 import { validateFields } from '../../rules/records/index.js';
 import { AREAS, chapters } from '../../src/data/chapters/index.js';
+import { guides } from '../../src/data/guides/index.js';
 import { leaps } from '../../src/data/leaps/index.js';
 import { milestones } from '../../src/data/milestones/index.js';
 import { playIdeas } from '../../src/data/playIdeas/index.js';
@@ -42,6 +43,13 @@ test('every chapter covers the four areas, says what to mention and names its so
     assert.deepEqual(Object.keys(chapter.sections), AREAS, chapter.id);
     assert.ok(chapter.mention.length > 0 && chapter.sources.length > 0, chapter.id);
     chapter.sources.forEach(({ url }) => assert.equal(new URL(url).protocol, 'https:'));
+  }
+});
+
+test('every leap and chapter links to guides that exist', () => {
+  const known = new Set(guides.map(({ id }) => id));
+  for (const { title, guideIds } of [...leaps, ...chapters]) {
+    assert.ok(guideIds.length > 0 && guideIds.every((id) => known.has(id)), title);
   }
 });
 

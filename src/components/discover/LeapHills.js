@@ -6,10 +6,10 @@ import { Circle, G, Line, Path, Rect } from 'react-native-svg';
 
 import { leapWindowOn } from '../../../rules/development/index.js';
 import { addDays, addMonths, daysBetween, monthsBetween } from '../../../rules/time/index.js';
-import { useFormat } from '../../context/FormatContext.js';
 import { useToday } from '../../context/useClock.js';
 import { usePalette, useTone } from '../../context/usePalette.js';
 import { leaps } from '../../data/leaps/index.js';
+import { describeMonth } from '../../utils/describeDevelopment.js';
 import ChartFrame from '../charts/ChartFrame.js';
 import ChartLabel from '../charts/ChartLabel.js';
 import WrenMark from '../WrenMark.js';
@@ -21,7 +21,7 @@ const GROUND = 98;
 const LABEL_LINE = GROUND + 22;
 const WREN_SIZE = 40;
 const TODAY_WIDTH = 50;
-const DATE_WIDTH = 60;
+const MONTH_WIDTH = 34;
 const HILL_OPACITY = { past: 0.14, current: 1, ahead: 0.3 };
 
 const Hill = ({ leap, status, x }) => {
@@ -49,15 +49,14 @@ const Hill = ({ leap, status, x }) => {
 };
 
 const MonthMarks = ({ dueDate, x, todayX }) => {
-  const format = useFormat();
   const { border } = usePalette();
   const [from, to] = x.domain().map((day) => addDays(dueDate, day));
   const [, width] = x.range();
   const monthStart = `${from.slice(0, 7)}-01`;
 
   const hasRoom = (at) =>
-    Math.abs(at - todayX) > (TODAY_WIDTH + DATE_WIDTH) / 2 &&
-    Math.min(at, width - at) > DATE_WIDTH / 2;
+    Math.abs(at - todayX) > (TODAY_WIDTH + MONTH_WIDTH) / 2 &&
+    Math.min(at, width - at) > MONTH_WIDTH / 2;
 
   return range(monthsBetween(monthStart, to)).map((index) => {
     const date = addMonths(monthStart, index + 1);
@@ -67,7 +66,7 @@ const MonthMarks = ({ dueDate, x, todayX }) => {
         <Line x1={at} x2={at} y1={GROUND} y2={GROUND + 6} stroke={border} />
         {hasRoom(at) && (
           <ChartLabel x={at} y={LABEL_LINE}>
-            {format.date(date)}
+            {describeMonth(date)}
           </ChartLabel>
         )}
       </G>
@@ -82,6 +81,7 @@ const TodayMark = ({ at }) => {
 
   return (
     <G>
+      <Line x1={0} x2={at} y1={GROUND} y2={GROUND} stroke={ink} strokeWidth={2} />
       <Circle cx={at} cy={GROUND} r={4} fill={card} stroke={ink} strokeWidth={2} />
       <Rect
         x={at - TODAY_WIDTH / 2}

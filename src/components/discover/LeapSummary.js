@@ -20,8 +20,6 @@ const LeapSummary = ({ child, leap }) => {
   const format = useFormat();
   const { soft } = useTone(LEAP_TONE);
   const { status, startDate, easeDate } = leapWindowOn(child, useToday(), leap);
-  const [startLabel, easeLabel] =
-    status === 'past' ? ['pastFrom', 'pastTo'] : ['beginsLabel', 'easesLabel'];
 
   return (
     <Card>
@@ -33,16 +31,12 @@ const LeapSummary = ({ child, leap }) => {
       />
       <AppText>{leap.summary}</AppText>
       <Row style={[styles.dates, { backgroundColor: soft }]}>
-        <Stat
-          tone={LEAP_TONE}
-          value={format.date(startDate)}
-          label={t(`discover.leaps.${startLabel}`)}
-        />
+        <Stat tone={LEAP_TONE} value={format.date(startDate)} label={t('discover.leaps.from')} />
         <Icon name="east" tone={LEAP_TONE} />
         <Stat
           tone={LEAP_TONE}
           value={format.date(easeDate)}
-          label={t(`discover.leaps.${easeLabel}`)}
+          label={t(status === 'past' ? 'discover.leaps.until' : 'discover.leaps.easesLabel')}
         />
       </Row>
       <EvidenceNote />

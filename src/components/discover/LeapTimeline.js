@@ -6,7 +6,7 @@ import { useToday } from '../../context/useClock.js';
 import { leaps } from '../../data/leaps/index.js';
 import LeapHills from './LeapHills.js';
 
-const DAY_WIDTH = 2.6;
+const DAY_WIDTH = 2.2;
 const MARGIN_DAYS = 14;
 const LAST_DAY = leaps.at(-1).endDay + MARGIN_DAYS;
 

@@ -16,7 +16,7 @@ const MilestoneWindow = ({ fromMonths, toMonths, reachedMonths }) => {
   const { t } = useTranslation();
   const { inset, card } = usePalette();
   const { ink } = useTone(MILESTONE_TONE);
-  const span = { from: Math.round(fromMonths), to: Math.round(toMonths) };
+  const span = { from: fromMonths, to: toMonths };
 
   const draw = (width) => {
     const x = scaleLinear(SHOWN_MONTHS, [DOT_RADIUS, width - DOT_RADIUS]).clamp(true);

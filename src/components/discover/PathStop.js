@@ -51,7 +51,6 @@ const PathStop = ({ chapter, progress, reached, onLayout, ...leg }) => {
           <AppText variant="label" tone={JOURNEY_TONE}>
             {describeChapterAge(chapter, { t })}
           </AppText>
-          {isCurrent && <Badge tone={JOURNEY_TONE} label={t('discover.journey.here')} />}
           {chapter.premium && !hasPlus && (
             <Badge icon="lock" tone="amber" label={t('plus.badge')} />
           )}
@@ -61,14 +60,17 @@ const PathStop = ({ chapter, progress, reached, onLayout, ...leg }) => {
           {chapter.summary}
         </AppText>
         {reached.length > 0 && (
-          <Row wrap gap="xs" style={styles.extra}>
+          <Row wrap gap="xs" style={styles.reached}>
             {reached.map(({ id, title }) => (
               <Badge key={id} icon="star" tone={MILESTONE_TONE} label={title} />
             ))}
           </Row>
         )}
         {isCurrent && (
-          <View style={styles.extra}>
+          <View style={styles.here}>
+            <AppText variant="label" tone={JOURNEY_TONE}>
+              {t('discover.journey.here')}
+            </AppText>
             <ProgressBar
               tone={JOURNEY_TONE}
               progress={progress}
@@ -94,7 +96,8 @@ const styles = StyleSheet.create({
   },
   card: { flex: 1, gap: 2, paddingVertical: SPACE.md },
   current: { borderWidth: 2 },
-  extra: { marginTop: SPACE.sm },
+  reached: { marginTop: SPACE.sm },
+  here: { gap: SPACE.xs, marginTop: SPACE.sm },
 });
 
 export default PathStop;

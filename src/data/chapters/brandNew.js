@@ -21,8 +21,9 @@ export const brandNew = {
       'You cannot spoil a newborn by holding them. Closeness steadies them, and being picked up when they cry is how trust begins. Some parents fall in love in the delivery room, and many others do so over weeks of ordinary care. Both are good beginnings.',
   },
   tip: 'Watch for the few calm, wide-eyed minutes after a feed. Hold your baby close, say hello, and wait.',
+  urgent:
+    'Get help at once if your baby has a fever, is struggling to breathe, or is floppy, hard to wake or too sleepy to feed.',
   mention: [
-    'Your baby is hard to wake, floppy or too sleepy to feed: get help at once',
     'Loud sounds never make your baby startle or blink',
     'One arm or leg moves much less than the other',
   ],

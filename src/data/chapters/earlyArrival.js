@@ -21,10 +21,12 @@ export const earlyArrival = {
       'Skin-to-skin time, once the team says that your baby is ready, is good for both of you and for either parent. Ask to take over small jobs such as nappies or mouth care. If love is tangled up with fear or numbness for now, that is common, and the staff will want to hear how you are too.',
   },
   tip: 'Choose one song and keep to it. It will come home with you as something that your baby already knows.',
+  urgent:
+    'Get help at once for any change in breathing, colour, warmth or alertness, or if your baby becomes too sleepy or weak to feed.',
   mention: [
-    'Any change in breathing, colour, warmth or alertness: get help at once',
-    'Feeds that are getting shorter, weaker or harder to wake for: call the same day',
     'You are unsure which kinds of touch or holding your baby is ready for',
+    'Feeding at home is harder than it was on the unit',
+    'Worry, low mood or memories of the birth will not let you rest',
   ],
   guideIds: ['safe-sleep', 'expressing-storing', 'postnatal-mood'],
   sources: [sources.comfortHolding],

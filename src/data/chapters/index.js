@@ -20,7 +20,7 @@ export const AREAS = ['movement', 'senses', 'language', 'relationships'];
 
 /**
  * A chapter runs from `fromMonths` up to `toMonths`, by corrected age where that applies.
- * `mention` lists what to raise with a professional, and is shown even when the rest is locked.
+ * `urgent` and `mention` say when to ask a professional, and are shown even when the rest is locked.
  */
 export const chapters = [
   earlyArrival,

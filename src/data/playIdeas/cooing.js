@@ -154,7 +154,7 @@ export const cooing = [
       'Hold them securely with your other hand.',
       'Sway gently and let them look about.',
     ],
-    nurtures: 'It works the same muscles as tummy time, with a better view.',
+    nurtures: 'A ride along your arm works the same muscles as tummy time, with a better view.',
     care: 'Keep the head supported and the face clear.',
   },
   {

@@ -144,7 +144,7 @@ export const cruising = [
       'Offer it again and wait.',
       'Cheer each hit, and move the target a little.',
     ],
-    nurtures: 'It is a to-and-fro game in which your baby’s move completes yours.',
+    nurtures: 'Your baby’s move completes yours, which is the heart of taking turns.',
   },
   {
     id: 'down-we-go-bump',

@@ -10,7 +10,7 @@ export const newborn = [
       'When they look away, rest until they come back.',
     ],
     nurtures:
-      'This is the distance at which a newborn sees best, and a face is what they most want to see.',
+      'A newborn sees best at cuddling distance, and your face is what they most want to see.',
   },
   {
     id: 'chest-mountain',

@@ -178,7 +178,7 @@ export const toddling = [
       'Fly it over with your fingers and land it on their cheek.',
       'If one comes back, let it knock you over.',
     ],
-    nurtures: 'It gives you both a small ritual for real goodbyes.',
+    nurtures: 'A kiss that can travel gives you both a small ritual for real goodbyes.',
   },
   {
     id: 'twinkle-hands',

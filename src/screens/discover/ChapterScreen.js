@@ -8,6 +8,7 @@ import Points from '../../components/discover/Points.js';
 import RelatedGuides from '../../components/discover/RelatedGuides.js';
 import TopicCard from '../../components/discover/TopicCard.js';
 import IconCircle from '../../components/IconCircle.js';
+import Notice from '../../components/Notice.js';
 import OrientationNote from '../../components/OrientationNote.js';
 import PlusPrompt from '../../components/PlusPrompt.js';
 import Screen from '../../components/Screen.js';
@@ -18,7 +19,7 @@ import { describeChapterAge } from '../../utils/describeDevelopment.js';
 
 const PREVIEW_AREAS = AREAS.slice(0, 1);
 
-const ChapterScreen = ({ route }) => {
+const ChapterScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const hasPlus = useHasPlus();
   const chapter = chapters.find(({ id }) => id === route.params.chapterId);
@@ -51,6 +52,14 @@ const ChapterScreen = ({ route }) => {
       )}
 
       <TopicCard icon="medical-services" tone="neutral" title={t('discover.journey.mention')}>
+        {chapter.urgent && (
+          <Notice
+            icon="error-outline"
+            tone="danger"
+            text={chapter.urgent}
+            onPress={() => navigation.navigate('Emergency')}
+          />
+        )}
         <AppText tone="muted">{t('discover.journey.mentionIntro')}</AppText>
         <Points points={chapter.mention} icon="chat-bubble-outline" tone="neutral" />
         <AppText tone="muted">{t('discover.journey.mentionAlways')}</AppText>

@@ -6,7 +6,8 @@ import AppButton from '../../components/AppButton.js';
 import NoChild from '../../components/children/NoChild.js';
 import ChapterCard from '../../components/discover/ChapterCard.js';
 import LeapCard from '../../components/discover/LeapCard.js';
-import { JOURNEY_TONE, LEAP_TONE, MILESTONE_TONE } from '../../components/discover/looks.js';
+import { JOURNEY_TONE, LEAP_TONE } from '../../components/discover/looks.js';
+import MilestonesLink from '../../components/discover/MilestonesLink.js';
 import PlayCard from '../../components/discover/PlayCard.js';
 import EmptyState from '../../components/EmptyState.js';
 import Row from '../../components/Row.js';
@@ -33,14 +34,14 @@ const DiscoverScreen = ({ navigation }) => {
       <Row gap="sm">
         {child && <Tile icon="landscape" tone={LEAP_TONE} {...tileTo('Leaps')} />}
         {child && <Tile icon="explore" tone={JOURNEY_TONE} {...tileTo('Journey')} />}
-        {hasBaby && <Tile icon="star" tone={MILESTONE_TONE} {...tileTo('Milestones')} />}
         <Tile icon="menu-book" {...tileTo('Guides')} />
       </Row>
 
       {hasBaby && (
         <>
-          <ChapterCard child={child} />
           <LeapCard child={child} showsHills />
+          <ChapterCard child={child} />
+          <MilestonesLink child={child} />
           <PlayCard child={child} />
         </>
       )}
