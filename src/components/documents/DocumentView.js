@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { isPdf } from '../../../rules/records/kinds/documents.js';
+import { useAction, useErrorText } from '../../context/useAction.js';
+import { useInk } from '../../context/usePalette.js';
+import { useStore } from '../../context/useRecords.js';
+import AppButton from '../AppButton.js';
+import Card from '../Card.js';
+import EmptyState from '../EmptyState.js';
+import { CATEGORY_LOOK } from './look.js';
+import ZoomableImage from './ZoomableImage.js';
+
+const Unavailable = ({ record, error, onRetry }) => {
+  const { t } = useTranslation();
+  const store = useStore();
+  const errorText = useErrorText();
+  const isLost = error.code === 'documentUnknown';
+
+  // Without a `remoteId`, any phone that still holds the file uploads it again.
+  const [handleRecall] = useAction(() => store.save('document', { id: record.id, remoteId: null }));
+
+  return (
+    <EmptyState
+      icon="cloud-off"
+      tone="amber"
+      title={t('documents.unavailable')}
+      text={errorText(error)}
+    >
+      <AppButton
+        variant="soft"
+        label={t(isLost ? 'documents.recall' : 'common.tryAgain')}
+        onPress={isLost ? handleRecall : onRetry}
+      />
+    </EmptyState>
+  );
+};
+
+/** A document's file, or what stands in its way. */
+const DocumentView = ({ record, file, error, onRetry }) => {
+  const { t } = useTranslation();
+  const ink = useInk('primary');
+
+  if (error) return <Unavailable record={record} error={error} onRetry={onRetry} />;
+
+  if (!file) {
+    return (
+      <Card style={styles.loading}>
+        <ActivityIndicator size="large" color={ink} aria-label={t('documents.loading')} />
+      </Card>
+    );
+  }
+
+  if (!isPdf(record)) return <ZoomableImage uri={file.uri} label={record.title} />;
+
+  return (
+    <EmptyState
+      icon="picture-as-pdf"
+      tone={CATEGORY_LOOK[record.category].tone}
+      title={t('documents.pdfReady.title')}
+      text={t('documents.pdfReady.text')}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  loading: { flex: 1, justifyContent: 'center' },
+});
+
+export default DocumentView;

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { findDoubleDoses } from '../../../rules/medicines/index.js';
+import { useTimeZone } from '../../context/PhoneContext.js';
+import { useNow } from '../../context/useClock.js';
+import AppButton from '../AppButton.js';
+import Notice from '../Notice.js';
+import { useDismissed } from '../reminders/useDismissed.js';
+import Row from '../Row.js';
+import { useDoseWords } from './useDoseWords.js';
+
+const BUTTON_LOOK = { compact: true, variant: 'raised', tone: 'amber' };
+
+const DoubleDoseNotice = ({ medicine, first, second, onDismiss }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { byWhom } = useDoseWords();
+
+  return (
+    <Notice
+      icon="people"
+      tone="amber"
+      title={t('medicines.double.title', { medicine: medicine.name })}
+      text={t('medicines.double.text', { first: byWhom(first), second: byWhom(second) })}
+    >
+      <Row gap="sm" wrap>
+        <AppButton
+          {...BUTTON_LOOK}
+          label={t('medicines.double.numbers')}
+          onPress={() => navigation.navigate('Emergency')}
+        />
+        <AppButton {...BUTTON_LOOK} label={t('medicines.double.dismiss')} onPress={onDismiss} />
+      </Row>
+    </Notice>
+  );
+};
+
+/** Points out where two parents each logged a dose, as happens when one phone was offline. */
+const DoubleDoseNotices = ({ medicines, doses }) => {
+  const now = useNow();
+  const timeZone = useTimeZone();
+  const { isDismissed, dismiss } = useDismissed();
+
+  return medicines.flatMap((medicine) =>
+    findDoubleDoses({ medicine, doses, now, timeZone })
+      .filter(([, second]) => !isDismissed(second.id))
+      .map(([first, second]) => (
+        <DoubleDoseNotice
+          key={second.id}
+          medicine={medicine}
+          first={first}
+          second={second}
+          onDismiss={() => dismiss(second.id)}
+        />
+      )),
+  );
+};
+
+export default DoubleDoseNotices;

@@ -1,0 +1,122 @@
+export default {
+  medicines: {
+    title: 'Medicines',
+    today: 'Today’s doses',
+    inUse: 'In use',
+    earlier: 'No longer in use',
+    add: 'Add a medicine',
+    edit: 'Edit medicine',
+    forChild: 'For {{name}}',
+    advice: 'Lullwren never suggests a dose. Follow the label, your doctor or your pharmacist.',
+    reminder: 'Has {{name}} had {{medicine}}? Check first, as someone else may have given it.',
+
+    empty: {
+      title: 'No medicines yet',
+      text: 'Add one, tick it off on Today, and everyone at home sees who gave it and when.',
+    },
+    beforeBirth: {
+      title: 'Ready for after the birth',
+      text: 'Once your baby is here, you can tick off vitamin D and any medicines together.',
+    },
+    vitaminD: {
+      name: 'Vitamin D',
+      title: 'Giving vitamin D?',
+      text: 'Get a daily tick and a reminder that learns your usual time. Your midwife or doctor can say what {{name}} needs.',
+      add: 'Add vitamin D',
+      added: 'Vitamin D is now on Today',
+    },
+
+    frequency_zero: 'As needed',
+    frequency_one: 'Once a day',
+    frequency_other: '{{count}} times a day',
+    until: 'Until {{date}}',
+    ended: 'Ended {{date}}',
+    stopped: 'Stopped',
+
+    you: 'you',
+    someone: 'someone else',
+    when: 'on {{date}} at {{time}}',
+    when_yesterday: 'yesterday at {{time}}',
+    when_today: 'at {{time}}',
+    when_tomorrow: 'tonight at {{time}}',
+    byWhom: 'by {{who}} {{when}}',
+
+    round_one: '{{medicine}}',
+    round_other: '{{medicine}}, dose {{position}} of {{count}}',
+    planned: 'Planned {{when}}',
+    usually: 'Usual time {{when}}',
+    given: 'Given {{byWhom}}',
+    lastGiven: 'Last given {{byWhom}}',
+    inLastDay_zero: 'None in the last 24 hours',
+    inLastDay_one: '1 dose in the last 24 hours',
+    inLastDay_other: '{{count}} doses in the last 24 hours',
+    logged: '{{medicine}} logged',
+    tick: {
+      open: 'Tick off {{medicine}}',
+      given: 'Given. Log more of {{medicine}}',
+      asNeeded: 'Log a dose of {{medicine}}',
+    },
+
+    second: {
+      title: 'Log another dose?',
+      message:
+        '{{medicine}} was already given {{byWhom}}. Check the label or the prescription before giving more.',
+      confirm: 'Log another dose',
+    },
+    double: {
+      title: '{{medicine}} was logged twice',
+      text: 'Once {{first}}, and once {{second}}. If it really was given twice, ask a pharmacist, doctor or poison line for advice now. If not, delete one entry.',
+      numbers: 'Who to call',
+      dismiss: 'Got it',
+    },
+
+    week: {
+      title: 'Last 7 days',
+      time_zero: 'Planned at {{time}}',
+      time_one: 'Usually at {{time}}',
+      time_other: 'Usually at {{time}}',
+      learned_zero: 'Learns as you tick',
+      learned_one: 'Learnt from 1 dose',
+      learned_other: 'Learnt from {{count}} doses',
+      summary_zero: 'Not logged in the last 7 days',
+      summary_one: 'Logged on {{days}}',
+      summary_other: 'Logged on {{count}} of the last 7 days: {{days}}',
+    },
+    history: {
+      title: 'Doses given',
+      none: 'Nothing logged yet',
+      noneText: 'Each dose shows here, with who gave it.',
+      more: 'Show earlier doses',
+    },
+    form: {
+      name: 'Name',
+      dose: 'Dose',
+      dosePlaceholder: 'As on the label (optional)',
+      howOften: 'Times a day',
+      count_zero: 'Only as needed',
+      count_one: '{{count}}',
+      count_other: '{{count}}',
+      times_one: 'Time',
+      times_other: 'Times',
+      timeOf_one: 'Time',
+      timeOf_other: 'Time of dose {{position}}',
+      timesHint_zero: 'No reminders. You’ll see when it was last given, and by whom.',
+      timesHint_one: 'The reminder starts here, then follows when you usually give it.',
+      timesHint_other:
+        'Set these as prescribed. Reminders then follow when you usually give each dose.',
+      lastDate: 'Last day',
+      lastDateHint: 'Optional, for a course that ends.',
+      inUseHint: 'Switch off to stop reminders and keep the history.',
+    },
+    dose: {
+      add: 'Log an earlier dose',
+      time: 'Given at',
+      slot: 'Counts as the dose planned for',
+      amount: 'Amount given',
+    },
+  },
+
+  validation: {
+    sameDoseTime: 'Two doses have the same time. Please change one.',
+  },
+};
