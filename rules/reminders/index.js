@@ -1,6 +1,7 @@
 import { DAY } from '../time/index.js';
 import { leapReminders } from './leaps.js';
 import { medicineReminders } from './medicines.js';
+import { scheduleReminders } from './schedules.js';
 
 /**
  * @typedef {object} Reminder
@@ -19,7 +20,7 @@ const lasting = (duration, source) => (family) =>
   }));
 
 // Each lasts until the day that it announces.
-const SOURCES = [medicineReminders, lasting(2 * DAY, leapReminders)];
+const SOURCES = [medicineReminders, lasting(2 * DAY, leapReminders), lasting(7 * DAY, scheduleReminders)];
 
 const soonestFirst = (a, b) => a.at - b.at || (a.id < b.id ? -1 : 1);
 
@@ -29,6 +30,10 @@ const soonestFirst = (a, b) => a.at - b.at || (a.id < b.id ? -1 : 1);
  * @param {object} family
  * @param {object[]} family.children
  * @param {Object<string, object[]>} family.records Live records by kind.
+ * @param {object[]} family.leaps
+ * @param {object} family.schedules The check-ups and vaccinations of the household's country.
+ * @param {number} family.now
+ * @param {string} family.timeZone
  * @returns {Reminder[]} Soonest first.
  */
 export const wantedReminders = (family) => {

@@ -32,10 +32,14 @@ export const reminderServiceFor = (services) => {
   return byPhone.get(services);
 };
 
-/** Reminders name a child, so none may stay on a phone that has no household open. */
+/** Reminders name a child, so none may outlast its household on this phone. */
 export const cancelRemindersOnLeaving = (session, services) => {
+  let { workspace: lastOpen } = session.state.get();
+
   const cancelIfLeft = () => {
-    if (!session.state.get().workspace) reminderServiceFor(services).reconcile([]);
+    const { workspace } = session.state.get();
+    if (!workspace || workspace !== lastOpen) reminderServiceFor(services).reconcile([]);
+    lastOpen = workspace;
   };
 
   cancelIfLeft();
