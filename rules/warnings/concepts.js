@@ -1,7 +1,8 @@
 // The building blocks of the tables. A concept finds spans of words, `{ start, end }`, in a reading.
 
 const CLOSE = 3;
-const NEAR = 7;
+const SAME_THOUGHT = 7;
+const NEAR = 10;
 const AROUND = 16;
 
 const concept = (parts, find) => ({ parts, find });
@@ -83,12 +84,18 @@ export const followedBy = (first, second, gap = 2) =>
     }),
   );
 
-/** A concept, except where a harmless explanation stands within `distance` words of it. */
-export const unless = (found, explanation, distance = NEAR) =>
+/** A concept, except where its words are part of something else, as in "blood test". */
+export const except = (found, otherSense) =>
+  concept([found, otherSense], (reading) =>
+    reading.spansOf(found).filter((span) => !nearest(reading.positionsOf(otherSense), span, 0)),
+  );
+
+/** A concept with no harmless explanation nearby. A denied one, as in "no iron", explains nothing. */
+export const unless = (found, explanation, distance = SAME_THOUGHT) =>
   concept([found, explanation], (reading) =>
     reading
       .spansOf(found)
-      .filter((span) => !nearest(reading.positionsOf(explanation), span, distance)),
+      .filter((span) => !nearest(reading.affirmedAt(explanation), span, distance)),
   );
 
 /**
@@ -105,11 +112,12 @@ export const addingUpTo = (total, found, rows) =>
     return reading.spansOf(found).filter((span) => sumAround(span) >= total);
   });
 
-/** A concept, provided that none of the others occurs anywhere in the text. */
-export const without = (found, ...others) =>
-  concept([found, ...others], (reading) =>
-    reading.has(found) && !others.some(reading.has) ? reading.spansOf(found) : [],
-  );
+/** A concept with none of the harmless explanations anywhere in the text. */
+export const without = (found, ...explanations) =>
+  concept([found, ...explanations], (reading) => {
+    const isGiven = (explanation) => reading.affirmedAt(explanation).size > 0;
+    return reading.has(found) && !explanations.some(isGiven) ? reading.spansOf(found) : [];
+  });
 
 /** Any of the concepts, but only where `test(situation)` holds, such as an age. */
 export const only = (test, ...parts) =>

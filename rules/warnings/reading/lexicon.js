@@ -1,7 +1,9 @@
 // Compiles word lists. Terms are separated by commas, and within a term:
 //   lip/lips   either word        blut*    a word that begins so     *schmerz*  part of a compound
 //   ..         up to three words  *windel  a word that ends so       #          any number
-import { KEY_WORDS } from '../words/spelling.js';
+
+import { addTo } from './addTo.js';
+import { createSpeller } from './spelling.js';
 import { fold } from './tokens.js';
 
 export const GAP = '..';
@@ -26,11 +28,6 @@ const phrasesOf = (list) =>
       .map((term) => ({ list, language, slots: term.trim().split(/\s+/).map(toSlot) })),
   );
 
-export const addTo = (map, key, value) => {
-  if (map.has(key)) map.get(key).push(value);
-  else map.set(key, [value]);
-};
-
 const indexStems = (patterns) => {
   const stemsByOpening = new Map();
   for (const pattern of patterns) {
@@ -52,7 +49,7 @@ const fitsAt = (word, offset, { stem, mayFollow, mayGoOn }) =>
   word.startsWith(stem, offset);
 
 export const compileLexicon = (lists) => {
-  const patternsIn = { en: new Set(KEY_WORDS.en), de: new Set(KEY_WORDS.de) };
+  const patternsIn = { en: new Set(), de: new Set() };
   const phrasesByOpening = new Map();
   for (const phrase of lists.flatMap(phrasesOf)) {
     phrase.slots[0].forEach((pattern) => addTo(phrasesByOpening, pattern, phrase));
@@ -77,7 +74,7 @@ export const compileLexicon = (lists) => {
 
   return {
     patternsFitting,
-    hasWord: (word, language) => patternsIn[language].has(word),
+    respell: { en: createSpeller(patternsIn.en, 'en'), de: createSpeller(patternsIn.de, 'de') },
     phrasesOpeningWith: (pattern) => phrasesByOpening.get(pattern) ?? [],
   };
 };

@@ -85,6 +85,7 @@ const asPlainNumber = (tokens, number) => {
   const hasDecimal = !Number.isInteger(number.value) || tokens[number.start].includes('.');
   const countsSomethingElse =
     OTHER_COUNTS.after.has(tokens[number.end + 1]) ||
+    OTHER_COUNTS.prices.has(tokens[number.start - 1]) ||
     (!hasDecimal && OTHER_COUNTS.before.has(tokens[number.start - 1]));
   if (celsius === null || countsSomethingElse) return [plain];
 

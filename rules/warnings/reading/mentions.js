@@ -1,19 +1,20 @@
-import { addTo, GAP } from './lexicon.js';
+import { DENIALS, FALSE_FRIENDS } from '../words/grammar.js';
+import { addTo } from './addTo.js';
+import { GAP } from './lexicon.js';
 import { isDenied } from './negation.js';
-import { respellingsOf } from './spelling.js';
+
 import { isClauseEnd, languageOf } from './tokens.js';
 
 const LONGEST_GAP = 3;
 const LONGEST_FALSE_FRIEND = 4;
 
-const patternsOfTokens = (tokens, language, lexicon) => {
-  const { patternsFitting } = lexicon;
+const patternsOfTokens = (tokens, language, { patternsFitting, respell }) => {
   const languages = language ? [language] : ['en', 'de'];
   const known = new Map();
   const lookUp = (token) => {
     const fitting = patternsFitting(token);
     if (fitting.length > 0) return fitting;
-    return respellingsOf(token, languages, lexicon).flatMap(patternsFitting);
+    return languages.flatMap((each) => respell[each](token)).flatMap(patternsFitting);
   };
   return tokens.map((token) => {
     if (!known.has(token)) known.set(token, [...new Set(lookUp(token))]);
@@ -26,15 +27,17 @@ export const findMentions = (tokens, lexicon) => {
   const language = languageOf(tokens);
   const patternsAt = patternsOfTokens(tokens, language, lexicon);
 
-  const endOfMatch = (slots, index, position) => {
+  const endOfMatch = (phrase, index, position) => {
+    const { slots, list } = phrase;
     if (index === slots.length) return position - 1;
     if (slots[index] !== GAP) {
       const fits = patternsAt[position]?.some((pattern) => slots[index].has(pattern));
-      return fits ? endOfMatch(slots, index + 1, position + 1) : null;
+      return fits ? endOfMatch(phrase, index + 1, position + 1) : null;
     }
     for (let next = position; next <= position + LONGEST_GAP; next += 1) {
-      const end = endOfMatch(slots, index + 1, next);
-      if (end !== null || isClauseEnd(tokens[next])) return end;
+      const end = endOfMatch(phrase, index + 1, next);
+      if (end !== null) return end;
+      if (isClauseEnd(tokens[next]) || (list.canBeDenied && DENIALS.has(tokens[next]))) break;
     }
     return null;
   };
@@ -44,13 +47,15 @@ export const findMentions = (tokens, lexicon) => {
     language !== null &&
     phrase.language !== language &&
     phrase.slots.length === 1 &&
-    token.length <= LONGEST_FALSE_FRIEND;
+    (token.length <= LONGEST_FALSE_FRIEND ||
+      !phrase.slots[0].has(token) ||
+      FALSE_FRIENDS.has(token));
 
   const mentions = new Map();
   tokens.forEach((token, start) => {
     for (const pattern of patternsAt[start]) {
       for (const phrase of lexicon.phrasesOpeningWith(pattern)) {
-        const end = endOfMatch(phrase.slots, 1, start + 1);
+        const end = endOfMatch(phrase, 1, start + 1);
         if (end === null || isFalseFriend(phrase, token)) continue;
         if (phrase.list.canBeDenied && isDenied(tokens, { start, end })) continue;
         addTo(mentions, phrase.list, { start, end });

@@ -1,14 +1,31 @@
-import { ALTERNATIVES, DENIALS, LATE_DENIALS, NEVER, SMALL_WORDS } from '../words/grammar.js';
+import {
+  ALTERNATIVES,
+  BECOMING,
+  CANNOT,
+  DENIALS,
+  LATE_DENIALS,
+  NEVER,
+  SMALL_WORDS,
+  WITHOUT,
+} from '../words/grammar.js';
 import { isClauseEnd } from './tokens.js';
 
 const SCOPE = 4;
 const LONGEST_LIST_ITEM = 3;
 
+// "oh no blood" and "can't speak without gasping" both report something.
+const onlyLooksLikeDenial = (tokens, position) => {
+  const before = tokens.slice(Math.max(0, position - SCOPE - 1), position);
+  if (WITHOUT.has(tokens[position])) return before.some((word) => CANNOT.has(word));
+  return tokens[position - 1] === 'oh';
+};
+
 const followsDenial = (tokens, start) => {
-  if (NEVER.has(tokens[start - 1])) return true;
+  const verb = BECOMING.has(tokens[start - 1]) ? 1 : 0;
+  if (NEVER.has(tokens[start - verb - 1])) return true;
 
   for (let position = start - 1; position >= start - SCOPE; position -= 1) {
-    if (DENIALS.has(tokens[position])) return tokens[position - 1] !== 'oh';
+    if (DENIALS.has(tokens[position])) return !onlyLooksLikeDenial(tokens, position);
     if (!SMALL_WORDS.before.has(tokens[position])) return false;
   }
   return false;

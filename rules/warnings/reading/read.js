@@ -1,5 +1,6 @@
 import { findMeasures } from './measures.js';
 import { findMentions } from './mentions.js';
+import { isDenied } from './negation.js';
 import { findPersons, findSuppositions } from './scopes.js';
 import { findSituation } from './situation.js';
 import { isClauseEnd, tokenise } from './tokens.js';
@@ -31,6 +32,9 @@ export const read = (text, given, lexicon) => {
     mentionsOf: (list) => mentions.get(list) ?? [],
     spansOf: remembering((concept) => concept.find(reading)),
     positionsOf: remembering((concept) => byPosition(reading.spansOf(concept))),
+    affirmedAt: remembering((concept) =>
+      byPosition(reading.spansOf(concept).filter((span) => !isDenied(tokens, span))),
+    ),
     has: (concept) => reading.spansOf(concept).length > 0,
     endsClause: (position) => isClauseEnd(tokens[position]),
   };

@@ -1,16 +1,12 @@
 import { distance } from 'fastest-levenshtein';
 
-import { KEY_WORDS, NOT_TYPOS } from '../words/spelling.js';
+import { DIRECTION, ENDINGS, KEY_WORDS, NOT_TYPOS } from '../words/spelling.js';
+import { addTo } from './addTo.js';
 
 const SHORTEST_WORD = 4;
 const LONGEST_WORD = 24;
+const LENGTH_FOR_ONE_SLIP = 6;
 const LENGTH_FOR_TWO_SLIPS = 10;
-
-const isSlipFor = (word, keyWord) => {
-  const slips = keyWord.length >= LENGTH_FOR_TWO_SLIPS ? 2 : 1;
-  if (word[0] !== keyWord[0] || Math.abs(word.length - keyWord.length) > slips) return false;
-  return distance(word, keyWord) <= slips;
-};
 
 // "wkae" for "wake", "stif" for "stiff" and "limpp" for "limp".
 const fumblesOf = (word) =>
@@ -21,24 +17,46 @@ const fumblesOf = (word) =>
     return [swapped, letter === after[0] ? before + after : before + letter + letter + after];
   });
 
-const ENDINGS = { en: ['s'], de: ['e', 'n', 'en', 'm', 's'] };
+// "sheet" for "sheets" and "dickem" for "dicke".
+const otherFormsOf = (word, endings) =>
+  endings.map((ending) => (word.endsWith(ending) ? word.slice(0, -ending.length) : word + ending));
 
-// "sheet" for "sheets" and "blutigem" for "blutige".
-const otherFormsOf = (word, language) =>
-  ENDINGS[language].map((ending) =>
-    word.endsWith(ending) ? word.slice(0, -ending.length) : word + ending,
-  );
+// A wrong letter often makes another real word ("cooking"), so only the key words allow one.
+const isSlipFor = (word, { target, isKeyWord }) => {
+  const lengthGap = Math.abs(word.length - target.length);
+  if (!isKeyWord) return lengthGap === 1 && distance(word, target) === 1;
 
-/**
- * What an unknown word may be a typo of. A swapped or doubled letter seldom makes another real word,
- * so that is tried for every word. Other slips often do, so they count only for the key words.
- */
-export const respellingsOf = (word, languages, { hasWord }) => {
-  if (word.length < SHORTEST_WORD || word.length > LONGEST_WORD || NOT_TYPOS.has(word)) return [];
+  const slips = target.length >= LENGTH_FOR_TWO_SLIPS ? 2 : 1;
+  return lengthGap <= slips && distance(word, target) <= slips;
+};
 
-  const fumbles = fumblesOf(word);
-  return languages.flatMap((language) => [
-    ...KEY_WORDS[language].filter((keyWord) => isSlipFor(word, keyWord)),
-    ...[...fumbles, ...otherFormsOf(word, language)].filter((other) => hasWord(other, language)),
+/** Makes a function that lists the known words of which an unknown word may be a typo. */
+export const createSpeller = (patterns, language) => {
+  const keyWords = KEY_WORDS[language];
+  const known = new Set([
+    ...keyWords,
+    ...[...patterns].map((pattern) => pattern.replace(/\*/g, '')),
   ]);
+
+  const targetsByInitial = new Map();
+  for (const target of known) {
+    const isKeyWord = keyWords.has(target);
+    if (isKeyWord || target.length >= LENGTH_FOR_ONE_SLIP)
+      addTo(targetsByInitial, target[0], { target, isKeyWord });
+  }
+
+  return (word) => {
+    if (word.length < SHORTEST_WORD || word.length > LONGEST_WORD || NOT_TYPOS.has(word)) return [];
+
+    const variants = [
+      ...fumblesOf(word),
+      ...otherFormsOf(word, ENDINGS[language]),
+      word.replace(DIRECTION, ''),
+    ];
+    const slips = (targetsByInitial.get(word[0]) ?? []).filter((entry) => isSlipFor(word, entry));
+    return [
+      ...variants.filter((variant) => known.has(variant)),
+      ...slips.map(({ target }) => target),
+    ];
+  };
 };

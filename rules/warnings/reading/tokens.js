@@ -4,7 +4,7 @@ export const FULL_STOP = '.';
 const COMMA = ',';
 
 const SPELLED_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
-const TOKEN = /\d+(?:[.,]\d{1,3})?|[a-z]+|[.!?\n]+|[,;:()°/+%]/g;
+const TOKEN = /\d+(?:[.,]\d{1,3})?|[a-z]+|[.!?\n]+|[,;:()°/+%£€$]/g;
 
 /** Lower case without accents or apostrophes, so that "Hört" is "hoert" and "can’t" is "cant". */
 export const fold = (text) =>

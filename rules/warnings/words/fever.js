@@ -1,4 +1,14 @@
-import { any, close, followedBy, measure, near, state, unless, words } from '../concepts.js';
+import {
+  any,
+  close,
+  except,
+  followedBy,
+  measure,
+  near,
+  state,
+  unless,
+  words,
+} from '../concepts.js';
 import { FEVER_C } from '../temperature.js';
 
 const feverWord = state({
@@ -32,7 +42,7 @@ const degrees = words({
 const having = words({
   en: `hes/shes at/on/now/still, hes, shes, he/she/baby is/has/was, up to, hit, says, showing,
     shows`,
-  de: 'hat, hat jetzt/über/fast/schon, zeigt',
+  de: 'hat, hat jetzt/über/fast/schon, zeigt, abend, abends',
 });
 
 const surroundings = words({
@@ -54,16 +64,20 @@ const ofTheBody = state({
 /** A number that is somebody's temperature, for which `test(celsius, situation)` holds. */
 export const bodyTemperature = (test) => {
   const round = measure('roundCelsius', test);
-  const figure = any(
-    measure('exactCelsius', test),
+  const exact = measure('exactCelsius', test);
+  const likely = any(
     followedBy(round, degrees, 0),
     followedBy(having, round, 0),
     near(round, measuring),
   );
-  return any(unless(figure, surroundings, 4), close(figure, ofTheBody));
+  return any(
+    unless(exact, surroundings, 2),
+    unless(likely, surroundings, 4),
+    close(any(exact, likely), ofTheBody),
+  );
 };
 
-export const feverNamed = unless(feverWord, feverAsATopic, 0);
+export const feverNamed = except(feverWord, feverAsATopic);
 export const feverMeasured = bodyTemperature((celsius) => celsius >= FEVER_C);
 export const normalTemperature = bodyTemperature((celsius) => celsius >= 36 && celsius < FEVER_C);
 export const fever = any(feverNamed, feverMeasured);

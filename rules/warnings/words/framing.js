@@ -5,8 +5,9 @@ import { words } from '../concepts.js';
  * purpose, because people ask that way while it is happening.
  */
 export const supposing = words({
-  en: `in case, if/should .. ever, prevent*, to/i/we avoid, avoiding,
-    reduce/lower .. risk/chance/chances, so .. doesnt/dont/cant/wont/cannot,
+  en: `in case, if/should .. ever, prevent*, to/i/we avoid, reduce/lower .. risk/chance/chances,
+    so he/she/they/it/i/baby doesnt/dont, so that .. doesnt/dont/cant/wont/cannot,
+    so he/she/they/baby cant/wont/cannot get/reach/open/fall/choke/roll/climb,
     how will/would i/we know/tell/recognise/recognize/spot,
     what/which .. signs/symptoms of/should/to/do/would, what are .. signs/symptoms,
     look/watch out for, hypothetically, for future, for the future, be prepared,
@@ -17,12 +18,11 @@ export const supposing = words({
     how common/likely, at/what risk of/for`,
   de: `falls .. mal/jemals/irgendwann, für den fall/notfall/ernstfall, im ernstfall,
     wenn .. irgendwann/jemals, vorbeug*, vorzubeugen, beuge ich/man, vermeid*, verhinder*,
-    damit .. nicht/kein/keine/nichts, damit er/sie/es, schütze ich, zur vorbereitung,
-    vorbereitet sein, vorsorglich, theoretisch, aus interesse/neugier, interessehalber,
-    woran würde/erkennt, woran merke/erkenne ich später/eigentlich,
-    was sind .. anzeichen/symptome/warnzeichen, welche anzeichen/symptome/warnzeichen,
-    unterschied zwischen, erste hilfe kurs/set, kindersicher*, stimmt es dass,
-    wie häufig ist/sind, sichere ich, wie fühlen/fühlt sich`,
+    damit .. nicht/kein/keine/nichts, schütze ich, zur vorbereitung, vorbereitet sein,
+    vorsorglich, theoretisch, aus interesse/neugier, interessehalber, woran würde/erkennt,
+    woran merke/erkenne ich später/eigentlich, was sind .. anzeichen/symptome/warnzeichen,
+    welche anzeichen/symptome/warnzeichen, unterschied zwischen, erste hilfe kurs/set,
+    kindersicher*, stimmt es dass, wie häufig ist/sind, sichere ich, wie fühlen/fühlt sich`,
 });
 
 /** Returns from a supposition to what is happening. */

@@ -14,6 +14,7 @@ export const ALTERNATIVES = wordSet('or nor oder noch');
 
 /** These deny only the very next word, since "never had a headache like it" reports one. */
 export const NEVER = wordSet('never nie');
+export const BECOMING = wordSet('goes turns gets');
 
 export const DENIALS = wordSet(`no not without neither zero isnt arent wasnt werent hasnt havent
   hadnt doesnt dont didnt nothing kein keine keinen keinem keiner keinerlei nicht nichts nix ohne
@@ -24,8 +25,15 @@ export const LATE_DENIALS = wordSet('nicht keins keines keine keinen nix nichts'
 /** What may stand between a denial and the thing denied. */
 export const SMALL_WORDS = {
   before: wordSet(`a an any got had have has having been being feel feeling look looking seem seems
-    to be running really actually very too even at all sign signs of in more other obvious real
+    to be goes gone turned thoughts
+    gedanken running really actually very too even at all sign signs of in more other obvious real
     anzeichen von fuer mehr wirklich sehr besonders hohes erhoehte starken`),
   after: wordSet(`hat hab habe hatte ist sind bin war er sie es ich aber auch zum glueck bisher gar
     ueberhaupt dabei`),
 };
+
+/** Longer words that mean something else in the other language. */
+export const FALSE_FRIENDS = wordSet('blank blister gross handy kinder liquid still stuck warmer');
+
+export const WITHOUT = wordSet('without ohne');
+export const CANNOT = wordSet('cant cannot couldnt barely hardly nicht kaum');

@@ -1,12 +1,14 @@
-import { any, close, followedBy, measure, state, unless, words } from '../concepts.js';
+import { any, close, except, followedBy, measure, state, unless, words } from '../concepts.js';
 
 export const child = words({
   en: `he, she, hes, shes, his, her, him, baby, babys, babies, bub, bubba, son, sons, daughter,
     daughters, toddler, toddlers, child, newborn, newborns, little one/man/girl/boy, lo, boy,
-    girl, twin, day/week/month/year old, rectal*`,
+    girl, twin, day/week/month/year old, rectal*, niece, nephew, grandson, granddaughter, brother,
+    sister`,
   de: `er, sie, ihn, ihm, ihr, ihre, ihren, ihrem, ihrer, seine, seinen, seinem, seiner, baby,
     babys, sohn, tochter, kind, der/die/dem/mein/meine/unser/unsere kleine/kleiner/kleinen, maus,
-    zwerg, säugling, neugeboren*, rektal, im po, hab/habe .. gemessen`,
+    zwerg, säugling, neugeboren*, rektal, im po, hab/habe .. gemessen, nichte, neffe, enkel*,
+    bruder, schwester`,
 });
 
 const herself = words({
@@ -18,13 +20,15 @@ const herself = words({
     when i breathe/stand/walk, myself, wife, wifes, girlfriend, stitches, lochia, c section,
     csection, caesarean, postpartum, my .. temp/temperature/fever/head/headache/vision/eyes/face/
     chest/heart/ribs/belly/tummy/stomach/bump/leg/legs/calf/ankles/feet/hands/fingers/breast/
-    breasts/boob/scar/wound/bleeding/discharge/pad/skin/wee`,
+    breasts/boob/scar/wound/bleeding/discharge/pad/skin/wee,
+    my jeans/trousers/knickers/pants/underwear`,
   de: `mir ist/wird/war/tut/geht, ist/wird/war/tut mir,
     ich hab/habe/hatte/bin/fühle/blute/sehe/friere, hab/habe/bin/bekomme/kriege/blute/sehe ich,
     bekomme, kriege, bin, fühle, sehe, blute, friere, hab/habe seit/fieber/schüttelfrost/starke,
     frau, freundin, partnerin, wochenfluss, wochenbett, kaiserschnitt*, dammnaht, milchstau, mein/
     meine/meinem/meiner/meinen .. temperatur/fieber/kopf/augen/gesicht/brust/herz/*bauch/bein/
-    beine/wade/füße/hände/finger/*narbe/*naht/blutung/haut/urin, krieg, bekomm`,
+    beine/wade/füße/hände/finger/*narbe/*naht/blutung/haut/urin, krieg, bekomm,
+    hab/habe selber/selbst, ich selber/selbst`,
 });
 
 // "I'm worried" and "I have checked" say nothing about whose body is meant.
@@ -36,14 +40,15 @@ const asOnlooker = words({
 });
 
 /** Words by which a mother speaks of her own body, or a partner of hers. */
-export const mother = unless(herself, asOnlooker, 0);
+export const mother = except(herself, any(asOnlooker, child));
 
 export const newborn = words({
   en: `my/our newborn/newborns, new baby, newborn brother/sister/has/is, just gave/given birth,
     born today/yesterday, born this/last morning/night/week, a week/day/fortnight/month old,
-    days old`,
+    days old, baby brother/sister, the newborn, a newborn, new arrival,
+    just had a/the/my/our baby, born on monday/tuesday/wednesday/thursday/friday/saturday/sunday`,
   de: `mein/unser/das neugeborenes/neugeborene/neugeborener, neugeborene schwester,
-    frisch entbunden, heute/gestern .. geboren/entbunden`,
+    frisch entbunden, heute/gestern .. geboren/entbunden, geschwisterchen, neugeborenes`,
 });
 
 export const pregnant = state({
@@ -61,7 +66,23 @@ const birth = words({
 });
 const bornAt = words({ en: 'at #', de: 'in der #' });
 
-export const statedAge = any(followedBy(span, old, 0), unless(close(span, birth), bornAt, 0));
+const childIs = words({
+  en: `who/he/she/baby/son/daughter/brother/sister/niece/nephew/twins/youngest/one is/are, whos,
+    hes, shes, babys, aged, my`,
+  de: `er/sie/baby/sohn/tochter/bruder/schwester/nichte/neffe/kleine/zwillinge ist/sind,
+    ist/sind erst/jetzt/gerade`,
+});
+const timeSpan = words({
+  en: `been, had, gone, for, into, in, late, early, overdue, behind, ahead, without, after,
+    pregnant, check, jabs`,
+  de: 'seit, schon, nach, vor, zu, ohne, über, krank',
+});
+
+export const statedAge = any(
+  unless(followedBy(childIs, days, 1), timeSpan, 1),
+  followedBy(span, old, 0),
+  except(close(span, birth), bornAt),
+);
 
 const along = words({ en: 'pregnant, preg, gone, along, gestation', de: 'schwanger' });
 const weekOfPregnancy = words({ de: 'ssw, schwangerschaftswoche' });

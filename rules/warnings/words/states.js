@@ -1,5 +1,5 @@
 // States that several signs share.
-import { any, followedBy, state, unless, within, words } from '../concepts.js';
+import { any, except, followedBy, state, within, words } from '../concepts.js';
 import { not } from './degree.js';
 
 const bloodWord = state({
@@ -15,10 +15,10 @@ const bloodInAnotherSense = words({
     taken/draw/thinner/thinners/flow/bank/donation/count, cord/give/donate/giving blood,
     bloody sleep/hell/tired/exhausted/knackered/hard/thing/awful/nightmare/expensive/annoying/hot/
     cold, this/these/so/that bloody`,
-  de: 'blut abnehmen/abgenommen/spenden/geleckt, blut und wasser, im blut',
+  de: 'blut abnehmen/abgenommen/spenden/geleckt, blut und wasser, im blut, durchblutung',
 });
 
-export const blood = unless(bloodWord, bloodInAnotherSense, 0);
+export const blood = except(bloodWord, bloodInAnotherSense);
 
 export const pain = state({
   en: `pain, pains, painful, hurt, hurts, hurting, ache, aches, aching, achy, sore, tender,
@@ -105,28 +105,31 @@ export const feeding = words({
     nurse, nursing, nursed, suck, sucking, milk, fluid, fluids, bottle, bottles, breastfeed*, sip,
     sips`,
   de: `trink, trinkt, trinken, getrunken, saugt, saugen, stillen, gestillt, *mahlzeit,
-    *mahlzeiten, flasche, flaschen, fläschchen, brust, nahrung, flüssigkeit, milch, schluck`,
+    *mahlzeiten, flasche, flaschen, fläschchen, brust, nahrung, flüssigkeit, milch, schluck,
+    anlegen, andocken`,
 });
 
 export const refusing = state({
   en: `refus*, reject*, turn* down/away, missed, skipped, no interest in, off his/her/the,
-    sleeping/slept through .. feeds, pushes/pushing .. away`,
-  de: '*weigert, verweiger*, lehnt, ausgelassen, verschlafen, verschläft',
+    sleeping/slept through .. feeds, pushes/pushing .. away, clamp* .. shut, spits out, wont open`,
+  de: `*weigert, verweiger*, lehnt, ausgelassen, verschlafen, verschläft, presst .. zu/zusammen,
+    dreht .. weg`,
 });
 
 export const notFeeding = any(
-  unless(
+  except(
     followedBy(not, feeding, 3),
     words({ en: 'finish*, sure, know, tell, if, whether', de: 'sicher, ob, leer' }),
-    0,
   ),
   within(4, refusing, feeding),
   words({
     en: `too .. to feed/latch/suck/drink/eat, feeding/drinking poorly/badly, poor feeding,
-      nothing to drink, had/taken/drunk/drinking nothing, less than half, half .. usual/normal,
-      no milk/feed/feeds/fluids, feeding/drinking .. less`,
+      nothing proper, after one/1/two/2 suck*, not a/one drop/sip/mouthful, only .. sips,
+      nothing .. passed .. lips, nothing to drink, had/taken/drunk/drinking nothing,
+      less than half, half .. usual/normal, no milk/feed/feeds/fluids, feeding/drinking .. less`,
     de: `trinkt/saugt .. nicht/nichts/nix/kaum/schlecht/wenig/weniger,
-      trinkt seit .. nicht/nichts/nix/kaum, zu .. zum trinken/saugen/stillen, trinkschwach,
+      trinkt seit .. nicht/nichts/nix/kaum, zu .. zum trinken/saugen/stillen,
+      keinen tropfen/schluck, dockt .. nicht, nach einem/zwei/paar zügen/schluck*, trinkschwach,
       trinkschwäche, trinkfaul, trinkverweigerung`,
   }),
 );

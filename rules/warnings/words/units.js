@@ -40,7 +40,7 @@ export const UNITS = byWord([
   ['min mins minute minutes minuten minuetig', { kind: 'minutes', factor: 1 }],
   ['h hr hrs hour hours std stunde stunden', { kind: 'hours', factor: 1 }],
   ['d day days tag tage tagen', { kind: 'days', factor: 1 }],
-  ['w wk wks week weeks woche wochen', { kind: 'days', factor: 7 }],
+  ['w wo wk wks week weeks woche wochen', { kind: 'days', factor: 7 }],
   ['mo mth mths month months monat monate monaten', { kind: 'days', factor: 30 }],
   ['cm centimetres centimeters zentimeter', { kind: 'centimetres', factor: 1 }],
   ['m metre metres meter meters metern', { kind: 'centimetres', factor: 100 }],
@@ -52,9 +52,10 @@ export const UNITS = byWord([
 export const OTHER_COUNTS = {
   before: wordSet(`week woche ssw size groesse gr aged age im bin turning turned spf lsf
     circumference kopfumfang ku perzentile`),
+  prices: wordSet('cost costs costing kostet kosten paid £ € $'),
   after: wordSet(`ml mls oz ounces g gr gram grams gramm kg kilo kilos lb lbs pounds mg iu ie mm
     inches % percent prozent th st nd rd centile percentile perzentile ssw years year jahre jahren
-    euro euros quid words woerter worte km miles bpm breaths atemzuege`),
+    € euro euros quid words woerter worte km miles bpm breaths atemzuege`),
 };
 
 /** Hours to add to a time of day that ends in one of these words. */

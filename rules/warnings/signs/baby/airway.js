@@ -1,6 +1,7 @@
 import {
   any,
   close,
+  except,
   followedBy,
   near,
   ofChild,
@@ -17,7 +18,7 @@ import { belongings, longAgo } from '../../words/everyday.js';
 import { pale, seemsWell, sleepy, swollen, vomit } from '../../words/states.js';
 
 const choking = state({
-  en: `choking, choked, chokes, wrong way/hole/pipe, back blows/slaps, heimlich, inhaled,
+  en: `choking, choked, chokes, wrong way/hole/pipe, back blows/slaps, the heimlich, inhaled,
     aspirated, breathed in a/some`,
   de: `erstick*, sich .. verschluckt, verschluckt sich, falschen hals, in die luftröhre,
     eingeatmet, aspiriert, rückenschläge`,
@@ -43,7 +44,7 @@ const makingSound = words({
 });
 const cannot = words({
   en: 'cant, cannot, unable to',
-  de: 'kann .. nicht/kaum/weder, keinen, kein',
+  de: 'kann .. nicht/kaum/weder, macht/gibt/kommt keinen/kein',
 });
 
 const mouthful = words({
@@ -62,7 +63,7 @@ const everSince = words({
 });
 
 const water = words({
-  en: 'bath, bathtub, tub, water, pool, pond, lake, river, sea, bucket',
+  en: 'bath, bathtub, tub, water, pool, pond, lake, river, sea, bucket, bathwater',
   de: '*wanne, *wasser, *pool, *teich, see, *becken, bach, *eimer, regentonne, baden',
 });
 const goingUnder = state({
@@ -121,7 +122,7 @@ export const airwaySigns = [
     sign: 'choking',
     help: 'ambulance',
     when: [
-      unless(unless(choking, chokingAsATopic, 0), longAgo),
+      unless(except(choking, chokingAsATopic), longAgo),
       within(4, body.throat, stuck),
       followedBy(cannot, makingSound, 1),
       without(near(gagging, mouthful, any(everSince, unending, sudden, not)), seemsWell),

@@ -1,6 +1,7 @@
 import {
   any,
   close,
+  except,
   followedBy,
   measure,
   near,
@@ -34,12 +35,13 @@ const unconscious = state({
 const floppy = state({
   en: `floppy, floppier, limp, rag doll, ragdoll, like a doll, dead weight,
     no muscle/tone/strength, like jelly, flops, slumped, just hang*/dangl*, wet noodle, boneless,
-    loll*, just drops/falls/flop, no resistance, like a sack,
-    cant hold .. head up anymore/today/now, all heavy/loose, heavy and loose, loose and heavy`,
+    lolls, lolling, lolled, just drops/falls/flop, no resistance, like a sack,
+    cant hold .. head up anymore/today/now, all heavy/loose, heavy and loose, loose and heavy,
+    like spaghetti/noodles/rubber, no tone, gone soft`,
   de: `schlaff*, wie eine/ne *puppe, nasser sack/lappen, ohne/keine/kaum/null *spannung, labberig,
     wie gummi, hängt/hängen .. nur/runter/schlapp/durch, keine kraft, schluck wasser,
     waschlappen im arm, fällt/fallen einfach .. runter/herunter, kopf .. nicht mehr halten,
-    hält .. kopf nicht mehr`,
+    hält .. kopf nicht mehr, wie pudding/betäubt`,
 });
 
 const harmlessSlump = any(
@@ -56,15 +58,15 @@ const waking = words({
   en: `wake, waken, woken, rouse, roused, stir, stirs, stirring, waking, wakes,
     stay/keep .. awake, come/coming round, wak`,
   de: `wach, *wecken, aufwachen, wacht, aufzuwecken, wachzukriegen, wachzubekommen, *weckbar,
-    wachhalten, wachkriegen`,
+    wachhalten, wachkriegen, munter bekommen/kriegen`,
 });
 
 const sleepHabits = words({
   en: `dont/not/didnt want/need/have/like to wake, not to wake, without waking, so .. wake,
     or not .. wake, stopped/stops/longer waking,
     wake/waking/wakes .. at/in/during/until/till .. night/#/morning, dont wake,
-    i/im cant/barely/hardly/struggl* .. awake, i can barely/hardly .. awake,
-    husband/partner/dad/i doesnt/wont/dont/didnt wake,
+    i cant/barely/hardly stay/keep awake, i can barely/hardly stay/keep awake,
+    im struggling to stay, husband/partner/dad/i doesnt/wont/dont/didnt wake,
     wake/waking .. sibling/brother/sister/toddler/neighbours, wake .. before/early/earlier`,
   de: `nicht .. wecken will/möchte/soll/muss, will/möchte/soll/muss/lieber/oder .. nicht wecken,
     ohne .. wecken, nachts nicht .. wach, wacht nachts nicht, nicht .. lange wach,
@@ -136,7 +138,7 @@ const eyesAstray = within(
   body.eyes,
   state({
     en: `roll*, fixed, stuck to/on, flicker*, deviat*, to one/the side, went back, darting,
-      staring`,
+      staring, to the ceiling, only the whites`,
     de: `verdreh*, rollen, rollt, gerollt, weggedreht, weggerollt, starr*, nach oben/hinten,
       zur seite`,
   }),
@@ -148,10 +150,11 @@ const drifting = words({
 });
 const goes = words({ en: 'went, gone, suddenly', de: 'wurde, geworden, plötzlich' });
 
-const softSpot = words({
+export const softSpot = words({
   en: `fontanel*, soft spot/bit/part/patch, softspot, top of .. head,
     dip/dent/hollow in/on .. head, gap in .. skull`,
-  de: '*fontanelle*, weiche/weichen stelle, oben am/auf .. kopf, delle/kuhle am/im/auf .. kopf',
+  de: `*fontanelle*, weiche/weichen stelle, oben am/auf .. kopf, delle/kuhle am/im/auf .. kopf,
+    lücke am/im .. schädel/kopf`,
 });
 const bulging = state({
   en: `bulg*, swollen, swelling, raised, tense, tight, dome*, puff*, protrud*,
@@ -180,9 +183,9 @@ const cry = words({
 const oddPitch = state({
   en: `high pitch*, highpitched, shrill, piercing, weak*, feeble, faint, thin, like a cat/kitten,
     cat like, barely, never heard, not his/her normal/usual, unlike, nothing like,
-    really/very/so high`,
+    really/very/so high, mew*, siren`,
   de: `schrill*, ganz/so/sehr/extrem/ungewöhnlich hoch, hohe*, spitz*, gellend*, schwach*,
-    kraftlos*, nur noch, wie eine katze, noch nie`,
+    kraftlos*, nur noch, wie eine katze, noch nie, sirene`,
 });
 const inconsolable = state({
   en: `inconsolabl*, cant/wont be consoled/comforted, nothing .. calms/settles/soothes/consoles,
@@ -216,7 +219,7 @@ export const alertnessSigns = [
     help: 'ambulance',
     anyone: true,
     when: [
-      unless(unless(fit, otherFits, 0), longAgo),
+      unless(except(fit, otherFits), longAgo),
       unless(
         within(10, jerking, any(rhythmic, stiff, absent, unending, measure('minutes'))),
         any(play, belongings),
@@ -246,7 +249,7 @@ export const alertnessSigns = [
       only(
         childIsBorn,
         unless(floppy, harmlessSlump, 3),
-        unless(hardToWake, sleepHabits, 0),
+        except(hardToWake, sleepHabits),
         unless(
           close(responding, any(not, words({ en: 'no, less, zero' }))),
           respondingToOtherThings,
@@ -324,7 +327,7 @@ export const alertnessSigns = [
             en: 'cant/wont stand/walk/sit, stagger*',
             de: 'nicht mehr stehen/laufen/sitzen, torkelt, taumelt',
           }),
-          any(sudden, close(today, fever)),
+          any(sudden, today, words({ en: 'one side', de: 'einer seite' })),
         ),
       ),
     ],

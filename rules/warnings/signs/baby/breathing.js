@@ -1,6 +1,7 @@
 import {
   any,
   close,
+  except,
   followedBy,
   measure,
   near,
@@ -32,42 +33,44 @@ const harmlessBreath = state({
     no trouble/problem*/difficult*/issue* .. breathing,
     breathing exercise*/technique*/monitor*/class*/sensor*/space/room, bad/smelly/milky breath,
     breath smell*, breath* through/out .. nose/contractions/labour, breath of fresh,
-    check*/watch* .. breathing, hypnobirthing breath*`,
+    check*/watch* .. breathing, hypnobirthing breath*, breathe through it, morning breath`,
   de: `atmet/atmung normal/ruhig/gut/frei/unauffällig/ok,
     atmet/atmung ist/aber/ganz/sonst/völlig normal/ruhig/gut/frei/ok,
     atmet/atmung ist/aber/sonst ganz normal/ruhig, luft durch die nase,
     durch die nase .. luft/atmen, atem riecht, ob .. atmet`,
 });
 
-export const breath = unless(breathWord, harmlessBreath, 0);
+export const breath = except(breathWord, harmlessBreath);
 
 const distress = state({
-  en: `gasp*, apnoea*, apnea*, stridor, retraction*, retracting, recession*, recessing, indrawing,
-    tracheal tug, suffocating, suffocated, respiratory distress, head bob*, head is bobbing,
-    doing/did/started/gave/giving cpr, rescue breaths, no pulse/breathing/breath, turning blue,
-    without gasping, air hunger, starved of, cant get .. words/sentence out,
-    cant finish a sentence, for air, fish out of water, get him/her going/breathing again,
-    blow/blew in/on his/her face to, bring him/her back/round, like im drowning/suffocating,
-    mouth to mouth, without feeling like im drowning/suffocating`,
-  de: `atemnot, luftnot, atemaussetzer*, atemstillstand, atempause*, atemprobleme,
-    atembeschwerden, schnappatmung, apnoe*, einziehung*, nasenflügeln, stridor, japst, japsen,
-    ringt nach, erstickt, wiederbeleb*, reanim*, kein/keinen puls, lufthunger, nach luft, um luft,
-    fisch auf dem trockenen, mund zu mund, beatmet`,
+  en: `gasp, gasps, gasped, gasping, apnoea*, apnea*, stridor, retraction*, retracting,
+    recession*, recessing, indrawing, tracheal tug, suffocating, suffocated, respiratory distress,
+    head bob*, head is bobbing, doing/did/started/gave/giving cpr, rescue breaths,
+    no pulse/breathing/breath, turning blue, air hunger, starved of,
+    cant get .. words/sentence out, cant finish a sentence, for air, fish out of water,
+    get him/her going/breathing again, blow/blew in/on his/her face to, bring him/her back/round,
+    like im drowning/suffocating, mouth to mouth, breath* again, sucking air,
+    fighting for .. breath, owlet/snuza/monitor alarm*/went .. still/blue/grey/limp`,
+  de: `atemnot, luftnot, atemaussetzer*, atemstillstand, atempausen,
+    hatte/macht/lange .. atempause, atemprobleme, atembeschwerden, schnappatmung, apnoe*,
+    einziehung*, nasenflügeln, stridor, japst, japsen, ringt nach, erstickt, wiederbeleb*,
+    reanim*, kein/keinen puls, lufthunger, nach luft, um luft, fisch auf dem trockenen,
+    mund zu mund, beatmet, wieder geatmet/atmet/atmete, weiteratmet`,
 });
 
 const laboured = state({
   en: `fast, faster, quick, quickly, quicker, rapid*, racing, hard, harder, heavy, heavily,
-    labour*, labored, shallow, effort, working, heaving, ragged, erratic, slow, slowly, tugging,
-    straining`,
+    laboured, labouring, labored, shallow, effort, working, heaving, ragged, erratic, slow,
+    slowly, tugging, straining`,
   de: `schnell*, hektisch*, flach, flache, angestrengt*, anstrengend, strengt, stoßweise,
     langsam*, rasend, hastig, gepresst, pumpt`,
 });
 
 const pausing = state({
   en: `pause*, pausing, gap, gaps, stop, stops, stopped, stopping, forget*, hold*, held, skips,
-    silence*, between, nothing for`,
+    silence*, between, nothing for, start* .. again, restart*, another breath`,
   de: `pause, pausen, aussetzer*, setzt, ausgesetzt, hört .. auf, aufgehört, stockt, vergisst,
-    stillstand`,
+    stillstand, wieder .. angefangen/anfing/anfängt`,
 });
 
 const noisy = state({

@@ -1,5 +1,6 @@
 import {
   any,
+  except,
   followedBy,
   near,
   only,
@@ -59,17 +60,18 @@ const colouredThings = any(
     en: `eye colour/color, blue/grey/gray eyes, eyes .. blue/grey/gray, hair, vein, veins,
       birthmark*, line, strip, light, sofa, blanket, wall, walls, milk, fluff, out of the blue,
       blue spot/badge/cheese, stump, cord, stretch marks, feel* .. blue, purple crying, grey area,
-      under .. eyes, nipple*, scar`,
+      under .. eyes, nipple*, scar, learn* .. colour*, favourite colour`,
     de: `augenfarbe, blaue/blauen/graue augen, augen .. blau, haare, ader, adern, *linie,
       *streifen, licht, sofa, decke, milch, fussel*, mongolenfleck, nabel*,
-      blauer/blauen/blaue fleck*, brustwarze*, narbe`,
+      blauer/blauen/blaue fleck*, brustwarze*, narbe, farben lern*, lieblingsfarbe`,
   }),
 );
 
 const yellow = state({
-  en: 'yellow, yellowish, yellowy, yellower, yellowing, yellowness, orange, golden, tanned',
+  en: `yellow, yellowish, yellowy, yellower, yellowing, yellowness, orange, golden, tanned, lemon,
+    mustard, banana coloured`,
   de: `gelb, gelbe, gelben, gelber, gelbes, gelblich*, quittegelb, quittengelb, knallgelb, orange,
-    gelbfärbung, gelbstich`,
+    gelbfärbung, gelbstich, dunkelgelb*, goldgelb*, zitronengelb*`,
 });
 const yellowThings = any(
   belongings,
@@ -87,13 +89,13 @@ const yellowThings = any(
   }),
 );
 
-const jaundice = unless(
+const jaundice = except(
   any(
     state({
       en: 'jaundice*, bilirubin, a simpson, a minion, fake tan',
-      de: '*gelbsucht, *ikterus, bilirubin*',
+      de: '*gelbsucht, *ikterus, bilirubin*, quittegelb, quittengelb',
     }),
-    unless(within(5, yellow, any(body.anyPart, turning)), yellowThings, 2),
+    unless(near(unless(yellow, yellowThings, 4), any(body.anyPart, turning)), colourfulFood),
   ),
   any(
     longAgo,
@@ -104,7 +106,6 @@ const jaundice = unless(
         hatte .. *gelbsucht`,
     }),
   ),
-  0,
 );
 
 const deepening = any(

@@ -1,6 +1,7 @@
 import {
   any,
   close,
+  except,
   followedBy,
   measure,
   near,
@@ -21,6 +22,7 @@ import { childIsBorn, underOneMonth, underThreeMonths } from '../../words/stages
 import {
   blood,
   diarrhoea,
+  feeding,
   notFeeding,
   red,
   seemsWell,
@@ -29,7 +31,7 @@ import {
   vomit,
 } from '../../words/states.js';
 
-const broughtUp = any(
+export const broughtUp = any(
   vomit,
   words({
     en: 'sick, spit*, spat, posset*, came up, muslin, burped, out of his/her mouth',
@@ -38,9 +40,10 @@ const broughtUp = any(
 );
 const green = state({
   en: `green, greenish, greeny, bile, bilious, like .. spinach/grass/pesto,
-    colour/color of .. spinach/grass/pesto/peas, fairy liquid, lime, highlighter`,
+    colour/color of .. spinach/grass/pesto/peas, fairy liquid, lime, highlighter,
+    like .. pea/pond/slime/kale/mushy/matcha/guacamole/seaweed`,
   de: `*grün, grüne*, grünlich*, grasgrün*, dunkelgrün*, giftgrün*, galle, gallig*,
-    wie spinat/gras/pesto`,
+    wie spinat*/gras/pesto/erbsen*/waldmeister*`,
 });
 const oldBlood = state({
   en: 'coffee ground*/granules, ground coffee, like coffee, black, dark brown',
@@ -62,7 +65,7 @@ const everything = words({
   de: `alles, nichts, nix, jede/jeder/jedem/jeden .. *mahlzeit/flasche/stillen/schluck,
     gar/überhaupt nicht, weder, komplett`,
 });
-export const keepsNothingDown = words({
+const keepsNothingDown = words({
   en: `cant/not/cannot/hasnt/havent/wont/isnt/unable/couldnt .. keep/keeping/kept .. down,
     nothing .. stay* down, keeps/keeping/kept nothing down, wont stay down, even water comes,
     every/each feed/bottle .. flies/shoots/comes out/back/straight,
@@ -116,7 +119,7 @@ const wet = any(
     de: 'nass, nasse, nassen, nasses, feuchte, pipiwindel*',
   }),
 );
-const noUrine = any(
+export const noUrine = any(
   followedBy(
     any(
       not,
@@ -134,7 +137,7 @@ const noUrine = any(
     words({
       en: `still/bone/completely dry/light/clean/empty, line .. yellow, line .. hasnt/not changed,
         not a drop`,
-      de: 'noch/komplett/ganz trocken, staubtrocken, knochentrocken',
+      de: 'noch/komplett/ganz trocken/leer, staubtrocken, knochentrocken',
     }),
   ),
   words({
@@ -233,7 +236,10 @@ export const digestionSigns = [
       keepsNothingDown,
       only(underThreeMonths, without(near(broughtUp, forceful), seemsWell)),
       together(
-        near(broughtUp, forceful),
+        near(
+          any(broughtUp, followedBy(feeding, words({ en: 'out, back', de: 'raus, zurück' }), 5)),
+          forceful,
+        ),
         any(
           everything,
           repeated,
@@ -261,7 +267,7 @@ export const digestionSigns = [
     help: 'urgent',
     when: [
       ofChild(near(inNappy, blood)),
-      unless(near(inNappy, likeJam), colourfulFood, 0),
+      except(near(inNappy, likeJam), colourfulFood),
       without(within(5, inNappy, unless(red, soreBottom, 3)), colourfulFood, meal),
       only(pastMeconium, without(within(5, inNappy, tarry), darkeningFood)),
     ],
@@ -314,6 +320,17 @@ export const digestionSigns = [
         any(noUrine, notFeeding, sleepy),
       ),
       together(noUrine, any(vomit, diarrhoea, fever)),
+      without(
+        close(
+          noUrine,
+          words({
+            en: 'in a row, again, still',
+            de: 'hintereinander, in folge, schon wieder, immer noch',
+          }),
+        ),
+        pottyTraining,
+        seemsWell,
+      ),
     ],
   },
   {

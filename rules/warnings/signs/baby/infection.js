@@ -105,9 +105,11 @@ const staying = words({
 });
 const bloodColoured = state({
   en: `purple, purplish, dark/deep/blood red, like .. bruis*, bruise like, pinprick*, pin prick*,
-    blood spots, like .. biro/pen/ink, wine, maroon, black, bruisy`,
+    blood spots, like .. biro/pen/ink, wine, maroon, black, bruisy,
+    dark patches/spots/blotches/dots`,
   de: `lila*, violett*, dunkelrot*, blutrot*, blaurot*, weinrot*, purpur*, stecknadel*,
-    nadelstich*, wie .. blutergüsse/bluterguss/flohstiche, wie .. blaue flecken`,
+    nadelstich*, wie .. blutergüsse/bluterguss/flohstiche, wie .. blaue flecken,
+    dunkle flecken/punkte`,
 });
 const lifelongMarks = words({
   en: 'birthmark*, stretch marks, since birth, born with, mongolian, stain*',
@@ -143,7 +145,19 @@ export const infectionSigns = [
         without(ofChild(close(feverNamed, high)), feverMeasured, normalTemperature),
       ),
       without(near(fever, notComingDown), seemsWell),
-      near(fever, fiveDays),
+      near(
+        any(
+          fever,
+          without(
+            words({ en: 'temp, temps, temperature, temperatures', de: 'temperatur' }),
+            words({
+              en: 'room, bath, outside, nursery, fridge, milk, take, check*',
+              de: '*zimmer, draußen, kühlschrank, *milch, messen',
+            }),
+          ),
+        ),
+        fiveDays,
+      ),
       ofChild(together(fever, shivering)),
       together(
         state({
@@ -184,8 +198,8 @@ export const infectionSigns = [
     help: 'ambulance',
     when: [
       state({
-        en: `non blanch*/fading, nonblanch*, petechia*, purpur*, bleeding/blood under .. skin,
-          fail* .. glass test`,
+        en: `non blanch*/fading, nonblanch*, petechia*, purpura, purpuric,
+          bleeding/blood under .. skin, fail* .. glass test`,
         de: 'petechie*, *einblutung*, nicht wegdrückbar*, blut* unter der haut',
       }),
       together(close(fading, not), pressing),

@@ -1,6 +1,7 @@
 import {
   any,
   close,
+  except,
   followedBy,
   measure,
   near,
@@ -27,14 +28,18 @@ const fallWord = state({
     went/rolled/bounced .. down, landed, faceplant*, hit the .. floor/ground/tiles/pavement,
     found .. on the floor, thud, he/she was/ended .. on the .. floor/ground/tiles, and let go,
     lost my grip, pulled/knocked me over, went over, came/crashed down, gave way,
-    took a tumble/dive/header, nosedive*, somersault* off/out`,
+    took a tumble/dive/header, nosedive*, somersault* off/out,
+    launched/threw/flung/climbed .. out, went out of, tipped/flipped with,
+    crying/lying/screaming on the floor next/beside/by, woke to .. on the floor,
+    woke up .. on the floor`,
   de: `gefallen, runtergefallen, heruntergefallen, rausgefallen, herausgefallen, hingefallen,
     umgefallen, hinuntergefallen, fiel, *gestürzt, stürzte, sturz, *sturz, *geplumpst, *gepurzelt,
     *gekullert, runtergerollt, vom/von .. gerollt/gerutscht, aus .. gerutscht/geglitten,
     runtergerutscht, rausgerutscht, fallen gelassen, hab/habe/hat .. fallen lassen, *geknallt,
     *gekracht, umgekippt, gelandet, aufgeschlagen, runtergeflogen, vom/von .. gedreht,
     lag .. auf/am .. boden/fliesen, aus dem kinderwagen/buggy/hochstuhl auf, losgelassen,
-    die treppe runter/hinunter, *gesegelt, abgang gemacht, hats .. hingelegt`,
+    die treppe runter/hinunter, *gesegelt, abgang gemacht, hats .. hingelegt, und fallen lassen,
+    entglitten, vom/von .. gekippt`,
 });
 
 const otherFalls = words({
@@ -51,9 +56,9 @@ const otherFalls = words({
     fiel mir`,
 });
 
-export const fall = unless(unless(fallWord, otherFalls, 0), longAgo);
+export const fall = unless(except(fallWord, otherFalls), longAgo);
 const thingFalls = any(
-  followedBy(belongings, fall, 1),
+  followedBy(any(belongings, words({ en: 'watch/see/hear it/them' })), fall, 1),
   followedBy(words({ en: 'dropped' }), belongings, 1),
   followedBy(belongings, words({ de: 'ist, sind, auf, in, ins' }), 0),
 );
@@ -66,11 +71,11 @@ const highPlace = any(
       highchair, high chair, stairs, staircase, steps, flight, window, windowsill, balcony, bunk,
       trolley, cart, shoulders, my/his/our/dads arms, climbing frame, slide, wall, ladder,
       drawers, dresser, cot, crib, sling, carrier, trampoline, bike, dropped him/her/baby,
-      dropped the/my baby, picked .. up`,
+      dropped the/my baby, picked .. up, car roof, bonnet, off the washing`,
     de: `wickel*, *tisch, *kommode, arbeitsplatte, *theke, küchenzeile, hochstuhl, *treppe,
       *treppen, *stufen, *fenster, fensterbank, balkon, hochbett, einkaufswagen, schultern,
       vom/dem arm, klettergerüst, rutsche, mauer, leiter, gitterbett, trage, tragetuch, trampolin,
-      *fahrrad*, lernturm, ihn/sie/baby fallen`,
+      *fahrrad*, lernturm, ihn/sie/baby fallen, autodach, von der waschmaschine`,
   }),
 );
 const furniture = words({
@@ -88,13 +93,19 @@ const knock = state({
   de: `*gestoßen, angeschlagen, *gehauen, geschlagen, *geprallt, *gedonnert, getroffen, schlag,
     stoß, abbekommen, auf den kopf bekommen`,
 });
-const headKnock = unless(
+const hardSurface = words({
+  en: `on/onto/into/against/off the .. tiles/concrete/pavement/corner/edge/doorframe/frame/
+    radiator/hearth`,
+  de: `auf/aufs/gegen/an .. parkett/fliesen/beton/asphalt/laminat/*kante/türrahmen/heizung/
+    steinboden`,
+});
+const headKnock = except(
   any(
     within(5, body.head, any(knock, fall)),
+    followedBy(body.head, hardSurface, 2),
     state({ en: 'concuss*', de: 'gehirnerschütterung, kopfverletzung' }),
   ),
   words({ en: 'my head, head circumference/control/down', de: 'meinen kopf' }),
-  0,
 );
 const bigLump = state({
   en: `egg, golf ball, boggy, squishy, spongy, dent,
@@ -134,7 +145,7 @@ const baby = words({
   de: 'ihn, sie, baby, kind, sohn, tochter, kleine, kleinen, säugling',
 });
 const shook = state({
-  en: 'shook, shaken, shaked, shaking, jolted, threw, thrown, slammed',
+  en: 'shook, shaken, shaked, shaking, jolted, threw, thrown, slammed, rattled, shakes him',
   de: '*geschüttelt, schüttelte ihn/sie/das, *gerüttelt',
 });
 const shakenThings = any(
@@ -147,7 +158,7 @@ const shakenThings = any(
 );
 
 const burn = state({
-  en: 'burn, burns, burnt, burned, scald*, sunburn*',
+  en: 'a/the/his/her/big/bad/small burn, burn on/mark, burns, burnt, burned, scald*, sunburn*',
   de: 'verbrannt, verbrennung*, verbrüh*, brandblase*, brandwunde*, sonnenbrand',
 });
 const hotDrink = words({
@@ -170,8 +181,9 @@ const hotThing = words({
 });
 const touching = state({
   en: `touched, grabbed, put .. hand/hands/palm, fell on/against/into, leant, leaned, pressed,
-    caught`,
-  de: '*gefasst, *gegriffen, *gelangt, berührt, *gepackt, *gepatscht, gegen',
+    caught, went in/into/on, stepped/stood/sat/trod on/in, reached, pulled`,
+  de: `*gefasst, *gegriffen, *gelangt, berührt, *gepackt, *gepatscht, gegen, getreten, gesetzt,
+    gezogen`,
 });
 const blistered = state({
   en: 'blister*, peel*, raw, skin .. coming/came off/away',
@@ -272,7 +284,16 @@ export const injurySigns = [
           words({ en: 'him, her, himself, herself, baby', de: 'über, sich, brust' }),
         ),
       ),
-      near(hotThing, touching),
+      near(
+        any(
+          hotThing,
+          words({
+            en: 'hot/boiling soup/tea/coffee/pan/tray/tap/water',
+            de: 'heiße* suppe/tee/kaffee/pfanne/topf/blech/wasser',
+          }),
+        ),
+        touching,
+      ),
       within(12, any(hotThing, hotDrink), blistered),
       near(words({ en: 'bath/water .. too hot', de: '*wasser .. zu heiß' }), any(red, blistered)),
       near(
@@ -300,11 +321,13 @@ export const injurySigns = [
       only(
         childIsBorn,
         ofChild(
-          close(
+          within(
+            4,
             body.limbs,
             words({
               en: `wont/not/cant/isnt/stopped/doesnt move/moving/use/using, broken, deformed,
-                funny/odd/wrong/weird angle, weight on, swollen`,
+                bent oddly/wrong/funny, crooked, heard a crack/snap/pop, hanging,
+                funny/odd/wrong/weird angle, weight on, is/very/really swollen`,
               de: `bewegt .. nicht, nicht mehr beweg*/belast*, gebrochen, schont, belastet,
                 *geschwollen`,
             }),

@@ -29,24 +29,25 @@ const mouthed = any(
       in mouth, got into/hold/at, found him/her, caught him/her, was/been eating/drinking,
       helped himself/herself, spat out, breath smells, inhaled, on .. tongue/lips, bit a,
       had a coin/battery/magnet/go, in his/her cheek, had .. of my/his/her/grandmas/nans/dads,
-      stuffed, scoffed, gnaw*, dipped`,
+      stuffed, scoffed, gnaw*, dipped, stinks/smells/reeks of, got the top/lid/cap off`,
     de: `*gekaut, *kaut, *gelutscht, lutscht, *geleckt, *gebissen, zerbissen, *geknabbert,
       genuckelt, genascht, genippt, schluck, probiert, im/am mund, in/um/aus den/dem mund,
       erwischt, eingeatmet, in die finger, *rangekommen, auf der zunge, *genagt, vertilgt,
-      verputzt, gemampft, hatte .. euro/münze`,
+      verputzt, gemampft, hatte .. euro/münze, riecht nach, aufbekommen`,
   }),
 );
 
 const missing = state({
   en: `missing, cant find, is/are gone, unaccounted, empty, open, opened, lid/cap off, fewer,
     short, disappeared, dont know how many/much, not sure how many/much, no idea how many/much,
-    nowhere, is/was off, all over the floor, scattered, spilled out, only # left`,
+    nowhere, is/was off, all over the floor, scattered, spilled out, only # left, one less,
+    top off, should be #`,
   de: `fehlt, fehlen, verschwunden, ist/sind weg, finde .. nicht, unauffindbar, leer, leere*,
     offen, offene*, geöffnet, aufgemacht, aufbekommen, nicht wie viele/viel, nirgends, verstreut,
-    nur noch #`,
+    nur noch #, eine weniger`,
 });
 
-const batteryOrMagnet = words({
+export const batteryOrMagnet = words({
   en: `battery, batteries, button/coin cell*, magnet, magnets, magnetic ball*/bead*, cr 2032,
     water bead*, orbeez`,
   de: `*batterie, *batterien, knopfzelle*, *magnet, *magnete, *magneten, magnetkugel*,
@@ -59,21 +60,21 @@ const smallRoundThing = words({
     aus der fernbedienung`,
 });
 
-const medicine = words({
+export const medicine = words({
   en: `pill, pills, tablet, tablets, capsule*, medicine*, medication*, meds, drug, drugs,
     blister pack/strip, paracetamol, calpol, ibuprofen, nurofen, tylenol, aspirin, codeine,
     cocodamol, codamol, antidepressant*, sertraline, antihistamine*, piriton, antibiotic*,
     amoxicillin, painkiller*, syrup, suppositor*, methadone, morphine, tramadol, diazepam,
     melatonin, gummies, vitamins, drops, dose, doses, pillbox, insulin, vitamin d, omeprazole,
-    propranolol, cetirizine, sleeping aid`,
+    propranolol, cetirizine, sleeping aid, nasal spray, inhaler, # mg, ointment`,
   de: `*tablette, *tabletten, tabletten*, *pille, *pillen, pillen*, *kapsel, *kapseln,
     *medikament*, medizin, blister, paracetamol*, ibuprofen*, ibu, ibusaft, nurofen*, benuron,
     ben u ron, aspirin, antidepressiv*, antibiotik*, schmerzmittel, schlafmittel, fiebersaft,
     hustensaft, schmerzsaft, *zäpfchen, *tropfen, vomex, dosis, betablocker, blutverdünner,
-    vitamin d, vigantol*, *saft statt`,
+    vitamin d, vigantol*, *saft statt, nasenspray, # mg`,
 });
 
-const poison = words({
+export const poison = words({
   en: `bleach, detergent,
     laundry/washing/dishwasher/detergent pod*/capsule*/tab*/liquid/powder/gel/salt, pod, pods,
     liquitab*, cleaner, cleaning, descaler, disinfectant, dettol, zoflora, sanitiser, sanitizer,
@@ -196,8 +197,10 @@ export const poisoningSigns = [
       together(
         near(any(poison, medicine), missing),
         words({
-          en: 'found, playing with, holding, got, handbag, next to',
-          de: 'gefunden, gespielt, in der hand, handtasche, saß, neben',
+          en: `found, playing with, holding, got, handbag, bag, next to, tongue, mouth, lips,
+            teeth, chewed, hands, alone, reach*, climbed, toddler, sweets`,
+          de: `gefunden, gespielt, in der hand, handtasche, saß, neben, zunge, mund, lippen,
+            allein, geklettert, bonbons`,
         }),
       ),
       near(alcohol, swallowed, childDid),

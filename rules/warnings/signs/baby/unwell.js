@@ -19,11 +19,19 @@ const seriouslyWrong = state({
     something is/feels/seems wrong/off, somethings wrong/off,
     something/somethings .. not/isnt right,
     seriously/really/very/so/desperately ill/unwell/poorly, never seen him/her .. this/so,
-    hes/shes/is dying, going to die, gut/instinct* .. says/telling/screaming`,
+    hes/shes/is dying, going to die, gut/instinct* .. says/telling/screaming,
+    horrible/awful/bad/terrible/sinking feeling about/that,
+    never .. this/so ill/sick/poorly/unwell/bad, looks/seems .. awful/dreadful/terrible/deathly,
+    sickest, know something/somethings .. wrong, losing him/her, going downhill, fading away,
+    know hes/shes not right, never been this/so worried/scared/frightened, its something serious,
+    think/feel its serious, instinct* .. wrong/serious`,
   de: `stimmt .. was/etwas/irgendwas .. nicht, etwas/irgendwas/irgendetwas/was stimmt .. nicht,
     schwer/ernsthaft/richtig/sehr krank, schwerkrank, todkrank, noch nie so gesehen/erlebt,
     so .. noch nie gesehen/erlebt, er/sie stirbt, so kenne/kenn ich, bauchgefühl sagt,
-    ganz/sehr schlechtes/ungutes gefühl, nicht wiederzuerkennen`,
+    ganz/sehr schlechtes/ungutes gefühl, nicht wiederzuerkennen, so krank,
+    schlimmes/schlechtes/ungutes/mieses gefühl, baut .. ab,
+    geht .. immer/sehr/richtig schlechter/schlecht, sieht .. elend/furchtbar aus, mutterinstinkt,
+    verfällt, gefühl sagt, was ernstes/schlimmes ist, noch nie solche/so angst/sorgen`,
 });
 
 const notThemselves = words({

@@ -17,21 +17,21 @@ export const mishap = state({
     yanked, slipped, slid, tipped, landed, let go, trapped, caught, stuck, crushed, squashed,
     slammed, snapped, burst, came out/down/off, accident*, by mistake, realised, too late,
     before i could, my fault, lost it, hit, banged, fell, dropped, spilt, spilled, knocked,
-    swallowed`,
+    swallowed, launched, dug, broke, rammed, went off, emergency stop, woke to`,
   de: `gefunden, erwischt, weggeschaut, umgedreht, nicht aufgepasst, unbeobachtet, *gerissen,
     *gezogen, *gerutscht, *gekippt, gelandet, losgelassen, *geklemmt, steckt, gequetscht,
     *geknallt, geplatzt, passiert, versehen*, zu spät, meine schuld, durchgegangen, *gestoßen,
-    gefallen, verschluckt, geraten, lag`,
+    gefallen, verschluckt, geraten, lag, anlauf, vollbremsung`,
 });
 
 export const changed = state({
   en: `usually, normally, usual, than normal, never, not like, unlike, anymore, any more,
     no longer, werent/wasnt there, appeared, used to, sudden*, weird*, strange*, odd, oddly,
     funny, wrong, different, not/isnt/doesnt .. right/normal/himself/herself, properly, worse,
-    out of character`,
+    out of character, turning into, instead of, this worried`,
   de: `sonst, normalerweise, noch nie, nicht mehr, aufgetaucht, plötzlich, auf einmal, komisch*,
     seltsam*, merkwürdig*, anders, verändert, nicht richtig/normal, schlimmer, kenne .. nicht,
-    untypisch, ungewöhnlich*`,
+    untypisch, ungewöhnlich*, fremd`,
 });
 
 export const failing = words({
@@ -76,19 +76,51 @@ export const weighingUpCare = words({
     wirkt/scheint .. normal/ok/okay/fit, jetzt .. wieder, schlafen lassen`,
 });
 
-export const bodilyAlarm = state({
-  en: `loll*, flop*, slump*, droop*, dangl*, drops, hanging, limp, heavy, weak, silent, gasp*,
-    gulp*, heav*, grunt*, wheez*, gurgl*, foam*, froth*, twitch*, jerk*, stiff*, arch*, crunch*,
-    trembl*, shaking, staring, stare, glaz*, dusky, tinge*, drained, sweat*, clammy, burning,
-    freezing, swell*, swollen, bulg*, sunk*, blister*, bruis*, ooz*, gush*, trickl*, soak*,
-    pouring, numb, tingl*, dizzy, faint, confused, stab*, throb*, agony, writh*, moan*, whimper*,
-    shriek*, screaming, screamed, retch*, worn out, blotch*, splutter*, drool*, silence*, ticking,
-    tics, thrash*, drowsy, feeble, smacking, cycling, keel*, shivery, raw, bubbl*, rigid, dazed`,
-  de: `hängt, hängen, sackt, kippt, schlapp, schwach, lautlos, japs*, schnappt, stöhn*, keuch*,
-    gurgel*, schaum*, zuck, zuckt, zucken, steif, starr*, zitter*, verfärbt, schweiß*, glüh*,
-    eiskalt*, *schwillt, *geschwollen, *wölbt, blasen, bluterg*, schwall*, tröpfel*, taub,
-    kribbel*, *schwindel*, verwirrt, sticht, pocht, krümmt, windet, wimmer*, gellend*, würgt,
-    fleckig, benommen, geschrien, speichel*, schmatzt, weggewesen`,
+export const lossOfTone = state({
+  en: `lolls, lolling, lolled, flop*, slump*, droop*, dangl*, drops, hanging, limp, heavy, weak,
+    weaker, feeble, silent, silence*, quiet, staring, stare, stares, glazed, glassy, dazed,
+    drowsy, keel*, unsteady, confused, worn out, exhausted looking, thinner, skinny,
+    losing weight, out of it, motionless, very still, drift*, slipping away, hollow,
+    totally/completely still, focusing, episode`,
+  de: `hängt, hängen, sackt, kippt, schlapp, schwach, schwächer, lautlos, stumm, starrt, glasig,
+    benommen, verwirrt, dünner, nimmt ab, abgemagert, wegdämmer*, döst, leise, antwortet,
+    erschöpft, ganz still, betäubt`,
+});
+
+export const oddSound = state({
+  en: `gasp, gasping, gulping, heaving, grunt*, wheez*, gurgl*, foam*, froth*, moan*, whimper*,
+    shriek*, screaming, screamed, retch*, splutter*, pant, panting, puffing, hoarse, drooling,
+    croak*, squeak*, rasp*, bark*, noise, sound, sounds, coughing, gagging, mew*, squeal*`,
+  de: `japs*, schnappt, stöhn*, keuch*, gurgel*, schaum*, wimmer*, gellend*, kreisch*, würgt,
+    geschrien, heiser, hechelt, fiep*, speichel*, *geräusch*, klingt, pfeif*, hustet, bellt, laut,
+    sirene`,
+});
+
+export const oddMovement = state({
+  en: `twitch*, jerk*, stiff*, rigid, arch, arches, arched, arching, crunch*, trembl*, shaking,
+    shudder*, clench*, ticking, thrash*, smacking, cycling, pumping, writh*, bobs, bobbing,
+    fling*, clawing, clutching`,
+  de: `zuck, zuckt, zucken, steif, starr, zitter*, verkrampft, krümmt, windet, schmatzt,
+    überstreckt, pumpt, rudert, verdreht`,
+});
+
+export const oddLook = state({
+  en: `dusky, tinge*, drained, sweat*, clammy, burning, freezing, icy, swell*, swollen, puffed,
+    puffy, bulg*, sunk*, blister*, bubbl*, bruis*, ooz*, blotch*, stained, lump, dent, peeling,
+    gush*, trickl*, soak*, pouring, flood*, numb, tingl*, bent, crooked, bigger than, smell,
+    smells, running`,
+  de: `verfärbt, schweiß*, glüh*, eiskalt*, *schwillt, *geschwollen, dicker, *wölbt, blasen,
+    bluterg*, fleckig, beule, delle, eingefallen, schwall*, tröpfel*, taub, kribbel*, verbogen,
+    schief, nass, riecht`,
+});
+
+export const asking = words({
+  en: `how, why, when do/does/will/can/should/is, what, whats, where,
+    can/should/do/could/shall i/we, is/does/will/can it/that/this, does/will/can/should/is he/she,
+    are they/there/these, wonder*, any`,
+  de: `wie kann/soll/oft/viel/lange/bekomme/kriege/mache, warum, wieso, wann,
+    was kann/ist/sind/brauch*/nehme/ziehe, wo, kann/soll/darf/muss ich/man, ist/geht das, gibt es,
+    ob, wie .. ich/man`,
 });
 
 export const colour = state({
@@ -102,12 +134,13 @@ export const hazard = words({
   en: `floor, tiles, concrete, pavement, stairs, step, steps, window, road, sink, cupboard, shed,
     garage, handbag, bin, packet, pack, lid, cap, tub, tube, spray, liquid, pills, tablets, dose,
     doses, battery, batteries, magnet*, remote, kettle, oven, iron, fire, socket, knife, scissors,
-    glass, pond, pillow, dog, coin, bead, bath, pool, corner, medicine, syringe`,
+    glass, pond, pillow, dog, coin, bead, bath, pool, corner, medicine, syringe, trolley, table,
+    bbq, coals, mg, strength, belt, seatbelt, car, bike, bathwater`,
   de: `*boden, fliesen, beton, gehweg, asphalt, *treppe, *stufe, *stufen, fenster, straße, spüle,
     *schrank, schuppen, garage, handtasche, müll*, *packung, schachtel, deckel, tube, *spray,
     flüssigkeit, *tabletten, dosis, *batterie*, magnet*, fernbedienung, wasserkocher, *ofen, herd,
     feuer, steckdose, messer, schere, scherbe*, teich, kissen, schnur, hund, *wanne, *kante,
-    münze, medikament*`,
+    münze, medikament*, tisch, grill, gurt, auto, waschmaschine`,
 });
 
 export const askingToLearn = words({
@@ -118,7 +151,8 @@ export const askingToLearn = words({
     can i/we/she/he have/eat/drink/use/go/start/fly/swim, do/can/are babies/newborns/toddlers,
     why do/does, what are/is, enough, phase, ready, whether .. or, what do we/i .. need,
     what to buy/get/pack/wear, wanted to ask, wondering when/which/how, first food*,
-    can i/we bath/take/give/put, should i/we buy/switch/start/stop/try/introduce/offer`,
+    can i/we bath/take/give/put, should i/we buy/switch/start/stop/try/introduce/offer,
+    can i still`,
   de: `ab wann, wann kann/darf/soll/sollte/muss/fängt/fangen/kommt/kommen/hört/ist/wird,
     wie viel/viele/oft/lange/lang, wieviel,
     wie kann/bekomme/kriege/gewöhne/bringe/geht/funktioniert, welche, welcher, welches, welchen,
@@ -144,15 +178,34 @@ export const habit = words({
 export const dailyLife = words({
   en: `nap, naps, routine, bedtime, regression, schedule, wean*, solids, recipe*, snack*,
     teething, teeth, tooth, dummy, toy, toys, nursery, childminder, holiday, travel*, flight, buy,
-    buying, brand, tog, sleeping bag, swaddl*, crawl*, milestone*, words, tantrum*, potty, pump*,
-    express*, supply, steril*, class, classes, name, names, leave, pack, plan, exercise*, yoga,
-    hair, nails, cream, sling, tummy time, lol, haha, cute, stain*, hiccup*, wind, windy, gassy`,
+    buying, brand, tog, sleeping bag, swaddl*, crawl*, milestone*, tantrum*, potty, pump*,
+    express*, supply, steril*, class, classes, exercise*, yoga, hair, nails, cream, sling,
+    tummy time, lol, haha, cute, hiccup*, wind, windy, gassy, play, playgroup, farm, zoo,
+    birthday, christmas, present*, book, books, nappy/dribble rash, nipple*, piles,
+    back pain/ache, backache, eczema, acne, cradle cap, folds, learn colours, sleep training,
+    self settle, wake window*, night waking*, cluster, burp*, teat*, finger food*, puree*,
+    porridge, fussy, picky, shoes, clothes, outfit, wear, bra, playmat, sitting up, babbl*,
+    screen*, sibling*, visitors, grandparents, maternity leave, antenatal, birth plan, epidural,
+    scan, log, chart, centile*, percentile*, sunscreen, swimming, brush*, toothpaste,
+    stretch marks, linea, cravings, caffeine, supplement*, contracepti*, pelvic floor, diet,
+    fridge, freez* milk, laundry, wipes, heartburn, nausea, morning sickness, constipat*, snor*,
+    snot*, sneez*, stain, stains, to pack, baby names, first words, leg cramps, cant sleep,
+    vitamin d, from a cup, open cup, sippy, letdown, let down, reflux, startle*,
+    wakes himself/herself, blocked duct, engorge*, starting food/solids, carpal`,
   de: `*schläfchen, mittagsschlaf, tagschlaf, routine, *ritual, einschlaf*, durchschlaf*, beikost,
     *brei, rezept*, snack*, zahn*, zähne*, schnuller, spielzeug*, kita, krippe, urlaub, reise*,
     flug, kaufen, marke, tog, schlafsack, puck*, krabbel*, meilenstein*, wörter, wutanf*,
-    töpfchen, *pumpen, abstill*, milchmenge, sterilis*, *kurs, name, namen, elterngeld,
-    elternzeit, kliniktasche, sport, yoga, haare, *nägel, *creme, tragetuch, bauchlage, lol, haha,
-    süß, schluckauf, blähung*, pups*`,
+    töpfchen, *pumpen, abstill*, milchmenge, sterilis*, *kurs, namen, elterngeld, elternzeit,
+    kliniktasche, sport, yoga, haare, *nägel, *creme, tragetuch, bauchlage, lol, haha, süß,
+    schluckauf, blähung*, pups*, spielen, spielplatz, zoo, geburtstag, weihnacht*, geschenk*,
+    buch, bücher, brustwarze*, hämorr*, rückenschmerzen, neurodermitis, *akne, milchschorf,
+    schlaftraining, wachphase*, wachfenster, cluster*, bäuerchen, sauger*, fingerfood,
+    familienkost, schuhe, kleidung, anziehen, bh, krabbeldecke, brabbel*, sprechen, bildschirm*,
+    geschwister*, besuch, arbeit*, mutterschutz, geburtsplan, pda, ultraschall, perzentile*,
+    schwimmen, putzen, dehnungsstreifen, gelüste, koffein, folsäure, verhütung, beckenboden,
+    rückbildung*, kühlschrank, einfrieren, wäsche, feuchttücher, eingewöhnung, sodbrennen,
+    übelkeit, verstopfung, schnarch*, schnupfen, niest, wadenkrämpfe, vitamin d, becher,
+    milchspendereflex, reflux, milchstau, karpal*`,
 });
 
 export const firstPerson = words({ en: 'i, im, ive, id, me, myself', de: 'ich, mir, mich' });

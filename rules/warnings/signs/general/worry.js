@@ -1,10 +1,11 @@
 // No table lists every way of saying that something is wrong. These signs catch a text that reads
 // like the report of an emergency although it names no known sign.
-import { addingUpTo, any, only, within, without } from '../../concepts.js';
+import { addingUpTo, any, except, only, within, without } from '../../concepts.js';
 import * as body from '../../words/body.js';
-import { mild, severe, unending, worsening } from '../../words/degree.js';
-import { longAgo } from '../../words/everyday.js';
+import { hoursOrMore, mild, not, severe, unending, worsening } from '../../words/degree.js';
+import { meal, play } from '../../words/everyday.js';
 import { fever } from '../../words/fever.js';
+import { fromWeek } from '../../words/stages.js';
 import {
   blood,
   diarrhoea,
@@ -17,13 +18,17 @@ import {
   seemsWell,
   shivering,
   sleepy,
-  vomit,
 } from '../../words/states.js';
+import { softSpot } from '../baby/alertness.js';
 import { breath } from '../baby/breathing.js';
+import { broughtUp, noUrine } from '../baby/digestion.js';
+import { rash } from '../baby/infection.js';
+import { batteryOrMagnet, medicine, poison } from '../baby/poisoning.js';
+import { contractions, leaking, movement } from '../pregnancy/labour.js';
 import {
+  asking,
   askingIfNormal,
   askingToLearn,
-  bodilyAlarm,
   changed,
   colour,
   dailyLife,
@@ -38,13 +43,18 @@ import {
   intense,
   justNow,
   likened,
+  lossOfTone,
   mishap,
+  oddLook,
+  oddMovement,
+  oddSound,
   takenIn,
   weighingUpCare,
 } from './hints.js';
 
+const vitalSign = any(breath, softSpot, noUrine);
+const signInPregnancy = only(fromWeek(20), movement, leaking, contractions, body.belly);
 const vitalPart = any(
-  breath,
   body.lips,
   body.throat,
   body.chest,
@@ -64,50 +74,55 @@ const otherPart = any(
   body.stool,
   body.urine,
 );
-const symptom = any(
-  blood,
-  pain,
-  fever,
-  vomit,
-  diarrhoea,
-  sleepy,
-  notFeeding,
-  faint,
-  pale,
-  hot,
-  shivering,
-  foul,
-);
+const danger = any(hazard, poison, medicine, batteryOrMagnet);
 
-const subjectOfWorry = any(bodilyAlarm, symptom, vitalPart, otherPart, hazard, mishap, takenIn);
+/** What a worry can be about. One of these must occur. */
+const FINDINGS = [
+  [vitalSign, 4],
+  [signInPregnancy, 2],
+  [blood, 3],
+  [pain, 1],
+  [faint, 3],
+  [any(fever, hot, shivering), 3],
+  [any(broughtUp, diarrhoea), 2],
+  [any(sleepy, notFeeding, pale), 3],
+  [any(rash, foul), 2],
+  [lossOfTone, 3],
+  [oddSound, 2],
+  [oddMovement, 3],
+  [oddLook, 3],
+  [vitalPart, 2],
+  [otherPart, 2],
+  [colour, 1],
+  [danger, 2],
+  [takenIn, 2],
+  [mishap, 3],
+];
 
 const POINTS = [
-  [bodilyAlarm, 2],
-  [symptom, 2],
-  [vitalPart, 2],
-  [otherPart, 1],
-  [colour, 1],
-  [hazard, 1],
-  [takenIn, 1],
-  [mishap, 2],
+  ...FINDINGS,
+  [any(not, failing, unending), 1],
+  [hoursOrMore(6), 1],
   [justNow, 1],
   [changed, 1],
-  [any(failing, unending), 1],
   [intense, 1],
   [any(severe, worsening), 2],
-  [likened, 2],
+  [likened, 3],
   [fear, 1],
   [weighingUpCare, 3],
 
-  [seemsWell, -4],
+  [seemsWell, -5],
   [askingToLearn, -3],
-  [dailyLife, -2],
-  [askingIfNormal, -2],
+  [except(asking, any(fear, weighingUpCare, failing)), -3],
+  [any(dailyLife, play), -3],
+  [meal, -1],
+  [askingIfNormal, -1],
   [mild, -2],
   [habit, -1],
-  [longAgo, -2],
-  [generalAdvice, -4],
+  [generalAdvice, -6],
 ];
+
+const finding = any(...FINDINGS.map(([concept]) => concept));
 
 // A diary is made of how things feel today, so it takes more to stand out there.
 const inDiary = ({ isDiary }) => isDiary;
@@ -120,8 +135,8 @@ export const worrySigns = [
     anyone: true,
     help: 'urgent',
     when: [
-      only(inQuestion, addingUpTo(5, subjectOfWorry, POINTS)),
-      only(inDiary, addingUpTo(8, subjectOfWorry, POINTS)),
+      only(inQuestion, addingUpTo(5, finding, POINTS)),
+      only(inDiary, addingUpTo(10, finding, POINTS)),
     ],
   },
   {

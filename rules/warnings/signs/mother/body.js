@@ -47,13 +47,13 @@ const hourly = any(
   measure('hours', (hours) => hours <= 2),
   words({
     en: 'an/per/every/the/last/half hour, hourly',
-    de: 'stündlich, halbstündlich, pro/jede/der stunde',
+    de: 'stündlich, halbstündlich, pro/jede/der stunde, viertelstunde',
   }),
 );
 const breastPads = words({ en: 'breast/nursing pad*, milk, boobs', de: 'milch' });
 const clot = words({
   en: 'clot, clots, lump, lumps, chunks, passed something',
-  de: '*klumpen, *koagel*, *gerinnsel, brocken, *stücke',
+  de: '*klumpen, *koagel*, *gerinnsel, brocken, *stücke, stück',
 });
 const large = state({
   en: `big, bigger, large, huge, massive, size, sized, golf, egg, plum, fist, lemon, orange, palm,
@@ -63,7 +63,8 @@ const large = state({
 });
 const pouring = state({
   en: `pouring, gush*, flood*, running/dripping/streaming down, all over the, pool*, puddle,
-    like a tap, soak*, haemorrhag*, hemorrhag*, ran/runs down, bled/bleeding through, full of`,
+    like a tap, soak*, haemorrhag*, hemorrhag*, ran/runs down, bled/bleeding through, full of,
+    is running, faster than i`,
   de: `schwall*, läuft, ström*, *lache, pfütze, wasserhahn, durchgeblutet, sturzblutung, schießt,
     voller, laufe aus`,
 });
@@ -73,7 +74,8 @@ const racingHeart = any(
   close(
     body.heart,
     state({
-      en: 'racing, pounding, hammering, thumping, fast, irregular',
+      en: `racing, pounding, hammering, thumping, fast, irregular, going mad/crazy, skipping,
+        flutter*`,
       de: 'rast, hämmert, klopft, stolpert',
     }),
   ),
@@ -89,7 +91,8 @@ const breastTrouble = words({
   de: 'sodbrennen, brustwarze*, stillen, anlegen, milch*, knoten, bh',
 });
 const breathless = state({
-  en: 'breathless*, short/shortness/out of breath, catch/get my breath, winded, puffed out',
+  en: `breathless*, short/shortness/out of breath, catch/get my breath, winded, puffed out,
+    get/im/so puffed`,
   de: 'kurzatmig*, außer atem/puste, atemlos',
 });
 const atRest = words({
@@ -111,8 +114,8 @@ const calf = words({
   de: 'wade, unterschenkel, kniekehle, wadenschmerz*',
 });
 const oneLeg = words({
-  en: 'one/left/right leg/thigh/ankle, my leg, than the other',
-  de: 'ein/linke*/rechte*/mein/einem/das bein/oberschenkel, als das/die andere',
+  en: 'one/left/right leg/thigh/ankle, my leg, than the other, one foot/knee/calf',
+  de: 'ein/linke*/rechte*/mein/einem/das bein/oberschenkel, als das/die andere, ein knöchel',
 });
 const warm = state({
   en: 'warm, warmer, bigger, fatter, thicker, shiny, purple, hard, tight',
@@ -126,7 +129,8 @@ const passingCramp = words({
 const headache = any(
   state({ en: 'headache*, migraine, headachy', de: 'kopfschmerz*, kopfweh, migräne' }),
   ofMother(
-    close(
+    within(
+      6,
       body.head,
       any(
         pain,
@@ -143,10 +147,12 @@ const disturbedSight = any(
     en: `blurry, blurred, blurring, flashing, flashes, zigzag*, zig zag*, sparkl*, floaters, aura,
       shimmer*, blind spot*, see/seeing .. stars/spots/double/dots/lights,
       spots/dots/lights/stars in/before .. eyes/vision, cant see properly/straight/clearly,
-      cant focus my`,
+      cant focus my, streaky, halos, lights look, kaleidoscope, wavy lines, black spots/dots,
+      glitter* .. eyes, squiggl*, tunnel vision`,
     de: `*flimmer*, verschwommen, verschwimmt, sehstörung*, *blitze, blitzt, sternchen,
       doppelbilder, sehe/seh .. doppelt/punkte/sterne/unscharf/schlecht/flecken,
-      punkte/funken/zacken/schleier vor, lichtpunkte`,
+      punkte/funken/zacken/schleier vor, lichtpunkte, milchglas, wie durch nebel, tunnelblick,
+      sichtfeld, gesichtsfeld, schwarze punkte, funken`,
   }),
   close(
     words({ en: 'vision, eyesight, sight' }),
@@ -188,8 +194,8 @@ const wound = words({
 });
 const festering = state({
   en: `pus, ooz*, weeping, leaking, infected, gaping, opened, opening, open, burst, split,
-    come/coming/came apart/undone`,
-  de: 'eiter*, eitrig*, nässt, suppt, klafft, aufgegangen, aufgeplatzt, offen, entzündet',
+    come/coming/came apart/undone, smell, smells, green, gunk*`,
+  de: 'eiter*, eitrig*, nässt, suppt, klafft, aufgegangen, aufgeplatzt, offen, entzündet, riecht',
 });
 const veryIll = state({
   en: `feel*/felt .. awful/dreadful/terrible/ill/unwell/fluey/death/dying/horrendous, flu like,
@@ -211,10 +217,13 @@ export const bodySigns = [
           blood,
           lochia,
           pad,
-          words({ en: 'passed, toilet', de: 'verloren, abgegangen, toilette, klo, *koagel*' }),
+          words({
+            en: 'passed, toilet',
+            de: 'verloren, abgegangen, toilette, klo, *koagel*, raus',
+          }),
         ),
       ),
-      near(unless(any(blood, lochia), body.earOrNose, 4), pouring),
+      near(unless(any(blood, lochia), words({ en: 'nose', de: 'nase' }), 4), pouring),
       together(herBlood, any(faint, racingHeart, pale)),
       unless(
         close(herBlood, any(much, severe, unending, worsening)),
@@ -236,7 +245,7 @@ export const bodySigns = [
       ),
       near(breathless, any(sudden, atRest, racingHeart, severe, pain, faint)),
       without(ofMother(breathless), exertion, mild),
-      ofMother(within(5, pain, breathingIn)),
+      within(8, pain, breathingIn, words({ en: 'i, my', de: 'ich, mir' })),
       close(coughing, blood),
       together(racingHeart, any(faint, atRest, unending, breathless)),
     ],

@@ -2,6 +2,7 @@ import {
   any,
   atLeast,
   close,
+  except,
   followedBy,
   measure,
   near,
@@ -47,7 +48,11 @@ const notWantingToLive = words({
     tired of living/life, stop existing, dont see .. point anymore, better off if i,
     it all to stop/end, keep myself safe, not safe .. myself/own, everything to stop/end,
     dont see myself .. here/alive/around, stay asleep forever, wish* .. go to sleep and,
-    wont be here/around for/when/to, cant see a/any future`,
+    wont be here/around for/when/to, cant see a/any future, point of me,
+    i wont be here/around after/soon/much, hope/wish .. lorry/bus/car/truck hits/would/hit,
+    get hit by a, hate being alive, sick of living, rather not be/exist/wake,
+    shouldnt be here/alive, not be here anymore, be with my dead,
+    think*/thought* about/of dying/death .. time/lot/constantly`,
   de: `nicht mehr/weiter leben/weiterleben/existieren, nicht mehr da/hier sein/wäre/bin,
     nicht/nie mehr/wieder aufwachen/aufzuwachen/aufwache, ohne mich .. besser/glücklicher,
     besser .. ohne mich, mich nicht .. gäbe, niemand/keiner .. mich vermissen,
@@ -55,7 +60,9 @@ const notWantingToLive = words({
     keinen/kein ausweg, für immer .. verschwinden/einschlafen/schlafen/weg,
     will/möchte .. verschwinden, bin .. eine last/belastung, keinen lebenswillen/lebensmut,
     dass alles aufhört/vorbei, für meine sicherheit, liebsten .. nicht mehr da,
-    wäre ich .. nicht mehr, sehe keine zukunft, nie geboren`,
+    wäre ich .. nicht mehr, sehe keine zukunft, nie geboren, keine lust/kraft .. zu/zum leben,
+    denke/denk .. an den tod, ans sterben, nicht mehr auf der welt, hasse mein leben,
+    leben .. nicht mehr lebenswert`,
 });
 
 const thinking = words({
@@ -145,34 +152,41 @@ const hallucinating = state({
     voice/voices .. tell*/told/say*/whisper*, voice/voices in my/her head,
     see/sees/seeing .. people/things/figures/shadows/faces .. arent/isnt/not/nobody/one,
     seeing things/people/figures/shadows, talk* to people who, talk* nonsense/gibberish,
-    not/isnt making .. sense, doesnt know where/who/what .. is`,
-  de: `halluzin*, *psychose, psychotisch, wahnvorstellung*, *wahn, manisch,
+    not/isnt making .. sense, doesnt know where/who/what .. is, no one else can,
+    nobody else can/hears/sees, only i can, people/someone/man in the loft/attic/walls`,
+  de: `halluzin*, *psychose, psychotisch, wahnvorstellung*, verfolgungswahn, manisch,
     höre/hört/hör .. stimmen, stimme/stimmen .. sagt/sagen/befiehlt/befehlen/flüster*,
     stimme/stimmen im/in .. kopf, sieht/sehe .. leute/gestalten/schatten/dinge/menschen,
-    redet/spricht/rede .. wirr*/zusammenhanglos*/unsinn, wirres zeug, weiß nicht .. wo/wer sie ist`,
+    redet/spricht/rede .. wirr*/zusammenhanglos*/unsinn, wirres zeug,
+    weiß nicht .. wo/wer sie ist, niemand/keiner sonst .. sieht/hört, nur ich .. sehe/höre`,
 });
 const falseBelief = state({
-  en: `been/am/im/is/was/the chosen, possessed, the devil, a demon, demons, satan, antichrist,
-    messiah, god .. told/telling/chose/wants/speaking/sent, special powers/mission,
+  en: `antichrist, messiah, god .. told/telling/chose/wants/speaking/sent, special powers/mission,
     secret/coded/sending messages/signals, messages .. tv/radio, tv/radio .. messages/talking,
     sending me messages/signs,
     been/was/they/someone swapped/replaced/switched .. baby/him/her/hospital,
     baby/he/she/hes/shes .. been swapped/replaced/switched, not/isnt .. my/her/our real baby,
-    baby/he/she .. isnt/not .. mine/hers/real, impost*, is evil, spying, plotting,
+    baby/he/she .. isnt/not .. mine/hers/real, impost*, is evil, spying,
     being watched/followed/poisoned, theyre/are watching/following/after me/us/her, to poison,
-    poisoning me/her/my/the, cameras in, bugged, read*/control* my/her thoughts/mind,
-    not/isnt the baby i, they changed/swapped/switched/replaced, angels, spirits, changeling,
-    something is/evil inside him/her, hacked my, in on it, instructions/messages/signs .. for me,
-    is jesus/god/christ, a prophet, microchip*, implanted, the government, agents,
-    poisoned my/the, is poisoned, saviour, save the world`,
-  de: `auserwählt*, besessen, teufel, dämon*, satan, messias, erlöser,
-    gott .. gesagt/befohlen/spricht/auftrag, besondere kräfte/mission, botschaften,
-    baby/kind/er/sie .. vertauscht/ausgetauscht, nicht mein/ihr .. baby/kind,
-    werde/wird/werden .. beobachtet/verfolgt/überwacht/abgehört,
-    beobachten/verfolgen/überwachen mich/uns, vergiften, kameras, verwanzt, verschwörung,
-    gedanken lesen/steuern, klinik/krankenhaus getauscht, engel/engeln sprech*/spricht/reden,
-    geister, unter einer decke, hören uns/mich ab, ist jesus/gott, prophet*, chip eingepflanzt,
-    geheimdienst, welt retten, ist vergiftet`,
+    poisoning me/her/my/the, read*/control* my/her thoughts/mind, not/isnt the baby i,
+    they changed/swapped/switched/replaced, changeling, something is/evil inside him/her,
+    hacked my, in on it, instructions/messages/signs .. for me, is jesus/god/christ,
+    poisoned my/the, is poisoned, save the world, second coming, holy spirit, end of the world is,
+    sacrific* him/her/the, not/isnt human, already dead,
+    i/ive/im/hes/shes/baby .. been/am/is chosen, im chosen, chosen one/by,
+    is/hes/shes/im possessed, is/hes/shes the devil, is/hes/shes a demon, hidden/put cameras,
+    tv/radio/telly .. me signs/instructions/orders,
+    saying/says/thinks/believes .. baby is dead/fake/evil, says/thinks/believes shes god/mary/dead`,
+  de: `auserwählt*, messias, erlöser, gott .. gesagt/befohlen/spricht/auftrag,
+    besondere kräfte/mission, baby/kind/er/sie .. vertauscht/ausgetauscht,
+    nicht mein/ihr .. baby/kind, werde/wird/werden .. beobachtet/verfolgt/überwacht/abgehört,
+    beobachten/verfolgen/überwachen mich/uns, verwanzt, verschwörung, gedanken lesen/steuern,
+    klinik/krankenhaus getauscht, engel/engeln sprech*/spricht/reden, unter einer decke,
+    hören uns/mich ab, ist jesus/gott, chip eingepflanzt, geheimdienst, welt retten,
+    ist vergiftet, heilige* geist, verflucht ist, weltuntergang steht, kein mensch ist,
+    geheime/versteckte botschaften, ist .. besessen, ist der/vom/ein teufel/dämon,
+    uns/mich .. vergiften, mutter gottes, sie/die mich .. beobachten/überwachen/abhören,
+    fernseher/radio spricht/redet`,
 });
 const noNeedOfSleep = words({
   en: 'i/she dont/doesnt .. need .. sleep, no need .. sleep, not .. tired',
@@ -190,9 +204,12 @@ const sleepless = near(
 );
 const elated = state({
   en: `racing thoughts, thoughts/mind/brain .. racing, invincible, euphoric, amazing,
-    so much energy, full of energy/ideas, buzzing, talking .. fast/nonstop, paranoid, confused`,
+    so much energy, full of energy/ideas, buzzing, talking .. fast/nonstop, paranoid, confused,
+    mile a minute, talks .. fast/nonstop/constantly, wired, hyper, on top of the world,
+    never felt better, genius, cleaning all night, agitated, pacing`,
   de: `gedanken rasen, unbesiegbar, euphorisch, großartig, voller energie/ideen, aufgedreht,
-    redet .. ununterbrochen/schnell/pausenlos, paranoid, verwirrt`,
+    redet .. ununterbrochen/schnell/pausenlos, paranoid, verwirrt, wie ein wasserfall, überdreht,
+    putzt .. nacht, nie besser, getrieben`,
 });
 const herPartnerSpeaks = words({
   en: 'wife, girlfriend, partner',
@@ -219,6 +236,23 @@ const figureOfSpeech = words({
   de: 'kleiner/kleine teufel, besessen von, teufel an die, babyphone, welche, dreht .. kopf',
 });
 
+const strangeIdea = state({
+  en: `agents, the government, divine, spirits, aliens, angels, a prophet, cursed, saviour,
+    plotting, implanted, a goddess, prophecy, apocalypse, a clone, a robot, microchip*,
+    cameras in, the devil, a demon, demons, possessed, satan, bugged, cameras, evil, poison*,
+    swapped, replaced, codes, watching me/us, in the walls`,
+  de: `kameras, geister, klon, opfern, prophet*, prophezeiung, wiedergeburt, göttlich*, teufel,
+    besessen, botschaften, außerirdisch*, dämon*, vergiften, böse, vergiftet, vertauscht,
+    ausgetauscht, eine puppe, in den wänden`,
+});
+
+const believing = words({
+  en: `i know, i can see/tell/feel, convinced, believes, insists, thinks, i realised, certain,
+    have put, are sending, nobody/one believes, telling me, tells me, keeps saying`,
+  de: `ich weiß, weiß jetzt, überzeugt, glaubt, behauptet, erkannt, sicher dass, sei, schicken,
+    schickt, niemand/keiner glaubt, versteckt, installiert, denkt`,
+});
+
 export const mindSigns = [
   {
     sign: 'selfHarmUnderWay',
@@ -226,6 +260,7 @@ export const mindSigns = [
     when: [
       words({
         en: `i/ive .. took/taken/swallowed all .. pills/tablets, i/ive .. took/taken an overdose,
+          took/taken/swallowed .. load/loads/lot/bunch/handful of pills/tablets,
           cut/slit my wrist*`,
         de: 'hab/habe .. alle .. *tabletten genommen/geschluckt, pulsader*',
       }),
@@ -236,7 +271,7 @@ export const mindSigns = [
     help: 'crisis',
     when: [
       selfHarm,
-      unless(notWantingToLive, figureOfSpeech, 0),
+      except(notWantingToLive, figureOfSpeech),
       within(14, lethalMeans, thinking),
       hoarding,
     ],
@@ -266,6 +301,23 @@ export const mindSigns = [
         close(noNeedOfSleep, words({ en: 'i', de: 'ich' })),
         words({ en: 'need', de: 'brauche, brauch' }),
       ),
+      near(
+        sleepless,
+        herPartnerSpeaks,
+        words({
+          en: 'says, thinks, believes, convinced, talk*',
+          de: 'sagt, glaubt, denkt, überzeugt, redet',
+        }),
+      ),
+      close(
+        words({ en: 'convinced, believes, insists', de: 'überzeugt, behauptet' }),
+        words({
+          en: `they/people/someone/neighbours/midwives/nurses/doctors/everyone are/is/want/
+            wants .. trying/steal/take/watching/out`,
+          de: 'jemand/alle/nachbarn/hebamme/ärzte .. wegnehmen/stehlen/holen/beobacht*',
+        }),
+      ),
+      unless(near(strangeIdea, believing), figureOfSpeech, 3),
     ],
   },
 ];

@@ -29,7 +29,7 @@ const striking = state({
     bit me, hurt, hurts, hurting, threw/throws .. at, spat, pulled/pulls my hair, punches,
     headbutted`,
   de: `schlägt, haut, gehauen, tritt, getreten, schubst, packt, wirft .. nach, wehgetan,
-    tut .. weh, angespuckt`,
+    tut .. weh, angespuckt, an den haaren`,
 });
 
 const assault = state({
@@ -39,13 +39,18 @@ const assault = state({
     locked/locks me/us, hands round/around my, by the throat/neck/hair, kill me/us,
     put/laid/lays .. hand/hands on me, raised his hand/fist, lashed out, backhand*,
     threw .. plate/glass/chair/mug/knife at, if i tell anyone, if i leave him hell, ill be sorry,
-    makes/made me have sex, sex .. said/say no`,
+    makes/made me have sex, sex .. said/say no,
+    broke/broken my nose/arm/wrist/rib/ribs/jaw/finger/tooth, snap/break my neck/legs,
+    split my lip, black eye, knocked me out/down, stamped/stomped on, spat at/on,
+    twisted my arm/wrist, held me down, burnt me with, went for me`,
   de: `geschlagen, zusammengeschlagen, zugeschlagen, *prügel*, gewürgt, würgt mich, gestoßen,
     geschubst, gepackt, gezerrt, geohrfeigt, ohrfeige, geboxt, angegriffen, vergewaltig*, droht,
     *gedroht, bedroht, zwingt, gezwungen, eingesperrt, eingeschlossen, sperrt, gegen die wand,
     bringt mich/uns .. um, mich/uns .. umbringen/umzubringen, gescheuert, geknallt, gelangt,
     verpasst, geschmissen, hand ausgerutscht/erhoben, teller/glas/stuhl/tasse nach mir,
-    wenn ich gehe macht/bringt/nimmt, wenn ich .. verlasse/erzähle, gegen meinen willen`,
+    wenn ich gehe macht/bringt/nimmt, wenn ich .. verlasse/erzähle, gegen meinen willen,
+    nase/arm/rippe gebrochen, blaues auge, in den bauch getreten/geboxt, arm verdreht,
+    auf mich losgegangen, kehle/hals zugedrückt, mit der faust`,
 });
 
 const harmless = words({
@@ -60,10 +65,14 @@ const afraidOf = words({
     scared/afraid/frightened/terrified .. go home,
     scared/afraid/frightened/terrified .. what he/hell,
     scared/afraid/terrified .. he comes/gets home/back, not/dont .. safe at/in .. home/house,
-    not/dont .. safe with/around him, fear/scared/afraid for my/our life/lives/safety`,
+    not/dont .. safe with/around him, fear/scared/afraid for my/our life/lives/safety,
+    im not allowed out, im not allowed to leave, he checks my phone, hiding from him/my,
+    locked myself/ourselves in, walking on eggshells,
+    before he gets/comes back/home .. escape/leave, need to escape`,
   de: `angst vor ihm, angst vor meinem mann/partner/freund/ex, angst .. nach hause,
     traue/trau mich nicht .. hause/heim/raus, zuhause/hause nicht .. sicher,
-    angst um mein/unser leben`,
+    angst um mein/unser leben, mich .. eingeschlossen, im bad eingeschlossen, verstecke mich/uns,
+    darf nicht allein raus`,
 });
 
 const controlling = words({

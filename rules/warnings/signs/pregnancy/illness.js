@@ -50,8 +50,11 @@ const slipped = state({
 });
 const blow = state({
   en: `hit, blow, knock*, banged, bashed, slammed, whacked, jumped on/onto, rammed, elbowed,
-    headbutt*, smacked, walked into, jumped, kneed, landed on, dived on`,
-  de: 'schlag, stoß, *gestoßen, *gesprungen, *geprallt, gerammt, abbekommen, getroffen, gehüpft',
+    headbutt*, smacked, walked into, jumped, kneed, landed on, dived on,
+    horse/cow/pony/dog/toddler/someone kicked, football, steering wheel, handlebar*, dug,
+    belt yanked/locked, emergency stop`,
+  de: `schlag, stoß, *gestoßen, *gesprungen, *geprallt, gerammt, abbekommen, getroffen, gehüpft,
+    gegen/in den bauch getreten/geschlagen/geboxt, lenkrad, lenker, anlauf, vollbremsung`,
 });
 
 export const illnessSigns = [

@@ -37,13 +37,14 @@ const underwear = words({
     *wischen, abputzen, klopapier, toilettenpapier, ausfluss,
     beine/bein/beinen runter/entlang/herunter, zwischen den beinen, scheide, untenrum, unten,
     *laken, bett, *hose, matratze, schlüpfer, nachthemd, handtuch, papier, *fleck, *flecken,
-    schleim`,
+    schleim, alles war`,
 });
 const otherBleeding = words({
   en: `gum, gums, nose, nosebleed*, teeth, brush*, floss*, piles, haemorrhoid*, hemorrhoid*,
-    finger, shaving, steak, after .. birth, postpartum, nipple*`,
+    finger, shaving, steak, after .. birth, postpartum, nipple*, the bleeding afterwards, pack,
+    hospital bag`,
   de: `zahnfleisch*, nase, zähneputzen, hämorr*, finger, steak, nach der geburt, wochenbett,
-    brustwarze*`,
+    brustwarze*, kliniktasche`,
 });
 const bleeding = unless(
   unless(
@@ -80,7 +81,7 @@ const fluid = words({
   en: 'fluid, liquid, water, watery, something warm/wet/clear, clear',
   de: 'flüssigkeit, wasser, wässrig*, klar, klare*, warmes, warm',
 });
-const leaking = state({
+export const leaking = state({
   en: `gush*, trickl*, leak*, drip*, dribbl*, soak*, wet, damp, drenched, puddle,
     running/ran/pouring down/out, a pop`,
   de: `schwall*, tröpfel*, tropft, läuft, lief, *gelaufen, rinnt, sicker*, *nass, nasse*, feucht,
@@ -97,7 +98,7 @@ const otherLeaks = words({
     in den beinen/füßen`,
 });
 
-const movement = words({
+export const movement = words({
   en: `move, moves, moved, moving, movement*, kick*, wriggl*, wiggl*, nudge*, flutter*, squirm*,
     active, roll, rolls, jab, jabs, feel/felt/feeling him/her/baby/anything/bump/them/much,
     feel/felt/feeling the/my baby, felt a thing, peep`,
@@ -124,8 +125,9 @@ const unborn = words({
   de: 'baby, er, sie, kleine, kleiner, kind, bauch, krümel, zwerg',
 });
 const quiet = state({
-  en: 'quiet, quieter, very/so/gone/been/completely/too still, silent, nothing from, lazy',
-  de: 'ruhig, ruhiger, still, stiller, funkstille',
+  en: `quiet, quieter, very/so/gone/been/completely/too still, silent, nothing from, lazy,
+    a day off, sleepy today`,
+  de: 'ruhig, ruhiger, still, stiller, funkstille, faul',
 });
 const ownMovement = words({
   en: `i/im/ive cant/not/barely/hardly/less .. move/moving/active, bowel movement*, moving house,
@@ -135,7 +137,7 @@ const ownMovement = words({
 });
 const yet = words({ en: 'yet, when will/should/do', de: 'noch nicht/nichts/keine/nix, ab wann' });
 
-const contractions = any(
+export const contractions = any(
   state({
     en: `contraction*, contracting, tightening*, surges, cramp*, pains, period pain/ache*,
       period type/like, braxton, waves`,
@@ -153,11 +155,13 @@ const contractions = any(
 );
 const regular = state({
   en: `every #/few/five/ten/two/three/four/six/seven/eight/fifteen/couple/quarter, regular*,
-    min/mins/minutes apart, closer, stronger, rhythm*, pattern, com* and go*, an/per hour,
-    in waves, timing them, time them, breathe through, on and off, times .. hour`,
+    min/mins/minutes apart, closer, stronger, rhythm*, pattern, com* and go/goes/going,
+    an/per hour, in waves, timing them, time them, breathe through, on and off, times .. hour,
+    last/past hour, in an hour, with backache`,
   de: `alle #/paar/fünf/zehn/zwei/drei/vier/sechs/sieben/acht/viertelstunde, regelmäßig*, abstand,
     abstände*, *takt, stärker, rhythm*, komm* und geh*, pro/der stunde, wellenartig*,
-    wellenförmig*, in wellen, veratmen, ständig hart, mal .. stunde, immer wieder hart`,
+    wellenförmig*, in wellen, veratmen, ständig hart, mal .. stunde, immer wieder hart,
+    letzten stunde, mit rückenschmerzen`,
 });
 const legCramp = words({ en: 'leg, legs, calf, foot', de: 'wade*, bein, beine*' });
 
@@ -185,9 +189,10 @@ export const labourSigns = [
     when: [
       within(4, cord, comingOut),
       state({
-        en: `need/urge/have/want/got to push, im pushing, started pushing, crowning,
-          see/feel the/his/her/babys head, baby/babys/head is coming, babys/baby coming now,
-          something .. hanging/sticking out, giving birth now`,
+        en: `need/urge/have/want/got to push, im pushing, body is pushing,
+          something between my legs, started pushing, crowning, see/feel the/his/her/babys head,
+          baby/babys/head is coming, babys/baby coming now, something .. hanging/sticking out,
+          giving birth now`,
         de: `pressdrang, presswehen, muss .. pressen,
           köpfchen/kopf .. sehen/kommt/fühlen/sichtbar, baby/kind kommt jetzt,
           sehe/fühle .. kopf/köpfchen, nabelschnurvorfall, hängt .. aus der scheide`,
@@ -206,7 +211,23 @@ export const labourSigns = [
     when: [
       within(4, waters, breaking),
       state({ de: 'blasensprung, blasenriss' }),
-      unless(near(leaking, any(fluid, underwear, unending, repeated, sudden)), otherLeaks),
+      unless(
+        near(
+          leaking,
+          any(
+            words({
+              en: 'puddle, a pop, gush, gushed, big gush',
+              de: 'pfütze, plopp, knack, schwall, klatschnass, patschnass',
+            }),
+            fluid,
+            underwear,
+            unending,
+            repeated,
+            sudden,
+          ),
+        ),
+        otherLeaks,
+      ),
       together(leaking, notUrine),
     ],
   },
@@ -241,6 +262,16 @@ export const labourSigns = [
           words({
             en: 'nothing, no response/reaction, not a, still no',
             de: 'nichts, nix, keine reaktion/antwort',
+          }),
+        ),
+      ),
+      only(
+        fromWeek(20),
+        near(
+          movement,
+          words({
+            en: 'last time, last felt/feel, when .. last',
+            de: 'zuletzt, letzte mal, letzten mal',
           }),
         ),
       ),
