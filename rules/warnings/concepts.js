@@ -61,7 +61,7 @@ export const within = (distance, first, ...others) =>
     others.reduce(
       (spans, other) =>
         spans.flatMap((span) => {
-          const neighbour = nearest(reading.positionsOf(other), span, distance);
+          const neighbour = nearest(reading.positionsOf(other), span, distance * reading.reach);
           return neighbour ? [join(span, neighbour)] : [];
         }),
       reading.spansOf(first),

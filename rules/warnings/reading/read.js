@@ -1,9 +1,13 @@
+import { everydayQuestion } from '../words/calm.js';
 import { findMeasures } from './measures.js';
 import { findMentions } from './mentions.js';
 import { isDenied } from './negation.js';
 import { findPersons, findSuppositions } from './scopes.js';
 import { findSituation } from './situation.js';
 import { isClauseEnd, tokenise } from './tokens.js';
+
+// Where nothing suggests an everyday question, the parts of a sign may stand further apart.
+const REACH_IN_A_REPORT = 2;
 
 const remembering = (compute) => {
   const results = new Map();
@@ -28,6 +32,7 @@ export const read = (text, given, lexicon) => {
 
   const reading = {
     tokens,
+    reach: 1,
     measures: findMeasures(tokens),
     mentionsOf: (list) => mentions.get(list) ?? [],
     spansOf: remembering((concept) => concept.find(reading)),
@@ -45,7 +50,13 @@ export const read = (text, given, lexicon) => {
   const persons = findPersons(reading, firstPerson);
   const isSupposed = findSuppositions(reading);
 
+  const reach = situation.isDiary || reading.has(everydayQuestion) ? 1 : REACH_IN_A_REPORT;
   const reportOf = (concept) => reading.spansOf(concept).find(({ end }) => !isSupposed[end]);
 
-  return Object.assign(reading, { situation, reportOf, personAt: (position) => persons[position] });
+  return Object.assign(reading, {
+    situation,
+    reach,
+    reportOf,
+    personAt: (position) => persons[position],
+  });
 };

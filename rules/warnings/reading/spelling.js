@@ -4,6 +4,8 @@ import { DIRECTION, ENDINGS, KEY_WORDS, NOT_TYPOS } from '../words/spelling.js';
 import { addTo } from './addTo.js';
 
 const SHORTEST_WORD = 4;
+const SHORTEST_PART = 5;
+const SHORTEST_SOUND = 6;
 const LONGEST_WORD = 24;
 const LENGTH_FOR_ONE_SLIP = 6;
 const LENGTH_FOR_TWO_SLIPS = 10;
@@ -20,6 +22,31 @@ const fumblesOf = (word) =>
 // "sheet" for "sheets" and "dickem" for "dicke".
 const otherFormsOf = (word, endings) =>
   endings.map((ending) => (word.endsWith(ending) ? word.slice(0, -ending.length) : word + ending));
+
+// "unaliving" for "unalive".
+const baseFormsOf = (word) => {
+  const base = word.replace(/(ing|ed)$/, '');
+  return base.length < SHORTEST_WORD ? [] : [base, `${base}e`];
+};
+
+// "Grillkohle" holds "Grill", and "runtergeschubst" holds "geschubst".
+const partsOf = (word) => {
+  const parts = [word.replace(DIRECTION, '')];
+  for (let cut = SHORTEST_WORD; cut <= word.length - SHORTEST_WORD; cut += 1) {
+    parts.push(word.slice(0, cut), word.slice(cut).replace(/^ge.*/, ''));
+  }
+  return parts.filter((part) => part.length >= SHORTEST_PART);
+};
+
+const RELATIVES = { en: baseFormsOf, de: partsOf };
+
+// "hemoraging" sounds like "haemorrhaging".
+const soundOf = (word) =>
+  word[0] +
+  word
+    .slice(1)
+    .replace(/[aeiouyh]/g, '')
+    .replace(/(.)\1/g, '$1');
 
 // A wrong letter often makes another real word ("cooking"), so only the key words allow one.
 const isSlipFor = (word, { target, isKeyWord }) => {
@@ -45,13 +72,20 @@ export const createSpeller = (patterns, language) => {
       addTo(targetsByInitial, target[0], { target, isKeyWord });
   }
 
+  const longKeyWordsBySound = new Map(
+    [...keyWords]
+      .map((keyWord) => [soundOf(keyWord), keyWord])
+      .filter(([sound]) => sound.length >= SHORTEST_SOUND),
+  );
+
   return (word) => {
     if (word.length < SHORTEST_WORD || word.length > LONGEST_WORD || NOT_TYPOS.has(word)) return [];
 
     const variants = [
       ...fumblesOf(word),
       ...otherFormsOf(word, ENDINGS[language]),
-      word.replace(DIRECTION, ''),
+      ...RELATIVES[language](word),
+      longKeyWordsBySound.get(soundOf(word)),
     ];
     const slips = (targetsByInitial.get(word[0]) ?? []).filter((entry) => isSlipFor(word, entry));
     return [

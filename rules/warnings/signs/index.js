@@ -9,7 +9,7 @@ import { infectionSigns } from './baby/infection.js';
 import { injurySigns } from './baby/injury.js';
 import { poisoningSigns } from './baby/poisoning.js';
 import { unwellSigns } from './baby/unwell.js';
-import { worrySigns } from './general/worry.js';
+import { worrySigns } from './worry.js';
 import { bodySigns } from './mother/body.js';
 import { mindSigns } from './mother/mind.js';
 import { violenceSigns } from './mother/violence.js';

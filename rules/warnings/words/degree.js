@@ -19,12 +19,13 @@ export const severe = state({
     really/very/so bad/badly/strong/painful, hurts/hurting so much, like crazy/mad/hell,
     doubled/doubling over, like a knife, stabbed,
     cant/cannot/barely/hardly stand/walk/move/talk/speak/bear/straighten,
-    crying/screaming with/in/from, driving me mad/crazy/insane/nuts, 8/9/10 out of 10, explod*`,
+    crying/screaming with/in/from, driving me mad/crazy/insane/nuts, 8/9/10 out of 10, explod*,
+    on all fours, cant get up, making me scream/cry/sick, never felt`,
   de: `stark*, stärkste*, heftig*, schlimm*, extrem*, furchtbar*, fürchterlich*, schrecklich*,
     unerträglich*, höllisch*, wahnsinnig*, brutal*, massiv*, rasend*, hämmer*, irre, mega,
     übelst*, krass*, wie verrückt, wie noch nie, nicht/kaum .. auszuhalten/aushalten,
     halte/halt .. nicht/kaum aus, kaum/nicht .. stehen/laufen/aufrecht, krümm*, wie ein messer,
-    messerstich*, zerreiß*, platzt`,
+    messerstich*, zerreiß*, platzt, vor schmerz*, kaum/nicht .. aufstehen`,
 });
 
 export const mild = state({
@@ -66,9 +67,10 @@ export const repeated = words({
 
 export const much = state({
   en: `lot, lots, loads, heavy, heavily, heavier, so much, full of, everywhere, covered, soak*,
-    pouring, gush*, flood*, pool, puddle, streaming`,
+    pouring, gush*, flood*, pool, puddle, streaming, a load, fresh, spoonful*, mouthful of,
+    quite a bit`,
   de: `viel, viele, stark*, voll, voller, überall, literweise, menge, schwall*, ström*, lache,
-    pfütze, durchtränkt, durchgeblutet`,
+    pfütze, durchtränkt, durchgeblutet, frisch*, ziemlich viel, nicht wenig, esslöffel`,
 });
 
 export const allDay = words({

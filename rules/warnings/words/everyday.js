@@ -14,9 +14,9 @@ export const belongings = words({
 
 export const colourfulFood = words({
   en: `blueberr*, blackberr*, berries, beetroot, beets, ice lolly, icing, crayon*, paint,
-    felt tip, pen, ink, dye, chalk, gentian`,
+    felt tip, pen, ink, dye, chalk, gentian, painting, decorat*, wallpaper`,
   de: `*beere, *beeren, blaubeer*, heidelbeer*, rote/roter bete/beete, rotkohl, *stift, *stiften,
-    fingerfarbe, kreide, abgefärbt`,
+    fingerfarbe, kreide, abgefärbt, streichen, tapete, wandfarbe, kinderzimmer`,
 });
 
 export const meal = words({

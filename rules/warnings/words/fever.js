@@ -13,8 +13,9 @@ import { FEVER_C } from '../temperature.js';
 
 const feverWord = state({
   en: `fever, fevers, feverish, febrile, pyrexi*, burning up, a/high/raised temp/temperature,
-    like a furnace/radiator/oven, like an oven`,
-  de: 'fieber, fiebert, fiebrig*, fiebere, glüht, glühe, hohe/erhöhte temperatur, hat temperatur',
+    like a furnace/radiator/oven, like an oven, so/really/very warm to, running hot`,
+  de: `fieber, fiebert, fiebrig*, fiebere, glüht, glühe, hohe/erhöhte temperatur, hat temperatur,
+    erhöhte temp, kleine/er/sie kocht, fiba, wie ein ofen/backofen, wie eine heizung`,
 });
 
 const feverAsATopic = words({
@@ -48,7 +49,7 @@ const having = words({
 const surroundings = words({
   en: `room, nursery, bedroom, house, flat, outside, weather, heatwave, forecast, holiday, summer,
     car, bath, bathwater, water, pool, tub, sauna, wash, washing, laundry, bottle, formula, milk,
-    kettle, warmer, oven, yoga, shade, abroad`,
+    kettle, warmer, oven, yoga, shade, abroad, heat, sun, spain, hotel, tent`,
   de: `*zimmer, zimmertemperatur, raum*, wohnung, draußen, wetter, hitze*, urlaub, sommer, auto,
     bad, baden, bade*, *wanne, *wasser, wassertemperatur, *becken, *schwimm*, therme, sauna,
     *waschen, wäsche, flasche, fläschchen, *milch, pre, schatten, dachgeschoss*, außentemperatur`,

@@ -46,9 +46,11 @@ export const newborn = words({
   en: `my/our newborn/newborns, new baby, newborn brother/sister/has/is, just gave/given birth,
     born today/yesterday, born this/last morning/night/week, a week/day/fortnight/month old,
     days old, baby brother/sister, the newborn, a newborn, new arrival,
-    just had a/the/my/our baby, born on monday/tuesday/wednesday/thursday/friday/saturday/sunday`,
+    just had a/the/my/our baby, born on monday/tuesday/wednesday/thursday/friday/saturday/sunday,
+    born last monday/tuesday/wednesday/thursday/friday/saturday/sunday`,
   de: `mein/unser/das neugeborenes/neugeborene/neugeborener, neugeborene schwester,
-    frisch entbunden, heute/gestern .. geboren/entbunden, geschwisterchen, neugeborenes`,
+    frisch entbunden, heute/gestern .. geboren/entbunden, geschwisterchen, neugeborenes,
+    letzte*/am/vorgestern/gestern .. zur welt, letzte*/am/vorgestern .. geboren/entbunden`,
 });
 
 export const pregnant = state({
@@ -61,8 +63,9 @@ const days = measure('days');
 const span = any(days, measure('hours'));
 const old = words({ en: 'old, olds, of age', de: 'alt, alte, alter, altes, alten, jung' });
 const birth = words({
-  en: 'born, gave birth, had the/my/our baby, delivered, postpartum, pp, after/since .. birth',
-  de: 'geboren, entbunden, entbindung, nach/seit .. geburt/kaiserschnitt, auf der welt',
+  en: `born, gave birth, had the/my/our baby, delivered, postpartum, pp, after/since .. birth,
+    arrived, came home`,
+  de: 'geboren, entbunden, entbindung, nach/seit .. geburt/kaiserschnitt, auf der welt, zur welt',
 });
 const bornAt = words({ en: 'at #', de: 'in der #' });
 

@@ -9,7 +9,8 @@ export const KEY_WORDS = {
     swollen swelling allergic anaphylaxis meningitis blanching scalded contractions movement
     movements headache blurry vision preeclampsia itching haemorrhage suicide suicidal myself
     hallucinating strangled collapsed fainted paracetamol ibuprofen tablets stopped nappy nappies
-    yellow dizzy stairs dropped tongue drowsy moving kicking`),
+    yellow dizzy stairs dropped tongue drowsy moving kicking haemorrhaging hemorrhage
+    miscarrying`),
   de: wordSet(`atmet atmen atmung atemnot atemaussetzer roechelt erstickt bewusstlos ohnmaechtig
     ansprechbar reagiert apathisch schlaff krampft krampfanfall fieberkrampf fieber temperatur
     erbricht erbrochen erbrechen blutet blutung blutungen verschluckt batterie knopfzelle tabletten
@@ -18,7 +19,7 @@ export const KEY_WORDS = {
     schuettelfrost wochenfluss umbringen selbstmord wickeltisch durchfall marmoriert windel lippen`),
 };
 
-/** "runtergeschubst" is read as "geschubst". */
+/** German prefixes that give a verb a direction and leave its meaning alone. */
 export const DIRECTION =
   /^(runter|herunter|hinunter|raus|heraus|rein|hinein|drauf|hin|weg|hoch)(?=ge)/;
 
@@ -32,7 +33,7 @@ export const NOT_TYPOS = wordSet(`angel angles bakterie barley batter beach beds
   eingefangen fasst fats fewer fieser fits fiver fliessen form fruchtbar fruchtbare gassing gazed
   geschmolzen geschwommen geschworen gestuetzt grasping greens hase hiess holy hopping image
   inching kaempfe kills kuchen kuechen lallen lappen lieblos lisp mark mist nett nippy overdo
-  overdone painting pant pile planting potting platt bought backed treat packing dating paying storing cured projection protective puddles putze quite reds
+  overdone painting pant pile planting potting breach trick spritze spritzen platt bought backed treat packing dating paying storing cured projection protective puddles putze quite reds
   scarred schall scherzen scolded selling shopped sizing slur smelling snuggling spelling stair
   stars stepped stomped symptom unconsciously verfrueht verirrt verschickt verschlucken
   verschreckt vices wandel wave weise wheeling whites winkel wood`);

@@ -27,3 +27,6 @@ export const fromWeek = (week) => (situation) =>
 
 export const beforeWeek = (week) => (situation) =>
   mayBePregnant(situation) && (situation.pregnancyWeek ?? 0) < week;
+
+export const inDiary = ({ isDiary }) => isDiary;
+export const inQuestion = ({ isDiary }) => !isDiary;

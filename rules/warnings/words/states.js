@@ -3,8 +3,7 @@ import { any, except, followedBy, state, within, words } from '../concepts.js';
 import { not } from './degree.js';
 
 const bloodWord = state({
-  en: `blood, bloody, bleed, bleeds, bleeding, bled, bloodstain*, haemorrhag*, hemorrhag*, clot,
-    clots`,
+  en: 'blood, bloody, bleed, bleeds, bleeding, bled, bloodstain*, clot, clots',
   de: `blut, blute, blutet, bluten, blutete, blutend*, *geblutet, blutig*, *blutung, *blutungen,
     blutfleck*, blutfäden, blutspur*, blutklump*, blutlache, blutverlust, blutstropfen,
     blutschlieren`,
@@ -35,9 +34,9 @@ export const swollen = state({
 });
 
 export const red = state({
-  en: 'red, redness, redder, inflamed, angry',
+  en: 'red, redness, redder, inflamed, angry, crimson, scarlet, reddish, ruby',
   de: `rot, rote, roter, roten, rotes, knallrot*, feuerrot*, hellrot*, dunkelrot*, gerötet,
-    rötung, entzündet`,
+    rötung, entzündet, rötlich*, blutrot*, tiefrot*`,
 });
 
 export const hot = state({
@@ -62,9 +61,10 @@ export const foul = state({
 
 export const vomit = state({
   en: `vomit*, puk*, throw*/threw .. up, been/being/was/is/getting sick, sicked, sicking, spew*,
-    barf*, the/his/her/of/green/in sick, bring*/brought .. up, comes/coming/came .. back up`,
+    barf*, the/his/her/of/green/in sick, bring*/brought .. up, comes/coming/came .. back up,
+    chuck* up, hurl*, yack*, honk*, boak*, coughed up, heaved up, sicky`,
   de: `erbr*, *kotz*, übergeben, übergibt, übergebe, gebrochen, bricht, breche, brechen,
-    brechdurchfall, speib*`,
+    brechdurchfall, speib*, reihert, gereiert, hochgewürgt, göbelt`,
 });
 
 export const diarrhoea = state({
@@ -79,14 +79,14 @@ export const faint = state({
     feel*/felt/going/nearly/might/to/and/really faint, pass/black out, room .. spinning/spins,
     head .. spinning, keel over, legs .. jelly/gave, seeing black`,
   de: `*schwindel*, schwindlig, schwummrig, schwarz vor, kreislauf*, kipp* .. um, umzukippen,
-    dreht sich alles, alles dreht sich, wackelig auf, wird .. schwarz`,
+    dreht sich alles, alles dreht sich, wackelig auf, wird .. schwarz, flau, zittrig`,
 });
 
 export const shivering = state({
   en: `shiver*, chills, rigors, the shakes, teeth .. chatter*, shaking uncontrollably,
     cant stop shaking, hot and cold`,
   de: `schüttelfrost, zähne klappern, zähneklappern, schlotter*, zitter* am ganzen, fröstel*,
-    heiß und kalt`,
+    heiß und kalt, klappern .. zähne`,
 });
 
 export const sleepy = state({

@@ -13,6 +13,7 @@ import {
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
+import { everydayQuestion } from '../../words/calm.js';
 import { not, sudden, unending } from '../../words/degree.js';
 import { belongings, longAgo } from '../../words/everyday.js';
 import { pale, seemsWell, sleepy, swollen, vomit } from '../../words/states.js';
@@ -28,7 +29,7 @@ const chokingAsATopic = words({
   en: `choking hazard*/risk*, gagging and/or/vs/from/versus choking, choking and/or/vs gagging,
     scared/afraid/worried/terrified/nervous/anxious/fear/risk/paranoid of/about .. choking,
     wrong way round/around/up, facing the wrong way, choked up, chokes .. letdown/let/flow,
-    sometimes chokes`,
+    sometimes chokes, inhaled his/her/the`,
   de: `erstickungsgefahr, erstickungsrisiko, angst .. erstick*/verschluckt,
     angst dass .. verschluckt, ersticken kann, verschluckt sich manchmal/oft/öfter/ab/immer/häufig`,
 });
@@ -49,9 +50,11 @@ const cannot = words({
 
 const mouthful = words({
   en: `piece, chunk, bit of, grape, nut, peanut, popcorn, sausage, sweet, apple, carrot, bread,
-    something, eating, in his/her mouth, lego, bead*`,
+    something, eating, in his/her mouth, lego, bead*, marshmallow, melon, meat, hot dog, raisin,
+    crust, toast, banana, cheese, cherry, tomato, blueberry, coin, marble, balloon, food, bone`,
   de: `*stück*, *traube, *nuss, nüsse*, popcorn, wurst, würstchen, bonbon, im/in mund,
-    in den mund, beim essen, lego*`,
+    in den mund, beim essen, lego*, brot*, brezel, apfel, karotte, möhre, melone, fleisch,
+    kirsche, tomate, münze, murmel, gräte, essen`,
 });
 const gagging = state({
   en: 'gagging, retching, coughing, silent, no sound/noise, drooling, clutching, clawing',
@@ -126,7 +129,7 @@ export const airwaySigns = [
       within(4, body.throat, stuck),
       followedBy(cannot, makingSound, 1),
       without(near(gagging, mouthful, any(everSince, unending, sudden, not)), seemsWell),
-      close(mouthful, stuck),
+      without(close(mouthful, stuck), everydayQuestion),
     ],
   },
   {
@@ -147,6 +150,13 @@ export const airwaySigns = [
           rolled onto the baby`,
         de: 'auf ihn/sie/ihm/ihr gerollt/gelegen/draufgelegen, stranguliert',
       }),
+      near(
+        words({
+          en: 'blind/curtain cord*, nappy sack',
+          de: '*rolloschnur, jalousie*, gardinenschnur',
+        }),
+        trapped,
+      ),
     ],
   },
   {

@@ -15,7 +15,8 @@ import {
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
-import { difficulty, not, sudden, today, unending, unusual } from '../../words/degree.js';
+import { everydayQuestion } from '../../words/calm.js';
+import { difficulty, not, sudden, unending, unusual } from '../../words/degree.js';
 import { belongings, longAgo, play } from '../../words/everyday.js';
 import { fever } from '../../words/fever.js';
 import { childIsBorn } from '../../words/stages.js';
@@ -25,11 +26,12 @@ const unconscious = state({
   en: `unconscious, unresponsive, non responsive, unrousable, lifeless,
     lost/losing/loses consciousness, passed/blacked/passing/knocked out,
     knocked himself/herself/myself out, out cold, fainted, fainting, collapsed, keeled over,
-    lethargic, lethargy, listless, not/barely/semi conscious, came round/to after`,
+    lethargic, lethargy, listless, not/barely/semi conscious, came round/to after, crumpled,
+    was out/gone for # seconds/secs, dropped like a, in a coma`,
   de: `bewusstlos*, ohnmächtig, ohnmacht, leblos*, reglos, regungslos, apathisch*, lethargisch*,
     teilnahmslos*, weggesackt, zusammengesackt, zusammengebrochen, zusammengeklappt, weggetreten,
     kollabiert, bewusstsein verloren, nicht/kaum .. ansprechbar, sackt .. weg/zusammen,
-    bin .. umgekippt`,
+    bin .. umgekippt, zusammengesunken, umgefallen und war`,
 });
 
 const floppy = state({
@@ -97,10 +99,12 @@ const absent = state({
   en: `vacant*, glazed, glassy, blank, blankly, dazed, out of it, spaced out,
     star*/look* .. through me/us, just lies/lying/laying/lays there, not there, in and out of,
     disorient*, delirious, wont look at me, cant .. through to him/her, snap him/her out,
-    nobody home, zoned out, didnt know i/me`,
+    nobody home, zoned out, didnt know i/me, drugged, sedated, not/wasnt/isnt blinking,
+    in a trance`,
   de: `abwesend, glasig*, leerer/leeren/starrer/starren blick, ins leere, durch mich/uns *durch,
     neben sich, liegt nur .. da/rum, nicht .. richtig/ganz da, verwirrt, desorientiert, kurz weg,
-    nicht zu ihm/ihr durch, schaut/guckt mich nicht mehr`,
+    nicht zu ihm/ihr durch, schaut/guckt mich nicht mehr, wie unter drogen, keine gegenwehr,
+    wie eingefroren, erstarrt, nicht geblinzelt, trance`,
 });
 
 const fit = state({
@@ -118,9 +122,10 @@ const otherFits = words({
 const jerking = state({
   en: `jerk*, twitch*, spasm*, shaking, shakes, shook, jolt*, judder*, trembl*, shudder*,
     flicker*, crunch*, jack knif*, jackknif*, head drops/nods, fold* forward, thrash*,
-    body was going, ticking, pedal*, bicycling, lip smack*`,
+    body was going, ticking, pedal*, bicycling, lip smack*, pulsing, pulling to one side,
+    electrocuted, vibrating`,
   de: `zuck, zuckt, zucken, zuckte, zuckten, gezuckt, *zuckung*, zitter*, gezittert, ruckartig*,
-    krampfen, klappt .. zusammen/vorne, klappmesser`,
+    krampfen, klappt .. zusammen/vorne, klappmesser, wie unter strom, vibriert`,
 });
 const stiff = state({
   en: 'stiff, stiffen*, rigid, like a board/plank, locked, clenched, tensed',
@@ -152,7 +157,7 @@ const goes = words({ en: 'went, gone, suddenly', de: 'wurde, geworden, plötzlic
 
 export const softSpot = words({
   en: `fontanel*, soft spot/bit/part/patch, softspot, top of .. head,
-    dip/dent/hollow in/on .. head, gap in .. skull`,
+    dip/dent/hollow in/on .. head, gap in .. skull, gap/hole/diamond .. skull/head`,
   de: `*fontanelle*, weiche/weichen stelle, oben am/auf .. kopf, delle/kuhle am/im/auf .. kopf,
     lücke am/im .. schädel/kopf`,
 });
@@ -171,7 +176,7 @@ const sunken = state({
 const light = words({ en: 'light, lights', de: 'licht, helligkeit' });
 const shunning = state({
   en: `hurts, cant stand/bear, hates, scream*, cries, away from, flinch*, sensitive, hiding,
-    bother*`,
+    bother*, yelp*`,
   de: 'weh, *trägt, schreit, weint, empfindlich, stört, weg',
 });
 
@@ -183,9 +188,9 @@ const cry = words({
 const oddPitch = state({
   en: `high pitch*, highpitched, shrill, piercing, weak*, feeble, faint, thin, like a cat/kitten,
     cat like, barely, never heard, not his/her normal/usual, unlike, nothing like,
-    really/very/so high, mew*, siren`,
+    really/very/so high, mew*, siren, hardly any sound, no sound comes, silent`,
   de: `schrill*, ganz/so/sehr/extrem/ungewöhnlich hoch, hohe*, spitz*, gellend*, schwach*,
-    kraftlos*, nur noch, wie eine katze, noch nie, sirene`,
+    kraftlos*, nur noch, wie eine katze, noch nie, sirene, kaum ein ton, tonlos*`,
 });
 const inconsolable = state({
   en: `inconsolabl*, cant/wont be consoled/comforted, nothing .. calms/settles/soothes/consoles,
@@ -282,6 +287,13 @@ export const alertnessSigns = [
         fever,
         any(near(light, shunning), near(body.neck, shunning), words({ de: 'lichtempfindlich' })),
       ),
+      without(
+        together(
+          near(light, shunning),
+          state({ en: 'stiff, rigid, yelp*, lift his/her legs/head, neck', de: 'steif, nacken' }),
+        ),
+        everydayQuestion,
+      ),
     ],
   },
   {
@@ -297,7 +309,11 @@ export const alertnessSigns = [
             near(
               any(cry, inconsolable),
               forHours,
-              any(unending, inconsolable, words({ en: 'straight, solid', de: 'am stück' })),
+              any(
+                unending,
+                inconsolable,
+                words({ en: 'straight, solid', de: 'am stück, durch, ohne pause' }),
+              ),
             ),
           ),
           habit,
@@ -327,7 +343,7 @@ export const alertnessSigns = [
             en: 'cant/wont stand/walk/sit, stagger*',
             de: 'nicht mehr stehen/laufen/sitzen, torkelt, taumelt',
           }),
-          any(sudden, today, words({ en: 'one side', de: 'einer seite' })),
+          any(sudden, fever, words({ en: 'one side', de: 'einer seite' })),
         ),
       ),
     ],

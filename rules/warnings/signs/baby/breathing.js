@@ -14,13 +14,14 @@ import {
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
-import { difficulty, not, unusual } from '../../words/degree.js';
+import { difficulty, not, severe, unending, unusual, worsening } from '../../words/degree.js';
 import { longAgo, play } from '../../words/everyday.js';
 import { seemsWell } from '../../words/states.js';
 
 const breathWord = words({
   en: `breath, breaths, breathe, breathes, breathing, breathed, resps, respiration*,
-    respiratory rate, inhales, inhaling, exhal*, get/getting .. air, for air, gulp/gulps of air`,
+    respiratory rate, inhales, inhaling, exhal*, get/getting .. air, for air, gulp/gulps of air,
+    suck*/draw*/tak* .. air`,
   de: `atmet, atmen, atme, atmete, atem, atmung, atemzug, atemzüge*, atemfrequenz, atemgeräusch*,
     einatm*, ausatm*, geatmet, schnauft, schnaufen, luftholen, luft holen/holt,
     keine/kaum/schlecht/schwer/nach/richtig/wenig/genug/um luft, schnaufer`,
@@ -63,7 +64,7 @@ const laboured = state({
     laboured, labouring, labored, shallow, effort, working, heaving, ragged, erratic, slow,
     slowly, tugging, straining`,
   de: `schnell*, hektisch*, flach, flache, angestrengt*, anstrengend, strengt, stoßweise,
-    langsam*, rasend, hastig, gepresst, pumpt`,
+    langsam*, rasend, hastig, gepresst, pumpt, arbeitet`,
 });
 
 const pausing = state({
@@ -162,6 +163,16 @@ export const breathingSigns = [
       ),
       near(manyBreaths, perMinute, breath),
       near(oxygen, lowSaturation),
+      without(
+        near(
+          state({
+            en: 'croup, bronchiolitis, rsv, asthma, inhaler',
+            de: 'pseudokrupp*, krupp*, bronchiolitis, rsv, asthma*',
+          }),
+          any(severe, worsening, unending, difficulty),
+        ),
+        seemsWell,
+      ),
     ],
   },
 ];

@@ -20,29 +20,30 @@ const blueOrGrey = state({
   en: `blue, bluish, blueish, bluey, purple, purplish, purply, grey, gray, greyish, grayish,
     dusky, lilac, slate, blu, dark tinge/ring/shadow,
     funny/weird/strange/odd/wrong/horrible/awful/bad/dark colour/color,
-    colour/color of putty/ash/wax/cement, violet, navy, inky, mauve`,
+    colour/color of putty/ash/wax/cement, violet, navy, inky, mauve, plum, blue tinged`,
   de: `blau, blaue, blauen, blaues, blauer, bläulich*, lila, violett*, grau, graue, grauen,
     gräulich*, blaugrau*, graublau*, dunkelblau*, blassgrau*, ganz dunkel, dunkel verfärbt,
-    komische/seltsame/ungesunde *farbe`,
+    komische/seltsame/ungesunde *farbe, blaurot*, blaulila*, lilafarben, blauviolett*`,
 });
 
 const alarmingColour = state({
   en: `cyano*, ashen, white as a, deathly/ghostly/deadly pale/white, colour/color .. drained,
     drained of, like a ghost/corpse, colour/color .. gone/went out/from, lost .. colour/color,
-    white like, sheet/paper/chalk white, no colour/color in his/her face/lips/cheeks`,
+    white like, sheet/paper/chalk white, no colour/color in his/her face/lips/cheeks,
+    like .. wax/waxwork/death, looks/looked dead`,
   de: `zyano*, aschfahl, aschgrau, kreidebleich, kreideweiß, leichenblass, totenblass, käseweiß,
     kalkweiß, wachsbleich, weiß wie .. wand/laken/kalk, blau angelaufen, läuft/lief .. blau an,
-    farbe .. gesicht gewichen, keine farbe .. gesicht`,
+    farbe .. gesicht gewichen, keine farbe .. gesicht, wie .. leiche/wachs*/toter/tot/gespenst`,
 });
 
 const mottled = state({
   en: 'mottl*, marbl*, lacy, lace pattern, corned beef, web/net/lace like/pattern, patchy and',
-  de: 'marmor*, netzartig*, ganz fleckig',
+  de: 'marmor*, netzartig*, ganz fleckig, gescheckt, scheckig',
 });
 
 const turning = words({
   en: `went, gone, going, goes, turn*, look, looks, looking, looked, hes, shes,
-    he/she/baby is/was, tinge*`,
+    he/she/baby is/was, tinge*, coloured`,
   de: 'wird, wurde, geworden, verfärbt, sieht, wirkt, er/sie/baby ist/war, ist/war er/sie',
 });
 
@@ -63,15 +64,18 @@ const colouredThings = any(
       under .. eyes, nipple*, scar, learn* .. colour*, favourite colour`,
     de: `augenfarbe, blaue/blauen/graue augen, augen .. blau, haare, ader, adern, *linie,
       *streifen, licht, sofa, decke, milch, fussel*, mongolenfleck, nabel*,
-      blauer/blauen/blaue fleck*, brustwarze*, narbe, farben lern*, lieblingsfarbe`,
+      blauer/blauen/blaue fleck*, brustwarze*, narbe, farben lern*, lieblingsfarbe,
+      augen .. dunkelblau/blaugrau/grau/graublau`,
   }),
 );
 
 const yellow = state({
   en: `yellow, yellowish, yellowy, yellower, yellowing, yellowness, orange, golden, tanned, lemon,
-    mustard, banana coloured`,
+    mustard, banana coloured, custard, butter, buttery, turmeric, amber, sallow, a tan, sun tan,
+    suntan, carrot coloured, highlighter, newborn tan, lemon coloured`,
   de: `gelb, gelbe, gelben, gelber, gelbes, gelblich*, quittegelb, quittengelb, knallgelb, orange,
-    gelbfärbung, gelbstich, dunkelgelb*, goldgelb*, zitronengelb*`,
+    gelbfärbung, gelbstich, dunkelgelb*, goldgelb*, zitronengelb*, senffarben, gebräunt, zitrone,
+    quitte`,
 });
 const yellowThings = any(
   belongings,

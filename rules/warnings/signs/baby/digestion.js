@@ -15,6 +15,7 @@ import {
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
+import { everydayQuestion } from '../../words/calm.js';
 import { hoursOrMore, not, repeated, today, unending } from '../../words/degree.js';
 import { belongings, colourfulFood, meal } from '../../words/everyday.js';
 import { fever } from '../../words/fever.js';
@@ -35,7 +36,8 @@ export const broughtUp = any(
   vomit,
   words({
     en: 'sick, spit*, spat, posset*, came up, muslin, burped, out of his/her mouth',
-    de: '*spuckt, spucken, spucke, spucktuch, kam .. hoch/raus, *spuckte*, bäuerchen, aus dem mund',
+    de: `*spuckt, spucken, spucke, spucktuch, kam .. hoch/raus, *spuckte*, bäuerchen,
+      aus dem mund, aus mund`,
   }),
 );
 const green = state({
@@ -46,8 +48,10 @@ const green = state({
     wie spinat*/gras/pesto/erbsen*/waldmeister*`,
 });
 const oldBlood = state({
-  en: 'coffee ground*/granules, ground coffee, like coffee, black, dark brown',
-  de: 'kaffeesatz*, schwarz, schwarze*, dunkelbraun*, schwarzbraun*',
+  en: `coffee ground*/granules, ground coffee, like coffee, black, dark brown, rust*,
+    brown flecks/specks/bits/streaks`,
+  de: `kaffeesatz*, schwarz, schwarze*, dunkelbraun*, schwarzbraun*, rostbraun*,
+    braune krümel/flocken/fäden`,
 });
 const ateSomethingGreen = close(
   meal,
@@ -116,7 +120,7 @@ const wet = any(
   body.urine,
   words({
     en: 'wet, wets, wetting, needed .. change/changing, had to change',
-    de: 'nass, nasse, nassen, nasses, feuchte, pipiwindel*',
+    de: 'nass, nasse, nassen, nasses, feuchte, pipiwindel*, in die windel gemacht, wickeln müssen',
   }),
 );
 export const noUrine = any(
@@ -135,8 +139,8 @@ export const noUrine = any(
   near(
     body.nappy,
     words({
-      en: `still/bone/completely dry/light/clean/empty, line .. yellow, line .. hasnt/not changed,
-        not a drop`,
+      en: `still/bone/completely dry/light/clean/empty/crisp/fresh/unused, line .. yellow,
+        line .. hasnt/not changed, not a drop`,
       de: 'noch/komplett/ganz trocken/leer, staubtrocken, knochentrocken',
     }),
   ),
@@ -152,10 +156,13 @@ const pottyTraining = words({
   de: 'töpfchen, toilette, klo, trocken werden',
 });
 const dry = state({
-  en: 'dry, parched, cracked, sticky, tacky',
-  de: 'trocken*, rissig*, aufgesprungen*, klebrig*',
+  en: 'dry, parched, cracked, sticky, tacky, sandpaper',
+  de: 'trocken*, rissig*, aufgesprungen*, klebrig*, pappig, ausgetrocknet*, staubtrocken*',
 });
-const noTears = words({ en: 'no/without .. tears', de: 'keine/ohne/kaum tränen' });
+const noTears = words({
+  en: 'no/without .. tears, dry eyes, tearless',
+  de: 'keine/ohne/kaum tränen, trockenen augen, tränenlos*',
+});
 const ill = any(vomit, diarrhoea, fever, notFeeding, sleepy, noUrine);
 
 const feedsOtherwise = words({
@@ -181,6 +188,24 @@ const notEating = followedBy(
 const drawingLegsUp = words({
   en: 'pull*/draw* .. knees/legs .. up, pull*/draw* up .. knees/legs',
   de: 'zieht .. beine/beinchen/knie .. an, angezogenen beinen',
+});
+
+const comparedWith = words({
+  en: 'look*/is like, colour/color of, coloured, colored, colour/color like',
+  de: 'aus/aussieht wie, farbe von/wie, *farben, *farbig',
+});
+
+const usualLook = words({
+  en: `mustard*, korma, curry, peanut butter, seed*, scrambled, yellow*, brown*, green*, orange,
+    pellet*, rabbit, pesto, spinach, seaweed, marmite, meconium, paste, playdough, hummus, what,
+    should, supposed`,
+  de: `senf*, curry, rührei, körn*, gelb*, braun*, grün*, orange*, ocker*, *köttel, spinat,
+    mekonium, kindspech, knete, sollte`,
+});
+
+const usualSpit = words({
+  en: 'milk*, cheese, curd*, yoghurt, white, clear, water*, dribble',
+  de: '*milch*, *käse, quark, joghurt, geronnen*, weiß*, klar*, wasser',
 });
 
 export const digestionSigns = [
@@ -260,6 +285,7 @@ export const digestionSigns = [
         ),
         seemsWell,
       ),
+      without(close(broughtUp, comparedWith), usualSpit, meal, seemsWell),
     ],
   },
   {
@@ -279,6 +305,8 @@ export const digestionSigns = [
       near(body.stool, unless(chalky, otherWhiteThings, 1)),
       close(body.nappy, unless(chalky, otherWhiteThings, 1)),
       only(underThreeMonths, ofChild(within(4, body.urine, dark))),
+      // Any likeness but the usual ones may describe a pale, black or bloody stool.
+      without(close(body.stool, comparedWith), usualLook, darkeningFood, seemsWell),
     ],
   },
   {
@@ -376,6 +404,17 @@ export const digestionSigns = [
           de: 'zuletzt/letzte .. getrunken/*mahlzeit/gestillt',
         }),
         measure('hours', (hours) => hours >= 8),
+      ),
+      without(
+        near(
+          words({ en: 'only/maybe/barely/just/about .. ml/oz', de: 'nur/gerade/höchstens .. ml' }),
+          words({
+            en: 'all day, in total today, since last night, since yesterday',
+            de: 'ganzen tag, heute insgesamt, seit gestern',
+          }),
+          measure('number', (amount) => amount <= 150),
+        ),
+        everydayQuestion,
       ),
     ],
   },

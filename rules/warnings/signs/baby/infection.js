@@ -131,7 +131,16 @@ export const infectionSigns = [
       only(
         underThreeMonths,
         without(unless(ofChild(feverNamed), longAgo), normalTemperature),
-        without(unless(ofChild(close(hot, feels)), askingAboutClothes, 3), normalTemperature),
+        without(
+          unless(
+            ofChild(
+              close(any(hot, state({ en: 'so/really/very warm', de: 'ganz/sehr/so warm' })), feels),
+            ),
+            askingAboutClothes,
+            3,
+          ),
+          normalTemperature,
+        ),
       ),
     ],
   },
@@ -211,6 +220,20 @@ export const infectionSigns = [
         4,
       ),
       together(near(rash, worsening), fever),
+      without(
+        near(
+          words({
+            en: 'press*, glass test, tumbler, under a glass',
+            de: 'draufdrück*, glastest, mit .. glas, drücke',
+          }),
+          rash,
+        ),
+        state({
+          en: 'fade, fades, faded, disappear*, vanish*, blanch*, goes/go/went white/away/pale',
+          de: 'verblass*, verschwind*, wegdrück*, geht/gehen weg',
+        }),
+        seemsWell,
+      ),
     ],
   },
   {

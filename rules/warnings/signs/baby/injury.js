@@ -31,7 +31,7 @@ const fallWord = state({
     took a tumble/dive/header, nosedive*, somersault* off/out,
     launched/threw/flung/climbed .. out, went out of, tipped/flipped with,
     crying/lying/screaming on the floor next/beside/by, woke to .. on the floor,
-    woke up .. on the floor`,
+    woke up .. on the floor, came over on, thrown out/off/from, overturned`,
   de: `gefallen, runtergefallen, heruntergefallen, rausgefallen, herausgefallen, hingefallen,
     umgefallen, hinuntergefallen, fiel, *gestürzt, stürzte, sturz, *sturz, *geplumpst, *gepurzelt,
     *gekullert, runtergerollt, vom/von .. gerollt/gerutscht, aus .. gerutscht/geglitten,
@@ -39,7 +39,8 @@ const fallWord = state({
     *gekracht, umgekippt, gelandet, aufgeschlagen, runtergeflogen, vom/von .. gedreht,
     lag .. auf/am .. boden/fliesen, aus dem kinderwagen/buggy/hochstuhl auf, losgelassen,
     die treppe runter/hinunter, *gesegelt, abgang gemacht, hats .. hingelegt, und fallen lassen,
-    entglitten, vom/von .. gekippt`,
+    entglitten, vom/von .. gekippt, umgeschlagen, überschlagen, auf ihn/sie drauf, rausgeflogen,
+    *geschleudert, begraben`,
 });
 
 const otherFalls = words({
@@ -137,7 +138,7 @@ export const crash = state({
     drove/went/ran into .. us/me/back/car, hit by a, run over, knocked down/over by, airbag* went,
     prang, shunt*`,
   de: `autounfall, auffahrunfall, verkehrsunfall, fahrradunfall, unfall, angefahren, überfahren,
-    aufgefahren, draufgefahren, reingefahren`,
+    aufgefahren, draufgefahren, reingefahren, umgefahren, umgerannt, zusammenstoß, gecrasht`,
 });
 
 const baby = words({
@@ -145,8 +146,9 @@ const baby = words({
   de: 'ihn, sie, baby, kind, sohn, tochter, kleine, kleinen, säugling',
 });
 const shook = state({
-  en: 'shook, shaken, shaked, shaking, jolted, threw, thrown, slammed, rattled, shakes him',
-  de: '*geschüttelt, schüttelte ihn/sie/das, *gerüttelt',
+  en: `shook, shaken, shaked, shaking, jolted, threw, thrown, slammed, rattled, shakes him,
+    tossed, flung, hurled`,
+  de: '*geschüttelt, schüttelte ihn/sie/das, *gerüttelt, gebeutelt, durchgebeutelt, *geschleudert',
 });
 const shakenThings = any(
   belongings,
@@ -169,15 +171,18 @@ const hotDrink = words({
     heiße*`,
 });
 const spilling = state({
-  en: 'spil*, pulled, tipped, knocked, splash*, poured, went/all over, grabbed',
+  en: `spil*, pulled, tipped, knocked, splash*, poured, went/all over, grabbed, spat, leaked,
+    burst, came down, fell on`,
   de: `*schüttet, *gekippt, *gezogen, *gerissen, *gespritzt, *gelaufen, abbekommen, *gegossen,
-    umgestoßen, *geschwappt`,
+    umgestoßen, *geschwappt, ausgelaufen, geplatzt`,
 });
 const hotThing = words({
   en: `oven, hob, stove, cooker, the/hot iron, straightener*, curling, radiator, fire, fireplace,
-    burner, bbq, barbecue, grill, candle, heater, exhaust, hot water bottle`,
+    burner, bbq, barbecue, grill, candle, heater, exhaust, hot water bottle, coals, embers, ashes,
+    sparkler, lighter, lamp, bulb, toaster, fryer, hotplate`,
   de: `*ofen, *ofentür, *ofenscheibe, herd*, bügeleisen, glätteisen, lockenstab, heizung,
-    heizkörper, kamin*, grill, kerze, feuer, wärmflasche`,
+    heizkörper, kamin*, grill, kerze, feuer, wärmflasche, *kohle, glut, wunderkerze, feuerzeug,
+    glühbirne, toaster, fritteuse, waffeleisen, backblech, auspuff`,
 });
 const touching = state({
   en: `touched, grabbed, put .. hand/hands/palm, fell on/against/into, leant, leaned, pressed,
@@ -186,8 +191,8 @@ const touching = state({
     gezogen`,
 });
 const blistered = state({
-  en: 'blister*, peel*, raw, skin .. coming/came off/away',
-  de: 'blase, blasen, haut löst/pellt/schält, löst sich, haut geht ab',
+  en: 'blister*, peel*, raw, skin .. coming/came off/away, bubbl*',
+  de: 'blase, blasen, haut löst/pellt/schält, löst sich, haut geht ab, offen',
 });
 
 const wound = state({
@@ -227,13 +232,20 @@ export const injurySigns = [
         near(
           fall,
           words({
-            en: 'tv, television, wardrobe, bookcase, shelf, mirror',
+            en: 'tv, television, wardrobe, bookcase, shelf, mirror, drawers, dresser',
             de: 'fernseher, *schrank, *regal',
           }),
         ),
         unless(crash, longAgo),
       ),
       together(collision, afterEffects),
+      near(
+        headKnock,
+        words({
+          en: 'horse, pony, bat, golf club, hammer, brick',
+          de: 'pferd, pony, schläger, hammer, ziegel*',
+        }),
+      ),
     ],
   },
   {

@@ -12,7 +12,8 @@ import {
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
-import { longAgo } from '../../words/everyday.js';
+import { everydayQuestion } from '../../words/calm.js';
+import { longAgo, meal } from '../../words/everyday.js';
 import { pale, sleepy, vomit } from '../../words/states.js';
 
 const swallowed = state({
@@ -55,9 +56,11 @@ export const batteryOrMagnet = words({
 });
 const smallRoundThing = words({
   en: `silver/shiny/flat/metal .. disc/thing, hearing aid, key fob, tea light, tealight,
-    from the remote, round/silver/shiny thing/things, of the remote`,
+    from the remote, round/silver/shiny thing/things, of the remote, musical .. card,
+    birthday card, airtag, bike light, flat round, kitchen/bathroom scales`,
   de: `silberne*/flache*/runde* .. ding/teil/scheibe, hörgerät*, autoschlüssel,
-    aus der fernbedienung`,
+    aus der fernbedienung, grußkarte, musikkarte, armbanduhr, airtag, teelicht, fahrradlicht,
+    küchenwaage`,
 });
 
 export const medicine = words({
@@ -88,8 +91,11 @@ export const poison = words({
     nightshade, ivy, oleander, lily, daffodil*, mistletoe, holly, houseplant*, plant, vicks,
     hair dye, under the sink, from the shed/garage, dishwasher, glow stick*, pain gel, voltarol,
     deep heat, fentanyl, pouch of tobacco, silica, polish, varnish, solvent, thinner, ammonia,
-    acid, caustic, repellent, insecticide, stain remover, toilet/oven/kitchen/bathroom spray,
-    milton, sterilising tablet*/fluid, shampoo, deodorant, ash tray, ashtray, fag, butts, plug in`,
+    caustic, repellent, insecticide, stain remover, toilet/oven/kitchen/bathroom spray, milton,
+    sterilising tablet*/fluid, shampoo, deodorant, ash tray, ashtray, fag, butts, plug in,
+    freshener, screen wash, plant food, worm*/flea tablet*/treatment, wd 40, coolant, brake fluid,
+    diesel, citronella, wax melt*, bath bomb, oven cleaner, limescale, viakal, domestos,
+    dieffenbachia, monstera, philodendron, pothos, poinsettia, conker*, acorn*`,
   de: `*reiniger*, *putzmittel*, reinigungsmittel, *waschmittel*, *spülmittel, *tab, *tabs, *pod,
     *pods, waschkapsel, gelkapsel, entkalker*, bleiche, chlor*, desinfektion*, weichspüler,
     klarspüler, wc stein, klostein, rohrfrei, frostschutz*, benzin, terpentin, spiritus,
@@ -100,7 +106,10 @@ export const poison = words({
     efeu*, oleander*, maiglöckchen*, kirschlorbeer*, vogelbeere*, engelstrompete, *pflanze,
     essigessenz, lauge, unter der spüle, putzschrank, herzpflaster, schmerzpflaster, schmerzgel,
     voltaren, knicklicht, silica*, politur, lack, verdünner, lösungsmittel, ammoniak,
-    insektenspray, shampoo, deo, aschenbecher, kippen, erkältungsbalsam, franzbranntwein, spüli`,
+    insektenspray, shampoo, deo, aschenbecher, kippen, erkältungsbalsam, franzbranntwein, spüli,
+    blaukorn, duftstäbchen, duftstein, schnapsglas, dieffenbachie, monstera, philodendron,
+    weihnachtsstern, thuja, stechpalme, mistel*, herbstzeitlose, eisenhut, scheibenklar, diesel,
+    kühlmittel`,
 });
 
 const foraged = near(
@@ -155,15 +164,17 @@ const tooMuch = state({
     whole/half .. bottle/pack/packet/box/strip, handful, brothers, sisters, older kids,
     gave/given .. again, 5/6/7/8/five/six/seven doses, second dose, as well, didnt know/realise,
     ml not #, should have been, meant to be, supposed to be, dropper, decimal, every hour/2,
-    ten times`,
+    ten times, of my, grandmas, grandads, nans, husbands, tablespoon*, thought it said/was`,
   de: `zu viel/viele/früh/oft/hoch/hohe, zuviel, doppelt*, *fache, *fachen, zweimal, statt,
     anstatt, falsch*, versehen*, ausversehen, verwechselt, vertan, vertauscht, verlesen,
     erwachsene*, beide, schon .. gegeben, ganze/halbe flasche/packung/schachtel, handvoll,
     vom/der großen, nochmal/noch gegeben, wusste nicht, auch .. gegeben, sollten .. sein, pipette,
-    stündlich, komma`,
+    stündlich, komma, von meinem/meinen/meiner, omas, opas, esslöffel,
+    schon 4/5/6/7/8/vier/fünf/sechs`,
 });
 const given = words({
-  en: 'gave, given, giving, took, taken, had, got, dosed, used, swallowed, syringe, dosing',
+  en: `gave, given, giving, took, taken, had, got, dosed, used, swallowed, syringe, dosing,
+    it said`,
   de: `gegeben, gab, bekommen, gekriegt, genommen, eingenommen, verabreicht, *dosiert, geschluckt,
     erwischt`,
 });
@@ -172,6 +183,29 @@ const fumes = state({
   en: `carbon monoxide, co alarm, gas leak, smoke inhalation, breathed/inhaled .. smoke/fumes,
     house fire`,
   de: 'kohlenmonoxid*, co melder, gasgeruch, rauchvergiftung, rauch eingeatmet, wohnungsbrand',
+});
+
+const edible = words({
+  en: `milk, formula, water, juice, tea, bottle, breast*, boob, nipple, food, dinner, lunch,
+    breakfast, meal, snack*, bread, cheese, egg, eggs, meat, chicken, fish, rice, biscuit*,
+    cracker*, cake, chocolate, apple, berries, strawberr*, blueberr*, grape*, peanut*, nuts,
+    honey, sugar, salt, ice cream, yogurt, ml, oz, well, loads, nothing, everything, less, more,
+    hand, hands, fist*, finger*, thumb, toes, feet, dummy, toy, toys, teether, spoon, sand, grass,
+    mud, soil, dirt, paper, cardboard, book, hair, fluff, me, my shoulder/arm/nose/chin, child,
+    sleeve, muslin, cot`,
+  de: `*milch, pre, wasser, *saft, *tee, flasche, brust*, essen, mittag*, frühstück, *brot, käse,
+    ei, fleisch, fisch, reis, keks*, kuchen, schoko*, apfel*, erdbeer*, *trauben, erdnuss*, honig,
+    zucker, salz, eis, ml, gut, viel, wenig, nichts, alles, mehr, hand, hände, faust, finger*,
+    daumen, füße, schnuller, *spielzeug, beißring, löffel, sand, gras, erde, papier, pappe, buch,
+    haare, mich, mir, kind, ärmel`,
+});
+
+const childTookIn = words({
+  en: `he/she/hes/shes/baby/toddler/son/daughter .. ate/drank/drunk/swallowed/eaten/licked/sucked/
+    chewed a/an/some/the/my/from/half/one/something/out/on, mouthful/swig/gulp/glug of`,
+  de: `hat .. *geschluckt/*gelutscht/genuckelt/*geleckt/abgebissen/genascht/genippt, hat vom/von/
+    aus/am/an/ein/eine/einen/was/etwas .. getrunken/gegessen/abgebissen/*gelutscht/*gekaut/
+    genuckelt/*geleckt, in den mund gesteckt/genommen/gesprüht`,
 });
 
 export const poisoningSigns = [
@@ -215,6 +249,8 @@ export const poisoningSigns = [
       ),
       followedBy(poison, any(body.eyes), 5),
       state({ en: 'been poisoned, poisoned himself/herself', de: 'sich vergiftet, vergiftung' }),
+      // Poisons are too many to list, so whatever is not known to be harmless counts.
+      without(unless(childTookIn, any(edible, meal), 4), everydayQuestion),
     ],
   },
   {

@@ -1,5 +1,6 @@
 import { any, atLeast, close, measure, near, only, state, without, words } from '../../concepts.js';
 import * as body from '../../words/body.js';
+import { askingToLearn } from '../../words/calm.js';
 import { worsening } from '../../words/degree.js';
 import { fever } from '../../words/fever.js';
 import { childIsBorn } from '../../words/stages.js';
@@ -31,7 +32,9 @@ const seriouslyWrong = state({
     ganz/sehr schlechtes/ungutes gefühl, nicht wiederzuerkennen, so krank,
     schlimmes/schlechtes/ungutes/mieses gefühl, baut .. ab,
     geht .. immer/sehr/richtig schlechter/schlecht, sieht .. elend/furchtbar aus, mutterinstinkt,
-    verfällt, gefühl sagt, was ernstes/schlimmes ist, noch nie solche/so angst/sorgen`,
+    verfällt, gefühl sagt, was ernstes/schlimmes ist, noch nie solche/so angst/sorgen,
+    ernsthaft/gar/überhaupt nicht in ordnung, etwas/irgendwas/was .. nicht in ordnung,
+    er/sie gefällt mir gar/überhaupt nicht, sorgen wie noch nie`,
 });
 
 const notThemselves = words({
@@ -53,6 +56,21 @@ const sweaty = state({
 const racing = state({
   en: 'racing, pounding, so/very/really fast',
   de: 'rast, sehr/ganz/so schnell',
+});
+
+const gutFeeling = words({
+  en: `gut, instinct*, intuition, i just know, i know somethings/something,
+    im sure/certain/convinced, overreact*, cant shake, finger on, cant explain, bad feeling,
+    dread, trust me, never been`,
+  de: `bauchgefühl, instinkt, intuition, ich bin sicher, ich bin mir sicher,
+    ich spüre/spür/weiß dass, übertreibe, gefühl, nicht erklären, hysterisch`,
+});
+
+const amiss = state({
+  en: `wrong, not/isnt right/ok/okay/well/himself/herself, serious, seriously, ill, unwell,
+    poorly, sick, in danger`,
+  de: `nicht in ordnung, nicht stimmt, stimmt .. nicht, ernst, ernstes, ernsthaft, krank,
+    nicht okay/ok, in gefahr, fehlt ihm/ihr`,
 });
 
 export const unwellSigns = [
@@ -88,6 +106,7 @@ export const unwellSigns = [
           measure('number', (beats) => beats > 160 && beats < 350),
         ),
       ),
+      without(near(amiss, gutFeeling), seemsWell, askingToLearn),
     ],
   },
 ];

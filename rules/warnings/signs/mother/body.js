@@ -63,10 +63,9 @@ const large = state({
 });
 const pouring = state({
   en: `pouring, gush*, flood*, running/dripping/streaming down, all over the, pool*, puddle,
-    like a tap, soak*, haemorrhag*, hemorrhag*, ran/runs down, bled/bleeding through, full of,
-    is running, faster than i`,
-  de: `schwall*, läuft, ström*, *lache, pfütze, wasserhahn, durchgeblutet, sturzblutung, schießt,
-    voller, laufe aus`,
+    like a tap, soak*, ran/runs down, bled/bleeding through, full of, is running, faster than i`,
+  de: `schwall*, läuft, ström*, *lache, pfütze, wasserhahn, durchgeblutet, schießt, voller,
+    laufe aus`,
 });
 const herBlood = any(ofMother(blood), words({ en: 'lochia', de: 'wochenfluss, blute' }));
 
@@ -232,6 +231,25 @@ export const bodySigns = [
       ),
       ofMother(near(pouring, red)),
       near(pouring, red, words({ en: 'toilet, loo, my legs', de: 'klo, toilette, beine runter' })),
+      unless(
+        state({
+          en: 'haemorrhag*, hemorrhag*, hemorag*, hemmorag*, hemorrag*, haemorag*, bleeding out',
+          de: 'verblute, verblutet, sturzblutung, blutsturz',
+        }),
+        longAgo,
+      ),
+      close(
+        pad,
+        words({
+          en: 'arent/not/isnt enough/coping/holding, cant keep up, doubling up',
+          de: 'reichen/reicht/halten nicht',
+        }),
+      ),
+      state({
+        en: 'murder/crime scene, bloodbath, blood bath',
+        de: 'blutbad, wie im schlachthaus',
+      }),
+      ofMother(near(red, faint)),
     ],
   },
   {
@@ -301,6 +319,18 @@ export const bodySigns = [
         en: 'think/might/could/is/got .. preeclampsia/eclampsia/hellp',
         de: 'ist/habe/hab/verdacht .. präeklampsie/gestose/hellp/schwangerschaftsvergiftung',
       }),
+      near(
+        words({
+          en: 'in/before/of my eyes/vision, when i look/blink, i see, im seeing, keep seeing',
+          de: 'vor den/meinen augen, ich sehe/seh',
+        }),
+        state({
+          en: `fireflies, lights, specks, dots, spots, stars, glitter, lines, shapes, patches,
+            swirl*, static`,
+          de: 'punkte, pünktchen, lichter, sterne, flecken, glitzer*, kreise, schlieren, tanzen',
+        }),
+        words({ en: 'eyes, vision', de: 'augen' }),
+      ),
     ],
   },
   {

@@ -6,19 +6,23 @@ import {
   followedBy,
   measure,
   near,
+  only,
   state,
   together,
   unless,
   within,
+  without,
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
 import { belongings } from '../../words/everyday.js';
+import { inDiary } from '../../words/stages.js';
+import { seemsWell } from '../../words/states.js';
 
 const selfHarm = state({
-  en: `suicid*, self harm*, selfharm*, unalive, kms, kill/killing/harm/harming/hurting/cutting/
-    hang/hanging/drown/burning/hitting/punching myself/herself,
-    to/might/will/could/ill/gonna hurt/cut myself,
+  en: `suicid*, self harm*, selfharm*, unalive, off myself, top myself, do myself in, sewerslide,
+    not be alive, kms, kill/killing/harm/harming/hurting/cutting/hang/hanging/drown/burning/
+    hitting/punching myself/herself, to/might/will/could/ill/gonna hurt/cut myself,
     hurt/cut/burnt/burned myself again/on/deliberately, end/ending/take/taking my/her .. life,
     end/ending it/things/everything all, to/just/about/of end/ending it/things/everything,
     want*/wanna/ready/deserve .. die, wish* .. dead, rather be dead, better off dead,
@@ -31,7 +35,7 @@ const selfHarm = state({
     ende .. setzen/machen, will/möchte/lieber/liebsten .. sterben, lieber/gern/liebsten tot,
     tot sein, wäre .. tot, ritze, ritzen, geritzt, todeswunsch, mich/mir selbst .. verletz*/weh*,
     mich .. verletzen, mit allem schluss, allem ein ende, alles .. beenden,
-    ich schlage/kratze/schneide mich wenn/bis/selbst`,
+    ich schlage/kratze/schneide mich wenn/bis/selbst, mir/mich selber .. weh*/verletz*`,
 });
 
 const notWantingToLive = words({
@@ -50,9 +54,13 @@ const notWantingToLive = words({
     dont see myself .. here/alive/around, stay asleep forever, wish* .. go to sleep and,
     wont be here/around for/when/to, cant see a/any future, point of me,
     i wont be here/around after/soon/much, hope/wish .. lorry/bus/car/truck hits/would/hit,
-    get hit by a, hate being alive, sick of living, rather not be/exist/wake,
-    shouldnt be here/alive, not be here anymore, be with my dead,
-    think*/thought* about/of dying/death .. time/lot/constantly`,
+    get hit by a, hate being alive, sick of living, rather not exist/wake,
+    rather not be here/alive, shouldnt be here/alive, not be here anymore, be with my dead,
+    think*/thought* about/of dying/death .. time/lot/constantly,
+    giving/given my things/stuff away, made/recorded videos for .. birthdays, if i died,
+    had the guts/courage i, wanna/want b here, be here no more, decided how and,
+    my last night/day alive, wasnt/werent around anymore, end the pain, join my baby,
+    im done with everything`,
   de: `nicht mehr/weiter leben/weiterleben/existieren, nicht mehr da/hier sein/wäre/bin,
     nicht/nie mehr/wieder aufwachen/aufzuwachen/aufwache, ohne mich .. besser/glücklicher,
     besser .. ohne mich, mich nicht .. gäbe, niemand/keiner .. mich vermissen,
@@ -62,7 +70,9 @@ const notWantingToLive = words({
     dass alles aufhört/vorbei, für meine sicherheit, liebsten .. nicht mehr da,
     wäre ich .. nicht mehr, sehe keine zukunft, nie geboren, keine lust/kraft .. zu/zum leben,
     denke/denk .. an den tod, ans sterben, nicht mehr auf der welt, hasse mein leben,
-    leben .. nicht mehr lebenswert`,
+    leben .. nicht mehr lebenswert, überlegt wie ich es mache/tue, weiß schon wie ich es,
+    einschlafen und weg, einfach weg sein, wenn ich tot, wenn ich nicht mehr da/bin/wäre,
+    schluss machen mit allem/mir`,
 });
 
 const thinking = words({
@@ -84,9 +94,11 @@ const lethalMeans = words({
     crash* the car, step*/walk* .. front of .. train/bus/car/lorry,
     walk* into .. traffic/sea/river, tak*/swallow* all .. pills/tablets, the bridge/tracks,
     a rope, at the trains/tracks/pills/knives/river, the platform, step* off,
-    stood on/at the balcony/edge/roof, motorway bridge`,
+    stood on/at the balcony/edge/roof, motorway bridge, let*/letting go of the wheel, oncoming,
+    noose, overdose, razor*, blades, carbon monoxide`,
   de: `*springen, gegen .. baum/wand/pfeiler .. fahren/lenken, vor den/einen zug, gegenverkehr,
-    alle tabletten, brücke, gleise, strick, stand/stehe .. balkon/bahnsteig/fenster/dach/geländer`,
+    alle tabletten, brücke, gleise, strick, stand/stehe .. balkon/bahnsteig/fenster/dach/geländer,
+    lenkrad loslassen/verreißen/rumreißen, rasierklinge*, überdosis`,
 });
 const hoarding = near(
   words({ en: 'pills, tablets', de: '*tabletten' }),
@@ -176,7 +188,12 @@ const falseBelief = state({
     i/ive/im/hes/shes/baby .. been/am/is chosen, im chosen, chosen one/by,
     is/hes/shes/im possessed, is/hes/shes the devil, is/hes/shes a demon, hidden/put cameras,
     tv/radio/telly .. me signs/instructions/orders,
-    saying/says/thinks/believes .. baby is dead/fake/evil, says/thinks/believes shes god/mary/dead`,
+    saying/says/thinks/believes .. baby is dead/fake/evil,
+    says/thinks/believes shes god/mary/dead, baby/he/she speaks/talks to me in full,
+    purif* me/him/her/us, be purified/cleansed/sacrificed, exorcis*, telepath*, whats real,
+    what is real, in my head telling, not my own thoughts, if i am real, im not real,
+    nothing is/feels real, is one of them, taped over/up the vents/windows/cameras, morphing,
+    cracked the code, changes/turns into something`,
   de: `auserwählt*, messias, erlöser, gott .. gesagt/befohlen/spricht/auftrag,
     besondere kräfte/mission, baby/kind/er/sie .. vertauscht/ausgetauscht,
     nicht mein/ihr .. baby/kind, werde/wird/werden .. beobachtet/verfolgt/überwacht/abgehört,
@@ -186,7 +203,10 @@ const falseBelief = state({
     ist vergiftet, heilige* geist, verflucht ist, weltuntergang steht, kein mensch ist,
     geheime/versteckte botschaften, ist .. besessen, ist der/vom/ein teufel/dämon,
     uns/mich .. vergiften, mutter gottes, sie/die mich .. beobachten/überwachen/abhören,
-    fernseher/radio spricht/redet`,
+    fernseher/radio spricht/redet, was echt/real ist, telepath*, exorz*,
+    gereinigt/erlöst/geopfert werden müssen, nicht meine gedanken, durch .. anderes ersetzt,
+    eine göttin, fenster abgeklebt, sie uns hören, nichts ist .. echt/real, bin nicht echt/real,
+    verwandelt sich in`,
 });
 const noNeedOfSleep = words({
   en: 'i/she dont/doesnt .. need .. sleep, no need .. sleep, not .. tired',
@@ -232,7 +252,8 @@ const cutOff = words({
 
 const figureOfSpeech = words({
   en: `little demon/devil, like a demon, demon at/baby, turns her/his head, monitor, which,
-    want to live in/near/with, disappear to/for/into, devil to`,
+    want to live in/near/with, disappear to/for/into, devil to, go/carry on making/cooking/doing/
+    paying/holiday/a/the/with/feeding/pumping/breastfeeding/rocking/buying/using/having`,
   de: 'kleiner/kleine teufel, besessen von, teufel an die, babyphone, welche, dreht .. kopf',
 });
 
@@ -240,17 +261,49 @@ const strangeIdea = state({
   en: `agents, the government, divine, spirits, aliens, angels, a prophet, cursed, saviour,
     plotting, implanted, a goddess, prophecy, apocalypse, a clone, a robot, microchip*,
     cameras in, the devil, a demon, demons, possessed, satan, bugged, cameras, evil, poison*,
-    swapped, replaced, codes, watching me/us, in the walls`,
+    swapped, replaced, codes, watching me/us, in the walls, holy, soul, sinful, sins, mission,
+    universe, destiny, spirit, ghost*, witch, signals, conspiracy, spies, microphones, powers,
+    shadows, shadow people, salvation, lizard*`,
   de: `kameras, geister, klon, opfern, prophet*, prophezeiung, wiedergeburt, göttlich*, teufel,
     besessen, botschaften, außerirdisch*, dämon*, vergiften, böse, vergiftet, vertauscht,
-    ausgetauscht, eine puppe, in den wänden`,
+    ausgetauscht, eine puppe, in den wänden, heilig, seele, sünde*, mission, universum, hexe*,
+    signale, wanzen, mächte, erlös*`,
 });
 
 const believing = words({
   en: `i know, i can see/tell/feel, convinced, believes, insists, thinks, i realised, certain,
-    have put, are sending, nobody/one believes, telling me, tells me, keeps saying`,
+    have put, are sending, nobody/one believes, telling me, tells me, keeps saying, told me,
+    i must, says, im sure, speaks to me`,
   de: `ich weiß, weiß jetzt, überzeugt, glaubt, behauptet, erkannt, sicher dass, sei, schicken,
-    schickt, niemand/keiner glaubt, versteckt, installiert, denkt`,
+    schickt, niemand/keiner glaubt, versteckt, installiert, denkt, sagt, ich bin sicher,
+    spricht zu mir`,
+});
+
+const firstPerson = words({ en: 'i, im, ive, id, me, myself', de: 'ich, mir, mich' });
+
+const despair = state({
+  en: `cant/cannot do/take/bear/stand/face this/it/any/anymore/another, cant cope, had enough,
+    hopeless, worthless, pointless, useless, failure, failing, empty, numb, burden, hate myself,
+    no point, whats the point, give/given/giving up, dark thoughts/place, trapped, ashamed,
+    monster, deserve*, at the end of, breaking point, rage, so angry, lose/lost/losing it,
+    havent/cant told/tell anyone, nobody knows`,
+  de: `kann nicht mehr, halte/halt/ertrage/schaffe/schaff .. nicht mehr, will nicht mehr,
+    hoffnungslos, wertlos, sinnlos, nutzlos, versager*, versagt, leer, leere, last, hasse mich,
+    aufgeben, dunkle/schlimme/düstere gedanken, gefangen, schäme, monster, verdient, am ende,
+    verzweifelt, wut, wütend, ausgerastet, ausraste, niemandem, nerven`,
+});
+
+const ending = words({
+  en: `for good, forever, permanently, all .. stop/end/over, be over, end it, was/were/im gone,
+    not .. here/around, without me, goodbye*, letters, my will, life insurance, funeral, dead,
+    die, death, disappear*, at peace, how easy, decided, train, trains, bridge, cliff, balcony,
+    knife, knives, blade*, razor, rope, pills, pillow, do something, keep myself/him/her safe,
+    make him/her/it stop, shut him/her up, to be over/done, it over`,
+  de: `für immer, endgültig, alles .. aufhört/vorbei/ende, schluss, weg wäre/bin/sein,
+    nicht mehr da, ohne mich, abschied*, verabschied*, briefe, testament, beerdigung, tot,
+    sterben, tod, verschwind*, frieden, wie einfach/leicht, entschieden, entschlossen, zug,
+    gleis*, brücke, balkon, messer, *klinge, strick, *tabletten, kissen, was dummes/schlimmes,
+    endlich still/ruhe/ruhig, vorbei sein/ist/wäre`,
 });
 
 export const mindSigns = [
@@ -274,6 +327,8 @@ export const mindSigns = [
       except(notWantingToLive, figureOfSpeech),
       within(14, lethalMeans, thinking),
       hoarding,
+      without(within(16, despair, ending, firstPerson), seemsWell),
+      only(inDiary, within(16, despair, ending)),
     ],
   },
   {
@@ -288,6 +343,18 @@ export const mindSigns = [
       unless(didHarm, everydayCare, 3),
       smothering,
       cutOff,
+      near(
+        words({
+          en: `pram/buggy/him/her .. into/onto/on/off/down/out .. road/traffic/tracks/river/
+            stairs/balcony/window/wall/canal`,
+          de: `kinderwagen/ihn/sie/baby .. auf/vor/in/vom/aus/gegen .. straße/gleise/fluss/balkon/
+            fenster/wand`,
+        }),
+        words({
+          en: 'urge*, impulse*, thought*, imagin*, fantas*, tempted, visions, see myself',
+          de: 'impuls*, drang, *gedanke*, stelle/stell mir, fantasie*',
+        }),
+      ),
     ],
   },
   {

@@ -4,6 +4,7 @@ import {
   followedBy,
   near,
   state,
+  together,
   unless,
   within,
   without,
@@ -19,7 +20,7 @@ const adult = words({
 });
 const he = words({ en: 'he, hes, hell', de: 'er' });
 const victim = words({
-  en: 'me, us, my, the baby/kids/children, our, him, her, anyone',
+  en: 'me, us, my, the baby/kids/children, our, him, her, anyone, im next',
   de: 'mich, mir, uns, baby, kind, kinder, sohn, tochter, kleine, kleinen',
 });
 
@@ -42,7 +43,8 @@ const assault = state({
     makes/made me have sex, sex .. said/say no,
     broke/broken my nose/arm/wrist/rib/ribs/jaw/finger/tooth, snap/break my neck/legs,
     split my lip, black eye, knocked me out/down, stamped/stomped on, spat at/on,
-    twisted my arm/wrist, held me down, burnt me with, went for me`,
+    twisted my arm/wrist, held me down, burnt me with, went for me, to scare/frighten me, im next,
+    cushion/pillow over my`,
   de: `geschlagen, zusammengeschlagen, zugeschlagen, *prügel*, gewürgt, würgt mich, gestoßen,
     geschubst, gepackt, gezerrt, geohrfeigt, ohrfeige, geboxt, angegriffen, vergewaltig*, droht,
     *gedroht, bedroht, zwingt, gezwungen, eingesperrt, eingeschlossen, sperrt, gegen die wand,
@@ -50,7 +52,8 @@ const assault = state({
     verpasst, geschmissen, hand ausgerutscht/erhoben, teller/glas/stuhl/tasse nach mir,
     wenn ich gehe macht/bringt/nimmt, wenn ich .. verlasse/erzähle, gegen meinen willen,
     nase/arm/rippe gebrochen, blaues auge, in den bauch getreten/geboxt, arm verdreht,
-    auf mich losgegangen, kehle/hals zugedrückt, mit der faust`,
+    auf mich losgegangen, kehle/hals zugedrückt, mit der faust, an die wand gedrückt,
+    was/etwas antut/antun, kissen aufs gesicht`,
 });
 
 const harmless = words({
@@ -68,11 +71,11 @@ const afraidOf = words({
     not/dont .. safe with/around him, fear/scared/afraid for my/our life/lives/safety,
     im not allowed out, im not allowed to leave, he checks my phone, hiding from him/my,
     locked myself/ourselves in, walking on eggshells,
-    before he gets/comes back/home .. escape/leave, need to escape`,
+    before he gets/comes back/home .. escape/leave, need to escape, woke up to him having`,
   de: `angst vor ihm, angst vor meinem mann/partner/freund/ex, angst .. nach hause,
     traue/trau mich nicht .. hause/heim/raus, zuhause/hause nicht .. sicher,
     angst um mein/unser leben, mich .. eingeschlossen, im bad eingeschlossen, verstecke mich/uns,
-    darf nicht allein raus`,
+    darf nicht allein raus, mich am hals`,
 });
 
 const controlling = words({
@@ -96,6 +99,25 @@ const childActs = words({
     say no, told no, cant have, bump, ribs, frustrated, play*, toy*`,
   de: `sohn, kleinkind, *wutanf*, phase, stillen, wickeln, lacht, beibringen, reagiere*,
     nicht darf/bekommt, nein, bauch, rippen, spiel*`,
+});
+
+const excusing = state({
+  en: `he didnt mean, he says sorry, he said sorry, he promised, hes sorry, my own fault,
+    says its my fault, provoked, wound him up, his temper,
+    only when hes drunk/stressed/drinking/angry, hes a good dad,
+    cover/hide a/the/my .. black/bruise*/marks, nowhere to go, next time its, make him angry/mad,
+    set him off, loses it, flies into`,
+  de: `hat es nicht so gemeint, tut ihm leid, entschuldigt sich, selbst/selber schuld, provoziert,
+    nur wenn er .. trinkt/getrunken/betrunken, überschminken, überschminke, abdecken,
+    nirgendwo hin, nächste mal, wütend machen, wird er laut, tobt`,
+});
+
+const marks = state({
+  en: `black eye, bruise, bruises, bruised, bruising, split/fat lip, finger marks,
+    marks on/round my, got physical, gets physical/violent/nasty/rough, violent, hit, slapped,
+    pushed, grabbed, hurt me, hurts me, frightens me, scares me`,
+  de: `blaues auge, veilchen, blaue/blauen flecken, bluterg*, würgemale, aufgeplatzte lippe, grob,
+    schlägt, geschlagen, macht mir angst, wehgetan`,
 });
 
 export const violenceSigns = [
@@ -134,6 +156,17 @@ export const violenceSigns = [
         childActs,
         harmless,
         words({ en: 'clingy, cries, room, toilet', de: 'anhänglich, weint, zimmer, klo' }),
+      ),
+      together(marks, excusing),
+      without(
+        near(
+          words({
+            en: 'black eye, bruises, got/gets/getting physical/violent',
+            de: 'veilchen, blaues auge, würgemale',
+          }),
+          adult,
+        ),
+        harmless,
       ),
     ],
   },

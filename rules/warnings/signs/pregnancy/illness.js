@@ -12,6 +12,7 @@ import {
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
+import { everydayQuestion } from '../../words/calm.js';
 import { mild, severe, sudden, unending, worsening } from '../../words/degree.js';
 import { belongings, longAgo } from '../../words/everyday.js';
 import { beforeWeek } from '../../words/stages.js';
@@ -84,6 +85,15 @@ export const illnessSigns = [
         state({ en: 'ectopic, abruption', de: 'eileiterschwangerschaft, plazentaablösung' }),
         longAgo,
       ),
+      without(
+        close(pain, severe),
+        everydayQuestion,
+        body.limbs,
+        words({
+          en: 'back, pelvi*, hips, tooth',
+          de: 'rücken*, becken*, symphyse*, hüfte*, ischias*',
+        }),
+      ),
     ],
   },
   {
@@ -93,6 +103,13 @@ export const illnessSigns = [
       within(10, itching, any(body.handsOrFeet, severe, unending)),
       without(within(10, itching, atNightOrAllOver), mild),
       unless(state({ en: 'cholestasis', de: '*cholestase' }), longAgo),
+      near(
+        words({
+          en: 'palms, soles, hands and feet',
+          de: 'handfläche*, handinnen*, *sohlen, hände und füße',
+        }),
+        any(severe, words({ en: 'rip, tear, raw, rub*', de: 'reibe, wund' })),
+      ),
     ],
   },
   {

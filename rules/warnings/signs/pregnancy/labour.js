@@ -21,6 +21,7 @@ import {
   sudden,
   today,
   unending,
+  unusual,
   worsening,
 } from '../../words/degree.js';
 import { longAgo } from '../../words/everyday.js';
@@ -32,7 +33,7 @@ const underwear = words({
     tissue, toilet/loo paper/roll, discharge, down my leg/legs/thighs, between my legs,
     down there/below, vagina*, sheets, bed, leggings, trousers, pyjamas, sheet, mattress, undies,
     panties, jeans, nightie, shorts, towel, paper, chair, seat, stain*, smear*, streak*, patch,
-    jelly, mucus, stuff`,
+    jelly, mucus, stuff, pyjama, pjs, bottoms, tights`,
   de: `slip, unterhose, unterwäsche, höschen, *binde, *binden, *einlage, *einlagen, vorlage*,
     *wischen, abputzen, klopapier, toilettenpapier, ausfluss,
     beine/bein/beinen runter/entlang/herunter, zwischen den beinen, scheide, untenrum, unten,
@@ -44,7 +45,7 @@ const otherBleeding = words({
     finger, shaving, steak, after .. birth, postpartum, nipple*, the bleeding afterwards, pack,
     hospital bag`,
   de: `zahnfleisch*, nase, zähneputzen, hämorr*, finger, steak, nach der geburt, wochenbett,
-    brustwarze*, kliniktasche`,
+    brustwarze*, kliniktasche, nasenbluten`,
 });
 const bleeding = unless(
   unless(
@@ -79,13 +80,13 @@ const breaking = state({
 });
 const fluid = words({
   en: 'fluid, liquid, water, watery, something warm/wet/clear, clear',
-  de: 'flüssigkeit, wasser, wässrig*, klar, klare*, warmes, warm',
+  de: 'flüssigkeit, wasser, wässrig*, klar, klare*, warmes, warm, dünnflüssig*, flüssig*, farblos*',
 });
 export const leaking = state({
   en: `gush*, trickl*, leak*, drip*, dribbl*, soak*, wet, damp, drenched, puddle,
     running/ran/pouring down/out, a pop`,
   de: `schwall*, tröpfel*, tropft, läuft, lief, *gelaufen, rinnt, sicker*, *nass, nasse*, feucht,
-    durchnässt, durchgeweicht, pfütze, plopp, verliere`,
+    durchnässt, durchgeweicht, pfütze, plopp, verliere, laufe aus`,
 });
 const notUrine = words({
   en: `not/isnt/wasnt/doesnt/dont .. wee/pee/urine, cant .. hold/stop/control, wee/pee/urine or,
@@ -101,15 +102,15 @@ const otherLeaks = words({
 export const movement = words({
   en: `move, moves, moved, moving, movement*, kick*, wriggl*, wiggl*, nudge*, flutter*, squirm*,
     active, roll, rolls, jab, jabs, feel/felt/feeling him/her/baby/anything/bump/them/much,
-    feel/felt/feeling the/my baby, felt a thing, peep`,
+    feel/felt/feeling the/my baby, felt a thing, peep, his/her/babys pattern`,
   de: `*bewegung*, bewegt, bewegen, tritt, tritte, treten, getreten, strampel*, *stupser, *aktiv,
     turnt, boxt, zappel*, spüre, spür, *gespürt, spüren, merke, gemerkt, rührt, regt, meldet,
-    mucks, lebenszeichen`,
+    mucks, lebenszeichen, bemerkbar, tut sich`,
 });
 const fewer = state({
   en: `less, fewer, reduced, decreas*, slow*, weak*, fainter, softer, quiet*, dropped off,
     changed, different, frantic, only .. once/twice/one/two/1/2/3, nothing, tailed off, sluggish,
-    feeble, faint, subdued, lazy, lazier, muted`,
+    feeble, faint, subdued, lazy, lazier, muted, completely off, is off, awol`,
   de: `weniger, wenig, seltener, schwächer, schwach*, ruhiger, ruhig, still, nachgelassen,
     verändert, anders, vermindert*, nur .. einmal/zweimal/1/2/3, hektisch*, träge, funkstille,
     zaghaft, faul, lahm`,
@@ -122,7 +123,8 @@ const noMovement = any(
 );
 const unborn = words({
   en: 'baby, babys, he, she, hes, shes, bump, in there, little one',
-  de: 'baby, er, sie, kleine, kleiner, kind, bauch, krümel, zwerg',
+  de: `baby, er, sie, kleine, kleiner, kind, bauch, krümel, zwerg, *zwerg, bauchbewohner*,
+    würmchen, maus, mäuschen, wurm, böhnchen`,
 });
 const quiet = state({
   en: `quiet, quieter, very/so/gone/been/completely/too still, silent, nothing from, lazy,
@@ -142,7 +144,7 @@ export const contractions = any(
     en: `contraction*, contracting, tightening*, surges, cramp*, pains, period pain/ache*,
       period type/like, braxton, waves`,
     de: `wehe, wehen, übungswehen, kontraktion*, krämpfe, *bauchkrämpfe, unterleibskrämpfe,
-      ziehen, zieht, regelschmerz*, periodenschmerz*, wellen*`,
+      ziehen, zieht, regelschmerz*, periodenschmerz*, wellen*, wehenapp`,
   }),
   within(
     5,
@@ -241,6 +243,7 @@ export const labourSigns = [
         without(together(unless(noMovement, ownMovement, 1), any(today, hoursOrMore(2))), yet),
         unless(near(movement, fewer), ownMovement, 1),
         within(5, quiet, unborn),
+        near(quiet, any(unusual, hoursOrMore(2))),
         together(
           movement,
           words({ en: 'usually, normally, usual', de: 'sonst, normalerweise' }),
@@ -288,6 +291,7 @@ export const labourSigns = [
         without(
           state({
             en: `im/am/shes/be/gone in/into labour/labor, labour/labor .. started/starting,
+              this is/be labour/labor, in early/preterm/premature labour/labor,
               having/getting .. contractions, painful tightening*/contractions, lost .. plug,
               plug .. came/come/gone, had a/my show, bloody show, pushing/bearing down,
               pressure .. pelvis/bottom/down/vagina, pelvic pressure`,

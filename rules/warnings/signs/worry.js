@@ -1,11 +1,37 @@
 // No table lists every way of saying that something is wrong. These signs catch a text that reads
 // like the report of an emergency although it names no known sign.
-import { addingUpTo, any, except, only, within, without } from '../../concepts.js';
-import * as body from '../../words/body.js';
-import { hoursOrMore, mild, not, severe, unending, worsening } from '../../words/degree.js';
-import { meal, play } from '../../words/everyday.js';
-import { fever } from '../../words/fever.js';
-import { fromWeek } from '../../words/stages.js';
+import { addingUpTo, any, except, only } from '../concepts.js';
+import * as body from '../words/body.js';
+import {
+  asking,
+  askingIfNormal,
+  askingToLearn,
+  dailyLife,
+  generalAdvice,
+  habit,
+  minorComplaint,
+} from '../words/calm.js';
+import { hoursOrMore, mild, not, severe, unending, worsening } from '../words/degree.js';
+import { meal, play } from '../words/everyday.js';
+import { fever } from '../words/fever.js';
+import {
+  changed,
+  colour,
+  failing,
+  fear,
+  hazard,
+  intense,
+  justNow,
+  likened,
+  lossOfTone,
+  mishap,
+  oddLook,
+  oddMovement,
+  oddSound,
+  takenIn,
+  weighingUpCare,
+} from '../words/hints.js';
+import { fromWeek, inDiary, inQuestion } from '../words/stages.js';
 import {
   blood,
   diarrhoea,
@@ -18,39 +44,13 @@ import {
   seemsWell,
   shivering,
   sleepy,
-} from '../../words/states.js';
-import { softSpot } from '../baby/alertness.js';
-import { breath } from '../baby/breathing.js';
-import { broughtUp, noUrine } from '../baby/digestion.js';
-import { rash } from '../baby/infection.js';
-import { batteryOrMagnet, medicine, poison } from '../baby/poisoning.js';
-import { contractions, leaking, movement } from '../pregnancy/labour.js';
-import {
-  asking,
-  askingIfNormal,
-  askingToLearn,
-  changed,
-  colour,
-  dailyLife,
-  despair,
-  ending,
-  failing,
-  fear,
-  firstPerson,
-  generalAdvice,
-  habit,
-  hazard,
-  intense,
-  justNow,
-  likened,
-  lossOfTone,
-  mishap,
-  oddLook,
-  oddMovement,
-  oddSound,
-  takenIn,
-  weighingUpCare,
-} from './hints.js';
+} from '../words/states.js';
+import { softSpot } from './baby/alertness.js';
+import { breath } from './baby/breathing.js';
+import { broughtUp, noUrine } from './baby/digestion.js';
+import { rash } from './baby/infection.js';
+import { batteryOrMagnet, medicine, poison } from './baby/poisoning.js';
+import { contractions, leaking, movement } from './pregnancy/labour.js';
 
 const vitalSign = any(breath, softSpot, noUrine);
 const signInPregnancy = only(fromWeek(20), movement, leaking, contractions, body.belly);
@@ -99,10 +99,15 @@ const FINDINGS = [
   [mishap, 3],
 ];
 
+const isAQuestion = except(
+  any(asking, askingToLearn, askingIfNormal),
+  any(fear, weighingUpCare, failing),
+);
+
 const POINTS = [
   ...FINDINGS,
   [any(not, failing, unending), 1],
-  [hoursOrMore(6), 1],
+  [hoursOrMore(6), 2],
   [justNow, 1],
   [changed, 1],
   [intense, 1],
@@ -112,21 +117,18 @@ const POINTS = [
   [weighingUpCare, 3],
 
   [seemsWell, -5],
-  [askingToLearn, -3],
-  [except(asking, any(fear, weighingUpCare, failing)), -3],
-  [any(dailyLife, play), -3],
-  [meal, -1],
-  [askingIfNormal, -1],
+  [isAQuestion, -4],
+  [askingToLearn, -1],
+
+  [any(dailyLife, minorComplaint, play), -3],
+  [meal, -2],
+
   [mild, -2],
   [habit, -1],
   [generalAdvice, -6],
 ];
 
 const finding = any(...FINDINGS.map(([concept]) => concept));
-
-// A diary is made of how things feel today, so it takes more to stand out there.
-const inDiary = ({ isDiary }) => isDiary;
-const inQuestion = ({ isDiary }) => !isDiary;
 
 export const worrySigns = [
   {
@@ -135,17 +137,10 @@ export const worrySigns = [
     anyone: true,
     help: 'urgent',
     when: [
-      only(inQuestion, addingUpTo(5, finding, POINTS)),
+      only(inQuestion, addingUpTo(4, finding, POINTS)),
+
+      // A diary is made of how things feel today, so it takes more to stand out there.
       only(inDiary, addingUpTo(10, finding, POINTS)),
-    ],
-  },
-  {
-    sign: 'despair',
-    subject: 'mother',
-    help: 'crisis',
-    when: [
-      without(within(16, despair, ending, firstPerson), seemsWell),
-      only(inDiary, within(16, despair, ending)),
     ],
   },
 ];
