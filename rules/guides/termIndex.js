@@ -1,0 +1,37 @@
+import MiniSearch from 'minisearch';
+
+/**
+ * A BM25 index of documents whose fields are lists of terms. `boost` names and weighs the fields.
+ * A query is a Map from term to weight, and its scores come in the order of the documents.
+ */
+export const createTermIndex = (documents, boost) => {
+  const fields = Object.keys(boost);
+  const index = new MiniSearch({
+    fields,
+    stringifyField: (terms) => terms.join(' '),
+    tokenize: (text) => text.split(' '),
+    processTerm: (term) => term,
+    searchOptions: { boost, bm25: { k: 1.2, b: 0.3, d: 0 } },
+  });
+  index.addAll(documents.map((document, id) => ({ ...document, id })));
+
+  const known = new Set(
+    documents.flatMap((document) => fields.flatMap((field) => document[field])),
+  );
+  const has = (term) => known.has(term);
+
+  // MiniSearch multiplies a score by the number of terms matched, which would let several common
+  // words beat the one that matters. So terms are looked up one by one and added.
+  const score = (query) => {
+    const scores = documents.map(() => 0);
+    query.forEach((weight, term) => {
+      if (!has(term)) return;
+      index.search(term).forEach((match) => {
+        scores[match.id] += weight * match.score;
+      });
+    });
+    return scores;
+  };
+
+  return { has, score };
+};
