@@ -13,7 +13,7 @@ export class InvalidRecordError extends Error {
 export const createEdits = ({ shelf, ledger, userId, deviceId, createId, now, onQueued }) => {
   const stored = ({ kind, id }) => ledger.shardHolding(kind, id)?.records.get(id);
 
-  const stamp = (draft) => {
+  const stamp = (draft, time) => {
     const source = ledger.shardHolding(draft.kind, draft.id);
     const previous = source?.records.get(draft.id);
     const hasMoved =
@@ -26,7 +26,7 @@ export const createEdits = ({ shelf, ledger, userId, deviceId, createId, now, on
       ...draft,
       ...(hasMoved && { moved: true }),
       deviceId,
-      updatedAt: nextUpdatedAt(wasRejected ? null : previous, now()),
+      updatedAt: nextUpdatedAt(wasRejected ? null : previous, time),
     });
     if (problems) throw new InvalidRecordError(draft.kind, problems);
     return { record, source };
@@ -40,9 +40,14 @@ export const createEdits = ({ shelf, ledger, userId, deviceId, createId, now, on
   };
 
   /** Stores all of the changes or, if one is invalid, none. */
-  const commit = async (changes, toDraft) => {
+  const commit = async (changes, toDraft, timeOf = now) => {
     const names = changes.flatMap((change) => [change.kind, homeShardName(toDraft(change))]);
-    const records = await ledger.withShards(names, () => changes.map(toDraft).map(stamp).map(file));
+    const records = await ledger.withShards(names, () =>
+      changes
+        .map(toDraft)
+        .map((draft) => stamp(draft, timeOf(draft)))
+        .map(file),
+    );
     onQueued();
     return records;
   };
@@ -65,5 +70,12 @@ export const createEdits = ({ shelf, ledger, userId, deviceId, createId, now, on
     remove: (record) => save(record.kind, { ...(stored(record) ?? record), deleted: true }),
     /** Makes an earlier version of a record the current one. */
     restore: (record) => commit([record], (change) => change),
+    /** For what the app notes by itself. It is stamped so early that any parent's edit wins over it. */
+    annotate: (record, fields) =>
+      commit(
+        [record],
+        (change) => ({ ...stored(change), ...fields }),
+        ({ updatedAt }) => updatedAt,
+      ),
   };
 };

@@ -15,6 +15,7 @@ export const createStorageKeys = ({ userId, householdId }) => {
   return {
     outbox: `${userPrefix(userId)}outbox`,
     position: `${householdPrefix(userId, householdId)}position`,
+    local: (name) => `${householdPrefix(userId, householdId)}local/${name}`,
     shard: (name) => {
       const isPrivate = recordKinds.get(parseShardName(name).kind)?.isPrivate;
       return (isPrivate ? privateShards : sharedShards) + name;
