@@ -1,2 +1,9 @@
-export { doneFields, expectedPlanFor, identityOf, planFor } from './plan.js';
+export { expectedPlanFor, planFor } from './plan.js';
+export {
+  doneFields,
+  firstOfEachSeries,
+  identityOf,
+  likelyDoneDate,
+  validateDoneDate,
+} from './ticks.js';
 export { visitsOf, withStatus } from './visits.js';

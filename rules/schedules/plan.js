@@ -96,19 +96,3 @@ export const expectedPlanFor = ({ kind, child, items }) => {
   const baby = { ...child, mode: 'baby', birthDate: child.dueDate };
   return planFor({ kind, child: baby, items, records: [], today: addDays(child.dueDate, -1) });
 };
-
-/** The fields that tie a record to its appointment. The name is stored, so that it outlasts a move. */
-export const identityOf = ({ id, childId, name, doseNo, item, record }) => ({
-  id,
-  childId,
-  code: (item ?? record).code ?? null,
-  name,
-  doseNo,
-});
-
-/** The fields that mark an appointment done. With no date, none is made up. */
-export const doneFields = (appointment, date = null) => ({
-  ...identityOf(appointment),
-  outcome: 'done',
-  [DATE_FIELDS[appointment.kind].done]: date,
-});

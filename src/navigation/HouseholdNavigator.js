@@ -1,5 +1,6 @@
 import GlanceKeeper from '../components/account/GlanceKeeper.js';
 import DocumentKeeper from '../components/documents/DocumentKeeper.js';
+import HealthStoreKeeper from '../components/growth/HealthStoreKeeper.js';
 import ReminderKeeper from '../components/reminders/ReminderKeeper.js';
 import { usePreference } from '../context/PreferencesContext.js';
 import { useAccount, useSyncState } from '../context/SessionContext.js';
@@ -33,6 +34,7 @@ const HouseholdNavigator = () => {
           <ReminderKeeper />
           <DocumentKeeper />
           <GlanceKeeper />
+          <HealthStoreKeeper />
         </>
       )}
     </>

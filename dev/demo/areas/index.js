@@ -3,3 +3,4 @@
 export { care } from './care.js';
 export { development } from './development.js';
 export { growth } from './growth.js';
+export { schedules } from './schedules.js';

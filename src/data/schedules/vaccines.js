@@ -1,24 +1,24 @@
 import { weeks } from './windows.js';
 
 const VACCINES = {
-  rsv: { name: 'RSV antibody', about: 'Bronchiolitis from the winter virus RSV' },
-  rotavirus: { name: 'Rotavirus', about: 'Severe diarrhoea and vomiting' },
+  rsv: { name: 'RSV antibody', about: 'bronchiolitis from the winter virus RSV' },
+  rotavirus: { name: 'Rotavirus', about: 'severe diarrhoea and vomiting from rotavirus' },
   sixInOne: {
     name: '6-in-1',
-    about: 'Diphtheria, tetanus, whooping cough, polio, Hib, hepatitis B',
+    about: 'diphtheria, tetanus, whooping cough, polio, Hib and hepatitis B',
   },
-  fourInOne: { name: '4-in-1 booster', about: 'Diphtheria, tetanus, whooping cough, polio' },
-  threeInOne: { name: '3-in-1 booster', about: 'Diphtheria, tetanus, whooping cough' },
-  pcv: { name: 'Pneumococcal', about: 'Pneumococcal disease (PCV)' },
-  menB: { name: 'MenB', about: 'Meningococcal B disease' },
-  menC: { name: 'MenC', about: 'Meningococcal C disease' },
-  menAcwy: { name: 'MenACWY', about: 'Meningococcal A, C, W and Y disease' },
+  fourInOne: { name: '4-in-1 booster', about: 'diphtheria, tetanus, whooping cough and polio' },
+  threeInOne: { name: '3-in-1 booster', about: 'diphtheria, tetanus and whooping cough' },
+  pcv: { name: 'Pneumococcal', about: 'pneumococcal disease (PCV)' },
+  menB: { name: 'MenB', about: 'meningococcal B disease' },
+  menC: { name: 'MenC', about: 'meningococcal C disease' },
+  menAcwy: { name: 'MenACWY', about: 'meningococcal A, C, W and Y disease' },
   hibMenC: { name: 'Hib/MenC', about: 'Hib and meningococcal C disease' },
-  mmr: { name: 'MMR', about: 'Measles, mumps, rubella' },
-  mmrv: { name: 'MMRV', about: 'Measles, mumps, rubella, chickenpox' },
-  varicella: { name: 'Chickenpox', about: 'Varicella' },
-  tbe: { name: 'TBE (FSME)', about: 'Tick-borne encephalitis' },
-  flu: { name: 'Flu', about: 'Seasonal influenza' },
+  mmr: { name: 'MMR', about: 'measles, mumps and rubella' },
+  mmrv: { name: 'MMRV', about: 'measles, mumps, rubella and chickenpox' },
+  varicella: { name: 'Chickenpox', about: 'chickenpox (varicella)' },
+  tbe: { name: 'TBE (FSME)', about: 'tick-borne encephalitis' },
+  flu: { name: 'Flu', about: 'seasonal influenza' },
 };
 
 // No bundled schedule puts two doses of one vaccine closer together.

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../context/FormatContext.js';
+import { describeCourse, describeLastStep } from '../../utils/describeGrowth.js';
+import AppButton from '../AppButton.js';
+import AppText from '../AppText.js';
+import Card from '../Card.js';
+
+const TrendCard = ({ child, trend }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { percentile, noPercentile, isCorrected } = trend.latest;
+  const sentences = [describeCourse(t, child, trend), describeLastStep(t, format, trend)];
+
+  return (
+    <Card>
+      <AppText role="heading" aria-level={2} variant="heading">
+        {t('growth.trend')}
+      </AppText>
+      <AppText>{sentences.filter(Boolean).join(' ')}</AppText>
+      {isCorrected && (
+        <AppText variant="detail" tone="muted">
+          {t('growth.correctedNote', { name: child.name })}
+        </AppText>
+      )}
+      {percentile !== null && (
+        <AppText variant="detail" tone="muted">
+          {t('growth.percentileNote')}
+        </AppText>
+      )}
+      {noPercentile === 'unknownSex' && (
+        <AppButton
+          variant="soft"
+          label={t('growth.editChild', { name: child.name })}
+          onPress={() => navigation.navigate('EditChild', { childId: child.id })}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default TrendCard;

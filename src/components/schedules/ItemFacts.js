@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../context/FormatContext.js';
+import { describeDates } from '../../utils/describeAppointment.js';
+import { joinDetails } from '../../utils/format.js';
+import Notice from '../Notice.js';
+
+/** What the schedule says about an appointment. */
+const ItemFacts = ({ appointment }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { kind, item, status, lastDate, movedBy } = appointment;
+  const isAhead = status === 'due' || status === 'upcoming';
+
+  const sentences = [
+    item.about && t(`schedules.${kind}.about`, { about: item.about }),
+    item.hint,
+    isAhead && movedBy === 'afterLastDose' && t('schedules.movedAfterLastDose'),
+    isAhead && lastDate && t('schedules.lastDate', { date: format.date(lastDate) }),
+  ];
+
+  return (
+    <Notice
+      icon="event"
+      title={joinDetails(item.when, describeDates(t, format, appointment))}
+      text={sentences.filter(Boolean).join(' ')}
+    />
+  );
+};
+
+export default ItemFacts;

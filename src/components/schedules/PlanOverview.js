@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { withStatus } from '../../../rules/schedules/index.js';
+import { useHousehold } from '../../context/SessionContext.js';
+import { joinDetails } from '../../utils/format.js';
+import AppButton from '../AppButton.js';
+import AppText from '../AppText.js';
+import Card from '../Card.js';
+import ProgressBar from '../ProgressBar.js';
+
+const PlanOverview = ({ kind, child, plan, edition }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { country } = useHousehold();
+
+  const done = withStatus(plan, 'done').length;
+  const total = plan.length - withStatus(plan, 'skipped').length;
+  const progress = t('schedules.progress', { done, total });
+  const hasEarlier = withStatus(plan, 'earlier', 'closed').length > 0;
+
+  return (
+    <Card>
+      <AppText role="heading" aria-level={2} variant="heading">
+        {progress}
+      </AppText>
+      <ProgressBar progress={done / Math.max(1, total)} label={progress} tone="nappy" />
+      <AppText variant="detail" tone="muted">
+        {joinDetails(t(`countries.${country}`), edition)}
+      </AppText>
+      {hasEarlier && (
+        <AppButton
+          compact
+          variant="soft"
+          icon="done-all"
+          label={t('schedules.tickOff.earlier')}
+          onPress={() =>
+            navigation.navigate('TickOff', { kind, childId: child.id, which: 'earlier' })
+          }
+        />
+      )}
+    </Card>
+  );
+};
+
+export default PlanOverview;

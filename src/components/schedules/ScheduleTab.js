@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { isBorn } from '../../../rules/children/index.js';
+import AppButton from '../AppButton.js';
+import Notice from '../Notice.js';
+import OrientationNote from '../OrientationNote.js';
+import SourceList from '../SourceList.js';
+import BabyPlan from './BabyPlan.js';
+import ExpectedPlan from './ExpectedPlan.js';
+import { useSchedule } from './usePlan.js';
+
+/** The Check-ups tab or the Vaccinations tab, by `kind`. */
+const ScheduleTab = ({ kind, child }) => {
+  const { t } = useTranslation();
+  const { edition, hint, sources, items } = useSchedule(kind);
+
+  return (
+    <>
+      {!edition && (
+        <Notice
+          title={t('schedules.none.title')}
+          text={t('schedules.none.text', { context: child.mode })}
+        />
+      )}
+      {isBorn(child) ? (
+        <BabyPlan kind={kind} child={child} edition={edition} />
+      ) : (
+        <ExpectedPlan kind={kind} child={child} items={items} />
+      )}
+      {edition && (
+        <>
+          <Notice
+            title={edition}
+            text={[hint, t('schedules.doctorDecides')].filter(Boolean).join(' ')}
+          />
+          <SourceList sources={sources} />
+          <OrientationNote />
+        </>
+      )}
+    </>
+  );
+};
+
+export const ScheduleAction = ({ kind, child }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <AppButton
+      icon="add"
+      label={t(`schedules.${kind}.add`)}
+      onPress={() => navigation.navigate('Appointment', { kind, childId: child.id })}
+    />
+  );
+};
+
+export default ScheduleTab;

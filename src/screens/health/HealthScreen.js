@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { isBorn } from '../../../rules/children/index.js';
+import NoChild from '../../components/children/NoChild.js';
+import HealthTabBar from '../../components/health/HealthTabBar.js';
+import { HEALTH_TABS } from '../../components/health/healthTabs.js';
+import Screen from '../../components/Screen.js';
+import { SPACE } from '../../constants/theme.js';
+import { useChild } from '../../context/ChildContext.js';
+
+const HealthScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const child = useChild();
+
+  if (!child) {
+    return (
+      <Screen title={t('health.title')}>
+        <NoChild />
+      </Screen>
+    );
+  }
+
+  const tab = HEALTH_TABS.find(({ name }) => name === route.params?.tab) ?? HEALTH_TABS[0];
+  const { Cards, Action, kind } = tab;
+  const hasAction = isBorn(child) || !tab.startsAtBirth;
+
+  return (
+    <Screen
+      title={t('health.title')}
+      showsChild
+      scroll={false}
+      footer={hasAction && <Action child={child} kind={kind} />}
+    >
+      <HealthTabBar
+        tabs={HEALTH_TABS}
+        value={tab.name}
+        onChange={(name) => navigation.setParams({ tab: name })}
+      />
+      <ScrollView key={`${child.id}/${tab.name}`} contentContainerStyle={styles.cards}>
+        <Cards child={child} kind={kind} />
+      </ScrollView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm },
+});
+
+export default HealthScreen;

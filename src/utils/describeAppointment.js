@@ -1,0 +1,29 @@
+import { joinDetails } from './format.js';
+
+/** "6-in-1, dose 2". */
+export const describeAppointment = (t, { name, doseNo }) =>
+  doseNo ? t('schedules.nameAndDose', { name, doseNo }) : name;
+
+/** The age that the schedule gives for it. Empty for a parent's own. */
+export const describeUsualAge = (t, { item }) =>
+  joinDetails(item?.when, item?.isOptional && t('common.optional'));
+
+const describeWindow = (t, format, { dueFrom, dueTo }) =>
+  dueFrom >= dueTo
+    ? format.date(dueFrom)
+    : t('schedules.dates.window', { from: format.date(dueFrom), to: format.date(dueTo) });
+
+/** When an appointment is due, or what became of it. */
+export const describeDates = (t, format, appointment) => {
+  const { status, dueFrom, dueTo, lastDate, doneOn, movedBy } = appointment;
+  const withDate = (key, date) => t(`schedules.dates.${key}`, { date: format.date(date) });
+
+  if (status === 'done') return doneOn ? withDate('done', doneOn) : t('schedules.outcomes.done');
+  if (status === 'skipped') return t('schedules.outcomes.skipped');
+  if (status === 'closed') return withDate('closed', lastDate);
+  if (movedBy === 'booked') return withDate('booked', dueFrom);
+  if (status === 'due') return withDate('due', dueTo);
+  if (status === 'upcoming') return describeWindow(t, format, appointment);
+  if (lastDate) return withDate('stillOpen', lastDate);
+  return dueFrom ? withDate('since', dueFrom) : t('schedules.outcomes.planned');
+};
