@@ -1,0 +1,13 @@
+/** The sentences of an answer that come from neither the log nor a guide. */
+export const WORDING = {
+  cannotJudge:
+    'I can’t tell what is behind this or how serious it is, so what follows is general guidance.',
+  forOlderChildren: 'This advice is for children older than yours, so read it as a look ahead.',
+  timesAreOnToday:
+    'I only see daily figures. The Today tab shows the last feed, nappy and sleep, and when the next is likely.',
+  onlyWhatWasLogged: 'Your figures count only what was logged, so there may have been more.',
+  noGuide:
+    'I couldn’t find a guide that answers this, and I’d rather not guess. I answer in English, about pregnancy, the first two years and recovery after birth. Try other words, or browse the guides.',
+  whenToAsk:
+    '**Phone your midwife, paediatrician or doctor** whenever you are worried about your child or yourself, even if you cannot say why. If a life may be at risk, call the emergency number now.',
+};
