@@ -3,8 +3,11 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import { MINUTE } from '../rules/time/index.js';
 import { accountRoutes } from './accounts/routes.js';
+import { askRoutes } from './ask/routes.js';
 import { guardAccess } from './auth/access.js';
 import { authRoutes } from './auth/routes.js';
+import { renewalJob } from './billing/renewals.js';
+import { billingRoutes } from './billing/routes.js';
 import { cleanUpJob } from './cleanUp/job.js';
 import { connectDatabase } from './database/connect.js';
 import { documentRoutes } from './documents/routes.js';
@@ -24,11 +27,14 @@ import { syncRoutes } from './sync/routes.js';
 /** Each area is a Fastify plugin that is handed the services below. */
 const AREAS = [
   accountRoutes,
+  askRoutes,
   authRoutes,
+  billingRoutes,
   cleanUpJob,
   documentRoutes,
   healthRoutes,
   householdRoutes,
+  renewalJob,
   socialRoutes,
   syncRoutes,
 ];

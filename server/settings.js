@@ -52,6 +52,12 @@ const envSchema = z
     SIGN_IN_REQUESTS_PER_HOUR: count.default(120),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 
+    MODEL_URL: webAddress.optional(),
+    MODEL_NAME: z.string().optional(),
+    MODEL_API_KEY: z.string().optional(),
+    // Phones give up after 30 seconds, and the composed answer must reach them first.
+    MODEL_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(25).default(15),
+
     APP_REDIRECT_URIS: listOf(z.url()).default(['lullwren://sign-in']),
     GOOGLE_ISSUER: webAddress.default('https://accounts.google.com'),
     GOOGLE_CLIENT_ID: z.string().optional(),
@@ -63,6 +69,7 @@ const envSchema = z
     APPLE_PRIVATE_KEY: privateKey.optional(),
   })
   .check(
+    ...needsWith('MODEL_URL', ['MODEL_NAME']),
     ...needsWith('GOOGLE_CLIENT_ID', ['GOOGLE_CLIENT_SECRET', 'PUBLIC_URL']),
     ...needsWith('APPLE_CLIENT_ID', [
       'APPLE_TEAM_ID',
@@ -85,6 +92,12 @@ const toSettings = (env) => ({
   requestsPerMinute: env.REQUESTS_PER_MINUTE,
   signInRequestsPerHour: env.SIGN_IN_REQUESTS_PER_HOUR,
   logLevel: env.LOG_LEVEL,
+  model: env.MODEL_URL && {
+    url: env.MODEL_URL,
+    name: env.MODEL_NAME,
+    apiKey: env.MODEL_API_KEY,
+    timeoutSeconds: env.MODEL_TIMEOUT_SECONDS,
+  },
   appRedirectUris: env.APP_REDIRECT_URIS,
   google: env.GOOGLE_CLIENT_ID && {
     issuer: env.GOOGLE_ISSUER,

@@ -1,5 +1,6 @@
 // Every route: a sound request for it, and the status that each kind of caller gets.
 import { BERLIN, newEmail } from '../support/apiServer.js';
+import { askRequest } from '../support/questions.js';
 import { bottleRecord, documentRecord } from '../support/syncRecords.js';
 import { uploadForm } from './helpers.js';
 
@@ -84,6 +85,15 @@ export const ROUTES = {
   'GET /documents/:remoteId': {
     statuses: [401, 404, 403, 200, 200],
     request: ({ remoteId }) => ({ params: { remoteId } }),
+  },
+
+  'POST /ask': { statuses: OWN_HOUSEHOLD, request: () => ({ body: askRequest() }) },
+  'GET /ask/quota': { statuses: OWN_HOUSEHOLD },
+  'GET /billing': { statuses: OWN_HOUSEHOLD },
+  // These servers are handed no purchase verifier.
+  'POST /billing/receipts': {
+    statuses: [401, 404, 403, 404, 404],
+    request: () => ({ body: { receipt: 'receipt' } }),
   },
 };
 
