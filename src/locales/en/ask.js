@@ -1,1 +1,82 @@
-export default {};
+import guides from './guides.js';
+import paywall from './paywall.js';
+
+export default {
+  guides,
+  paywall,
+
+  ask: {
+    welcome: {
+      title: 'What’s on your mind?',
+      text: 'Ask in your own words. Answers come from our guides, and never give a diagnosis.',
+      text_baby:
+        'Ask in your own words. Answers come from {{name}}’s log and our guides, and never give a diagnosis.',
+    },
+    privacy: {
+      title: 'What is sent when you ask',
+      text: 'Your question without your household’s names, the age, figures for the last 7 days and three guide excerpts go to our server in the EU. Nothing trains a model. The conversation is kept in your account, for you alone.',
+    },
+    question: 'Your question',
+    placeholder: 'Ask a question',
+    send: 'Send',
+    thinking: 'Finding an answer…',
+    suggested: 'You could ask',
+    earlier: 'Show earlier questions',
+    remaining_zero: 'No free questions left today',
+    remaining_one: '1 of {{limit}} free questions left today',
+    remaining_other: '{{count}} of {{limit}} free questions left today',
+    unlimited: 'Unlimited questions with Plus',
+    tooLong: 'A question can have up to {{limit, number}} characters. Please shorten it.',
+    needsConnection: 'Needs connection',
+    offline: 'Your text stays here. Guides and emergency help work offline.',
+    unreachable: 'We couldn’t reach the server. Your question is still here to send again.',
+    helpFirst: 'First, when to get help',
+    stillUnsure: 'If you’re unsure, or it gets worse, phone your midwife, paediatrician or doctor.',
+    emergency: 'Emergency numbers',
+    browse: 'Browse the guides',
+    readGuide: 'Read the guide: {{title}}',
+    helpNotKept: 'This message isn’t saved, and costs no question.',
+    removeHelp: 'Remove this message',
+    clear: {
+      action: 'Clear the conversation',
+      title: 'Clear the conversation?',
+      message: 'All your questions and their answers will be erased, on every phone you use.',
+      confirm: 'Clear',
+    },
+    suggestions: {
+      nausea: 'What helps with morning sickness?',
+      supplements: 'Which supplements should I take?',
+      foods: 'Which foods should I avoid?',
+      scans: 'When are the scans?',
+      movements: 'When will I feel the first kicks?',
+      vaccinations: 'Which vaccinations are offered in pregnancy?',
+      sleepPosition: 'Which position should I sleep in?',
+      hospitalBag: 'What should I pack in my hospital bag?',
+      labour: 'How will I know that labour has started?',
+      painRelief: 'What is an epidural like?',
+      overdue: 'What happens if I go past my due date?',
+      enoughMilk: 'Is my baby getting enough milk?',
+      sleepThisWeek: 'How much did my baby sleep this week?',
+      nappies: 'How many wet nappies should there be?',
+      cord: 'How do I look after the cord stump?',
+      feedsThisWeek: 'How often did my baby feed this week?',
+      crying: 'How can I soothe evening crying?',
+      tummyTime: 'How much tummy time should we do?',
+      solids: 'How do I know we’re ready for solid food?',
+      naps: 'How many naps are usual at this age?',
+      teething: 'What helps with teething?',
+      homeSafety: 'How do I make our home safe for crawling?',
+      fussyEating: 'What helps with fussy eating?',
+      words: 'How can I encourage first words?',
+      tantrums: 'How do I handle tantrums?',
+      pelvicFloor: 'How do I do pelvic floor exercises?',
+    },
+  },
+
+  errors: {
+    receiptInvalid: 'The store could not confirm this purchase.',
+    purchaseExpired: 'That subscription has ended. You can start a new one here.',
+    receiptInUse:
+      'That subscription belongs to another household. Whoever bought it can restore it in theirs.',
+  },
+};

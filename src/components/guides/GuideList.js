@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useHasPlus } from '../../context/SessionContext.js';
+import Badge from '../Badge.js';
+import ListRow from '../ListRow.js';
+import RowGroup from '../RowGroup.js';
+import Section from '../Section.js';
+import { lookOf } from './guideLooks.js';
+
+const GuideList = ({ title, guides }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasPlus = useHasPlus();
+  const plusBadge = <Badge icon="lock-outline" tone="amber" label={t('plus.badge')} />;
+
+  if (guides.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {guides.map((guide) => (
+          <ListRow
+            key={guide.id}
+            title={guide.title}
+            trailing={guide.premium && !hasPlus ? plusBadge : undefined}
+            onPress={() => navigation.navigate('Guide', { guideId: guide.id })}
+            {...lookOf(guide)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+};
+
+export default GuideList;

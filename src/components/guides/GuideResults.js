@@ -1,0 +1,37 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { stageOn } from '../../../rules/children/index.js';
+import { findWarning } from '../../../rules/warnings/index.js';
+import { useChild } from '../../context/ChildContext.js';
+import { useToday } from '../../context/useClock.js';
+import HelpCard from '../emergency/HelpCard.js';
+import EmptyState from '../EmptyState.js';
+import GuideList from './GuideList.js';
+import { searchGuides } from './library.js';
+
+const GuideResults = ({ query }) => {
+  const { t } = useTranslation();
+  const child = useChild();
+  const today = useToday();
+
+  const found = searchGuides(query);
+  // A frightened parent types into whichever box is nearest.
+  const warning = findWarning(query, child ? stageOn(child, today) : {});
+
+  return (
+    <>
+      {warning && <HelpCard help={warning.help} subject={warning.subject} />}
+      <GuideList title={t('guides.found', { count: found.length })} guides={found} />
+      {!warning && found.length === 0 && (
+        <EmptyState
+          icon="search-off"
+          title={t('guides.nothingFound.title')}
+          text={t('guides.nothingFound.text')}
+        />
+      )}
+    </>
+  );
+};
+
+export default memo(GuideResults);

@@ -1,0 +1,22 @@
+export default {
+  title: 'Guides',
+  one: 'Guide',
+  search: 'Search the guides',
+  clearSearch: 'Clear the search',
+  stage: 'Topic',
+  stages: { pregnancy: 'Pregnancy', baby: 'Baby', mother: 'After the birth' },
+  forNow: 'For now',
+  forOtherTimes: 'For earlier and later',
+  all: 'All guides',
+  found_one: '1 guide found',
+  found_other: '{{count}} guides found',
+  nothingFound: {
+    title: 'No guide on that',
+    text: 'Try other words, in English, such as “naps” or “sore nipples”. If you’re worried about someone’s health, phone your midwife or doctor.',
+  },
+  inShort: 'In short',
+  normal: 'What is normal',
+  helps: 'What helps',
+  whenToAsk: 'When to ask for help',
+  countryNote: 'Where you live',
+};
