@@ -37,15 +37,11 @@ export const useTicks = (kind, child) => {
 export const useLeapReminders = (child) => {
   const now = useNow();
   const timeZone = useTimeZone();
-  const { notifications } = useServices();
   const { isTicked, setTicked } = useTicks('leapReminder', child);
   const tickOf = (leap) => leapReminderTick(child.id, leap.number);
   const timeOf = (leap) => leapReminderAt(child, leap, timeZone);
 
-  const [setReminders] = useAction(async (chosenLeaps, isOn) => {
-    if (isOn) await notifications.requestPermission();
-    await setTicked(chosenLeaps.map(tickOf), isOn);
-  });
+  const [setReminders] = useAction((chosen, isOn) => setTicked(chosen.map(tickOf), isOn));
 
   return {
     remindable: isBorn(child) ? leaps.filter((leap) => timeOf(leap) > now) : [],

@@ -10,7 +10,7 @@ export default {
     relatedGuides: 'Guides that may help',
     correctedAge:
       '{{name}} arrived early, so ages here count from the due date until the second birthday.',
-    leapReminder: '{{name}}’s next leap may begin in about two days: {{title}}',
+    leapReminder: '{{name}}’s next leap may begin soon: “{{title}}”',
     expecting: {
       title: 'A look ahead',
       text: 'The journey and a daily play idea begin with the birth. Until then, the guides cover pregnancy, and you can read on as far as you like.',
