@@ -1,7 +1,7 @@
 import { mean } from 'd3-array';
 
 import { LONGEST_CONTRACTION } from '../records/kinds/pregnancy.js';
-import { HOUR, MINUTE } from '../time/index.js';
+import { HOUR, MINUTE, SECOND } from '../time/index.js';
 
 // After a longer pause, the next contraction begins a new run and has no interval.
 const LONGEST_INTERVAL = HOUR;
@@ -9,6 +9,12 @@ const LONGEST_INTERVAL = HOUR;
 /** A timer that nobody stopped is let go, so that the button is ready for the next contraction. */
 export const isContractionRunning = ({ startAt, endAt }, now) =>
   endAt == null && now - startAt < LONGEST_CONTRACTION;
+
+/** Valid even for a contraction that was started on a phone whose clock runs ahead. */
+export const stopContraction = ({ id, startAt }, now) => ({
+  id,
+  endAt: startAt + Math.min(Math.max(now - startAt, SECOND), LONGEST_CONTRACTION),
+});
 
 // Both parents may press Start before either phone has heard from the other.
 const timesTheSame = (record, earlier) =>

@@ -1,6 +1,8 @@
 // No number of movements is normal, so nothing here sets a target or compares sessions.
 import { HOUR } from '../time/index.js';
 
+export const MOVEMENTS_FELT_BY_WEEK = 24;
+
 const LEFT_OPEN_AFTER = 2 * HOUR;
 
 const lastActiveAt = (session) => Math.max(session.startAt, session.lastKickAt ?? 0);
@@ -27,3 +29,7 @@ export const finishKickSession = (session, now) => ({
   ...session,
   endAt: Math.max(now, session.startAt + 1),
 });
+
+/** A reason to phone. Its absence is no sign that all is well. */
+export const isWorryinglyStill = (session, week) =>
+  session.count === 0 && week >= MOVEMENTS_FELT_BY_WEEK;

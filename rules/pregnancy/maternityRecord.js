@@ -1,4 +1,4 @@
-import { derivedId } from '../records/index.js';
+import { derivedId, validateFields } from '../records/index.js';
 
 const RESULTS = ['negative', 'positive'];
 const IMMUNITY = ['immune', 'notImmune'];
@@ -49,17 +49,22 @@ export const readMaternityFields = (records) =>
   Object.fromEntries(records.map(({ field, value }) => [field, value]));
 
 /**
- * A record for each field that differs from what the form opened with. The rest are left alone,
- * as the other parent may have filled them in meanwhile.
+ * Checks a form and gives the `changes` to save: a record for each field that differs from what the
+ * form opened with. The rest are left alone, as the other parent may have filled them in meanwhile.
  */
-export const changedMaternityFields = ({ childId, before, after }) =>
-  Object.entries(after)
-    .map(([field, value]) => ({ field, value: (value ?? '').trim() }))
-    .filter(({ field, value }) => value !== (before[field] ?? ''))
-    .map(({ field, value }) => ({
-      kind: 'maternityField',
+export const validateMaternityChanges = ({ childId, before, after }) => {
+  const changes = Object.entries(after)
+    .map(([field, value]) => ({
       id: derivedId('maternityField', childId, field),
       childId,
       field,
-      value,
-    }));
+      value: (value ?? '').trim(),
+    }))
+    .filter(({ field, value }) => value !== (before[field] ?? ''));
+
+  const problems = changes.flatMap((change) => {
+    const found = validateFields('maternityField', change).problems ?? [];
+    return found.map(({ message }) => ({ field: change.field, message }));
+  });
+  return problems.length > 0 ? { problems } : { value: { changes } };
+};

@@ -1,8 +1,10 @@
-import { gestationOn, PREGNANCY_DAYS } from '../children/index.js';
+import { gestationOn, isBorn, PREGNANCY_DAYS } from '../children/index.js';
 import { PREGNANCY_WEEKS } from '../records/kinds/pregnancy.js';
 import { addDays } from '../time/index.js';
 
 const TRIMESTER_START_WEEKS = [0, 13, 28];
+
+export const isOngoingPregnancy = (child) => !isBorn(child) && !child.archived;
 
 export const trimesterOf = (week) => TRIMESTER_START_WEEKS.filter((start) => week >= start).length;
 
@@ -12,14 +14,13 @@ export const datesOfWeeks = (child, fromWeek, toWeek = fromWeek) => ({
   to: addDays(child.dueDate, toWeek * 7 + 6 - PREGNANCY_DAYS),
 });
 
-/** The gestation, with the share that is done and the nearest week that has a page to read. */
+/** The gestation, with its trimester and the nearest week that has a page to read. */
 export const progressOn = (child, date) => {
   const gestation = gestationOn(child, date);
 
   return {
     ...gestation,
     trimester: trimesterOf(gestation.weeks),
-    share: Math.min(1, gestation.totalDays / PREGNANCY_DAYS),
     readingWeek: Math.min(PREGNANCY_WEEKS.max, Math.max(PREGNANCY_WEEKS.min, gestation.weeks)),
   };
 };

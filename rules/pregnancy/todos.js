@@ -7,7 +7,7 @@ export const isOwnTodo = (todo) => todo.code == null;
 
 /** The suggested to-dos with their ticks, and the parents' own, in order of week. */
 export const listTodos = ({ childId, weeks, records }) => {
-  const doneCodes = new Set(records.filter(({ done }) => done).map(({ code }) => code));
+  const ticks = new Map(records.map((record) => [record.code, record]));
 
   const suggested = weeks.flatMap(({ week, todos }) =>
     todos.map(({ code, text }) => ({
@@ -16,7 +16,8 @@ export const listTodos = ({ childId, weeks, records }) => {
       code,
       week,
       text,
-      done: doneCodes.has(code),
+      done: ticks.get(code)?.done ?? false,
+      updatedAt: ticks.get(code)?.updatedAt,
     })),
   );
   const own = records.filter(isOwnTodo).sort((a, b) => a.text.localeCompare(b.text));
@@ -24,10 +25,13 @@ export const listTodos = ({ childId, weeks, records }) => {
   return [...suggested, ...own].sort((a, b) => a.week - b.week);
 };
 
-const carriesOver = (todo, week) =>
-  !todo.done &&
-  todo.week < week &&
-  (isOwnTodo(todo) || week - todo.week <= WEEKS_A_SUGGESTION_LINGERS);
+/**
+ * Whether a to-do belongs to this week or carries over from an earlier one. One that was ticked
+ * `since` a given instant stays too, so that it does not vanish from under the thumb.
+ */
+export const isTodoCurrent = (todo, { week, since }) => {
+  if (todo.week >= week) return todo.week === week;
 
-/** Whether a to-do belongs to this week, or is still open from an earlier one. */
-export const isTodoCurrent = (todo, week) => todo.week === week || carriesOver(todo, week);
+  const lingers = isOwnTodo(todo) || week - todo.week <= WEEKS_A_SUGGESTION_LINGERS;
+  return lingers && (!todo.done || todo.updatedAt >= since);
+};

@@ -3,16 +3,15 @@ import { addDays, datesBetween, SECOND } from '../time/index.js';
 
 const GET_READY = 3 * SECOND;
 
-export const exerciseTickId = (userId, date, exerciseId) =>
-  derivedId('exerciseTick', userId, date, exerciseId);
+export const exerciseDayId = (userId, date) => derivedId('exerciseDay', userId, date);
 
 /** The furthest stage that has begun. With no date to count from, that is the gentlest. */
 export const stageFor = (stages, { weeks, path }) =>
   stages.filter(({ fromWeek }) => fromWeek[path] <= (weeks ?? 0)).at(-1);
 
 /** Days are counted and never chained, so a day of rest breaks nothing. */
-export const exerciseProgress = (ticks, today) => {
-  const activeDates = new Set(ticks.map(({ date }) => date));
+export const exerciseProgress = (exerciseDays, today) => {
+  const activeDates = new Set(exerciseDays.map(({ date }) => date));
   const week = datesBetween(addDays(today, -6), today).map((date) => ({
     date,
     isActive: activeDates.has(date),
@@ -22,9 +21,7 @@ export const exerciseProgress = (ticks, today) => {
     week,
     daysThisWeek: week.filter(({ isActive }) => isActive).length,
     daysInAll: activeDates.size,
-    doneToday: new Set(
-      ticks.filter(({ date }) => date === today).map(({ exerciseId }) => exerciseId),
-    ),
+    doneToday: exerciseDays.find(({ date }) => date === today)?.exerciseIds ?? [],
   };
 };
 

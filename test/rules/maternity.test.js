@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import {
-  changedMaternityFields,
   contactToPhone,
   finishKickSession,
   isKickSessionRunning,
   kickSessionLength,
   listMaternityContacts,
   readMaternityFields,
+  validateMaternityChanges,
   withKick,
   withoutLastKick,
 } from '../../rules/pregnancy/index.js';
@@ -47,7 +47,7 @@ describe('a kick session', () => {
 
 describe('the maternity record', () => {
   it('keeps both parents’ answers when they fill in different fields of one form', () => {
-    const save = (after) => changedMaternityFields({ childId, before: {}, after });
+    const save = (after) => validateMaternityChanges({ childId, before: {}, after }).value.changes;
     const records = [
       ...save({ bloodGroup: 'A', rhesus: null }),
       ...save({ bloodGroup: '', rhesus: 'negative' }),
@@ -57,13 +57,23 @@ describe('the maternity record', () => {
   });
 
   it('lets an answer be cleared', () => {
-    const changes = changedMaternityFields({
+    const { value } = validateMaternityChanges({
       childId,
       before: { rhesus: 'negative' },
       after: { rhesus: null },
     });
 
-    assert.deepEqual(readMaternityFields(changes), { rhesus: '' });
+    assert.deepEqual(readMaternityFields(value.changes), { rhesus: '' });
+  });
+
+  it('names the field whose text is too long', () => {
+    const { problems } = validateMaternityChanges({
+      childId,
+      before: {},
+      after: { allergies: 'x'.repeat(1001) },
+    });
+
+    assert.deepEqual(problems, [{ field: 'allergies', message: 'validation.tooLong' }]);
   });
 
   it('takes a blood pressure only as two numbers, the higher first', () => {

@@ -48,9 +48,10 @@ describe('where the reader stands', () => {
   });
 
   it('counts from a date of her own until a later birth', () => {
-    const profile = { startDate: daysAgo(350) };
+    const profile = { startDate: daysAgo(420), chosenOn: daysAgo(400) };
 
-    assert.equal(recoveryOn({ children: [], profile, date }).weeks, 50);
+    assert.equal(recoveryOn({ children: [], profile, date }).weeks, 60);
+    assert.equal(recoveryOn({ children: [baby(410)], profile, date }).weeks, 60);
     assert.equal(recoveryOn({ children: [baby(3)], profile, date }).weeks, 0);
   });
 });
@@ -73,16 +74,15 @@ describe('exercises', () => {
     assert.equal(stageId(null, 'standard'), 'first-days');
   });
 
-  it('count a day once, however much was done on it', () => {
-    const ticks = [
-      [0, 'bridge'],
-      [0, 'clam'],
-      [6, 'clam'],
-      [7, 'pelvic-tilt'],
-    ].map(([days, exerciseId]) => ({ date: daysAgo(days), exerciseId }));
-    const { daysThisWeek, daysInAll, doneToday } = exerciseProgress(ticks, date);
+  it('count the active days of the last seven, and of all time', () => {
+    const exerciseDays = [
+      { date: daysAgo(7), exerciseIds: ['pelvic-tilt'] },
+      { date: daysAgo(6), exerciseIds: ['clam'] },
+      { date, exerciseIds: ['bridge', 'clam'] },
+    ];
+    const { daysThisWeek, daysInAll, doneToday } = exerciseProgress(exerciseDays, date);
 
-    assert.deepEqual([daysThisWeek, daysInAll, [...doneToday]], [2, 3, ['bridge', 'clam']]);
+    assert.deepEqual([daysThisWeek, daysInAll, doneToday], [2, 3, ['bridge', 'clam']]);
   });
 
   it('are guided through getting ready, then each hold and release', () => {

@@ -14,18 +14,10 @@ import {
 } from '../fields.js';
 
 export const PREGNANCY_WEEKS = { min: 4, max: 42 };
-export const TODO_LENGTH = 200;
 export const LONGEST_CONTRACTION = 10 * MINUTE;
-export const KICK_COUNT = { min: 0, max: 999 };
 
 export const BABY_POSITIONS = ['headDown', 'breech', 'transverse'];
 export const URINE_RESULTS = ['negative', 'trace', 'positive'];
-
-const endsAfterStart = {
-  field: 'endAt',
-  message: 'validation.endBeforeStart',
-  holds: ({ startAt, endAt }) => endAt == null || endAt > startAt,
-};
 
 const pregnancyTodo = defineKind({
   name: 'pregnancyTodo',
@@ -33,8 +25,8 @@ const pregnancyTodo = defineKind({
     childId: recordId,
     // Names the suggested to-do that was ticked. A parent's own has none.
     code: recordId.nullish(),
-    week: wholeNumber(PREGNANCY_WEEKS, 'pregnancy.validation.week'),
-    text: requiredText(TODO_LENGTH),
+    week: wholeNumber(PREGNANCY_WEEKS, 'validation.pregnancyWeek'),
+    text: requiredText(200),
     done: z.boolean(),
   },
 });
@@ -49,11 +41,11 @@ const contraction = defineKind({
   pastFields: ['startAt', 'endAt'],
   fields: { childId: recordId, startAt: instant, endAt: instant.nullish() },
   checks: [
-    endsAfterStart,
     {
       field: 'endAt',
-      message: 'pregnancy.validation.contractionLength',
-      holds: ({ startAt, endAt }) => endAt == null || endAt - startAt <= LONGEST_CONTRACTION,
+      message: 'validation.contractionLength',
+      holds: ({ startAt, endAt }) =>
+        endAt == null || (endAt > startAt && endAt - startAt <= LONGEST_CONTRACTION),
     },
   ],
 });
@@ -65,10 +57,16 @@ const kickSession = defineKind({
     childId: recordId,
     startAt: instant,
     endAt: instant.nullish(),
-    count: wholeNumber(KICK_COUNT, 'validation.invalid'),
+    count: wholeNumber({ min: 0, max: 9999 }, 'validation.invalid'),
     lastKickAt: instant.nullish(),
   },
-  checks: [endsAfterStart],
+  checks: [
+    {
+      field: 'endAt',
+      message: 'validation.endBeforeStart',
+      holds: ({ startAt, endAt }) => endAt == null || endAt > startAt,
+    },
+  ],
 });
 
 // One record for each field, so that two parents filling in different fields both keep theirs.
@@ -77,7 +75,7 @@ const maternityField = defineKind({
   fields: { childId: recordId, field: recordId, value: text(NOTE_LENGTH) },
 });
 
-const pressure = (range) => wholeNumber(range, 'pregnancy.validation.bloodPressure').nullish();
+const pressure = (range) => wholeNumber(range, 'validation.bloodPressure').nullish();
 
 const maternityVisit = defineKind({
   name: 'maternityVisit',
@@ -85,14 +83,11 @@ const maternityVisit = defineKind({
   fields: {
     childId: recordId,
     date: calendarDate,
-    weightG: wholeNumber({ min: 30_000, max: 300_000 }, 'pregnancy.validation.weight').nullish(),
+    weightG: wholeNumber({ min: 30_000, max: 300_000 }, 'validation.adultWeight').nullish(),
     systolic: pressure({ min: 50, max: 260 }),
     diastolic: pressure({ min: 30, max: 180 }),
-    fundalHeightMm: wholeNumber(
-      { min: 50, max: 600 },
-      'pregnancy.validation.fundalHeight',
-    ).nullish(),
-    heartRate: wholeNumber({ min: 50, max: 240 }, 'pregnancy.validation.heartRate').nullish(),
+    fundalHeightMm: wholeNumber({ min: 50, max: 600 }, 'validation.fundalHeight').nullish(),
+    heartRate: wholeNumber({ min: 50, max: 240 }, 'validation.heartRate').nullish(),
     position: z.enum(BABY_POSITIONS).nullish(),
     urineProtein: z.enum(URINE_RESULTS).nullish(),
     urineSugar: z.enum(URINE_RESULTS).nullish(),
@@ -103,7 +98,7 @@ const maternityVisit = defineKind({
   checks: [
     {
       field: 'diastolic',
-      message: 'pregnancy.validation.bloodPressure',
+      message: 'validation.bloodPressure',
       holds: ({ systolic, diastolic }) =>
         systolic == null ? diastolic == null : diastolic != null && diastolic < systolic,
     },

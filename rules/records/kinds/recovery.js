@@ -31,11 +31,11 @@ const bodyNote = defineKind({
   fields: { notedAt: instant, note: requiredText(NOTE_LENGTH) },
 });
 
-const exerciseTick = defineKind({
-  name: 'exerciseTick',
+const exerciseDay = defineKind({
+  name: 'exerciseDay',
   isPrivate: true,
   pastFields: ['date'],
-  fields: { date: calendarDate, exerciseId: recordId },
+  fields: { date: calendarDate, exerciseIds: z.array(recordId).max(100) },
 });
 
 const recoveryProfile = defineKind({
@@ -44,9 +44,10 @@ const recoveryProfile = defineKind({
   pastFields: ['startDate'],
   fields: {
     path: z.enum(['standard', 'caesarean']),
-    // For a birth that no child record holds.
+    // Her own date to count from, as no child record may hold it, and the day she chose it.
     startDate: calendarDate.nullish(),
+    chosenOn: calendarDate.nullish(),
   },
 });
 
-export const recoveryKinds = [moodEntry, bodyNote, exerciseTick, recoveryProfile];
+export const recoveryKinds = [moodEntry, bodyNote, exerciseDay, recoveryProfile];
