@@ -4,9 +4,11 @@ import { describe, it } from 'node:test';
 import { listTodos } from '../../rules/pregnancy/index.js';
 import { validateFields } from '../../rules/records/index.js';
 import { exercises, exerciseStages } from '../../src/data/exercises/index.js';
+import { guides } from '../../src/data/guides/index.js';
 import { pregnancyWeeks } from '../../src/data/pregnancyWeeks/index.js';
 import { prenatalScheduleFor, prenatalSchedules } from '../../src/data/prenatalChecks/index.js';
 import { lossTopic, recoverySigns, recoveryTopics } from '../../src/data/recovery/index.js';
+import recoveryTexts from '../../src/locales/en/pregnancy/recovery.js';
 
 const assertDistinct = (values) => assert.equal(new Set(values).size, values.length);
 
@@ -39,6 +41,15 @@ describe('the weeks of pregnancy', () => {
     assertDistinct(todos.map(({ id }) => id));
     for (const todo of todos)
       assert.equal(validateFields('pregnancyTodo', todo).problems, undefined);
+  });
+
+  it('each lead to a guide that exists', () => {
+    const guideIds = new Set(guides.map(({ id }) => id));
+
+    assert.deepEqual(
+      pregnancyWeeks.filter(({ guideId }) => !guideIds.has(guideId)),
+      [],
+    );
   });
 
   it('never let the baby shrink', () => {
@@ -88,6 +99,7 @@ describe('the recovery content', () => {
       recoveryTopics,
       lossTopic,
       recoverySigns,
+      recoveryTexts,
     ]);
 
     assert.doesNotMatch(everything, /\bbab(y|ies)|newborn|little one|congratulat/i);

@@ -28,7 +28,7 @@ export const thirdTrimester = [
   {
     week: 30,
     title: 'Smoother skin',
-    size: 'a cabbage',
+    size: 'a large papaya',
     lengthMm: 400,
     weightG: 1300,
     baby: 'As fat takes over the job of keeping warm, the downy hair starts to thin. Fingers and thumbs get plenty of sucking practice.',
@@ -47,12 +47,12 @@ export const thirdTrimester = [
     body: 'Your bump may tighten painlessly for a few moments and then soften. These practice contractions are irregular and settle when you rest.',
     tip: 'Before 37 weeks, tightenings that are regular or painful mean phoning your maternity unit at once. Do not wait to time them.',
     guideId: 'signs-of-labour',
-    todos: [{ code: 'baby-doctor', text: 'Find a doctor for your baby’s first check-ups' }],
+    todos: [{ code: 'baby-doctor', text: 'Find a doctor for your baby' }],
   },
   {
     week: 32,
     title: 'Turning over',
-    size: 'a celeriac, leaves and all',
+    size: 'a Chinese cabbage',
     lengthMm: 420,
     weightG: 1700,
     baby: 'Many babies are lying head down by now, and the others still have time to turn. Toenails have grown in, and the main task is gaining weight.',

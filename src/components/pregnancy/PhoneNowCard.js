@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '../../constants/theme.js';
+import { useTone } from '../../context/usePalette.js';
+import AppText from '../AppText.js';
+import Card from '../Card.js';
+import MaternityCall from './MaternityCall.js';
+
+/** A reason to phone, with the maternity unit's number. Short, so that a timer still fits below. */
+const PhoneNowCard = ({ title, text, ...cardProps }) => {
+  const { ink } = useTone('danger');
+
+  return (
+    <Card style={[styles.card, { borderColor: ink }]} {...cardProps}>
+      <AppText role="heading" aria-level={2} variant="heading" tone="danger">
+        {title}
+      </AppText>
+      <AppText>{text}</AppText>
+      <MaternityCall />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm, borderWidth: 2 },
+});
+
+export default PhoneNowCard;

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { phonesWhenSteady } from '../../../../rules/pregnancy/index.js';
+import { useEmergencyCountry } from '../../../context/EmergencyContext.js';
+import { useHousehold } from '../../../context/SessionContext.js';
+import { phoneLinesIn } from '../../../data/phoneNumbers/index.js';
+import AppText from '../../AppText.js';
+import CallButton from '../../emergency/CallButton.js';
+import MaternityCall from '../MaternityCall.js';
+import TopicCard from '../TopicCard.js';
+
+const WhenToPhone = ({ isPreterm }) => {
+  const { t } = useTranslation();
+  const { country } = useEmergencyCountry();
+  const context = phonesWhenSteady(useHousehold().country) ? 'steady' : undefined;
+
+  return (
+    <TopicCard
+      icon="phone-in-talk"
+      tone="danger"
+      title={t('contractions.when.title')}
+      text={isPreterm ? t('contractions.when.preterm') : t('contractions.when.term', { context })}
+      points={t('contractions.when.atOnce', { returnObjects: true })}
+    >
+      <MaternityCall variant="soft" />
+      <AppText>{t('contractions.when.ambulance')}</AppText>
+      <CallButton
+        purpose="ambulance"
+        variant="soft"
+        number={phoneLinesIn(country).ambulance[0].number}
+      />
+    </TopicCard>
+  );
+};
+
+export default WhenToPhone;

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { listMaternityContacts } from '../../../../rules/pregnancy/index.js';
+import { useEmergencyCountry, useOwnNumbers } from '../../../context/EmergencyContext.js';
+import CallRow from '../../emergency/CallRow.js';
+import PublicLines from '../../emergency/PublicLines.js';
+import TopicCard from '../../pregnancy/TopicCard.js';
+
+const SupportCard = () => {
+  const { t } = useTranslation();
+  const { country } = useEmergencyCountry();
+  const midwife = listMaternityContacts(useOwnNumbers()).find(
+    ({ name }) => name === 'midwife',
+  ).contact;
+
+  return (
+    <TopicCard
+      icon="volunteer-activism"
+      tone="sleep"
+      title={t('mood.support.title')}
+      text={t('mood.support.text')}
+    >
+      <View>
+        {midwife && <CallRow label={midwife.label} number={midwife.number} />}
+        <PublicLines country={country} purpose="crisis" />
+      </View>
+    </TopicCard>
+  );
+};
+
+export default SupportCard;

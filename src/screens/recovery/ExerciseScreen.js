@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AppButton from '../../components/AppButton.js';
+import AppText from '../../components/AppText.js';
+import Card from '../../components/Card.js';
+import Notice from '../../components/Notice.js';
+import GuideCircle from '../../components/recovery/exercises/GuideCircle.js';
+import { useExerciseProgress } from '../../components/recovery/exercises/useExerciseProgress.js';
+import { useGuide } from '../../components/recovery/exercises/useGuide.js';
+import { useRecovery } from '../../components/recovery/useRecovery.js';
+import Row from '../../components/Row.js';
+import Screen from '../../components/Screen.js';
+import { exercises, exerciseStages } from '../../data/exercises/index.js';
+
+const actionOf = ({ isRunning, hasBegun, phase }) => {
+  if (isRunning) return 'pause';
+  if (phase === 'done') return 'again';
+  return hasBegun ? 'resume' : 'start';
+};
+
+const ExerciseScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const { id, stageId, title, purpose, steps, caesareanNote, timer } = exercises.find(
+    (exercise) => exercise.id === route.params.exerciseId,
+  );
+  const { weeks, path, isPregnant } = useRecovery();
+  const { doneToday, markDone } = useExerciseProgress();
+  const guide = useGuide(timer, () => markDone(id));
+  const fromWeek = exerciseStages.find((stage) => stage.id === stageId).fromWeek[path];
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <AppButton
+          tone="breast"
+          icon={guide.isRunning ? 'pause' : 'play-arrow'}
+          label={t(`exercises.actions.${actionOf(guide)}`)}
+          onPress={guide.toggle}
+        />
+      }
+    >
+      {!isPregnant && fromWeek > (weeks ?? 0) && (
+        <Notice tone="amber" text={t('exercises.tooSoon', { weeks: fromWeek })} />
+      )}
+      <GuideCircle guide={guide} timer={timer} />
+      <Card>
+        <AppText tone="muted">{purpose}</AppText>
+        {steps.map((step, index) => (
+          <Row key={step} style={styles.step}>
+            <AppText variant="strong" tone="breast">
+              {index + 1}
+            </AppText>
+            <AppText style={styles.stepText}>{step}</AppText>
+          </Row>
+        ))}
+      </Card>
+      {!isPregnant && path === 'caesarean' && (
+        <Notice icon="healing" title={t('exercises.caesareanNote')} text={caesareanNote} />
+      )}
+      <Notice
+        icon="pan-tool"
+        tone="amber"
+        title={t('exercises.stopTitle')}
+        text={t(isPregnant ? 'exercises.stopInPregnancy' : 'exercises.stopText')}
+      />
+      {!doneToday.includes(id) && (
+        <AppButton
+          variant="raised"
+          tone="nappy"
+          icon="check"
+          label={t('exercises.markDone')}
+          onPress={() => markDone(id)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  step: { alignItems: 'flex-start' },
+  stepText: { flex: 1 },
+});
+
+export default ExerciseScreen;
