@@ -4,3 +4,5 @@ export { care } from './care.js';
 export { development } from './development.js';
 export { growth } from './growth.js';
 export { schedules } from './schedules.js';
+export { pregnancy } from './pregnancy.js';
+export { recovery } from './recovery.js';
