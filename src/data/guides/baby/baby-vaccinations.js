@@ -50,6 +50,18 @@ export default {
     'too many at once',
     'stiko',
     'impfung',
+    'jabs due',
+    'paracetamol after jabs',
+    'grumpy after jabs',
+    'sleepy after jabs',
+    'bump where the needle went',
+    'comfort during injections',
+    'catch up',
+    'oral vaccine',
+    'BCG',
+    'flu vaccine',
+    'hepatitis',
+    'TBE',
   ],
   body: `## In short
 

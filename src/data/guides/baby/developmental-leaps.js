@@ -41,6 +41,18 @@ export default {
     'no sign of a leap',
     'schub',
     'entwicklungssprung',
+    'stormy',
+    'storm cloud',
+    'sunny week',
+    'fussy spell',
+    'clingy and cranky',
+    'like a different baby',
+    'fussy all week',
+    'grumpy for days',
+    'suddenly fussy',
+    'developmental',
+    'growth in the brain',
+    'how long will this phase last',
   ],
   body: `## In short
 

@@ -46,6 +46,16 @@ export default {
     'open bite',
     'overbite',
     'lisp',
+    'put the dummy back in',
+    'take the dummy away',
+    'give up the dummy',
+    'dummy and teeth',
+    'dummy and speech',
+    'dummy while breastfeeding',
+    'dummy size',
+    'sleep with a dummy',
+    'MAM',
+    'Bibs',
   ],
   body: `## In short
 

@@ -40,6 +40,18 @@ export default {
     'back to the breast',
     'relactation',
     'partial breastfeeding',
+    'combine',
+    'half and half',
+    'one formula feed',
+    'formula at night and breastfeed by day',
+    'occasional bottle',
+    'add some formula',
+    'replace a feed with formula',
+    'breastfed baby take a bottle',
+    'switch between breast and bottle',
+    'go off the breast',
+    'alongside breastfeeding',
+    'mix breast milk and formula',
   ],
   body: `## In short
 

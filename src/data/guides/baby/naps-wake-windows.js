@@ -47,6 +47,17 @@ export default {
     'afternoon sleep',
     'snooze',
     'siesta',
+    'awake between sleeps',
+    'stay awake',
+    'up between naps',
+    'morning nap',
+    'afternoon nap',
+    'third nap',
+    'extend naps',
+    'wakes after 40 minutes',
+    'sweet spot',
+    'tell when he is tired',
+    'naps in the cot',
   ],
   body: `## In short
 

@@ -41,6 +41,16 @@ export default {
     'flush it out',
     'icterus',
     'gelbsucht',
+    'tan',
+    'orange',
+    'yellowy',
+    'tint',
+    'lamp',
+    'UV lights',
+    'daylight',
+    'levels rechecked',
+    'treatment line',
+    'yellow fade',
   ],
   body: `## In short
 

@@ -42,6 +42,16 @@ export default {
     'three day method',
     'elimination communication',
     'potty regression',
+    'train',
+    'sit on the potty',
+    'interested in the toilet',
+    'tells me he has pooed',
+    'dry after naps',
+    'stays dry',
+    'wees on the floor',
+    'pulls nappy off',
+    'knows when she is wet',
+    'big boy pants',
   ],
   body: `## In short
 

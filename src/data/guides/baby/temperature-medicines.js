@@ -52,6 +52,17 @@ export default {
     'sponging',
     'medicine cabinet',
     'chickenpox',
+    'take a temperature',
+    'accurate reading',
+    'measure temperature',
+    'infrared',
+    'prescribed',
+    'liquid medicine',
+    'hide medicine in milk',
+    'between doses',
+    'sick after a dose',
+    'infant suspension',
+    'opened bottle of medicine',
   ],
   body: `## In short
 

@@ -45,6 +45,13 @@ export default {
     'cod liver oil',
     'omega 3',
     'probiotics',
+    'supplement',
+    'drops',
+    'daily drops',
+    'little tablet',
+    'need vitamins on formula',
+    'winter sunlight',
+    'Ddrops',
   ],
   body: `## In short
 

@@ -39,6 +39,17 @@ export default {
     'thirsty',
     'type 2',
     'Zuckertest',
+    'diabetes',
+    'glucose',
+    'sugar levels',
+    'sweet drink',
+    'orange drink',
+    'nothing to eat before the test',
+    'spike after meals',
+    'borderline result',
+    'mmol',
+    'cut out sweets',
+    'goes away after birth',
   ],
   body: `## In short
 

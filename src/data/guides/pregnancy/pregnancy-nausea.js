@@ -44,6 +44,18 @@ export default {
     'when does sickness stop',
     'no symptoms',
     'empty stomach',
+    'turns my stomach',
+    'smell makes me heave',
+    'gag brushing my teeth',
+    'metallic taste',
+    'seasick',
+    'hungover feeling',
+    'can only eat plain food',
+    'gone off meat',
+    'cyclizine',
+    'Xonvea',
+    'vitamin B6',
+    'ease off',
   ],
   body: `## In short
 

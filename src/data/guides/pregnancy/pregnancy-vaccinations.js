@@ -42,6 +42,11 @@ export default {
     'every pregnancy',
     'travel vaccines',
     'STIKO',
+    'needle',
+    'which week for the jab',
+    'arm aches after the jab',
+    'jabs together',
+    'partner booster',
   ],
   body: `## In short
 
