@@ -1,51 +1,47 @@
 import { createSpeller } from './spelling.js';
 import { createTermIndex } from './termIndex.js';
-import { pairsOf, termsOf, wordsOf } from './terms.js';
-import { OTHER_TOPICS } from './words/otherTopics.js';
-import { STOP_WORDS } from './words/stopWords.js';
-import { SYNONYMS } from './words/synonyms.js';
+import { pairsOf, readText } from './terms.js';
 
 const FIELD_WEIGHTS = {
-  title: 0.4,
-  names: 0.5,
-  topic: 1,
-  topicPairs: 0.8,
+  title: 0.2,
+  names: 0.35,
+  shortKeywords: 0.4,
+  keywords: 0.6,
+  keywordPairs: 0.8,
+  keywordWordings: 0.25,
   text: 0.7,
   textPairs: 0.25,
 };
 const PHRASE_REACH = 2;
 
-const textOf = ({ body, countryNotes = {} }) =>
-  [body.replace(/^## .*$/gm, ''), ...Object.values(countryNotes)].join('\n');
+const sentencesOf = ({ body, countryNotes = {} }) =>
+  [body.replace(/^## .*$/gm, ''), ...Object.values(countryNotes)].join('\n').split(/[.;\n]+/);
 
-const pairsIn = (phrases) => phrases.flatMap((terms) => pairsOf(terms, PHRASE_REACH));
+const keywordsOf = ({ title, keywords }) => [title, ...keywords];
 
+const termsIn = (phrases) => phrases.flatMap(({ terms }) => terms);
+
+const pairsIn = (phrases) => phrases.flatMap(({ terms }) => pairsOf(terms, PHRASE_REACH));
+
+// The shorter a keyword, the more surely each of its words names the topic.
 const fieldsOf = (guide) => {
-  const keywords = [guide.title, ...guide.keywords].map(termsOf);
-  const sentences = textOf(guide)
-    .split(/[.;\n]/)
-    .map(termsOf);
+  const keywords = keywordsOf(guide).map(readText);
+  const sentences = sentencesOf(guide).map(readText);
 
   return {
-    title: termsOf(guide.title),
-    // A word that is a keyword by itself names the topic more surely than part of a phrase does.
-    names: keywords.filter((terms) => terms.length === 1).flat(),
-    topic: keywords.flat(),
-    topicPairs: pairsIn(keywords),
-    text: sentences.flat(),
+    title: readText(guide.title).terms,
+    names: termsIn(keywords.filter(({ wordings }) => wordings.length === 0)),
+    shortKeywords: termsIn(keywords.filter(({ wordings }) => wordings.length <= 1)),
+    keywords: termsIn(keywords),
+    keywordPairs: pairsIn(keywords),
+    keywordWordings: keywords.flatMap(({ wordings }) => wordings),
+    text: termsIn(sentences),
     textPairs: pairsIn(sentences),
   };
 };
 
-const vocabularyOf = (guides) =>
-  [
-    ...guides.flatMap((guide) => [guide.title, ...guide.keywords, textOf(guide)]),
-    ...Object.values(SYNONYMS),
-    ...Object.values(OTHER_TOPICS),
-    ...STOP_WORDS,
-  ].flatMap(wordsOf);
-
+/** Everything that a search needs to know about the guides. It takes a moment, so do it once. */
 export const indexLibrary = (guides) => ({
   index: createTermIndex(guides.map(fieldsOf), FIELD_WEIGHTS),
-  speller: createSpeller(vocabularyOf(guides)),
+  speller: createSpeller([...guides.flatMap(keywordsOf), ...guides.flatMap(sentencesOf)]),
 });

@@ -1,22 +1,17 @@
-const FULL_TERM_WEEKS = 40;
+import { PREGNANCY_DAYS } from '../children/index.js';
 
-const OTHER_SIDE_OF_BIRTH = { pregnancy: 0.3, baby: 0.55, mother: 0.45 };
-const FAR_OUTSIDE_AGES = 0.5;
-const DAYS_TO_HALFWAY = 45;
-
-const CHILD_WORDS = /\b(he|hes|him|his|she|shes|her|baby|babys|newborn|toddler|son|daughter)\b/;
-const OWN_WORDS = /\b(i|im|ive|my|me|myself)\b/;
-const PREGNANCY_WORDS = /\b(pregnant|pregnancy|trimester|expecting)\b/;
+const OTHER_SIDE_OF_BIRTH = { pregnancy: 0.25, baby: 0.4, mother: 0.3 };
+const FAR_OUTSIDE_AGES = 0.3;
+const DAYS_TO_HALFWAY = 30;
 
 const SUBJECT_FIT = {
   child: { pregnancy: 0.9, baby: 1, mother: 0.7 },
-  parent: { pregnancy: 1, baby: 0.85, mother: 1.1 },
+  parent: { pregnancy: 1, baby: 0.9, mother: 1.1 },
   unclear: { pregnancy: 1, baby: 1, mother: 1 },
 };
 
-const subjectOf = (sentence) => {
-  const namesChild = CHILD_WORDS.test(sentence);
-  if (namesChild === OWN_WORDS.test(sentence)) return 'unclear';
+const subjectOf = ({ namesChild, namesSelf }) => {
+  if (namesChild === namesSelf) return 'unclear';
   return namesChild ? 'child' : 'parent';
 };
 
@@ -30,7 +25,7 @@ const stageFit = (guide, { ageDays, pregnancyWeek, namesPregnancy }) => {
   if (ageDays == null && pregnancyWeek == null) return 1;
 
   if (guide.stage === 'pregnancy') {
-    if (pregnancyWeek != null) return ageFit(guide, (pregnancyWeek - FULL_TERM_WEEKS) * 7);
+    if (pregnancyWeek != null) return ageFit(guide, pregnancyWeek * 7 - PREGNANCY_DAYS);
     return namesPregnancy ? 0.8 : OTHER_SIDE_OF_BIRTH.pregnancy;
   }
   if (pregnancyWeek == null || ageDays > 0) return ageFit(guide, ageDays);
@@ -41,10 +36,9 @@ const stageFit = (guide, { ageDays, pregnancyWeek, namesPregnancy }) => {
  * How likely each guide is before its words are compared, from the family's stage and whom the
  * question is about. It is never zero, since parents also read ahead and look back.
  */
-export const priorFor = (words, { ageDays, pregnancyWeek }) => {
-  const sentence = words.join(' ');
-  const subjectFit = SUBJECT_FIT[subjectOf(sentence)];
-  const stage = { ageDays, pregnancyWeek, namesPregnancy: PREGNANCY_WORDS.test(sentence) };
+export const priorFor = (question, { ageDays, pregnancyWeek }) => {
+  const subjectFit = SUBJECT_FIT[subjectOf(question)];
+  const stage = { ageDays, pregnancyWeek, namesPregnancy: question.namesPregnancy };
 
   return (guide) => subjectFit[guide.stage] * stageFit(guide, stage);
 };

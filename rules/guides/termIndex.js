@@ -1,5 +1,8 @@
 import MiniSearch from 'minisearch';
 
+const BM25 = { k: 0.55, b: 0.3, d: 0 };
+const SPREAD_PENALTY = 0.15;
+
 /**
  * A BM25 index of documents whose fields are lists of terms. `boost` names and weighs the fields.
  * A query is a Map from term to weight, and its scores come in the order of the documents.
@@ -11,7 +14,7 @@ export const createTermIndex = (documents, boost) => {
     stringifyField: (terms) => terms.join(' '),
     tokenize: (text) => text.split(' '),
     processTerm: (term) => term,
-    searchOptions: { boost, bm25: { k: 1.2, b: 0.3, d: 0 } },
+    searchOptions: { boost, bm25: BM25 },
   });
   index.addAll(documents.map((document, id) => ({ ...document, id })));
 
@@ -26,8 +29,12 @@ export const createTermIndex = (documents, boost) => {
     const scores = documents.map(() => 0);
     query.forEach((weight, term) => {
       if (!has(term)) return;
-      index.search(term).forEach((match) => {
-        scores[match.id] += weight * match.score;
+
+      // BM25 judges rarity within a field, where even a common word is rare among the titles.
+      const matches = index.search(term);
+      const rarity = matches.length ** -SPREAD_PENALTY;
+      matches.forEach((match) => {
+        scores[match.id] += weight * rarity * match.score;
       });
     });
     return scores;

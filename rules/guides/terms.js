@@ -6,17 +6,16 @@ import { SYNONYMS } from './words/synonyms.js';
 const LONGEST_SYNONYM = 3;
 
 // Stemming would make these the same as an unrelated word: "evening" is not "even".
-const UNSTEMMED = new Map([
+const OWN_STEMS = new Map([
   ['evening', 'evening'],
   ['evenings', 'evening'],
-  ['teething', 'teething'],
-  ['positive', 'positive'],
-  ['useful', 'useful'],
   ['hardly', 'hardly'],
-  ['lately', 'lately'],
+  ['news', 'news'],
+  ['positive', 'positive'],
+  ['teething', 'teething'],
 ]);
 
-const stemOf = (word) => UNSTEMMED.get(word) ?? stemmer(word);
+export const stemOf = (word) => OWN_STEMS.get(word) ?? stemmer(word);
 
 /** Lower-case words without accents or apostrophes, with digits apart from letters. */
 export const wordsOf = (text) =>
@@ -35,30 +34,45 @@ const synonyms = new Map(
     variants.split(',').map((variant) => [stemsOf(variant).join(' '), stemsOf(word)]),
   ),
 );
+const synonymStarts = new Set([...synonyms.keys()].map((variant) => variant.split(' ')[0]));
 
 const synonymAt = (stems, start) => {
+  if (!synonymStarts.has(stems[start])) return null;
+
   for (let length = LONGEST_SYNONYM; length > 0; length -= 1) {
-    const terms = synonyms.get(stems.slice(start, start + length).join(' '));
-    if (terms) return { terms, length };
+    const meaning = synonyms.get(stems.slice(start, start + length).join(' '));
+    if (meaning) return { meaning, length };
   }
   return null;
 };
 
-/** The terms that words are indexed and looked up by: stems, one for all synonyms, no stop words. */
-export const termsOfWords = (words) => {
+/**
+ * What words are indexed and looked up by. `terms` are their stems, one for all synonyms and none
+ * for stop words. `wordings` are neighbours in order, stop words included, which tell "my hair"
+ * from "his hair" and "settling in" from "settling".
+ */
+export const readWords = (words) => {
   const stems = words.map(stemOf);
+  const sequence = [];
   const terms = [];
 
   for (let at = 0; at < words.length;) {
-    const synonym = synonymAt(stems, at);
-    if (synonym) terms.push(...synonym.terms);
-    else if (!stopWords.has(words[at])) terms.push(stems[at]);
-    at += synonym?.length ?? 1;
+    const { meaning, length } = synonymAt(stems, at) ?? { meaning: [stems[at]], length: 1 };
+    sequence.push(...meaning);
+    if (length > 1 || !stopWords.has(words[at])) terms.push(...meaning);
+    at += length;
   }
-  return terms;
+  return { terms, wordings: sequence.slice(1).map((stem, at) => `${sequence[at]}_${stem}`) };
 };
 
-export const termsOf = (text) => termsOfWords(wordsOf(text));
+export const readText = (text) => readWords(wordsOf(text));
+
+/** The term or wording that stands for each entry of a comma-separated list of one or two words. */
+export const keysOf = (list) =>
+  list
+    .split(',')
+    .map(readText)
+    .map(({ terms, wordings }) => wordings[0] ?? terms[0]);
 
 export const isWeak = (term) => weakTerms.has(term) || /^(\d+|.)$/.test(term);
 
@@ -75,5 +89,3 @@ export const pairsOf = (terms, reach) =>
   );
 
 export const termsOfPair = (pair) => pair.split('+');
-
-export const distinct = (items) => [...new Set(items)];

@@ -47,6 +47,14 @@ export default {
     'arm aches after the jab',
     'jabs together',
     'partner booster',
+    'offered a jab',
+    'invited for a jab',
+    'had it last pregnancy',
+    'pass on protection',
+    'protect him once born',
+    'both on the same day',
+    'too late for the jab',
+    'dead arm',
   ],
   body: `## In short
 
