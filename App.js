@@ -6,7 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import AppProviders from './src/components/frame/AppProviders.js';
-import StartFailure from './src/components/frame/StartFailure.js';
+import Interruption from './src/components/frame/Interruption.js';
 import RootNavigator from './src/navigation/RootNavigator.js';
 import { startApp } from './src/services/startApp.js';
 
@@ -29,7 +29,7 @@ const App = ({ services }) => {
             {started.session ? (
               <RootNavigator session={started.session} />
             ) : (
-              <StartFailure onRetry={() => setStarted(null)} />
+              <Interruption reason="start" onContinue={() => setStarted(null)} />
             )}
           </AppProviders>
         </KeyboardProvider>

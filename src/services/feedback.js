@@ -15,6 +15,11 @@ export const createFeedback = () => {
 
     dismissToast: () => state.update({ toast: null }),
 
+    dismissAll: () => {
+      state.get().question?.answer(false);
+      state.update({ toast: null });
+    },
+
     /** Holds until the returned function is called, or another footer takes over. */
     keepToastAbove: (top) => {
       const footer = { top };

@@ -1,5 +1,13 @@
 import { expect, newEmail, test } from './support/fixtures.js';
-import { button, entries, field, logBottle, logNappy, openTab } from './support/steps.js';
+import {
+  button,
+  entries,
+  field,
+  logBottle,
+  logNappy,
+  openFamilyTile,
+  openTab,
+} from './support/steps.js';
 
 const NOW = '2026-06-10T10:00:00Z';
 
@@ -34,9 +42,7 @@ test('a new user adds a baby and invites a partner, and each sees the other’s 
   await signIn(anna, server);
   await field(anna, 'Your name').fill('Anna');
   await anna.getByRole('button', { name: 'Create a household' }).click();
-  const created = anna.waitForResponse('**/households');
   await button(anna, 'Continue').click();
-  const { household } = await (await created).json();
 
   await anna.getByRole('button', { name: 'Baby is here' }).click();
   await field(anna, 'Name').fill('Ida');
@@ -53,10 +59,14 @@ test('a new user adds a baby and invites a partner, and each sees the other’s 
   await button(anna, 'Finish').click();
   await expect(anna.getByText('Log your first feed')).toBeVisible();
   await logBottle(anna, 60);
+  await openFamilyTile(anna, 'Household');
+  const inviteCode = await anna.getByTestId('invite-code').innerText();
+  await button(anna, 'Back').click();
+  await openTab(anna, 'Today');
 
   const ben = await openPhone(null, { now: NOW });
   await signIn(ben, server);
-  await join(ben, household.inviteCode.toLowerCase());
+  await join(ben, inviteCode.toLowerCase());
   await expect(ben.getByRole('button', { name: /^Next feed/ })).toBeVisible();
   await logNappy(ben, 'Dirty');
 

@@ -5,8 +5,6 @@ export default {
     unavailable: 'Our server is busy. Please try again in a moment.',
     rateLimited: 'That was a lot at once. Please try again in a little while.',
     choiceNotSaved: 'That choice could not be saved. This phone’s storage may be full.',
-    startTitle: 'Lullwren couldn’t start',
-    startText: 'This phone’s storage could not be read. Nothing has been changed.',
     codeWrong: 'That isn’t the code we sent. Please check it and try again.',
     codeExpired: 'That code has expired or has been used. Please ask for a new one.',
     tooManyTries: 'Too many wrong codes. Please wait a little, then ask for a new one.',

@@ -1,10 +1,12 @@
 export default {
   start: {
     tagline: 'Feeds, naps and what comes next, shared by the two of you.',
-    promise: 'Stored in the EU and seen only by your household.\nNo ads, no tracking.',
+    promise:
+      'Stored in the EU and seen only by your household.\nNo ads, no tracking. Tap to read more.',
     expired: 'Please sign in again. Anything not yet uploaded is safe on this phone.',
     email: 'Email address',
     sendCode: 'Email me a code',
+    providers: { google: 'Continue with Google', apple: 'Continue with Apple' },
     code: {
       title: 'Check your inbox',
       text: 'We sent a 6-digit code to {{email}}. It works for {{minutes}} minutes.',

@@ -7,6 +7,7 @@ import DownloadScreen from '../../screens/start/DownloadScreen.js';
 import JoinHouseholdScreen from '../../screens/start/JoinHouseholdScreen.js';
 import SetUpScreen from '../../screens/start/SetUpScreen.js';
 import WelcomeScreen from '../../screens/start/WelcomeScreen.js';
+import { privacyRoute, settingsRoutes } from './account.js';
 
 const emergency = { name: 'Emergency', component: EmergencyScreen };
 
@@ -18,6 +19,7 @@ export const emergencyRoutes = [
 export const signInRoutes = [
   { name: 'Welcome', component: WelcomeScreen },
   { name: 'Code', component: CodeScreen },
+  privacyRoute,
   emergency,
 ];
 
@@ -25,6 +27,7 @@ export const setUpRoutes = [
   { name: 'SetUp', component: SetUpScreen },
   { name: 'CreateHousehold', component: CreateHouseholdScreen },
   { name: 'JoinHousehold', component: JoinHouseholdScreen },
+  ...settingsRoutes,
   emergency,
 ];
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { displayNameSchema } from '../../../rules/accounts/index.js';
-import AccountExits from '../../components/account/AccountExits.js';
 import TextField from '../../components/forms/TextField.js';
 import Intro from '../../components/Intro.js';
 import ListRow from '../../components/ListRow.js';
+import RoundButton from '../../components/RoundButton.js';
 import RowGroup from '../../components/RowGroup.js';
 import Screen from '../../components/Screen.js';
 import Section from '../../components/Section.js';
@@ -26,7 +26,15 @@ const SetUpScreen = ({ navigation }) => {
   });
 
   return (
-    <Screen>
+    <Screen
+      action={
+        <RoundButton
+          icon="settings"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
       <Intro title={t('start.setUp.title')} text={t('start.setUp.text')} />
       <TextField
         {...field}
@@ -52,7 +60,6 @@ const SetUpScreen = ({ navigation }) => {
           />
         </RowGroup>
       </Section>
-      <AccountExits />
     </Screen>
   );
 };

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { emailSchema } from '../../../rules/accounts/index.js';
 import SocialSignIn from '../../components/account/SocialSignIn.js';
 import AppButton from '../../components/AppButton.js';
 import AppText from '../../components/AppText.js';
-import Card from '../../components/Card.js';
+import Brand from '../../components/Brand.js';
 import TextField from '../../components/forms/TextField.js';
 import Notice from '../../components/Notice.js';
 import Screen from '../../components/Screen.js';
-import WrenMark from '../../components/WrenMark.js';
-import { RADIUS, SPACE } from '../../constants/theme.js';
+import Tappable from '../../components/Tappable.js';
+import { TOUCH_TARGET } from '../../constants/theme.js';
 import { useAccountApi, useSession } from '../../context/SessionContext.js';
 import { useObservable } from '../../context/useObservable.js';
 import { useRequestForm } from '../../context/useRequestForm.js';
@@ -30,17 +30,7 @@ const WelcomeScreen = ({ navigation }) => {
 
   return (
     <Screen>
-      <View style={styles.brand}>
-        <Card style={styles.mark}>
-          <WrenMark size={120} />
-        </Card>
-        <AppText role="heading" variant="display">
-          {t('common.appName')}
-        </AppText>
-        <AppText tone="muted" centred>
-          {t('start.tagline')}
-        </AppText>
-      </View>
+      <Brand text={t('start.tagline')} />
 
       {wasExpired && <Notice text={t('start.expired')} />}
       <TextField
@@ -56,24 +46,17 @@ const WelcomeScreen = ({ navigation }) => {
       />
       <AppButton label={t('start.sendCode')} isBusy={isSending} onPress={submit} />
       <SocialSignIn />
-      <AppText variant="caption" tone="muted" centred style={styles.promise}>
-        {t('start.promise')}
-      </AppText>
+      <Tappable role="link" style={styles.promise} onPress={() => navigation.navigate('Privacy')}>
+        <AppText variant="caption" tone="muted" centred>
+          {t('start.promise')}
+        </AppText>
+      </Tappable>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  brand: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.xl,
-    paddingBottom: SPACE.xl,
-  },
-  mark: { marginBottom: SPACE.md, borderRadius: RADIUS.pill },
-  promise: { marginTop: SPACE.sm, paddingHorizontal: SPACE.lg },
+  promise: { justifyContent: 'center', minHeight: TOUCH_TARGET },
 });
 
 export default WelcomeScreen;

@@ -1,14 +1,20 @@
 /** Sign-in, account and household calls. Each brings the session up to date with the reply. */
 export const createAccountApi = (client, session) => {
+  const ownId = () => session.state.get().account.user.id;
+
   const changeAccount = async (request) => session.adoptAccount(await request);
 
   const leaveThisPhone = async (request) => {
-    const { user } = session.state.get().account;
+    const userId = ownId();
     await request;
-    await session.forgetUser(user.id);
+    await session.forgetUser(userId);
   };
 
+  const removeMember = (userId) => changeAccount(client.delete(`/households/members/${userId}`));
+
   return {
+    listProviders: async () => (await client.get('/auth/providers')).providers,
+    providerStartUrl: (provider) => client.getUri({ url: `/auth/${provider}/start` }),
     requestCode: (email) => client.post('/auth/code', { email }),
     signIn: async (proof) => session.begin(await client.post('/auth/session', proof)),
     // Signing out must work offline too. The token is then forgotten here, and expires there.
@@ -23,6 +29,7 @@ export const createAccountApi = (client, session) => {
     joinHousehold: (inviteCode) => changeAccount(client.post('/households/join', { inviteCode })),
     renewInvite: () => changeAccount(client.post('/households/invite', {})),
     transferOwnership: (userId) => changeAccount(client.post('/households/owner', { userId })),
-    removeMember: (userId) => changeAccount(client.delete(`/households/members/${userId}`)),
+    removeMember,
+    leaveHousehold: () => removeMember(ownId()),
   };
 };

@@ -29,3 +29,11 @@ export const logBottle = async (phone, amountMl, time) => {
 /** The rows in History whose text begins with `type`. */
 export const entries = (phone, type) =>
   phone.getByRole('button', { name: new RegExp(`^${type} `) });
+
+/** A button whose text begins with `title`. */
+export const row = (scope, title) => scope.getByRole('button', { name: new RegExp(`^${title}`) });
+
+export const openFamilyTile = async (phone, title) => {
+  await openTab(phone, 'Family');
+  await row(phone, title).click();
+};

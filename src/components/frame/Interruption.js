@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE } from '../../constants/theme.js';
+import { useOwnNumbers } from '../../context/EmergencyContext.js';
+import AppButton from '../AppButton.js';
+import CallRow from '../emergency/CallRow.js';
+import EmergencyNumbers from '../emergency/EmergencyNumbers.js';
+import EmptyState from '../EmptyState.js';
+import RoundButton from '../RoundButton.js';
+import RowGroup from '../RowGroup.js';
+import Backdrop from './Backdrop.js';
+import Header from './Header.js';
+
+const Emergency = ({ onBack }) => {
+  const { t } = useTranslation();
+  const ownNumbers = useOwnNumbers();
+
+  return (
+    <>
+      <Header title={t('emergency.title')} onBack={onBack} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmergencyNumbers>
+          {ownNumbers.length > 0 && (
+            <RowGroup>
+              {ownNumbers.map(({ id, label, number }) => (
+                <CallRow key={id} label={label} number={number} />
+              ))}
+            </RowGroup>
+          )}
+        </EmergencyNumbers>
+      </ScrollView>
+    </>
+  );
+};
+
+/** Stands in for the app while it is locked or has failed. Emergency works without a navigator. */
+const Interruption = ({ reason, onContinue }) => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [showsEmergency, setShowsEmergency] = useState(false);
+  const words = (part) => t(`interruptions.${reason}.${part}`);
+
+  return (
+    <Backdrop style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      {showsEmergency ? (
+        <Emergency onBack={() => setShowsEmergency(false)} />
+      ) : (
+        <>
+          <Header>
+            <RoundButton
+              icon="sos"
+              tone="danger"
+              label={t('emergency.title')}
+              onPress={() => setShowsEmergency(true)}
+            />
+          </Header>
+          <ScrollView contentContainerStyle={styles.content}>
+            <View style={styles.middle}>
+              <EmptyState title={words('title')} text={words('text')} />
+            </View>
+            <AppButton label={words('action')} onPress={onContinue} />
+          </ScrollView>
+        </>
+      )}
+    </Backdrop>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg },
+  middle: { flexGrow: 1, justifyContent: 'center' },
+});
+
+export default Interruption;
