@@ -2,13 +2,14 @@ import { CLOCK_WORDS, NOW_WORDS, NUMBER_WORDS, OTHER_COUNTS, UNITS } from '../wo
 
 const BODY_CELSIUS = { from: 32, to: 43.5 };
 const BODY_FAHRENHEIT = { from: 90, to: 110 };
+const FEVERISH_FAHRENHEIT = { from: 101, to: 104 };
 const SYSTOLIC = { from: 80, to: 260 };
 const DIASTOLIC = { from: 40, to: 160 };
 
 const DECIMAL_POINTS = new Set(['point', 'komma']);
 const PRESSURE_LINKS = new Set(['/', 'over', 'zu', 'auf']);
 const TENS = new Set(['twenty', 'thirty', 'forty', 'fifty', 'sixty', 'seventy']);
-const BEFORE_UNIT = new Set(['a', 'an', 'of', 'whole', 'full', 'solid', 'ganze', 'volle', '+']);
+const BEFORE_UNIT = new Set(['of', 'whole', 'full', 'solid', 'ganze', 'volle', '+']);
 
 const isIn = (value, { from, to }) => value >= from && value <= to;
 
@@ -69,7 +70,8 @@ const hoursUntilNow = (tokens, measures) => {
 };
 
 const withUnit = (tokens, { value, start, end }) => {
-  const at = BEFORE_UNIT.has(tokens[end + 1]) ? end + 2 : end + 1;
+  const isHalfOfOne = tokens[end] === 'half' && /^an?$/.test(tokens[end + 1]);
+  const at = isHalfOfOne || BEFORE_UNIT.has(tokens[end + 1]) ? end + 2 : end + 1;
   const unit = UNITS.get(tokens[at]);
   return unit ? [{ kind: unit.kind, value: value * unit.factor, start, end: at }] : null;
 };
@@ -89,7 +91,8 @@ const asPlainNumber = (tokens, number) => {
     (!hasDecimal && OTHER_COUNTS.before.has(tokens[number.start - 1]));
   if (celsius === null || countsSomethingElse) return [plain];
 
-  const kind = hasDecimal ? 'exactCelsius' : 'roundCelsius';
+  const isTelling = hasDecimal || isIn(number.value, FEVERISH_FAHRENHEIT);
+  const kind = isTelling ? 'exactCelsius' : 'roundCelsius';
   return [plain, { ...number, kind, value: celsius }];
 };
 

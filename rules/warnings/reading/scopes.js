@@ -1,4 +1,4 @@
-import { actually, supposing } from '../words/framing.js';
+import { actually, appliesHere, supposing } from '../words/framing.js';
 import { child, mother } from '../words/people.js';
 import { FULL_STOP } from './tokens.js';
 
@@ -19,6 +19,8 @@ export const findPersons = (reading, firstPerson) => {
 
 /** For each token, whether it stands in a supposition, such as "how do I prevent choking". */
 export const findSuppositions = (reading) => {
+  if (reading.has(appliesHere)) return [];
+
   const opensAt = reading.positionsOf(supposing);
   const closesAt = reading.positionsOf(actually);
   let wordsLeft = 0;

@@ -95,13 +95,14 @@ const FINDINGS = [
   [otherPart, 2],
   [colour, 1],
   [danger, 2],
+  [poison, 2],
   [takenIn, 2],
   [mishap, 3],
 ];
 
 const isAQuestion = except(
   any(asking, askingToLearn, askingIfNormal),
-  any(fear, weighingUpCare, failing),
+  any(fear, weighingUpCare, failing, changed),
 );
 
 const POINTS = [

@@ -62,12 +62,17 @@ export const nappy = words({
   de: 'windel, windeln, pampers, windelinhalt',
 });
 export const stool = words({
-  en: 'poo, poos, poop*, pooed, pooing, stool, stools, diarrh*, faeces, feces, bowel movement',
-  de: 'stuhl, stuhlgang, stühle, kacka, kaka, kacke, gekackt, kackt, kot, *durchfall, häufchen',
+  en: `poo, poos, poop*, pooed, pooing, stool, stools, diarrh*, faeces, feces, bowel movement,
+    number two/2, dirty/soiled nappy/nappies/diaper/diapers, shit, turd*, bm, bms, motions, poopy`,
+  de: `stuhl, stuhlgang, stühle, kacka, kaka, kacke, gekackt, kackt, kot, *durchfall, häufchen,
+    große/großes/großen geschäft, aa, stinker, stinki, kacki, kackwindel, stuhlwindel, haufen,
+    geschissen, ausscheidung*, gaggi, gacki`,
 });
 export const urine = words({
-  en: 'wee, wees, weed, weeing, pee, pees, peed, peeing, urin*, passed water',
-  de: 'pipi, urin, *pinkel*, *pieselt, *pullert, wasser lassen/gelassen, wasserlassen',
+  en: `wee, wees, weed, weeing, pee, pees, peed, peeing, urin*, passed water, tinkle, wee wee,
+    piss*, voided`,
+  de: `pipi, urin, *pinkel*, *pieselt, *pullert, wasser lassen/gelassen, wasserlassen,
+    kleine/kleines geschäft, harn, lulu, bisi, pippi, *pischt, *pisst`,
 });
 
 export const anyPart = any(lips, face, eyes, head, neck, skin, chest, belly, limbs, handsOrFeet);

@@ -1,14 +1,17 @@
 // Words that hint at an everyday question. None of them can silence a clear sign.
-import { any, words } from '../concepts.js';
+import { any, state, words } from '../concepts.js';
 import { seemsWell } from './states.js';
 
 export const asking = words({
   en: `how, why, when do/does/will/can/should/is, what, whats, where,
     can/should/do/could/shall i/we, is/does/will/can it/that/this, does/will/can/should/is he/she,
-    are they/there/these, wonder*, any, will/does/do/could his/her/my/they`,
+    are they/there/these, wonder*, any, will/does/do/could his/her/my/they,
+    would/will/does/is/can a/an, do/does/should/can/will they, are/is these/those, worth, or not,
+    any good, hows`,
   de: `wie kann/soll/oft/viel/lange/bekomme/kriege/mache, warum, wieso, wann,
     was kann/ist/sind/brauch*/nehme/ziehe, wo, kann/soll/darf/muss ich/man, ist/geht das, gibt es,
-    ob, wie .. ich/man`,
+    ob, wie .. ich/man, ist/sind die/der/diese .. noch/ok/okay/normal/schlimm/gut, hilft ein/eine,
+    bringt ein/eine, oder lieber, oder nicht`,
 });
 
 export const askingToLearn = words({
@@ -30,10 +33,10 @@ export const askingToLearn = words({
     wie mache/macht, nur wissen, nur neugierig, aus interesse`,
 });
 
-export const askingIfNormal = words({
+export const askingIfNormal = state({
   en: `is that/this/it .. normal/common/ok/okay/typical, normal for/at,
-    just teething/wind/hormones`,
-  de: 'ist das/es .. normal/üblich/ok/okay, normal in/für/mit',
+    just teething/wind/hormones, normal, typical`,
+  de: 'ist das/es .. normal/üblich/ok/okay, normal in/für/mit, normal',
 });
 
 export const habit = words({
@@ -45,7 +48,7 @@ export const habit = words({
 
 export const dailyLife = words({
   en: `nap, naps, routine, bedtime, regression, schedule, wean*, solids, recipe*, snack*,
-    teething, teeth, tooth, dummy, toy, toys, nursery, childminder, holiday, travel*, flight, buy,
+    teething, tooth, dummy, toy, toys, nursery, childminder, holiday, travel*, flight, buy,
     buying, brand, tog, sleeping bag, swaddl*, crawl*, milestone*, tantrum*, potty, pump*,
     express*, supply, steril*, class, classes, exercise*, yoga, hair, nails, cream, sling,
     tummy time, lol, haha, cute, hiccup*, wind, windy, gassy, play, playgroup, farm, zoo,
@@ -59,21 +62,22 @@ export const dailyLife = words({
     fridge, freez* milk, laundry, wipes, heartburn, nausea, morning sickness, constipat*, snor*,
     snot*, sneez*, stain, stains, to pack, baby names, first words, leg cramps, cant sleep,
     vitamin d, from a cup, open cup, sippy, letdown, let down, reflux, startle*,
-    wakes himself/herself, blocked duct, engorge*, starting food/solids, carpal, folic`,
+    wakes himself/herself, blocked duct, engorge*, starting food/solids, carpal, folic,
+    first/new/milk teeth`,
   de: `*schläfchen, mittagsschlaf, tagschlaf, routine, *ritual, einschlaf*, durchschlaf*, beikost,
-    *brei, rezept*, snack*, zahn*, zähne*, schnuller, spielzeug*, kita, krippe, urlaub, reise*,
-    flug, kaufen, marke, tog, schlafsack, puck*, krabbel*, meilenstein*, wörter, wutanf*,
-    töpfchen, *pumpen, abstill*, milchmenge, sterilis*, *kurs, namen, elterngeld, elternzeit,
-    kliniktasche, sport, yoga, haare, *nägel, *creme, tragetuch, bauchlage, lol, haha, süß,
-    schluckauf, blähung*, pups*, spielen, spielplatz, zoo, geburtstag, weihnacht*, geschenk*,
-    buch, bücher, brustwarze*, hämorr*, rückenschmerzen, neurodermitis, *akne, milchschorf,
-    schlaftraining, wachphase*, wachfenster, cluster*, bäuerchen, sauger*, fingerfood,
-    familienkost, schuhe, kleidung, anziehen, bh, krabbeldecke, brabbel*, sprechen, bildschirm*,
-    geschwister*, besuch, arbeit*, mutterschutz, geburtsplan, pda, ultraschall, perzentile*,
-    schwimmen, putzen, dehnungsstreifen, gelüste, koffein, folsäure, verhütung, beckenboden,
-    rückbildung*, kühlschrank, einfrieren, wäsche, feuchttücher, eingewöhnung, sodbrennen,
-    übelkeit, verstopfung, schnarch*, schnupfen, niest, wadenkrämpfe, vitamin d, becher,
-    milchspendereflex, reflux, milchstau, karpal*`,
+    *brei, rezept*, snack*, zahn*, schnuller, spielzeug*, kita, krippe, urlaub, reise*, flug,
+    kaufen, marke, tog, schlafsack, puck*, krabbel*, meilenstein*, wörter, wutanf*, töpfchen,
+    *pumpen, abstill*, milchmenge, sterilis*, *kurs, namen, elterngeld, elternzeit, kliniktasche,
+    sport, yoga, haare, *nägel, *creme, tragetuch, bauchlage, lol, haha, süß, schluckauf,
+    blähung*, pups*, spielen, spielplatz, zoo, geburtstag, weihnacht*, geschenk*, buch, bücher,
+    brustwarze*, hämorr*, rückenschmerzen, neurodermitis, *akne, milchschorf, schlaftraining,
+    wachphase*, wachfenster, cluster*, bäuerchen, sauger*, fingerfood, familienkost, schuhe,
+    kleidung, anziehen, bh, krabbeldecke, brabbel*, sprechen, bildschirm*, geschwister*, besuch,
+    arbeit*, mutterschutz, geburtsplan, pda, ultraschall, perzentile*, schwimmen, putzen,
+    dehnungsstreifen, gelüste, koffein, folsäure, verhütung, beckenboden, rückbildung*,
+    kühlschrank, einfrieren, wäsche, feuchttücher, eingewöhnung, sodbrennen, übelkeit,
+    verstopfung, schnarch*, schnupfen, niest, wadenkrämpfe, vitamin d, becher, milchspendereflex,
+    reflux, milchstau, karpal*, zähneputzen, zähnchen, erste* zähne`,
 });
 
 export const generalAdvice = words({
@@ -87,7 +91,7 @@ export const everydayQuestion = any(askingToLearn, dailyLife, generalAdvice, see
 export const minorComplaint = words({
   en: `flat spot/head, sticky/gunky/goopy/watery .. eye/eyes, red/rosy/flushed cheeks,
     dry/rough/flaky skin/patches, creases, milk spots, latch on, lump in my breast,
-    spits/spit up after, sprays, in sweat, night sweats, comfy, in the ribs, elastic,
+    spits/spit up after, sprays, night sweats, comfy, in the ribs, elastic,
     when hes/shes cross/angry/frustrated/tired, on his/her front, feeling sick, no pain, clicking,
     bald patch, ear wax, tongue tie, mosquito*, grazed, seems to love/like`,
   de: `platte*/flache* hinterkopf, verklebt*, rote bäckchen/backen/wangen,

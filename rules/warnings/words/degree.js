@@ -3,8 +3,9 @@ import { any, measure, state, words } from '../concepts.js';
 
 export const not = words({
   en: `not, isnt, arent, aint, cant, cannot, wont, couldnt, wouldnt, doesnt, dont, didnt, hasnt,
-    havent, wasnt, unable, no longer, stopped, stops, barely, hardly, impossible`,
-  de: 'nicht, nich, net, nimmer, kein, keine, keinen, nix, nichts, kaum, aufgehört, weder',
+    havent, wasnt, unable, no longer, stopped, stops, barely, hardly, impossible, cannae, scarcely`,
+  de: `nicht, nich, net, nimmer, kein, keine, keinen, nix, nichts, kaum, aufgehört, weder, ned,
+    nit, ka, koa, nöd, nüt`,
 });
 
 export const difficulty = state({

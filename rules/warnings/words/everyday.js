@@ -22,9 +22,11 @@ export const colourfulFood = words({
 export const meal = words({
   en: `puree, purees, porridge, veg, veggies, vegetable*, spinach, peas, broccoli, avocado,
     carrot*, potato*, pumpkin, squash, banana*, pasta, fruit, solids, beans, tomato*, toast,
-    yoghurt`,
+    yoghurt, pepper, peppers, kiwi, sweetcorn, corn, raisin*, watermelon, mango, pear, lentil*,
+    rice, oats, cucumber, courgette, strawberr*, raspberr*, dragon fruit, sauce`,
   de: `*brei, gemüse*, spinat*, erbsen*, brokkoli*, avocado, karotte*, möhre*, kürbis*, banane*,
-    nudeln, obst, beikost, *kartoffel*, tomate*, joghurt`,
+    nudeln, obst, beikost, *kartoffel*, tomate*, joghurt, paprika, kiwi, erbse, mais, rosine*,
+    *melone, mango, birne*, linsen, reis, hafer*, gurke*, zucchini, pastinake*, kerne, quetschie*`,
 });
 
 export const play = words({

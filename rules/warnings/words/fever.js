@@ -5,11 +5,15 @@ import {
   followedBy,
   measure,
   near,
+  only,
   state,
   unless,
+  without,
   words,
 } from '../concepts.js';
 import { FEVER_C } from '../temperature.js';
+import { everydayQuestion } from './calm.js';
+import { childIsBorn } from './stages.js';
 
 const feverWord = state({
   en: `fever, fevers, feverish, febrile, pyrexi*, burning up, a/high/raised temp/temperature,
@@ -37,12 +41,12 @@ const measuring = words({
 
 const degrees = words({
   en: '°, c, f, deg, degree, degrees, celsius, fahrenheit',
-  de: 'grad',
+  de: '°, c, grad, celsius',
 });
 
 const having = words({
   en: `hes/shes at/on/now/still, hes, shes, he/she/baby is/has/was, up to, hit, says, showing,
-    shows`,
+    shows, running, running at/a, spiking, came back/out, gone to, reached`,
   de: 'hat, hat jetzt/über/fast/schon, zeigt, abend, abends',
 });
 
@@ -53,6 +57,11 @@ const surroundings = words({
   de: `*zimmer, zimmertemperatur, raum*, wohnung, draußen, wetter, hitze*, urlaub, sommer, auto,
     bad, baden, bade*, *wanne, *wasser, wassertemperatur, *becken, *schwimm*, therme, sauna,
     *waschen, wäsche, flasche, fläschchen, *milch, pre, schatten, dachgeschoss*, außentemperatur`,
+});
+
+const otherMeasurement = words({
+  en: 'circumference, length, weigh*, going to be, forecast, centile',
+  de: 'kopfumfang, länge, wiegt, gewicht, größe',
 });
 
 const ofTheBody = state({
@@ -70,10 +79,20 @@ export const bodyTemperature = (test) => {
     followedBy(round, degrees, 0),
     followedBy(having, round, 0),
     near(round, measuring),
+    only(
+      childIsBorn,
+      without(
+        measure(
+          'roundCelsius',
+          (celsius, situation) => celsius >= FEVER_C && celsius < 40 && test(celsius, situation),
+        ),
+        everydayQuestion,
+      ),
+    ),
   );
   return any(
-    unless(exact, surroundings, 2),
-    unless(likely, surroundings, 4),
+    unless(unless(exact, surroundings, 2), otherMeasurement, 3),
+    unless(likely, surroundings, 5),
     close(any(exact, likely), ofTheBody),
   );
 };

@@ -36,3 +36,12 @@ export const actually = words({
   de: `weil, aber, jetzt, gerade, grad, eben, heute, gestern, vorhin, seit, nämlich, trotzdem,
     und er/sie/ich, dabei, plötzlich`,
 });
+
+/** Shows that a general question is about this child after all. */
+export const appliesHere = words({
+  en: `hers/his/mine is/are/does/do/has/did too, because/as/cos hers/his/mine,
+    because/as/cos he/she is/does/has/did, like he/she/mine is/does/has, asking because,
+    i think he/she/hes/shes/ive/im, might have it/that`,
+  de: `meiner/meine/unserer/unsere hat/macht/ist das, so ist es gerade, frage weil, nämlich,
+    ich glaube/glaub er/sie`,
+});

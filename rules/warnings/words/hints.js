@@ -28,7 +28,7 @@ export const changed = state({
   en: `usually, normally, usual, than normal, never, not like, unlike, anymore, any more,
     no longer, werent/wasnt there, appeared, used to, sudden*, weird*, strange*, odd, oddly,
     funny, wrong, different, not/isnt/doesnt .. right/normal/himself/herself, properly, worse,
-    out of character, turning into, instead of, this worried`,
+    out of character, turning into, instead of, this worried, like normal, his/her/a normal`,
   de: `sonst, normalerweise, noch nie, nicht mehr, aufgetaucht, plötzlich, auf einmal, komisch*,
     seltsam*, merkwürdig*, anders, verändert, nicht richtig/normal, schlimmer, kenne .. nicht,
     untypisch, ungewöhnlich*, fremd`,
@@ -51,9 +51,10 @@ export const intense = state({
 
 export const likened = words({
   en: `look*/sound*/feel*/felt like, like a/an/hes/shes/its/someone/somebody/something/im,
-    as if/though, colour/color/size of, sort/kind of, stuff, something`,
+    as if/though, colour/color/size of, sort/kind of, stuff, something,
+    is/are/its/hes/shes/was/went/gone like`,
   de: `wie ein/eine/ne/nen/bei, aus/an wie, als ob/würde/wäre/hätte, so ein/eine/ne, zeug,
-    irgendwie, irgendwas`,
+    irgendwie, irgendwas, ist/war/sind wie, wie unter/im/aus`,
 });
 
 export const fear = words({
@@ -81,10 +82,10 @@ export const lossOfTone = state({
     feeble, silent, silence*, quiet, staring, stare, stares, glazed, glassy, dazed, drowsy, keel*,
     unsteady, confused, worn out, exhausted looking, thinner, skinny, losing weight, out of it,
     motionless, very still, drift*, slipping away, hollow, totally/completely still, focusing,
-    episode`,
+    episode, peep, barely there, vacant, lifeless, spaced`,
   de: `hängt, hängen, sackt, kippt, schlapp, schwach, schwächer, lautlos, stumm, starrt, glasig,
     benommen, verwirrt, dünner, nimmt ab, abgemagert, wegdämmer*, döst, leise, antwortet,
-    erschöpft, ganz still, betäubt`,
+    erschöpft, ganz still, betäubt, abwesend, teilnahms*`,
 });
 
 export const oddSound = state({
@@ -99,9 +100,9 @@ export const oddSound = state({
 export const oddMovement = state({
   en: `twitch*, jerk*, stiff*, rigid, arch, arches, arched, arching, crunch*, trembl*, shaking,
     shudder*, clench*, ticking, thrash*, smacking, cycling, pumping, writh*, bobs, bobbing,
-    fling*, clawing, clutching`,
+    fling*, clawing, clutching, locked, quiver*, spasm*`,
   de: `zuck, zuckt, zucken, steif, starr, zitter*, verkrampft, krümmt, windet, schmatzt,
-    überstreckt, pumpt, rudert, verdreht`,
+    überstreckt, pumpt, rudert, verdreht, ruckt`,
 });
 
 export const oddLook = state({

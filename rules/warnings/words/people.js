@@ -1,4 +1,14 @@
-import { any, close, except, followedBy, measure, state, unless, words } from '../concepts.js';
+import {
+  any,
+  close,
+  except,
+  followedBy,
+  measure,
+  state,
+  unless,
+  within,
+  words,
+} from '../concepts.js';
 
 export const child = words({
   en: `he, she, hes, shes, his, her, him, baby, babys, babies, bub, bubba, son, sons, daughter,
@@ -21,14 +31,15 @@ const herself = words({
     csection, caesarean, postpartum, my .. temp/temperature/fever/head/headache/vision/eyes/face/
     chest/heart/ribs/belly/tummy/stomach/bump/leg/legs/calf/ankles/feet/hands/fingers/breast/
     breasts/boob/scar/wound/bleeding/discharge/pad/skin/wee,
-    my jeans/trousers/knickers/pants/underwear`,
+    my jeans/trousers/knickers/pants/underwear, out of me,
+    my sight/womb/uterus/lochia/bp/pressure/throat/lips/tongue, ive thrown, i threw up`,
   de: `mir ist/wird/war/tut/geht, ist/wird/war/tut mir,
     ich hab/habe/hatte/bin/fühle/blute/sehe/friere, hab/habe/bin/bekomme/kriege/blute/sehe ich,
     bekomme, kriege, bin, fühle, sehe, blute, friere, hab/habe seit/fieber/schüttelfrost/starke,
     frau, freundin, partnerin, wochenfluss, wochenbett, kaiserschnitt*, dammnaht, milchstau, mein/
     meine/meinem/meiner/meinen .. temperatur/fieber/kopf/augen/gesicht/brust/herz/*bauch/bein/
     beine/wade/füße/hände/finger/*narbe/*naht/blutung/haut/urin, krieg, bekomm,
-    hab/habe selber/selbst, ich selber/selbst`,
+    hab/habe selber/selbst, ich selber/selbst, aus mir, mich schüttelt/friert`,
 });
 
 // "I'm worried" and "I have checked" say nothing about whose body is meant.
@@ -84,6 +95,18 @@ const timeSpan = words({
 export const statedAge = any(
   unless(followedBy(childIs, days, 1), timeSpan, 1),
   followedBy(span, old, 0),
+  unless(
+    within(
+      2,
+      days,
+      words({
+        en: 'baby, newborn, youngest, son, daughter, niece, nephew, brother, sister, twins',
+        de: 'baby, säugling, jüngste*, sohn, tochter, nichte, neffe, bruder, schwester, zwillinge',
+      }),
+    ),
+    timeSpan,
+    1,
+  ),
   except(close(span, birth), bornAt),
 );
 

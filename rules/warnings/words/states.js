@@ -94,10 +94,12 @@ export const sleepy = state({
     very/really/so/too/unusually/extremely/super/and/weirdly/more sleepy,
     just/only .. sleeps/sleeping, just/only wants to sleep, sleeping/slept/asleep all day,
     sleeping all the time, keeps falling/dropping/drifting/nodding asleep/off, sluggish,
-    no energy, dopey, weak`,
+    no energy, dopey, weak, dozy, zonked, wiped out, lifeless looking, out for the count,
+    no fight, lacklustre, subdued, hard to keep alert, cant stay awake, uninterested in everything`,
   de: `schläfrig*, benommen, schlapp, matt, kraftlos, schwach, dämmert,
     schläft nur/ständig/dauernd, nur .. schlafen, schläft fast nur, schläft den ganzen,
-    extrem/ungewöhnlich/zu/auffällig müde, träge`,
+    extrem/ungewöhnlich/zu/auffällig müde, träge, lasch, döst nur, antriebslos, energielos,
+    schlaftrunken, duselig, dösig, letschert, tranig, verschläft alles`,
 });
 
 export const feeding = words({
@@ -129,13 +131,13 @@ export const notFeeding = any(
       less than half, half .. usual/normal, no milk/feed/feeds/fluids, feeding/drinking .. less`,
     de: `trinkt/saugt .. nicht/nichts/nix/kaum/schlecht/wenig/weniger,
       trinkt seit .. nicht/nichts/nix/kaum, zu .. zum trinken/saugen/stillen,
-      keinen tropfen/schluck, dockt .. nicht, nach einem/zwei/paar zügen/schluck*, trinkschwach,
-      trinkschwäche, trinkfaul, trinkverweigerung`,
+      keinen tropfen/schluck, dockt .. nicht, nach einem/zwei/paar zügen/schluck*,
+      trinken will/mag/tut/kann .. nicht/nichts/nix/kaum/gar, trinkschwach, trinkschwäche,
+      trinkfaul, trinkverweigerung`,
   }),
 );
 
-/** A parent's own word that all is well. It only ever outweighs weak signals. */
-export const seemsWell = state({
+const wellness = state({
   en: `happy, happily, cheerful, smiley, smiling, smiles, content, thriving, playing, giggling,
     laughing, alert, lively, otherwise fine/well/ok/normal/good, fine otherwise,
     fine/well in himself/herself,
@@ -145,10 +147,20 @@ export const seemsWell = state({
     totally/completely/perfectly/feel/feeling fine/well/great, fully recovered, all better,
     went well/fine, everything is/was/looks/looked fine/normal/good/perfect, loves/loved it,
     healing well/nicely, says/said .. fine, clean and dry, no tears and, keeping food down,
-    settled, comfortable, so funny/cute`,
+    settled, comfortable, so funny/cute, recovering well/nicely, turned out to be,
+    caught him/her in time, no harm done, not a mark/scratch, doing well/great/fine, feeling good`,
   de: `fröhlich, zufrieden, munter, *fit, gut drauf/gelaunt, gute/bester laune, lacht, strahlt,
     spielt, vergnügt, quietschfidel, trinkt/isst gut/normal/super/prima,
     trinkt/isst aber/ganz gut/normal, nimmt gut/super zu, wie immer, alles gut/ok/bestens/normal,
     stört .. nicht, wieder gesund, geht .. gut, gehts .. gut, unauffällig, gelacht, heilt gut,
-    entspannt, rosig`,
+    entspannt, rosig, gut erholt, nichts passiert, aufgefangen, stellte sich .. heraus/raus`,
 });
+
+const onlyBefore = words({
+  en: `usually, normally, was, keep, stay, wont, cant, stopped, longer, barely, hardly, less,
+    until`,
+  de: 'normalerweise, war, waren, kaum, weniger, sonst immer, vorher, bis',
+});
+
+/** A parent's own word that all is well now. It only ever outweighs weak signals. */
+export const seemsWell = except(wellness, followedBy(onlyBefore, wellness, 2));

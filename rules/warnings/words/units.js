@@ -50,7 +50,8 @@ export const UNITS = byWord([
 
 /** Words beside a number which show that it is not a temperature. */
 export const OTHER_COUNTS = {
-  before: wordSet(`week woche ssw size groesse gr aged age im bin turning turned spf lsf
+  before:
+    wordSet(`sleep weaning week woche ssw size groesse gr aged age im bin turning turned spf lsf
     circumference kopfumfang ku perzentile`),
   prices: wordSet('cost costs costing kostet kosten paid £ € $'),
   after: wordSet(`ml mls oz ounces g gr gram grams gramm kg kilo kilos lb lbs pounds mg iu ie mm

@@ -14,7 +14,7 @@ import {
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
 import { everydayQuestion } from '../../words/calm.js';
-import { not, sudden, unending } from '../../words/degree.js';
+import { mild, not, sudden, unending } from '../../words/degree.js';
 import { belongings, longAgo } from '../../words/everyday.js';
 import { pale, seemsWell, sleepy, swollen, vomit } from '../../words/states.js';
 
@@ -99,13 +99,16 @@ const hives = state({
 });
 const allergen = words({
   en: `peanut*, nut, nuts, cashew*, egg, eggs, sesame, tahini, hummus, fish, prawn*, dairy,
-    yoghurt, kiwi, stung, sting, wasp, bee, antibiotic*, penicillin, amoxicillin, after eating`,
+    yoghurt, kiwi, stung, sting, wasp, bee, antibiotic*, penicillin, amoxicillin, after eating,
+    satay, almond*, walnut*, hazelnut*, pistachio*, nutella, soy, soya, wheat, shrimp, salmon,
+    shellfish, cows milk, lentil*`,
   de: `erdnuss*, *nuss, nussmus, nüsse*, cashew*, ei, rührei, sesam*, fisch, kuhmilch, joghurt,
-    *gestochen, wespe*, biene*, antibiotik*, penicillin`,
+    *gestochen, wespe*, biene*, antibiotik*, penicillin, mandel*, pistazie*, soja*, weizen*,
+    garnele*, lachs, tahin*, hummus`,
 });
 const hoarse = state({
-  en: 'hoarse, croaky, husky, cough*, voice, drooling',
-  de: 'heiser*, hustet, husten, stimme, krächz*',
+  en: 'hoarse, croaky, husky, cough*, voice, drooling, throat, clawing, scratching .. tongue',
+  de: 'heiser*, hustet, husten, stimme, krächz*, räuspert',
 });
 const allOver = words({
   en: 'all over, everywhere, covered, whole body, head to toe, spreading',
@@ -120,6 +123,25 @@ const gums = words({
   de: 'zahnfleisch, zahnleiste, saugbläschen',
 });
 
+const drowningNamed = state({
+  en: 'drowned, is/hes/shes/nearly/near drowning',
+  de: 'ertrunken, ertrinkt',
+});
+const lainOn = state({
+  en: `rolled/lay/lying/asleep on/onto .. top of him/her/baby, rolled on/onto him/baby,
+    rolled onto the baby`,
+  de: 'auf ihn/sie/ihm/ihr gerollt/gelegen/draufgelegen, stranguliert',
+});
+const blindCord = words({
+  en: 'blind/curtain cord*, nappy sack',
+  de: '*rolloschnur, jalousie*, gardinenschnur',
+});
+const anaphylaxisNamed = state({
+  en: 'anaphyla*, used/gave/given .. epipen/epi, having/severe/bad .. allergic reaction',
+  de: 'anaphyla*, allergischen/allergischer schock, hat/starke/schwere .. allergische reaktion',
+});
+const swollenShut = words({ en: 'shut', de: 'zugeschwollen' });
+const stung = words({ en: 'stung', de: '*gestochen, wespenstich, bienenstich' });
 export const airwaySigns = [
   {
     sign: 'choking',
@@ -135,28 +157,15 @@ export const airwaySigns = [
   {
     sign: 'drowning',
     help: 'ambulance',
-    when: [
-      state({ en: 'drowned, is/hes/shes/nearly/near drowning', de: 'ertrunken, ertrinkt' }),
-      unless(within(8, goingUnder, water), any(belongings, swimmingLesson), 3),
-    ],
+    when: [drowningNamed, unless(within(8, goingUnder, water), any(belongings, swimmingLesson), 3)],
   },
   {
     sign: 'smothering',
     help: 'ambulance',
     when: [
       unless(near(covering, trapped, any(body.neck, body.face, body.head)), umbilical),
-      state({
-        en: `rolled/lay/lying/asleep on/onto .. top of him/her/baby, rolled on/onto him/baby,
-          rolled onto the baby`,
-        de: 'auf ihn/sie/ihm/ihr gerollt/gelegen/draufgelegen, stranguliert',
-      }),
-      near(
-        words({
-          en: 'blind/curtain cord*, nappy sack',
-          de: '*rolloschnur, jalousie*, gardinenschnur',
-        }),
-        trapped,
-      ),
+      lainOn,
+      near(blindCord, trapped),
     ],
   },
   {
@@ -164,27 +173,15 @@ export const airwaySigns = [
     help: 'ambulance',
     anyone: true,
     when: [
-      unless(
-        state({
-          en: 'anaphyla*, used/gave/given .. epipen/epi, having/severe/bad .. allergic reaction',
-          de: `anaphyla*, allergischen/allergischer schock,
-            hat/starke/schwere .. allergische reaktion`,
-        }),
-        longAgo,
-      ),
+      unless(anaphylaxisNamed, longAgo),
       unless(within(4, any(body.lips, body.throat, ofChild(body.face)), swollen), gums, 2),
       close(body.lips, huge),
-      together(
-        within(4, body.eyes, swollen),
-        any(allergen, hives, words({ en: 'shut', de: 'zugeschwollen' })),
-      ),
+      together(within(4, body.eyes, swollen), any(allergen, hives, swollenShut)),
       together(hives, any(hoarse, vomit, pale, sleepy), allergen),
       near(hives, allOver),
       without(together(allergen, vomit, any(pale, sleepy, hoarse, allOver)), seemsWell),
-      near(
-        words({ en: 'stung', de: '*gestochen, wespenstich, bienenstich' }),
-        any(body.lips, body.throat),
-      ),
+      near(stung, any(body.lips, body.throat)),
+      without(together(hives, allergen), seemsWell, mild),
     ],
   },
 ];

@@ -27,11 +27,13 @@ const unconscious = state({
     lost/losing/loses consciousness, passed/blacked/passing/knocked out,
     knocked himself/herself/myself out, out cold, fainted, fainting, collapsed, keeled over,
     lethargic, lethargy, listless, not/barely/semi conscious, came round/to after, crumpled,
-    was out/gone for # seconds/secs, dropped like a, in a coma`,
+    was out/gone for # seconds/secs, dropped like a, in a coma, comatose, blacks/passes out,
+    no sign* of life, unwak*, wont come to`,
   de: `bewusstlos*, ohnmächtig, ohnmacht, leblos*, reglos, regungslos, apathisch*, lethargisch*,
     teilnahmslos*, weggesackt, zusammengesackt, zusammengebrochen, zusammengeklappt, weggetreten,
     kollabiert, bewusstsein verloren, nicht/kaum .. ansprechbar, sackt .. weg/zusammen,
-    bin .. umgekippt, zusammengesunken, umgefallen und war`,
+    bin .. umgekippt, zusammengesunken, umgefallen und war, nicht .. bei bewusstsein,
+    ohne bewusstsein, komatös, kein lebenszeichen, besinnungslos`,
 });
 
 const floppy = state({
@@ -39,11 +41,13 @@ const floppy = state({
     no muscle/tone/strength, like jelly, flops, slumped, just hang*/dangl*, wet noodle, boneless,
     lolls, lolling, lolled, just drops/falls/flop, no resistance, like a sack,
     cant hold .. head up anymore/today/now, all heavy/loose, heavy and loose, loose and heavy,
-    like spaghetti/noodles/rubber, no tone, gone soft`,
+    like spaghetti/noodles/rubber, no tone, gone soft, rubbery, wobbly like, wilted,
+    like a puppet/rag/dishcloth, slack, hypotoni*`,
   de: `schlaff*, wie eine/ne *puppe, nasser sack/lappen, ohne/keine/kaum/null *spannung, labberig,
     wie gummi, hängt/hängen .. nur/runter/schlapp/durch, keine kraft, schluck wasser,
     waschlappen im arm, fällt/fallen einfach .. runter/herunter, kopf .. nicht mehr halten,
-    hält .. kopf nicht mehr, wie pudding/betäubt`,
+    hält .. kopf nicht mehr, wie pudding/betäubt, wie ein lappen/waschlappen/sack, marionette,
+    aus gummi, schlabberig, spannungslos`,
 });
 
 const harmlessSlump = any(
@@ -77,6 +81,11 @@ const sleepHabits = words({
 
 const hardToWake = any(
   followedBy(any(not, difficulty), waking, 3),
+  followedBy(
+    words({ de: 'wach zu kriegen/bekommen, wecken lässt/kann, wach krieg*/bekomm*/wird' }),
+    not,
+    5,
+  ),
   words({
     en: `wont/cant/not/barely/hardly/doesnt .. open/opens/opening .. eyes,
       cant keep his/her eyes open, takes/took ages/forever to wake/rouse, nothing wakes/rouses`,
@@ -100,11 +109,13 @@ const absent = state({
     star*/look* .. through me/us, just lies/lying/laying/lays there, not there, in and out of,
     disorient*, delirious, wont look at me, cant .. through to him/her, snap him/her out,
     nobody home, zoned out, didnt know i/me, drugged, sedated, not/wasnt/isnt blinking,
-    in a trance`,
+    in a trance, into space, into nothing, unfocused, not/isnt/doesnt/wont focus*/track*,
+    no eye contact today, thousand yard, far away look, lights are on`,
   de: `abwesend, glasig*, leerer/leeren/starrer/starren blick, ins leere, durch mich/uns *durch,
     neben sich, liegt nur .. da/rum, nicht .. richtig/ganz da, verwirrt, desorientiert, kurz weg,
     nicht zu ihm/ihr durch, schaut/guckt mich nicht mehr, wie unter drogen, keine gegenwehr,
-    wie eingefroren, erstarrt, nicht geblinzelt, trance`,
+    wie eingefroren, erstarrt, nicht geblinzelt, trance, ins nichts, fixiert nicht,
+    schaut/guckt .. durch mich`,
 });
 
 const fit = state({
@@ -116,16 +127,17 @@ const fit = state({
 });
 const otherFits = words({
   en: 'fit of, fitting in/into/the/his/her, fit when/if/every/whenever/over/about, fit because/cos',
-  de: 'anfall von, bauch/wade/bein krampft',
+  de: 'anfall von, bauch/wade/bein krampft, anfall wenn/weil/sobald',
 });
 
 const jerking = state({
   en: `jerk*, twitch*, spasm*, shaking, shakes, shook, jolt*, judder*, trembl*, shudder*,
     flicker*, crunch*, jack knif*, jackknif*, head drops/nods, fold* forward, thrash*,
     body was going, ticking, pedal*, bicycling, lip smack*, pulsing, pulling to one side,
-    electrocuted, vibrating`,
+    electrocuted, vibrating, quiver*, spasming, bucking, flailing`,
   de: `zuck, zuckt, zucken, zuckte, zuckten, gezuckt, *zuckung*, zitter*, gezittert, ruckartig*,
-    krampfen, klappt .. zusammen/vorne, klappmesser, wie unter strom, vibriert`,
+    krampfen, klappt .. zusammen/vorne, klappmesser, wie unter strom, vibriert, gezappelt wie,
+    geruckt, ruckelt, im gleichtakt`,
 });
 const stiff = state({
   en: 'stiff, stiffen*, rigid, like a board/plank, locked, clenched, tensed',
@@ -134,16 +146,16 @@ const stiff = state({
 });
 const rhythmic = state({
   en: `rhythm*, in clusters/runs/batches, clusters of, in a row, uncontrollabl*, one side,
-    whole body, all over, violently`,
+    whole body, all over, violently, in beats, in time, in sync, repetitive*`,
   de: `rhythm*, im takt, in serie*, hintereinander, unkontrolliert*, einseitig,
-    ganzen/ganzer/ganze körper`,
+    ganzen/ganzer/ganze körper, gleichtakt, gleichmäßig*`,
 });
 const eyesAstray = within(
   4,
   body.eyes,
   state({
     en: `roll*, fixed, stuck to/on, flicker*, deviat*, to one/the side, went back, darting,
-      staring, to the ceiling, only the whites`,
+      staring, to the ceiling, sideways, upwards, back in his/her head, only the whites`,
     de: `verdreh*, rollen, rollt, gerollt, weggedreht, weggerollt, starr*, nach oben/hinten,
       zur seite`,
   }),
@@ -181,16 +193,16 @@ const shunning = state({
 });
 
 const cry = words({
-  en: 'cry, cries, crying, cried, scream*, shriek*, wail*, moan*, whimper*',
+  en: 'cry, cries, crying, cried, scream*, shriek*, wail*, moan*, whimper*, screech*, howl*, yowl*',
   de: `schrei, schreit, schreien, geschrien, geschrei, weint, weinen, geweint, *brüll*, *wimmer*,
-    kreischt, jammert`,
+    kreischt, jammert, quiekt, heult, schreie, kreischen`,
 });
 const oddPitch = state({
   en: `high pitch*, highpitched, shrill, piercing, weak*, feeble, faint, thin, like a cat/kitten,
     cat like, barely, never heard, not his/her normal/usual, unlike, nothing like,
     really/very/so high, mew*, siren, hardly any sound, no sound comes, silent`,
   de: `schrill*, ganz/so/sehr/extrem/ungewöhnlich hoch, hohe*, spitz*, gellend*, schwach*,
-    kraftlos*, nur noch, wie eine katze, noch nie, sirene, kaum ein ton, tonlos*`,
+    kraftlos*, nur noch, wimmert nur, wie eine katze, noch nie, sirene, kaum ein ton, tonlos*`,
 });
 const inconsolable = state({
   en: `inconsolabl*, cant/wont be consoled/comforted, nothing .. calms/settles/soothes/consoles,
@@ -218,6 +230,40 @@ const sleepsOn = words({
   de: 'schläft .. weiter, sofort wieder, nichts, nix, augen bleiben',
 });
 
+const inSeries = words({ en: 'in a row, clusters', de: 'in serie*' });
+const noOrLess = words({ en: 'no, less, zero' });
+const lyingStill = words({
+  en: 'hes/shes/is/and not moving at/or/and, he/she/baby isnt moving',
+  de: 'bewegt sich .. nicht mehr',
+});
+const meningitisNamed = state({
+  en: `cant/wont .. bend/move/turn .. neck, think*/could/might/is .. meningitis/sepsis,
+    photophobi*`,
+  de: `nackensteif*, genickstarre, lichtscheu, kopf .. nicht .. beugen,
+    verdacht auf meningitis/sepsis, hirnhautentzündung, blutvergiftung`,
+});
+const lightSensitive = words({ de: 'lichtempfindlich' });
+const soreNeck = state({
+  en: 'stiff, rigid, yelp*, lift his/her legs/head, neck',
+  de: 'steif, nacken',
+});
+const differentCries = words({ en: 'different cries' });
+const atAStretch = words({ en: 'straight, solid', de: 'am stück, durch, ohne pause' });
+const drooping = state({
+  en: 'droop*, lopsided, dropped on, numb',
+  de: 'hängt, hängend*, schief, taub',
+});
+const strokeLike = state({
+  en: `paralys*, paralyz*, slurr*, having a stroke, one pupil, pupils .. different/unequal/uneven,
+    cant .. words out, weak*/numb* on/down one side, side .. numb/weak`,
+  de: `gelähmt, lähmung*, verwaschen*, lallt, lalle, schlaganfall, eine pupille,
+    pupillen .. unterschiedlich/ungleich, sprachstörung*`,
+});
+const cannotStand = words({
+  en: 'cant/wont stand/walk/sit, stagger*',
+  de: 'nicht mehr stehen/laufen/sitzen, torkelt, taumelt',
+});
+const toOneSide = words({ en: 'one side', de: 'einer seite' });
 export const alertnessSigns = [
   {
     sign: 'fit',
@@ -230,7 +276,7 @@ export const alertnessSigns = [
         any(play, belongings),
         3,
       ),
-      together(jerking, words({ en: 'in a row, clusters', de: 'in serie*' })),
+      together(jerking, inSeries),
       together(eyesAstray, any(jerking, stiff, absent, fever, floppy)),
       without(eyesAstray, drifting, seemsWell),
       without(
@@ -253,18 +299,11 @@ export const alertnessSigns = [
       unless(unless(unconscious, harmlessSlump, 2), longAgo),
       only(
         childIsBorn,
-        unless(floppy, harmlessSlump, 3),
+        unless(floppy, harmlessSlump, 2),
         except(hardToWake, sleepHabits),
-        unless(
-          close(responding, any(not, words({ en: 'no, less, zero' }))),
-          respondingToOtherThings,
-          5,
-        ),
+        unless(close(responding, any(not, noOrLess)), respondingToOtherThings, 5),
         without(ofChild(absent), seemsWell),
-        words({
-          en: 'hes/shes/is/and not moving at/or/and, he/she/baby isnt moving',
-          de: 'bewegt sich .. nicht mehr',
-        }),
+        lyingStill,
       ),
       within(12, rousing, sleepsOn),
     ],
@@ -277,23 +316,9 @@ export const alertnessSigns = [
     when: [
       ofChild(close(body.neck, stiff)),
       together(close(body.neck, stiff), fever),
-      state({
-        en: `cant/wont .. bend/move/turn .. neck, think*/could/might/is .. meningitis/sepsis,
-          photophobi*`,
-        de: `nackensteif*, genickstarre, lichtscheu, kopf .. nicht .. beugen,
-          verdacht auf meningitis/sepsis, hirnhautentzündung, blutvergiftung`,
-      }),
-      together(
-        fever,
-        any(near(light, shunning), near(body.neck, shunning), words({ de: 'lichtempfindlich' })),
-      ),
-      without(
-        together(
-          near(light, shunning),
-          state({ en: 'stiff, rigid, yelp*, lift his/her legs/head, neck', de: 'steif, nacken' }),
-        ),
-        everydayQuestion,
-      ),
+      meningitisNamed,
+      together(fever, any(near(light, shunning), near(body.neck, shunning), lightSensitive)),
+      without(together(near(light, shunning), soreNeck), everydayQuestion),
     ],
   },
   {
@@ -303,19 +328,9 @@ export const alertnessSigns = [
       only(
         childIsBorn,
         without(ofChild(within(4, cry, oddPitch)), seemsWell, play),
-        without(ofChild(close(cry, unusual)), seemsWell, play, words({ en: 'different cries' })),
+        without(ofChild(close(cry, unusual)), seemsWell, play, differentCries),
         without(
-          ofChild(
-            near(
-              any(cry, inconsolable),
-              forHours,
-              any(
-                unending,
-                inconsolable,
-                words({ en: 'straight, solid', de: 'am stück, durch, ohne pause' }),
-              ),
-            ),
-          ),
+          ofChild(near(any(cry, inconsolable), forHours, any(unending, inconsolable, atAStretch))),
           habit,
         ),
       ),
@@ -326,26 +341,9 @@ export const alertnessSigns = [
     help: 'ambulance',
     anyone: true,
     when: [
-      close(
-        any(body.face, body.lips),
-        state({ en: 'droop*, lopsided, dropped on, numb', de: 'hängt, hängend*, schief, taub' }),
-      ),
-      state({
-        en: `paralys*, paralyz*, slurr*, having a stroke, one pupil,
-          pupils .. different/unequal/uneven, cant .. words out, weak*/numb* on/down one side,
-          side .. numb/weak`,
-        de: `gelähmt, lähmung*, verwaschen*, lallt, lalle, schlaganfall, eine pupille,
-          pupillen .. unterschiedlich/ungleich, sprachstörung*`,
-      }),
-      ofChild(
-        near(
-          words({
-            en: 'cant/wont stand/walk/sit, stagger*',
-            de: 'nicht mehr stehen/laufen/sitzen, torkelt, taumelt',
-          }),
-          any(sudden, fever, words({ en: 'one side', de: 'einer seite' })),
-        ),
-      ),
+      close(any(body.face, body.lips), drooping),
+      strokeLike,
+      ofChild(near(cannotStand, any(sudden, fever, toOneSide))),
     ],
   },
 ];

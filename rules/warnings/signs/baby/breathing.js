@@ -21,10 +21,11 @@ import { seemsWell } from '../../words/states.js';
 const breathWord = words({
   en: `breath, breaths, breathe, breathes, breathing, breathed, resps, respiration*,
     respiratory rate, inhales, inhaling, exhal*, get/getting .. air, for air, gulp/gulps of air,
-    suck*/draw*/tak* .. air`,
+    suck*/draw*/tak* .. air, inhale, air in, no air, enough air, oxygen, breth, brething, breaving`,
   de: `atmet, atmen, atme, atmete, atem, atmung, atemzug, atemzüge*, atemfrequenz, atemgeräusch*,
     einatm*, ausatm*, geatmet, schnauft, schnaufen, luftholen, luft holen/holt,
-    keine/kaum/schlecht/schwer/nach/richtig/wenig/genug/um luft, schnaufer`,
+    keine/kaum/schlecht/schwer/nach/richtig/wenig/genug/um luft, schnaufer, ka luft,
+    luft kriegt/bekommt/kriegen/bekommen, schnauf, atemweg*`,
 });
 
 const harmlessBreath = state({
@@ -34,11 +35,12 @@ const harmlessBreath = state({
     no trouble/problem*/difficult*/issue* .. breathing,
     breathing exercise*/technique*/monitor*/class*/sensor*/space/room, bad/smelly/milky breath,
     breath smell*, breath* through/out .. nose/contractions/labour, breath of fresh,
-    check*/watch* .. breathing, hypnobirthing breath*, breathe through it, morning breath`,
+    check*/watch* .. breathing, hypnobirthing breath*, breathe through it, morning breath,
+    holds/hold .. breath .. poos/pooing/poops/swim*/underwater/wind`,
   de: `atmet/atmung normal/ruhig/gut/frei/unauffällig/ok,
     atmet/atmung ist/aber/ganz/sonst/völlig normal/ruhig/gut/frei/ok,
     atmet/atmung ist/aber/sonst ganz normal/ruhig, luft durch die nase,
-    durch die nase .. luft/atmen, atem riecht, ob .. atmet`,
+    durch die nase .. luft/atmen, atem riecht, ob .. atmet, frische/frischer luft, luft im bauch`,
 });
 
 export const breath = except(breathWord, harmlessBreath);
@@ -62,9 +64,11 @@ const distress = state({
 const laboured = state({
   en: `fast, faster, quick, quickly, quicker, rapid*, racing, hard, harder, heavy, heavily,
     laboured, labouring, labored, shallow, effort, working, heaving, ragged, erratic, slow,
-    slowly, tugging, straining`,
+    slowly, tugging, straining, strained, hurried, frantic, jerky, uneven, tiring, exhausted,
+    struggle, shoulders, bobs`,
   de: `schnell*, hektisch*, flach, flache, angestrengt*, anstrengend, strengt, stoßweise,
-    langsam*, rasend, hastig, gepresst, pumpt, arbeitet`,
+    langsam*, rasend, hastig, gepresst, pumpt, arbeitet, abmühen, müht, quält, stoßartig,
+    abgehackt, schultern, ruckartig`,
 });
 
 const pausing = state({
@@ -84,16 +88,18 @@ const noisy = state({
 
 const wheezing = state({
   en: `wheez*, panting, pants like, whoop, whoops, whooping sound/noise, breathless,
-    out/short of breath`,
-  de: 'keucht, keuchen, keuchend*, röchel*, hechel*, giemt, giemen, kurzatmig*, außer atem/puste',
+    out/short of breath, puffing, huffing, gulping for`,
+  de: `keucht, keuchen, keuchend*, röchel*, hechel*, giemt, giemen, kurzatmig*, außer atem/puste,
+    schnauft wie, hyperventil*`,
 });
 
 const drawnIn = state({
   en: `suck*/pull*/draw*/cav*/dip*/sink*/tug*/dent* .. in/inwards/inward, going/goes .. inwards,
     going/goes right/deep in, suck*/pull*/dip*/sink* under/between/below, heaving, see saw*,
-    seesaw*, pumping, hollow*`,
+    seesaw*, pumping, hollow*, collaps*, popping in/out, goes/going in between, concave, retract*,
+    disappears between`,
   de: `zieht/ziehen/saugt .. ein/rein/innen, zieht/ziehen sich, eingezogen, einzieht, nach innen,
-    sinkt/fällt .. ein, kuhle, dellen, pumpt`,
+    sinkt/fällt .. ein, kuhle, dellen, pumpt, wölbt .. innen, trichter`,
 });
 
 const nostrils = words({ en: 'nostril, nostrils, nose, nasal', de: 'nasenflügel, nasenlöcher' });
@@ -123,6 +129,23 @@ const oxygen = words({ en: 'oxygen, sats, saturation, spo', de: '*sättigung, sa
 const lowSaturation = measure('number', (percent) => percent >= 50 && percent <= 93);
 const longPause = measure('seconds', (seconds) => seconds > 10);
 
+const breathStops = words({
+  de: 'atmet/atme .. nicht/kaum/nich, hält .. luft an, luft weg*, luft bleibt .. weg',
+});
+const passingSpell = words({
+  en: 'dream*, excit*, few seconds',
+  de: 'träum*, freu*, paar sekunden',
+});
+const pumping = words({
+  en: 'up and down, in and out, pumping, going',
+  de: 'auf und ab, hoch und runter, hebt und senkt, pumpt',
+});
+const airwayIllness = state({
+  en: 'croup, bronchiolitis, rsv, asthma, inhaler',
+  de: 'pseudokrupp*, krupp*, bronchiolitis, rsv, asthma*',
+});
+const air = words({ de: 'luft' });
+const getting = words({ de: 'bekomm*, krieg*' });
 export const breathingSigns = [
   {
     sign: 'breathing',
@@ -132,18 +155,10 @@ export const breathingSigns = [
       unless(distress, any(play, longAgo), 4),
       followedBy(not, breath, 4),
       within(1, breath, not),
-      words({
-        de: 'atmet/atme .. nicht/kaum/nich, hält .. luft an, luft weg*, luft bleibt .. weg',
-      }),
+      breathStops,
       close(breath, difficulty),
       within(5, breath, pausing),
-      without(
-        within(4, breath, laboured),
-        together(
-          seemsWell,
-          words({ en: 'dream*, excit*, few seconds', de: 'träum*, freu*, paar sekunden' }),
-        ),
-      ),
+      without(within(4, breath, laboured), together(seemsWell, passingSpell)),
       near(breath, longPause),
       without(within(6, breath, noisy), seemsWell),
       without(close(breath, unusual), seemsWell),
@@ -153,26 +168,11 @@ export const breathingSigns = [
       near(body.ribs, breath),
       close(nostrils, flaring),
       within(5, body.chest, close(moving, not)),
-      near(
-        any(body.chest, body.belly),
-        words({
-          en: 'up and down, in and out, pumping, going',
-          de: 'auf und ab, hoch und runter, hebt und senkt, pumpt',
-        }),
-        laboured,
-      ),
+      near(any(body.chest, body.belly), pumping, laboured),
       near(manyBreaths, perMinute, breath),
       near(oxygen, lowSaturation),
-      without(
-        near(
-          state({
-            en: 'croup, bronchiolitis, rsv, asthma, inhaler',
-            de: 'pseudokrupp*, krupp*, bronchiolitis, rsv, asthma*',
-          }),
-          any(severe, worsening, unending, difficulty),
-        ),
-        seemsWell,
-      ),
+      without(near(airwayIllness, any(severe, worsening, unending, difficulty)), seemsWell),
+      within(2, except(air, harmlessBreath), getting, any(not, difficulty)),
     ],
   },
 ];

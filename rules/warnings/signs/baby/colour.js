@@ -1,6 +1,5 @@
 import {
   any,
-  except,
   followedBy,
   near,
   only,
@@ -20,20 +19,24 @@ const blueOrGrey = state({
   en: `blue, bluish, blueish, bluey, purple, purplish, purply, grey, gray, greyish, grayish,
     dusky, lilac, slate, blu, dark tinge/ring/shadow,
     funny/weird/strange/odd/wrong/horrible/awful/bad/dark colour/color,
-    colour/color of putty/ash/wax/cement, violet, navy, inky, mauve, plum, blue tinged`,
+    colour/color of putty/ash/wax/cement, violet, navy, inky, mauve, plum, blue tinged, ashy, ash,
+    purpley, blueness, greyness, indigo, lavender, leaden, slatey, periwinkle, discolour*,
+    discolor*`,
   de: `blau, blaue, blauen, blaues, blauer, bläulich*, lila, violett*, grau, graue, grauen,
     gräulich*, blaugrau*, graublau*, dunkelblau*, blassgrau*, ganz dunkel, dunkel verfärbt,
-    komische/seltsame/ungesunde *farbe, blaurot*, blaulila*, lilafarben, blauviolett*`,
+    komische/seltsame/ungesunde *farbe, blaurot*, blaulila*, lilafarben, blauviolett*, aschig,
+    bleigrau, blaustich*, fliederfarben, zwetschgenblau, blitzblau`,
 });
 
 const alarmingColour = state({
   en: `cyano*, ashen, white as a, deathly/ghostly/deadly pale/white, colour/color .. drained,
     drained of, like a ghost/corpse, colour/color .. gone/went out/from, lost .. colour/color,
     white like, sheet/paper/chalk white, no colour/color in his/her face/lips/cheeks,
-    like .. wax/waxwork/death, looks/looked dead`,
+    like .. wax/waxwork/death, looks/looked dead, white as, pale as, ghost white`,
   de: `zyano*, aschfahl, aschgrau, kreidebleich, kreideweiß, leichenblass, totenblass, käseweiß,
     kalkweiß, wachsbleich, weiß wie .. wand/laken/kalk, blau angelaufen, läuft/lief .. blau an,
-    farbe .. gesicht gewichen, keine farbe .. gesicht, wie .. leiche/wachs*/toter/tot/gespenst`,
+    farbe .. gesicht gewichen, keine farbe .. gesicht, wie .. leiche/wachs*/toter/tot/gespenst,
+    bleich/blass/weiß wie ein/eine/der`,
 });
 
 const mottled = state({
@@ -93,13 +96,13 @@ const yellowThings = any(
   }),
 );
 
-const jaundice = except(
+const jaundice = unless(
   any(
     state({
       en: 'jaundice*, bilirubin, a simpson, a minion, fake tan',
       de: '*gelbsucht, *ikterus, bilirubin*, quittegelb, quittengelb',
     }),
-    unless(near(unless(yellow, yellowThings, 4), any(body.anyPart, turning)), colourfulFood),
+    unless(near(unless(yellow, yellowThings, 3), any(body.anyPart, turning)), colourfulFood),
   ),
   any(
     longAgo,
@@ -128,6 +131,8 @@ const deepening = any(
 // Jaundice is common from the second day to the end of the second week.
 const outsideUsualDays = ({ ageDays }) => ageDays === null || ageDays <= 1 || ageDays >= 14;
 
+const whiteNoise = words({ en: 'noise' });
+const tired = state({ en: 'sleepy', de: 'müde' });
 export const colourSigns = [
   {
     sign: 'skinColour',
@@ -143,13 +148,13 @@ export const colourSigns = [
       unless(unless(within(5, blueOrGrey, turning), colouredThings, 3), colourfulFood, 12),
       without(near(mottled, any(body.anyPart, turning)), seemsWell),
       without(unless(within(2, pale, any(very, sudden)), colouredThings, 3), seemsWell),
-      unless(followedBy(very, white, 0), any(colouredThings, body.lips, words({ en: 'noise' })), 3),
+      unless(followedBy(very, white, 0), any(colouredThings, body.lips, whiteNoise), 3),
     ],
   },
   {
     sign: 'jaundiceAndUnwell',
     help: 'ambulance',
-    when: [together(jaundice, any(sleepy, notFeeding, state({ en: 'sleepy', de: 'müde' })))],
+    when: [together(jaundice, any(sleepy, notFeeding, tired))],
   },
   {
     sign: 'jaundice',

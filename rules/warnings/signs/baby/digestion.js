@@ -43,9 +43,9 @@ export const broughtUp = any(
 const green = state({
   en: `green, greenish, greeny, bile, bilious, like .. spinach/grass/pesto,
     colour/color of .. spinach/grass/pesto/peas, fairy liquid, lime, highlighter,
-    like .. pea/pond/slime/kale/mushy/matcha/guacamole/seaweed`,
+    like .. pea/pond/slime/kale/mushy/matcha/guacamole/seaweed, khaki, olive, emerald, neon`,
   de: `*grün, grüne*, grünlich*, grasgrün*, dunkelgrün*, giftgrün*, galle, gallig*,
-    wie spinat*/gras/pesto/erbsen*/waldmeister*`,
+    wie spinat*/gras/pesto/erbsen*/waldmeister*, oliv*, khaki, neon*`,
 });
 const oldBlood = state({
   en: `coffee ground*/granules, ground coffee, like coffee, black, dark brown, rust*,
@@ -86,7 +86,7 @@ const inNappy = any(
   words({ en: 'from .. bottom/bum', de: 'aus dem po/after' }),
 );
 const likeJam = state({
-  en: 'jam, jelly, redcurrant, currant, maroon',
+  en: 'jam, jelly, redcurrant, currant, maroon, raspberry sauce, blackcurrant',
   de: '*gelee*, *marmelade*',
 });
 const soreBottom = words({
@@ -98,10 +98,12 @@ const soreBottom = words({
 const chalky = state({
   en: `white, whitish, pale, chalk*, clay, putty, grey, gray, greyish, cream coloured/colour,
     creamy, beige, colourless, no colour, ivory, cement, plaster, porridge coloured,
-    hardly/barely/without any colour/color, off white, like cream/mayo*/tahini, very light`,
+    hardly/barely/without any colour/color, off white, like cream/mayo*/tahini, very light,
+    sand coloured, mushroom coloured, stone coloured, dough, vanilla, milky, bleached`,
   de: `weiß, weiße*, weißlich*, *entfärbt*, farblos*, lehm*, kalk*, kitt*, kreide*, grau, graue*,
     hellgrau*, grauweiß*, beige, hellbeige, tonfarben, cremefarben, ganz/sehr/fast/extrem hell*,
-    blass*, keine/ohne farbe, gips*, zement*, kaum farbe, wie quark/frischkäse`,
+    blass*, keine/ohne farbe, gips*, zement*, kaum farbe, wie quark/frischkäse, sandfarben,
+    ausgeblichen, elfenbein*, teigfarben, vanille*`,
 });
 const otherWhiteThings = words({
   en: 'bits, seeds, seedy, curds, lumps, specks, noise, vest, clothes, tongue, nappy cream',
@@ -127,11 +129,12 @@ export const noUrine = any(
   followedBy(
     any(
       not,
-      words({ en: 'no, without, zero, fewer, less, last', de: 'ohne, letzte, zuletzt, weniger' }),
+      words({ en: 'no, without, zero, fewer, less, last', de: 'ohne, letzte*, zuletzt, weniger' }),
     ),
     wet,
     3,
   ),
+  followedBy(wet, words({ de: 'zuletzt, letzte mal, noch keine/keins/nicht/nichts/gar' }), 3),
   close(
     body.nappy,
     state({ en: 'dry, empty, nothing in', de: '*trocken*, leer, nichts/nix in/drin' }),
@@ -152,8 +155,8 @@ export const noUrine = any(
   near(body.nappy, words({ de: 'trocken' }), words({ de: 'seit' })),
 );
 const pottyTraining = words({
-  en: 'potty, toilet, leak*',
-  de: 'töpfchen, toilette, klo, trocken werden',
+  en: 'potty, toilet, leak*, keep/keeps .. dry, brand',
+  de: 'töpfchen, toilette, klo, trocken werden, hält/halten .. trocken',
 });
 const dry = state({
   en: 'dry, parched, cracked, sticky, tacky, sandpaper',
@@ -168,7 +171,8 @@ const ill = any(vomit, diarrhoea, fever, notFeeding, sleepy, noUrine);
 const feedsOtherwise = words({
   en: `cup, beaker, sippy, straw, cows milk, back at/to work, nursery, childminder,
     from .. dad/partner/husband, one side/breast, left/right side/breast/boob, wean*, at night,
-    night feed*, slept/sleeps through, i havent/dont/didnt, take/takes/taking a/the bottle, tips`,
+    night feed*, i havent/dont/didnt, take/takes/taking a/the bottle, tips,
+    slept/sleeps through the/last/for`,
   de: `becher, *lernbecher, strohhalm, kuhmilch, kita, krippe, vom papa,
     eine/linke/rechte seite/brust, abstill*, abgestillt, nachts, durchgeschlafen, tee, alkohol,
     kaffee, tipps, nimmt .. flasche`,
@@ -208,6 +212,47 @@ const usualSpit = words({
   de: '*milch*, *käse, quark, joghurt, geronnen*, weiß*, klar*, wasser',
 });
 
+const otherGreenThings = words({ en: 'snot*, jumper, top, sofa', de: 'rotz, schnupfen, *brei' });
+const coffeeGrounds = state({ en: 'like coffee grounds', de: 'kaffeesatz*, bluterbrechen' });
+const sinceYesterday = words({ en: 'since yesterday, since last night', de: 'seit gestern' });
+const comesBack = words({ en: 'out, back', de: 'raus, zurück' });
+const allOfIt = words({ en: 'everything', de: 'alles' });
+const sunken = state({
+  en: 'sunk*, hollow*',
+  de: 'eingefallen*, eingesunken*, tief, tiefliegend*',
+});
+const dehydrationNamed = state({
+  en: 'is/hes/shes/seems/looks/be/getting .. dehydrated',
+  de: 'dehydriert, ausgetrocknet, trocknet aus',
+});
+const slackSkin = words({
+  en: 'skin stays/tents, pinch* .. skin',
+  de: 'hautfalte* bleib*, stehende hautfalte*',
+});
+const brickDust = state({ en: 'brick dust, urate*, orange/pink crystals', de: 'ziegelmehl*' });
+const onceMore = words({
+  en: 'in a row, again, still',
+  de: 'hintereinander, in folge, schon wieder, immer noch',
+});
+const willNotFeed = words({
+  en: 'wont, refus*, stopped, isnt, not feeding',
+  de: 'trinkt, verweigert, will',
+});
+const lastFeed = words({
+  en: 'last .. feed/fed/drink/drank/bottle',
+  de: 'zuletzt/letzte .. getrunken/*mahlzeit/gestillt',
+});
+const onlyHad = words({
+  en: 'only/maybe/barely/just/about/had/taken/managed .. ml/oz/ounce/ounces',
+  de: 'nur/gerade/höchstens .. ml',
+});
+const soFarToday = words({ en: 'total today/since, today', de: 'heute' });
+const distended = state({ en: 'hard, distended, like a drum', de: 'hart*, prall*, aufgetrieben*' });
+const groin = words({ en: 'groin, testic*, scrotum, balls', de: 'leiste, hoden*' });
+const lumpOrDiscoloured = state({
+  en: 'lump, bulge, purple, blue',
+  de: 'beule, knubbel, blau, lila',
+});
 export const digestionSigns = [
   {
     sign: 'greenOrBloodyVomit',
@@ -215,24 +260,12 @@ export const digestionSigns = [
     anyone: true,
     when: [
       unless(
-        within(
-          10,
-          broughtUp,
-          unless(
-            green,
-            any(
-              body.stool,
-              belongings,
-              words({ en: 'snot*, jumper, top, sofa', de: 'rotz, schnupfen, *brei' }),
-            ),
-            2,
-          ),
-        ),
+        within(10, broughtUp, unless(green, any(body.stool, belongings, otherGreenThings), 2)),
         ateSomethingGreen,
       ),
       within(10, broughtUp, any(blood, unless(oldBlood, body.stool, 2))),
       unless(within(4, broughtUp, unless(red, soreBottom, 2)), any(colourfulFood, meal)),
-      state({ en: 'like coffee grounds', de: 'kaffeesatz*, bluterbrechen' }),
+      coffeeGrounds,
     ],
   },
   {
@@ -246,7 +279,7 @@ export const digestionSigns = [
           noUrine,
           any(
             measure('hours', (hours) => hours >= 12),
-            words({ en: 'since yesterday, since last night', de: 'seit gestern' }),
+            sinceYesterday,
           ),
         ),
         pottyTraining,
@@ -261,10 +294,7 @@ export const digestionSigns = [
       keepsNothingDown,
       only(underThreeMonths, without(near(broughtUp, forceful), seemsWell)),
       together(
-        near(
-          any(broughtUp, followedBy(feeding, words({ en: 'out, back', de: 'raus, zurück' }), 5)),
-          forceful,
-        ),
+        near(any(broughtUp, followedBy(feeding, comesBack, 5)), forceful),
         any(
           everything,
           repeated,
@@ -279,7 +309,7 @@ export const digestionSigns = [
               unending,
               hoursOrMore(8),
               measure('times', (times) => times >= 5),
-              words({ en: 'everything', de: 'alles' }),
+              allOfIt,
             ),
           ),
         ),
@@ -324,41 +354,15 @@ export const digestionSigns = [
         ),
         pottyTraining,
       ),
-      without(near(noUrine, today), seemsWell, pottyTraining),
-      within(
-        4,
-        body.eyes,
-        state({ en: 'sunk*, hollow*', de: 'eingefallen*, eingesunken*, tief, tiefliegend*' }),
-      ),
+      without(near(noUrine, any(today, measure('timeOfDay'))), seemsWell, pottyTraining),
+      within(4, body.eyes, sunken),
       together(any(noTears, close(body.lips, dry)), ill),
       together(noTears, close(body.lips, dry)),
-      without(
-        state({
-          en: 'is/hes/shes/seems/looks/be/getting .. dehydrated',
-          de: 'dehydriert, ausgetrocknet, trocknet aus',
-        }),
-        seemsWell,
-      ),
-      words({
-        en: 'skin stays/tents, pinch* .. skin',
-        de: 'hautfalte* bleib*, stehende hautfalte*',
-      }),
-      together(
-        state({ en: 'brick dust, urate*, orange/pink crystals', de: 'ziegelmehl*' }),
-        any(noUrine, notFeeding, sleepy),
-      ),
+      without(dehydrationNamed, seemsWell),
+      slackSkin,
+      together(brickDust, any(noUrine, notFeeding, sleepy)),
       together(noUrine, any(vomit, diarrhoea, fever)),
-      without(
-        close(
-          noUrine,
-          words({
-            en: 'in a row, again, still',
-            de: 'hintereinander, in folge, schon wieder, immer noch',
-          }),
-        ),
-        pottyTraining,
-        seemsWell,
-      ),
+      without(close(noUrine, onceMore), pottyTraining, seemsWell),
     ],
   },
   {
@@ -368,19 +372,7 @@ export const digestionSigns = [
       only(
         underOneMonth,
         without(
-          ofChild(
-            close(
-              any(notFeeding, notEating),
-              any(
-                today,
-                everything,
-                words({
-                  en: 'wont, refus*, stopped, isnt, not feeding',
-                  de: 'trinkt, verweigert, will',
-                }),
-              ),
-            ),
-          ),
+          ofChild(close(any(notFeeding, notEating), any(today, everything, willNotFeed))),
           seemsWell,
           feedsOtherwise,
         ),
@@ -399,19 +391,13 @@ export const digestionSigns = [
         ),
       ),
       near(
-        words({
-          en: 'last .. feed/fed/drink/drank/bottle',
-          de: 'zuletzt/letzte .. getrunken/*mahlzeit/gestillt',
-        }),
+        lastFeed,
         measure('hours', (hours) => hours >= 8),
       ),
       without(
         near(
-          words({ en: 'only/maybe/barely/just/about .. ml/oz', de: 'nur/gerade/höchstens .. ml' }),
-          words({
-            en: 'all day, in total today, since last night, since yesterday',
-            de: 'ganzen tag, heute insgesamt, seit gestern',
-          }),
+          onlyHad,
+          any(hoursOrMore(8), soFarToday),
           measure('number', (amount) => amount <= 150),
         ),
         everydayQuestion,
@@ -422,23 +408,9 @@ export const digestionSigns = [
     sign: 'bellyPain',
     help: 'urgent',
     when: [
-      ofChild(
-        together(
-          close(
-            body.belly,
-            any(
-              swollen,
-              state({ en: 'hard, distended, like a drum', de: 'hart*, prall*, aufgetrieben*' }),
-            ),
-          ),
-          vomit,
-        ),
-      ),
+      ofChild(together(close(body.belly, any(swollen, distended)), vomit)),
       together(drawingLegsUp, any(vomit, sleepy)),
-      near(
-        words({ en: 'groin, testic*, scrotum, balls', de: 'leiste, hoden*' }),
-        any(swollen, state({ en: 'lump, bulge, purple, blue', de: 'beule, knubbel, blau, lila' })),
-      ),
+      near(groin, any(swollen, lumpOrDiscoloured)),
     ],
   },
 ];

@@ -87,12 +87,13 @@ const trunk = any(body.chest, body.belly, body.skin, body.neck, words({ de: 'bru
 
 export const rash = state({
   en: `rash, rashes, spot, spots, dot, dots, marks, blotch*, speck*, pinprick*, pin prick*,
-    patches, freckle*, bruises`,
-  de: '*ausschlag, fleck, *flecken, fleckchen, *punkte, *pünktchen, punkten, stippchen, sprenkel',
+    patches, freckle*, bruises, glass/tumbler test`,
+  de: `*ausschlag, fleck, *flecken, fleckchen, *punkte, *pünktchen, punkten, stippchen, sprenkel,
+    glastest, glasprobe`,
 });
 const pressing = words({
-  en: 'press*, push*, glass, tumbler, stretch the',
-  de: '*drück*, druck, glas, *glas, glastest',
+  en: 'press*, push*, glass, tumbler, stretch the, jar, clear cup/plastic, finger on, thumb on',
+  de: '*drück*, druck, glas, *glas, glastest, daumen drauf, finger drauf',
 });
 const fading = words({
   en: `fade*, fading, didnt/doesnt/dont go, blanch*, disappear*, vanish*,
@@ -106,10 +107,11 @@ const staying = words({
 const bloodColoured = state({
   en: `purple, purplish, dark/deep/blood red, like .. bruis*, bruise like, pinprick*, pin prick*,
     blood spots, like .. biro/pen/ink, wine, maroon, black, bruisy,
-    dark patches/spots/blotches/dots`,
+    dark patches/spots/blotches/dots, burgundy, claret, crimson, flea bites, blood blisters,
+    reddish purple, violet`,
   de: `lila*, violett*, dunkelrot*, blutrot*, blaurot*, weinrot*, purpur*, stecknadel*,
     nadelstich*, wie .. blutergüsse/bluterguss/flohstiche, wie .. blaue flecken,
-    dunkle flecken/punkte`,
+    dunkle flecken/punkte, bordeaux*, flohstich*, rotbraun*, bläulich*`,
 });
 const lifelongMarks = words({
   en: 'birthmark*, stretch marks, since birth, born with, mongolian, stain*',
@@ -122,6 +124,40 @@ const navel = words({
 });
 const pus = state({ en: 'pus, infected, oozing, gunk*', de: 'eiter*, eitrig*, vereitert' });
 
+const faded = state({
+  en: 'fade, fades, faded, disappear*, vanish*, blanch*, goes/go/went white/away/pale',
+  de: 'verblass*, verschwind*, wegdrück*, geht/gehen weg',
+});
+
+const veryWarm = state({ en: 'so/really/very warm', de: 'ganz/sehr/so warm' });
+const temperatureWord = words({ en: 'temp, temps, temperature, temperatures', de: 'temperatur' });
+const otherTemperatures = words({
+  en: 'room, bath, outside, nursery, fridge, milk, take, check*',
+  de: '*zimmer, draußen, kühlschrank, *milch, messen',
+});
+const overheated = state({
+  en: 'hot car, left .. in the car/sun, heatstroke, sunstroke, overheated',
+  de: 'heißen auto, im auto vergessen/gelassen, prallen sonne, hitzschlag, sonnenstich, überhitzt',
+});
+const hypothermiaNamed = state({
+  en: `hypotherm*, cant/wont/not/isnt .. warm/warming .. up, cant get him/her warm,
+    temp/temperature is/seems/reads .. low, low temp/temperature and, says/reads lo`,
+  de: 'unterkühl*, untertemperatur, wird/kriege/bekomme/krieg .. nicht .. warm',
+});
+const nonFadingNamed = state({
+  en: `non blanch*/fading, nonblanch*, petechia*, purpura, purpuric, bleeding/blood under .. skin,
+    fail* .. glass test`,
+  de: 'petechie*, *einblutung*, nicht wegdrückbar*, blut* unter der haut',
+});
+const fades = words({ en: 'fade, fading, blanch*' });
+const pressedOn = words({
+  en: 'press*, glass test, tumbler, under a glass',
+  de: 'draufdrück*, glastest, mit .. glas, drücke',
+});
+const didGlassTest = words({
+  en: 'did/done/tried the glass/tumbler',
+  de: 'glastest/glasprobe gemacht',
+});
 export const infectionSigns = [
   {
     sign: 'youngBabyFever',
@@ -132,13 +168,7 @@ export const infectionSigns = [
         underThreeMonths,
         without(unless(ofChild(feverNamed), longAgo), normalTemperature),
         without(
-          unless(
-            ofChild(
-              close(any(hot, state({ en: 'so/really/very warm', de: 'ganz/sehr/so warm' })), feels),
-            ),
-            askingAboutClothes,
-            3,
-          ),
+          unless(ofChild(close(any(hot, veryWarm), feels)), askingAboutClothes, 3),
           normalTemperature,
         ),
       ),
@@ -154,28 +184,9 @@ export const infectionSigns = [
         without(ofChild(close(feverNamed, high)), feverMeasured, normalTemperature),
       ),
       without(near(fever, notComingDown), seemsWell),
-      near(
-        any(
-          fever,
-          without(
-            words({ en: 'temp, temps, temperature, temperatures', de: 'temperatur' }),
-            words({
-              en: 'room, bath, outside, nursery, fridge, milk, take, check*',
-              de: '*zimmer, draußen, kühlschrank, *milch, messen',
-            }),
-          ),
-        ),
-        fiveDays,
-      ),
+      near(any(fever, without(temperatureWord, otherTemperatures)), fiveDays),
       ofChild(together(fever, shivering)),
-      together(
-        state({
-          en: 'hot car, left .. in the car/sun, heatstroke, sunstroke, overheated',
-          de: `heißen auto, im auto vergessen/gelassen, prallen sonne, hitzschlag, sonnenstich,
-            überhitzt`,
-        }),
-        any(sleepy, vomit, red, fever),
-      ),
+      together(overheated, any(sleepy, vomit, red, fever)),
     ],
   },
   {
@@ -183,10 +194,7 @@ export const infectionSigns = [
     help: 'ambulance',
     when: [
       judgedAs('lowTemperature', 'ambulance'),
-      state({
-        en: 'hypotherm*, cant/wont/not/isnt .. warm/warming .. up, cant get him/her warm',
-        de: 'unterkühl*, untertemperatur, wird/kriege/bekomme/krieg .. nicht .. warm',
-      }),
+      hypothermiaNamed,
       only(
         childIsBorn,
         without(
@@ -206,13 +214,9 @@ export const infectionSigns = [
     sign: 'nonFadingRash',
     help: 'ambulance',
     when: [
-      state({
-        en: `non blanch*/fading, nonblanch*, petechia*, purpura, purpuric,
-          bleeding/blood under .. skin, fail* .. glass test`,
-        de: 'petechie*, *einblutung*, nicht wegdrückbar*, blut* unter der haut',
-      }),
+      nonFadingNamed,
       together(close(fading, not), pressing),
-      followedBy(not, words({ en: 'fade, fading, blanch*' }), 1),
+      followedBy(not, fades, 1),
       together(within(10, staying, pressing), rash),
       unless(
         within(4, rash, bloodColoured),
@@ -220,20 +224,8 @@ export const infectionSigns = [
         4,
       ),
       together(near(rash, worsening), fever),
-      without(
-        near(
-          words({
-            en: 'press*, glass test, tumbler, under a glass',
-            de: 'draufdrück*, glastest, mit .. glas, drücke',
-          }),
-          rash,
-        ),
-        state({
-          en: 'fade, fades, faded, disappear*, vanish*, blanch*, goes/go/went white/away/pale',
-          de: 'verblass*, verschwind*, wegdrück*, geht/gehen weg',
-        }),
-        seemsWell,
-      ),
+      without(near(pressedOn, rash), faded, seemsWell),
+      without(didGlassTest, faded, seemsWell),
     ],
   },
   {

@@ -31,7 +31,10 @@ const fallWord = state({
     took a tumble/dive/header, nosedive*, somersault* off/out,
     launched/threw/flung/climbed .. out, went out of, tipped/flipped with,
     crying/lying/screaming on the floor next/beside/by, woke to .. on the floor,
-    woke up .. on the floor, came over on, thrown out/off/from, overturned`,
+    woke up .. on the floor, came over on, thrown out/off/from, overturned,
+    came out of the pram/buggy/sling/carrier/highchair, went/gone over the side/edge,
+    big/bad/nasty fall, went flying, pitched, catapult*, plummet*, face planted, nose dived,
+    crashed off/onto, slipped/slid through my`,
   de: `gefallen, runtergefallen, heruntergefallen, rausgefallen, herausgefallen, hingefallen,
     umgefallen, hinuntergefallen, fiel, *gestürzt, stürzte, sturz, *sturz, *geplumpst, *gepurzelt,
     *gekullert, runtergerollt, vom/von .. gerollt/gerutscht, aus .. gerutscht/geglitten,
@@ -40,7 +43,8 @@ const fallWord = state({
     lag .. auf/am .. boden/fliesen, aus dem kinderwagen/buggy/hochstuhl auf, losgelassen,
     die treppe runter/hinunter, *gesegelt, abgang gemacht, hats .. hingelegt, und fallen lassen,
     entglitten, vom/von .. gekippt, umgeschlagen, überschlagen, auf ihn/sie drauf, rausgeflogen,
-    *geschleudert, begraben`,
+    *geschleudert, begraben, ist vom/von .. bett/sofa/couch/wickel*/tisch/stuhl/hochstuhl/arm,
+    ist mir/uns aus/vom/von, die stiege/stufen runter/hinunter, *geflogen, abgestürzt, kopfüber`,
 });
 
 const otherFalls = words({
@@ -50,11 +54,12 @@ const otherFalls = words({
     nail/weight/supply/bump/temp/temperature/fever .. fell/fallen/dropped/came,
     has/hes/shes dropped,
     came/slid/slipped/went .. off .. breast/boob/nipple/pill/food/milk/bottle,
-    went down for/at/to/well, tumble dry*, plane/flight/we landed`,
+    went down for/at/to/well, tumble dry*, plane/flight/we landed,
+    nearly/almost fell/dropped/came/rolled/slipped/went/toppled/tipped`,
   de: `gut/sehr gefallen, einen gefallen, schwer/leicht gefallen, ins bett gefallen,
     groschen .. gefallen,
     *perzentile/*kurve/gewicht/fieber/temperatur/nabel* .. gefallen/gerutscht, fiel .. auf dass,
-    fiel mir`,
+    fiel mir, fast/beinahe .. gefallen/runtergefallen/*gestürzt/gerollt, vom herzen gefallen`,
 });
 
 export const fall = unless(except(fallWord, otherFalls), longAgo);
@@ -72,19 +77,22 @@ const highPlace = any(
       highchair, high chair, stairs, staircase, steps, flight, window, windowsill, balcony, bunk,
       trolley, cart, shoulders, my/his/our/dads arms, climbing frame, slide, wall, ladder,
       drawers, dresser, cot, crib, sling, carrier, trampoline, bike, dropped him/her/baby,
-      dropped the/my baby, picked .. up, car roof, bonnet, off the washing`,
+      dropped the/my baby, picked .. up, car roof, bonnet, off the washing, porch, deck, patio,
+      monkey bars, stool, horse`,
     de: `wickel*, *tisch, *kommode, arbeitsplatte, *theke, küchenzeile, hochstuhl, *treppe,
       *treppen, *stufen, *fenster, fensterbank, balkon, hochbett, einkaufswagen, schultern,
       vom/dem arm, klettergerüst, rutsche, mauer, leiter, gitterbett, trage, tragetuch, trampolin,
-      *fahrrad*, lernturm, ihn/sie/baby fallen, autodach, von der waschmaschine`,
+      *fahrrad*, lernturm, ihn/sie/baby fallen, autodach, von der waschmaschine, stiege, stiegen,
+      terrasse, hocker`,
   }),
 );
 const furniture = words({
   en: `bed, sofa, couch, settee, chair, pram, buggy, pushchair, stroller, bouncer, seat, basket,
     lap, swing, floor, ground, tiles, concrete, pavement, laminate, floorboards, picked .. up`,
   de: `*bett, sofa, couch, stuhl, sessel, kinderwagen, buggy, *wippe, babyschale, maxi cosi,
-    schoß, schaukel, *boden, fliesen, beton, asphalt, parkett, laminat, runtergefallen,
-    heruntergefallen`,
+    schoß, schaukel, *boden, fliesen, beton, asphalt, parkett, laminat,
+    er/sie/baby/kleine/kleiner/sohn/tochter ist .. runtergefallen/heruntergefallen,
+    ist er/sie .. runtergefallen/heruntergefallen`,
 });
 
 const knock = state({
@@ -120,8 +128,12 @@ const clearFluid = words({
 });
 const unsteady = state({
   en: `wobbly, unsteady, confused, dazed, sleepy, quiet, not himself/herself/right,
-    acting .. strange*/weird*/odd*, didnt cry`,
-  de: 'torkelt, taumelt, wackelig, verwirrt, müde, still, komisch, anders, nicht geweint/geschrien',
+    acting .. strange*/weird*/odd*, didnt cry, cross eyed, squint*, pupil*, eye looks, limping,
+    headache, holding his/her head, wont stop crying, inconsolable, black eyes, slurr*,
+    walking funny, off balance`,
+  de: `torkelt, taumelt, wackelig, verwirrt, müde, still, komisch, anders,
+    nicht geweint/geschrien, schielt, pupille*, humpelt, kopfweh, hält sich den kopf,
+    hört nicht auf zu`,
 });
 const afterEffects = any(
   vomit,
@@ -172,9 +184,9 @@ const hotDrink = words({
 });
 const spilling = state({
   en: `spil*, pulled, tipped, knocked, splash*, poured, went/all over, grabbed, spat, leaked,
-    burst, came down, fell on`,
+    burst, came down, fell on, went down/on/over, down his/her, over his/her/him, splashed`,
   de: `*schüttet, *gekippt, *gezogen, *gerissen, *gespritzt, *gelaufen, abbekommen, *gegossen,
-    umgestoßen, *geschwappt, ausgelaufen, geplatzt`,
+    umgestoßen, *geschwappt, ausgelaufen, geplatzt, über .. hand/arm/bein*/brust/bauch/gesicht`,
 });
 const hotThing = words({
   en: `oven, hob, stove, cooker, the/hot iron, straightener*, curling, radiator, fire, fireplace,
@@ -219,6 +231,56 @@ const collision = state({
   de: 'gegen .. gerannt/gelaufen/geknallt/gefallen',
 });
 
+const heavyFurniture = words({
+  en: 'tv, television, wardrobe, bookcase, shelf, mirror, drawers, dresser',
+  de: 'fernseher, *schrank, *regal',
+});
+const heavyBlow = words({
+  en: 'horse, pony, bat, golf club, hammer, brick',
+  de: 'pferd, pony, schläger, hammer, ziegel*',
+});
+const shakingNamed = words({
+  en: 'gave/given him/her/baby .. shake, shook him, shook the/my/our baby, been/was shaken',
+  de: 'schütteltrauma, hab/habe ihn/sie .. geschüttelt',
+});
+const themselves = words({ en: 'himself, herself, got', de: 'sich' });
+const scaldOrShock = state({
+  en: 'scalded, electric shock, electrocuted',
+  de: 'verbrüht, stromschlag, brandblase*',
+});
+const ontoChild = words({
+  en: 'him, her, himself, herself, baby, he/she got/was',
+  de: 'über, sich, brust, abbekommen',
+});
+const hotFood = words({
+  en: 'hot/boiling soup/tea/coffee/pan/tray/tap/water',
+  de: 'heiße* suppe/tee/kaffee/pfanne/topf/blech/wasser',
+});
+const bathTooHot = words({ en: 'bath/water .. too hot', de: '*wasser .. zu heiß' });
+const electricity = words({ en: 'socket, live wire, bare wire*', de: 'steckdose, stromkabel' });
+const gotShock = state({
+  en: 'stuck, poked, shock*, bit through, zapped',
+  de: 'gesteckt, schlag, durchgebissen, gefasst',
+});
+const bitten = state({
+  en: 'bit him/her/my/the/our, bitten, mauled, attacked',
+  de: 'gebissen, angefallen',
+});
+const woundNamed = state({ de: 'platzwunde, hundebiss, katzenbiss' });
+const limbUnusedOrBent = words({
+  en: `wont/not/cant/isnt/stopped/doesnt move/moving/use/using, broken, deformed,
+    bent oddly/wrong/funny, crooked, heard a crack/snap/pop, hanging, funny/odd/wrong/weird angle,
+    weight on, is/very/really swollen`,
+  de: 'bewegt .. nicht, nicht mehr beweg*/belast*, gebrochen, schont, belastet, *geschwollen',
+});
+const bruise = state({
+  en: 'bruise, bruises, bruising',
+  de: 'blaue/blauer/blauen fleck*, bluterg*',
+});
+const explainedBruise = words({
+  en: 'jab*, injection, heel, forceps, ventouse',
+  de: '*impf*, saugglocke',
+});
 export const injurySigns = [
   {
     sign: 'seriousFall',
@@ -228,24 +290,12 @@ export const injurySigns = [
         childIsBorn,
         near(childFalls, highPlace),
         together(any(headKnock, near(childFalls, furniture)), afterEffects),
-        within(12, childFalls, any(vomit, bigLump, sleepy)),
-        near(
-          fall,
-          words({
-            en: 'tv, television, wardrobe, bookcase, shelf, mirror, drawers, dresser',
-            de: 'fernseher, *schrank, *regal',
-          }),
-        ),
+        within(12, childFalls, afterEffects),
+        near(fall, heavyFurniture),
         unless(crash, longAgo),
       ),
       together(collision, afterEffects),
-      near(
-        headKnock,
-        words({
-          en: 'horse, pony, bat, golf club, hammer, brick',
-          de: 'pferd, pony, schläger, hammer, ziegel*',
-        }),
-      ),
+      near(headKnock, heavyBlow),
     ],
   },
   {
@@ -256,65 +306,19 @@ export const injurySigns = [
   {
     sign: 'shaken',
     help: 'ambulance',
-    when: [
-      unless(within(4, shook, baby), shakenThings, 1),
-      words({
-        en: 'gave/given him/her/baby .. shake, shook him, shook the/my/our baby, been/was shaken',
-        de: 'schütteltrauma, hab/habe ihn/sie .. geschüttelt',
-      }),
-      roughHandling,
-    ],
+    when: [unless(within(4, shook, baby), shakenThings, 1), shakingNamed, roughHandling],
   },
   {
     sign: 'burn',
     help: 'ambulance',
     when: [
-      unless(
-        near(
-          burn,
-          any(
-            body.anyPart,
-            blistered,
-            hotDrink,
-            hotThing,
-            words({ en: 'himself, herself, got', de: 'sich' }),
-          ),
-        ),
-        meal,
-        1,
-      ),
-      state({
-        en: 'scalded, electric shock, electrocuted',
-        de: 'verbrüht, stromschlag, brandblase*',
-      }),
-      near(
-        hotDrink,
-        spilling,
-        any(
-          body.anyPart,
-          blistered,
-          words({ en: 'him, her, himself, herself, baby', de: 'über, sich, brust' }),
-        ),
-      ),
-      near(
-        any(
-          hotThing,
-          words({
-            en: 'hot/boiling soup/tea/coffee/pan/tray/tap/water',
-            de: 'heiße* suppe/tee/kaffee/pfanne/topf/blech/wasser',
-          }),
-        ),
-        touching,
-      ),
+      unless(near(burn, any(body.anyPart, blistered, hotDrink, hotThing, themselves)), meal, 1),
+      scaldOrShock,
+      near(hotDrink, spilling, any(body.anyPart, blistered, ontoChild)),
+      near(any(hotThing, hotFood), touching),
       within(12, any(hotThing, hotDrink), blistered),
-      near(words({ en: 'bath/water .. too hot', de: '*wasser .. zu heiß' }), any(red, blistered)),
-      near(
-        words({ en: 'socket, live wire, bare wire*', de: 'steckdose, stromkabel' }),
-        state({
-          en: 'stuck, poked, shock*, bit through, zapped',
-          de: 'gesteckt, schlag, durchgebissen, gefasst',
-        }),
-      ),
+      near(bathTooHot, any(red, blistered)),
+      near(electricity, gotShock),
     ],
   },
   {
@@ -322,39 +326,10 @@ export const injurySigns = [
     help: 'urgent',
     when: [
       ofChild(close(wound, deep), near(blood, any(unending, much))),
-      close(
-        animal,
-        state({
-          en: 'bit him/her/my/the/our, bitten, mauled, attacked',
-          de: 'gebissen, angefallen',
-        }),
-      ),
-      state({ de: 'platzwunde, hundebiss, katzenbiss' }),
-      only(
-        childIsBorn,
-        ofChild(
-          within(
-            4,
-            body.limbs,
-            words({
-              en: `wont/not/cant/isnt/stopped/doesnt move/moving/use/using, broken, deformed,
-                bent oddly/wrong/funny, crooked, heard a crack/snap/pop, hanging,
-                funny/odd/wrong/weird angle, weight on, is/very/really swollen`,
-              de: `bewegt .. nicht, nicht mehr beweg*/belast*, gebrochen, schont, belastet,
-                *geschwollen`,
-            }),
-          ),
-        ),
-      ),
-      only(
-        underSixMonths,
-        without(
-          ofChild(
-            state({ en: 'bruise, bruises, bruising', de: 'blaue/blauer/blauen fleck*, bluterg*' }),
-          ),
-          words({ en: 'jab*, injection, heel, forceps, ventouse', de: '*impf*, saugglocke' }),
-        ),
-      ),
+      close(animal, bitten),
+      woundNamed,
+      only(childIsBorn, ofChild(within(4, body.limbs, limbUnusedOrBent))),
+      only(underSixMonths, without(ofChild(bruise), explainedBruise)),
     ],
   },
 ];

@@ -18,8 +18,9 @@ import { pale, sleepy, vomit } from '../../words/states.js';
 
 const swallowed = state({
   en: `swallowed, ingested, gulped, downed, swigged, swig, gone/went down, ate, eaten, drank,
-    drunk, glug*, gulp`,
-  de: '*geschluckt, verschluckt, gegessen, aufgegessen, *getrunken, gefuttert, intus',
+    drunk, glug*, gulp, chugged, necked, guzzled, slurped, wolfed, consumed, knocked back`,
+  de: `*geschluckt, verschluckt, gegessen, aufgegessen, *getrunken, gefuttert, intus, *geext,
+    gesüffelt, geschlürft, *gefressen, zu sich genommen, im fläschchen bekommen`,
 });
 
 const mouthed = any(
@@ -95,7 +96,11 @@ export const poison = words({
     sterilising tablet*/fluid, shampoo, deodorant, ash tray, ashtray, fag, butts, plug in,
     freshener, screen wash, plant food, worm*/flea tablet*/treatment, wd 40, coolant, brake fluid,
     diesel, citronella, wax melt*, bath bomb, oven cleaner, limescale, viakal, domestos,
-    dieffenbachia, monstera, philodendron, pothos, poinsettia, conker*, acorn*`,
+    dieffenbachia, monstera, philodendron, pothos, poinsettia, conker*, acorn*,
+    ant/roach/mouse trap*/gel/powder, birth control, tide, clorox, lysol, windex, rubbing alcohol,
+    gasoline, kerosene, camphor, wintergreen, fluoride tablet*, matches, ice pack, gel pack,
+    mercury, lead paint, chlorine, pool chemical*, thc, cbd, ecstasy, ketamine, heroin,
+    amphetamine*`,
   de: `*reiniger*, *putzmittel*, reinigungsmittel, *waschmittel*, *spülmittel, *tab, *tabs, *pod,
     *pods, waschkapsel, gelkapsel, entkalker*, bleiche, chlor*, desinfektion*, weichspüler,
     klarspüler, wc stein, klostein, rohrfrei, frostschutz*, benzin, terpentin, spiritus,
@@ -109,7 +114,9 @@ export const poison = words({
     insektenspray, shampoo, deo, aschenbecher, kippen, erkältungsbalsam, franzbranntwein, spüli,
     blaukorn, duftstäbchen, duftstein, schnapsglas, dieffenbachie, monstera, philodendron,
     weihnachtsstern, thuja, stechpalme, mistel*, herbstzeitlose, eisenhut, scheibenklar, diesel,
-    kühlmittel`,
+    kühlmittel, ameisenfalle, ameisenköder, kampfer, streichhölzer, kühlpack, quecksilber, thc,
+    cbd, ecstasy, joint, wc ente, ceranfeldreiniger, fleckensalz, natronlauge, pfefferminzöl,
+    minzöl`,
 });
 
 const foraged = near(
@@ -192,12 +199,13 @@ const edible = words({
     honey, sugar, salt, ice cream, yogurt, ml, oz, well, loads, nothing, everything, less, more,
     hand, hands, fist*, finger*, thumb, toes, feet, dummy, toy, toys, teether, spoon, sand, grass,
     mud, soil, dirt, paper, cardboard, book, hair, fluff, me, my shoulder/arm/nose/chin, child,
-    sleeve, muslin, cot`,
+    sleeve, muslin, cot, pea, bean, pip, pips, seed, seeds, peel, skin, crust, bathwater, trolley,
+    window, floor, shoe`,
   de: `*milch, pre, wasser, *saft, *tee, flasche, brust*, essen, mittag*, frühstück, *brot, käse,
     ei, fleisch, fisch, reis, keks*, kuchen, schoko*, apfel*, erdbeer*, *trauben, erdnuss*, honig,
     zucker, salz, eis, ml, gut, viel, wenig, nichts, alles, mehr, hand, hände, faust, finger*,
     daumen, füße, schnuller, *spielzeug, beißring, löffel, sand, gras, erde, papier, pappe, buch,
-    haare, mich, mir, kind, ärmel`,
+    haare, mich, mir, kind, ärmel, kern, schale, *wasser`,
 });
 
 const childTookIn = words({
@@ -208,6 +216,36 @@ const childTookIn = words({
     genuckelt/*geleckt, in den mund gesteckt/genommen/gesprüht`,
 });
 
+const foundWithChild = words({
+  en: `found, playing with, holding, got, handbag, bag, next to, tongue, mouth, lips, teeth,
+    chewed, hands, alone, reach*, climbed, toddler, sweets`,
+  de: `gefunden, gespielt, in der hand, handtasche, saß, neben, zunge, mund, lippen, allein,
+    geklettert, bonbons`,
+});
+const upNoseOrEar = words({
+  en: 'up his/her nose, in his/her nose/ear',
+  de: 'in die/der nase, ins ohr',
+});
+const gone = words({ en: 'gone, missing, cant find, disappeared', de: 'weg, fehlt, verschwunden' });
+const poisoningNamed = state({
+  en: 'been poisoned, poisoned himself/herself',
+  de: 'sich vergiftet, vergiftung',
+});
+const overdoseNamed = state({ en: 'overdos*, double dosed', de: 'überdosi*' });
+const missedDose = words({
+  en: 'forgot/missed .. vitamin/dose/drops, vitamin d .. twice',
+  de: 'vergessen zu geben',
+});
+const wrongDose = words({
+  en: 'too much/many, wrong, double',
+  de: 'zu viel/viele, zuviel, falsche*, doppelte*, verwechselt',
+});
+const took = words({ en: 'took, taken, swallowed', de: 'genommen, geschluckt' });
+const feverSyrup = words({
+  en: 'calpol, paracetamol, ibuprofen, nurofen, tylenol, piriton',
+  de: 'fiebersaft, ibusaft, nurofen*, paracetamol*, ibuprofen*',
+});
+const millilitres = words({ en: 'ml, mls', de: 'ml' });
 export const poisoningSigns = [
   {
     sign: 'batteryOrMagnet',
@@ -228,27 +266,13 @@ export const poisoningSigns = [
     help: 'poison',
     when: [
       poisoned,
-      together(
-        near(any(poison, medicine), missing),
-        words({
-          en: `found, playing with, holding, got, handbag, bag, next to, tongue, mouth, lips,
-            teeth, chewed, hands, alone, reach*, climbed, toddler, sweets`,
-          de: `gefunden, gespielt, in der hand, handtasche, saß, neben, zunge, mund, lippen,
-            allein, geklettert, bonbons`,
-        }),
-      ),
+      together(near(any(poison, medicine), missing), foundWithChild),
       near(alcohol, swallowed, childDid),
       near(object, wentDown),
-      near(
-        object,
-        words({ en: 'up his/her nose, in his/her nose/ear', de: 'in die/der nase, ins ohr' }),
-      ),
-      together(
-        near(object, mouthed),
-        words({ en: 'gone, missing, cant find, disappeared', de: 'weg, fehlt, verschwunden' }),
-      ),
+      near(object, upNoseOrEar),
+      together(near(object, mouthed), gone),
       followedBy(poison, any(body.eyes), 5),
-      state({ en: 'been poisoned, poisoned himself/herself', de: 'sich vergiftet, vergiftung' }),
+      poisoningNamed,
       // Poisons are too many to list, so whatever is not known to be harmless counts.
       without(unless(childTookIn, any(edible, meal), 4), everydayQuestion),
     ],
@@ -258,28 +282,24 @@ export const poisoningSigns = [
     help: 'poison',
     anyone: true,
     when: [
-      state({ en: 'overdos*, double dosed', de: 'überdosi*' }),
-      without(
-        together(within(9, medicine, tooMuch), given),
-        words({
-          en: 'forgot/missed .. vitamin/dose/drops, vitamin d .. twice',
-          de: 'vergessen zu geben',
-        }),
-      ),
-      close(
-        medicine,
-        words({
-          en: 'too much/many, wrong, double',
-          de: 'zu viel/viele, zuviel, falsche*, doppelte*, verwechselt',
-        }),
-      ),
+      overdoseNamed,
+      without(together(within(9, medicine, tooMuch), given), missedDose),
+      close(medicine, wrongDose),
       near(
         within(
           1,
           measure('number', (count) => count >= 6 && count <= 100),
           medicine,
         ),
-        words({ en: 'took, taken, swallowed', de: 'genommen, geschluckt' }),
+        took,
+      ),
+      close(
+        feverSyrup,
+        followedBy(
+          measure('number', (amount) => amount >= 10),
+          millilitres,
+          0,
+        ),
       ),
     ],
   },

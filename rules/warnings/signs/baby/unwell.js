@@ -25,7 +25,9 @@ const seriouslyWrong = state({
     never .. this/so ill/sick/poorly/unwell/bad, looks/seems .. awful/dreadful/terrible/deathly,
     sickest, know something/somethings .. wrong, losing him/her, going downhill, fading away,
     know hes/shes not right, never been this/so worried/scared/frightened, its something serious,
-    think/feel its serious, instinct* .. wrong/serious`,
+    think/feel its serious, instinct* .. wrong/serious, worst .. ever seen, never been like this,
+    like a different baby/child today, frightened for him/her, scared .. lose him/her,
+    scared hes/shes going`,
   de: `stimmt .. was/etwas/irgendwas .. nicht, etwas/irgendwas/irgendetwas/was stimmt .. nicht,
     schwer/ernsthaft/richtig/sehr krank, schwerkrank, todkrank, noch nie so gesehen/erlebt,
     so .. noch nie gesehen/erlebt, er/sie stirbt, so kenne/kenn ich, bauchgefühl sagt,
@@ -34,7 +36,8 @@ const seriouslyWrong = state({
     geht .. immer/sehr/richtig schlechter/schlecht, sieht .. elend/furchtbar aus, mutterinstinkt,
     verfällt, gefühl sagt, was ernstes/schlimmes ist, noch nie solche/so angst/sorgen,
     ernsthaft/gar/überhaupt nicht in ordnung, etwas/irgendwas/was .. nicht in ordnung,
-    er/sie gefällt mir gar/überhaupt nicht, sorgen wie noch nie`,
+    er/sie gefällt mir gar/überhaupt nicht, sorgen wie noch nie, so schlecht ging es,
+    angst um sein/ihr leben, angst dass er/sie stirbt`,
 });
 
 const notThemselves = words({

@@ -57,9 +57,10 @@ const clot = words({
 });
 const large = state({
   en: `big, bigger, large, huge, massive, size, sized, golf, egg, plum, fist, lemon, orange, palm,
-    liver, tennis`,
+    liver, tennis, satsuma, clementine, apple, grapefruit, tangerine, walnut, steak, jellyfish,
+    baseball, saucer`,
   de: `*groß, *große*, größer, größe, riesig*, faust*, golfball*, hühnerei*, pflaume*,
-    tennisball*, leber`,
+    tennisball*, leber, mandarine*, apfel*, zitrone*, walnuss*, handteller*, tischtennisball*`,
 });
 const pouring = state({
   en: `pouring, gush*, flood*, running/dripping/streaming down, all over the, pool*, puddle,
@@ -203,6 +204,51 @@ const veryIll = state({
     wie .. grippe, grippig`,
 });
 
+const passed = words({
+  en: 'passed, toilet',
+  de: 'verloren, abgegangen, toilette, klo, *koagel*, raus',
+});
+const nose = words({ en: 'nose', de: 'nase' });
+const lessBleeding = words({
+  en: 'how much/heavy/long, less, lighter',
+  de: 'wie viel/stark/lange, weniger',
+});
+const downLegs = words({ en: 'toilet, loo, my legs', de: 'klo, toilette, beine runter' });
+const haemorrhageNamed = state({
+  en: 'haemorrhag*, hemorrhag*, hemorag*, hemmorag*, hemorrag*, haemorag*, bleeding out',
+  de: 'verblute, verblutet, sturzblutung, blutsturz',
+});
+const notEnough = words({
+  en: 'arent/not/isnt enough/coping/holding, cant keep up, doubling up',
+  de: 'reichen/reicht/halten nicht',
+});
+const bloodbath = state({
+  en: 'murder/crime scene, bloodbath, blood bath',
+  de: 'blutbad, wie im schlachthaus',
+});
+const chestPainNamed = state({
+  de: 'brustschmerz*, brustenge, herzschmerz*, herzstechen, brust .. eng',
+});
+const herself = words({ en: 'i, my', de: 'ich, mir' });
+const thrombosisNamed = state({
+  en: 'think/might/could/is .. dvt/embolism, clot in my',
+  de: 'lungenembolie, ist/habe/hab/vielleicht .. thrombose',
+});
+const raised = state({ en: 'high, raised, shot up, through the roof', de: 'hoch, hohe*, erhöht*' });
+const preEclampsiaNamed = state({
+  en: 'think/might/could/is/got .. preeclampsia/eclampsia/hellp',
+  de: 'ist/habe/hab/verdacht .. präeklampsie/gestose/hellp/schwangerschaftsvergiftung',
+});
+const beforeHerEyes = words({
+  en: 'in/before/of my eyes/vision, when i look/blink, i see, im seeing, keep seeing',
+  de: 'vor den/meinen augen, ich sehe/seh',
+});
+const specksOrLights = state({
+  en: `fireflies, lights, specks, dots, spots, stars, glitter, lines, shapes, patches, swirl*,
+    static`,
+  de: 'punkte, pünktchen, lichter, sterne, flecken, glitzer*, kreise, schlieren, tanzen',
+});
+const sight = words({ en: 'eyes, vision', de: 'augen' });
 export const bodySigns = [
   {
     sign: 'haemorrhage',
@@ -210,45 +256,15 @@ export const bodySigns = [
     when: [
       unless(within(10, pad, hourly), breastPads),
       unless(near(pad, soaked), breastPads),
-      together(
-        close(clot, large),
-        any(
-          blood,
-          lochia,
-          pad,
-          words({
-            en: 'passed, toilet',
-            de: 'verloren, abgegangen, toilette, klo, *koagel*, raus',
-          }),
-        ),
-      ),
-      near(unless(any(blood, lochia), words({ en: 'nose', de: 'nase' }), 4), pouring),
+      together(close(clot, large), any(blood, lochia, pad, passed)),
+      near(unless(any(blood, lochia), nose, 4), pouring),
       together(herBlood, any(faint, racingHeart, pale)),
-      unless(
-        close(herBlood, any(much, severe, unending, worsening)),
-        words({ en: 'how much/heavy/long, less, lighter', de: 'wie viel/stark/lange, weniger' }),
-        2,
-      ),
+      unless(close(herBlood, any(much, severe, unending, worsening)), lessBleeding, 2),
       ofMother(near(pouring, red)),
-      near(pouring, red, words({ en: 'toilet, loo, my legs', de: 'klo, toilette, beine runter' })),
-      unless(
-        state({
-          en: 'haemorrhag*, hemorrhag*, hemorag*, hemmorag*, hemorrag*, haemorag*, bleeding out',
-          de: 'verblute, verblutet, sturzblutung, blutsturz',
-        }),
-        longAgo,
-      ),
-      close(
-        pad,
-        words({
-          en: 'arent/not/isnt enough/coping/holding, cant keep up, doubling up',
-          de: 'reichen/reicht/halten nicht',
-        }),
-      ),
-      state({
-        en: 'murder/crime scene, bloodbath, blood bath',
-        de: 'blutbad, wie im schlachthaus',
-      }),
+      near(pouring, red, downLegs),
+      unless(haemorrhageNamed, longAgo),
+      close(pad, notEnough),
+      bloodbath,
       ofMother(near(red, faint)),
     ],
   },
@@ -257,13 +273,10 @@ export const bodySigns = [
     help: 'ambulance',
     when: [
       unless(within(5, body.chest, any(pain, tight)), breastTrouble, 4),
-      unless(
-        state({ de: 'brustschmerz*, brustenge, herzschmerz*, herzstechen, brust .. eng' }),
-        breastTrouble,
-      ),
+      unless(chestPainNamed, breastTrouble),
       near(breathless, any(sudden, atRest, racingHeart, severe, pain, faint)),
       without(ofMother(breathless), exertion, mild),
-      within(8, pain, breathingIn, words({ en: 'i, my', de: 'ich, mir' })),
+      within(8, pain, breathingIn, herself),
       close(coughing, blood),
       together(racingHeart, any(faint, atRest, unending, breathless)),
     ],
@@ -274,10 +287,7 @@ export const bodySigns = [
     when: [
       near(any(calf, ofMother(oneLeg)), any(swollen, red, hot, warm)),
       without(near(calf, pain), passingCramp),
-      state({
-        en: 'think/might/could/is .. dvt/embolism, clot in my',
-        de: 'lungenembolie, ist/habe/hab/vielleicht .. thrombose',
-      }),
+      thrombosisNamed,
     ],
   },
   {
@@ -308,29 +318,9 @@ export const bodySigns = [
         bloodPressure,
         measure('number', (pressure) => pressure >= 140 && pressure <= 260),
       ),
-      unless(
-        close(
-          bloodPressure,
-          state({ en: 'high, raised, shot up, through the roof', de: 'hoch, hohe*, erhöht*' }),
-        ),
-        longAgo,
-      ),
-      state({
-        en: 'think/might/could/is/got .. preeclampsia/eclampsia/hellp',
-        de: 'ist/habe/hab/verdacht .. präeklampsie/gestose/hellp/schwangerschaftsvergiftung',
-      }),
-      near(
-        words({
-          en: 'in/before/of my eyes/vision, when i look/blink, i see, im seeing, keep seeing',
-          de: 'vor den/meinen augen, ich sehe/seh',
-        }),
-        state({
-          en: `fireflies, lights, specks, dots, spots, stars, glitter, lines, shapes, patches,
-            swirl*, static`,
-          de: 'punkte, pünktchen, lichter, sterne, flecken, glitzer*, kreise, schlieren, tanzen',
-        }),
-        words({ en: 'eyes, vision', de: 'augen' }),
-      ),
+      unless(close(bloodPressure, raised), longAgo),
+      preEclampsiaNamed,
+      near(beforeHerEyes, specksOrLights, sight),
     ],
   },
   {

@@ -3,6 +3,7 @@ import {
   close,
   followedBy,
   near,
+  only,
   state,
   together,
   unless,
@@ -11,6 +12,8 @@ import {
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
+import { everydayQuestion } from '../../words/calm.js';
+import { mayBePregnant } from '../../words/stages.js';
 
 const adult = words({
   en: `husband, hubby, partner, boyfriend, bf, fiance, ex, other half, oh, dh, wife, girlfriend,
@@ -81,11 +84,13 @@ const afraidOf = words({
 const controlling = words({
   en: `wont/doesnt let me leave/out/see/go/have, not allowed to leave/see/go,
     taken/took/takes/hides/checks/smashed my phone/keys/passport/money/card/cards/bank, controls,
-    tracks my/me, smash*, punch* .. wall/door, a knife/gun, violent, abusive, aggressive`,
+    tracks my/me, smash*, punch* .. wall/door, a knife/gun, violent, abusive, aggressive,
+    break/breaking in, kick* .. door, stalk*, following me, outside .. house, banging on`,
   de: `lässt mich nicht .. raus/gehen/weg/haus, darf .. nicht .. raus/haus,
     handy/schlüssel/pass/geld/karte .. weggenommen/abgenommen/weg, kontrolliert, verbietet,
     randaliert, rastet .. aus, ausgerastet, zertrümmert, messer, waffe, gewalttätig,
-    handgreiflich, aggressiv`,
+    handgreiflich, aggressiv, tür ein/eintreten/eingetreten, lauert, stalkt, hämmert gegen,
+    verfolgt mich`,
 });
 const rage = words({
   en: `drunk, drinking, drinks, argu*, row, fight, lost it, bruis*, black eye, police, sorry,
@@ -120,17 +125,32 @@ const marks = state({
     schlägt, geschlagen, macht mir angst, wehgetan`,
 });
 
+const violenceNamed = state({
+  en: `domestic violence/abuse, being abused/beaten, abuses me, been raped/beaten/assaulted,
+    womens refuge/shelter`,
+  de: 'häusliche* gewalt, misshandel*, frauenhaus, vergewaltigt, werde/wurde .. geschlagen/bedroht',
+});
+const gripped = words({ en: 'grabbed, squeezed', de: 'zugedrückt' });
+const heHitsMe = words({
+  en: 'he/hes .. hit/hits/slapped/slaps/hurt/hurts/pushed me/us',
+  de: 'er schlägt mich/uns, schlägt er mich/uns/zu, er hat mich .. getreten/gehauen',
+});
+const clingyChild = words({
+  en: 'clingy, cries, room, toilet',
+  de: 'anhänglich, weint, zimmer, klo',
+});
+const injuries = words({
+  en: 'black eye, bruises, got/gets/getting physical/violent',
+  de: 'veilchen, blaues auge, würgemale',
+});
+const meOrUs = words({ en: 'me, us', de: 'mich, mir, uns' });
+const babyKicks = words({ en: 'kick*', de: 'tritt, getreten' });
 export const violenceSigns = [
   {
     sign: 'violenceAtHome',
     help: 'violence',
     when: [
-      state({
-        en: `domestic violence/abuse, being abused/beaten, abuses me, been raped/beaten/assaulted,
-          womens refuge/shelter`,
-        de: `häusliche* gewalt, misshandel*, frauenhaus, vergewaltigt,
-          werde/wurde .. geschlagen/bedroht`,
-      }),
+      violenceNamed,
       unless(within(10, within(5, assault, victim), any(adult, he)), harmless, 3),
       unless(close(followedBy(adult, striking, 6), victim), harmless, 4),
       unless(within(12, within(4, striking, victim, he), any(rage)), harmless, 4),
@@ -138,35 +158,17 @@ export const violenceSigns = [
       afraidOf,
       near(controlling, adult),
       without(within(12, controlling, he, rage), harmless),
-      near(
-        adult,
-        words({ en: 'grabbed, squeezed', de: 'zugedrückt' }),
-        any(body.throat, body.neck),
-      ),
-      without(
-        words({
-          en: 'he/hes .. hit/hits/slapped/slaps/hurt/hurts/pushed me/us',
-          de: 'er schlägt mich/uns, schlägt er mich/uns/zu, er hat mich .. getreten/gehauen',
-        }),
-        childActs,
-        harmless,
-      ),
-      without(
-        near(controlling, he),
-        childActs,
-        harmless,
-        words({ en: 'clingy, cries, room, toilet', de: 'anhänglich, weint, zimmer, klo' }),
-      ),
+      near(adult, gripped, any(body.throat, body.neck)),
+      without(heHitsMe, childActs, harmless),
+      without(near(controlling, he), childActs, harmless, clingyChild),
       together(marks, excusing),
+      without(near(injuries, adult), harmless),
       without(
-        near(
-          words({
-            en: 'black eye, bruises, got/gets/getting physical/violent',
-            de: 'veilchen, blaues auge, würgemale',
-          }),
-          adult,
-        ),
+        close(striking, meOrUs, he),
+        childActs,
         harmless,
+        everydayQuestion,
+        only(mayBePregnant, babyKicks),
       ),
     ],
   },

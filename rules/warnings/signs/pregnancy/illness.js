@@ -58,6 +58,24 @@ const blow = state({
     gegen/in den bauch getreten/geschlagen/geboxt, lenkrad, lenker, anlauf, vollbremsung`,
 });
 
+const usualTwinges = words({
+  en: 'ligament*, stretch*, when i, twinge*, heartburn',
+  de: 'mutterbänder*, beim, sodbrennen',
+});
+const complicationNamed = state({
+  en: 'ectopic, abruption',
+  de: 'eileiterschwangerschaft, plazentaablösung',
+});
+const usualAches = words({
+  en: 'back, pelvi*, hips, tooth',
+  de: 'rücken*, becken*, symphyse*, hüfte*, ischias*',
+});
+const cholestasisNamed = state({ en: 'cholestasis', de: '*cholestase' });
+const palmsOrSoles = words({
+  en: 'palms, soles, hands and feet',
+  de: 'handfläche*, handinnen*, *sohlen, hände und füße',
+});
+const rubbedRaw = words({ en: 'rip, tear, raw, rub*', de: 'reibe, wund' });
 export const illnessSigns = [
   {
     sign: 'bellyPain',
@@ -65,14 +83,7 @@ export const illnessSigns = [
     when: [
       near(bellyPain, any(severe, unending, sudden, worsening)),
       together(bellyPain, any(faint, vomit)),
-      without(
-        close(body.belly, pain),
-        mild,
-        words({
-          en: 'ligament*, stretch*, when i, twinge*, heartburn',
-          de: 'mutterbänder*, beim, sodbrennen',
-        }),
-      ),
+      without(close(body.belly, pain), mild, usualTwinges),
       near(body.belly, rigid),
       only(
         beforeWeek(16),
@@ -81,19 +92,8 @@ export const illnessSigns = [
         together(pain, faint),
         close(pain, severe),
       ),
-      unless(
-        state({ en: 'ectopic, abruption', de: 'eileiterschwangerschaft, plazentaablösung' }),
-        longAgo,
-      ),
-      without(
-        close(pain, severe),
-        everydayQuestion,
-        body.limbs,
-        words({
-          en: 'back, pelvi*, hips, tooth',
-          de: 'rücken*, becken*, symphyse*, hüfte*, ischias*',
-        }),
-      ),
+      unless(complicationNamed, longAgo),
+      without(close(pain, severe), everydayQuestion, body.limbs, usualAches),
     ],
   },
   {
@@ -102,14 +102,8 @@ export const illnessSigns = [
     when: [
       within(10, itching, any(body.handsOrFeet, severe, unending)),
       without(within(10, itching, atNightOrAllOver), mild),
-      unless(state({ en: 'cholestasis', de: '*cholestase' }), longAgo),
-      near(
-        words({
-          en: 'palms, soles, hands and feet',
-          de: 'handfläche*, handinnen*, *sohlen, hände und füße',
-        }),
-        any(severe, words({ en: 'rip, tear, raw, rub*', de: 'reibe, wund' })),
-      ),
+      unless(cholestasisNamed, longAgo),
+      near(palmsOrSoles, any(severe, rubbedRaw)),
     ],
   },
   {

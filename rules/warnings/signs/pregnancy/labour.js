@@ -1,6 +1,7 @@
 import {
   any,
   close,
+  except,
   followedBy,
   measure,
   near,
@@ -13,6 +14,7 @@ import {
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
+import { askingToLearn } from '../../words/calm.js';
 import {
   hoursOrMore,
   much,
@@ -84,9 +86,10 @@ const fluid = words({
 });
 export const leaking = state({
   en: `gush*, trickl*, leak*, drip*, dribbl*, soak*, wet, damp, drenched, puddle,
-    running/ran/pouring down/out, a pop`,
+    running/ran/pouring down/out, a pop, losing, seeping, oozing, spurt*, splash*, sodden, sopping`,
   de: `schwall*, tröpfel*, tropft, läuft, lief, *gelaufen, rinnt, sicker*, *nass, nasse*, feucht,
-    durchnässt, durchgeweicht, pfütze, plopp, verliere, laufe aus`,
+    durchnässt, durchgeweicht, pfütze, plopp, verliere, laufe aus, abgegangen, abgeht, suppt,
+    tröpfchenweise, schubweise, pitschnass`,
 });
 const notUrine = words({
   en: `not/isnt/wasnt/doesnt/dont .. wee/pee/urine, cant .. hold/stop/control, wee/pee/urine or,
@@ -102,10 +105,13 @@ const otherLeaks = words({
 export const movement = words({
   en: `move, moves, moved, moving, movement*, kick*, wriggl*, wiggl*, nudge*, flutter*, squirm*,
     active, roll, rolls, jab, jabs, feel/felt/feeling him/her/baby/anything/bump/them/much,
-    feel/felt/feeling the/my baby, felt a thing, peep, his/her/babys pattern`,
+    feel/felt/feeling the/my baby, felt a thing, peep, his/her/babys pattern, punch*, prod, prods,
+    thump*, somersault*, wriggly, fidget*, stir, stirred, busy, lively,
+    noticed/notice him/her/anything/baby/much`,
   de: `*bewegung*, bewegt, bewegen, tritt, tritte, treten, getreten, strampel*, *stupser, *aktiv,
     turnt, boxt, zappel*, spüre, spür, *gespürt, spüren, merke, gemerkt, rührt, regt, meldet,
-    mucks, lebenszeichen, bemerkbar, tut sich`,
+    mucks, lebenszeichen, bemerkbar, tut sich, boxen, geboxt, kickt, geturnt, turnen, gestrampelt,
+    klopfen, purzelbäume, randaliert, rumort, gerührt, geregt, regung, bemerkt, lebhaft, munter`,
 });
 const fewer = state({
   en: `less, fewer, reduced, decreas*, slow*, weak*, fainter, softer, quiet*, dropped off,
@@ -134,8 +140,10 @@ const quiet = state({
 const ownMovement = words({
   en: `i/im/ive cant/not/barely/hardly/less .. move/moving/active, bowel movement*, moving house,
     stop/stopped/stops kicking me, wont/doesnt/never/not/hasnt stop* moving/kicking/wriggling,
-    cant sleep, husband/partner/dad/he cant/hasnt/couldnt .. feel/felt, from .. outside`,
-  de: 'mich .. bewegen, bewege mich, von außen, nicht .. *schlafen, papa/mann/partner .. spür*',
+    cant sleep, husband/partner/dad/he cant/hasnt/couldnt .. feel/felt, from .. outside,
+    havent/hasnt/not/no .. slowed/changed/reduced/change/less/fewer/decreased/stopped`,
+  de: `mich .. bewegen, bewege mich, von außen, nicht .. *schlafen, papa/mann/partner .. spür*,
+    nicht weniger/schwächer/anders, unverändert`,
 });
 const yet = words({ en: 'yet, when will/should/do', de: 'noch nicht/nichts/keine/nix, ab wann' });
 
@@ -184,22 +192,56 @@ const coaxing = words({
     auf die seite gelegt`,
 });
 
+const pushingOrCrowning = state({
+  en: `need/urge/have/want/got to push, im pushing, body is pushing, something between my legs,
+    started pushing, crowning, see/feel the/his/her/babys head, baby/babys/head is coming,
+    babys/baby coming now, something .. hanging/sticking out, giving birth now`,
+  de: `pressdrang, presswehen, muss .. pressen, köpfchen/kopf .. sehen/kommt/fühlen/sichtbar,
+    baby/kind kommt jetzt, sehe/fühle .. kopf/köpfchen, nabelschnurvorfall,
+    hängt .. aus der scheide`,
+});
+const ruptureNamed = state({ de: 'blasensprung, blasenriss' });
+const gush = words({
+  en: 'puddle, a pop, gush, gushed, big gush',
+  de: 'pfütze, plopp, knack, schwall, klatschnass, patschnass',
+});
+const usually = words({
+  en: 'usually, normally, usual, used to',
+  de: 'sonst, normalerweise, eigentlich immer, übliche*, gewohnt*',
+});
+const cannotFind = words({
+  en: 'cant/couldnt find/hear, no',
+  de: 'finde/höre .. nicht/keine/keinen, keine/keinen',
+});
+const noAnswer = words({
+  en: 'nothing, no response/reaction, not a, still no',
+  de: 'nichts, nix, keine reaktion/antwort',
+});
+const lastFelt = words({
+  en: 'last time, last felt/feel, when .. last',
+  de: 'zuletzt, letzte mal, letzten mal',
+});
+const labourNamed = state({
+  en: `im/am/shes/be/gone in/into labour/labor, labour/labor .. started/starting,
+    this is/be labour/labor, in early/preterm/premature labour/labor,
+    having/getting .. contractions, painful tightening*/contractions, lost .. plug,
+    plug .. came/come/gone, had a/my show, bloody show, pushing/bearing down,
+    pressure .. pelvis/bottom/down/vagina, pelvic pressure`,
+  de: `hab/habe .. wehen, vorzeitige/schmerzhafte wehen, frühwehen, schleimpfropf*,
+    druck/drückt .. nach unten, geht .. los`,
+});
+const every = words({ en: 'every', de: 'alle' });
+const apart = words({ en: 'apart', de: 'abstand' });
+const lasting = words({ en: 'lasting, lasted, lasts', de: 'dauert, dauern' });
+const withoutBreak = words({
+  en: 'no break/gap/rest, back to back, on top of each, 6/7/8/six/seven .. in 10/ten',
+  de: 'ohne/keine pause*, 6/7/8/sechs/sieben .. in 10/zehn',
+});
 export const labourSigns = [
   {
     sign: 'birthUnderWay',
     help: 'ambulance',
-    when: [
-      within(4, cord, comingOut),
-      state({
-        en: `need/urge/have/want/got to push, im pushing, body is pushing,
-          something between my legs, started pushing, crowning, see/feel the/his/her/babys head,
-          baby/babys/head is coming, babys/baby coming now, something .. hanging/sticking out,
-          giving birth now`,
-        de: `pressdrang, presswehen, muss .. pressen,
-          köpfchen/kopf .. sehen/kommt/fühlen/sichtbar, baby/kind kommt jetzt,
-          sehe/fühle .. kopf/köpfchen, nabelschnurvorfall, hängt .. aus der scheide`,
-      }),
-    ],
+    when: [within(4, cord, comingOut), pushingOrCrowning],
   },
   {
     sign: 'heavyBleeding',
@@ -212,24 +254,8 @@ export const labourSigns = [
     help: 'urgent',
     when: [
       within(4, waters, breaking),
-      state({ de: 'blasensprung, blasenriss' }),
-      unless(
-        near(
-          leaking,
-          any(
-            words({
-              en: 'puddle, a pop, gush, gushed, big gush',
-              de: 'pfütze, plopp, knack, schwall, klatschnass, patschnass',
-            }),
-            fluid,
-            underwear,
-            unending,
-            repeated,
-            sudden,
-          ),
-        ),
-        otherLeaks,
-      ),
+      ruptureNamed,
+      unless(near(leaking, any(gush, fluid, underwear, unending, repeated, sudden)), otherLeaks),
       together(leaking, notUrine),
     ],
   },
@@ -244,40 +270,24 @@ export const labourSigns = [
         unless(near(movement, fewer), ownMovement, 1),
         within(5, quiet, unborn),
         near(quiet, any(unusual, hoursOrMore(2))),
-        together(
-          movement,
-          words({ en: 'usually, normally, usual', de: 'sonst, normalerweise' }),
-          near(today, any(fewer, not)),
-        ),
-        near(
-          body.heart,
-          words({
-            en: 'cant/couldnt find/hear, no',
-            de: 'finde/höre .. nicht/keine/keinen, keine/keinen',
-          }),
-        ),
+        together(movement, usually, near(today, any(fewer, not))),
+        near(body.heart, cannotFind),
       ),
-      only(
-        fromWeek(16),
-        within(
-          10,
-          coaxing,
-          words({
-            en: 'nothing, no response/reaction, not a, still no',
-            de: 'nichts, nix, keine reaktion/antwort',
-          }),
-        ),
-      ),
+      only(fromWeek(16), within(10, coaxing, noAnswer)),
+      only(fromWeek(20), near(movement, lastFelt)),
+      // Any change from the usual counts, whatever its direction.
       only(
         fromWeek(20),
-        near(
-          movement,
-          words({
-            en: 'last time, last felt/feel, when .. last',
-            de: 'zuletzt, letzte mal, letzten mal',
-          }),
+        without(
+          together(
+            except(movement, ownMovement),
+            any(usually, measure('hours'), close(today, any(not, fewer))),
+          ),
+          seemsWell,
+          askingToLearn,
         ),
       ),
+      only(fromWeek(24), without(close(usually, not, unborn), seemsWell, askingToLearn)),
     ],
   },
   {
@@ -288,18 +298,7 @@ export const labourSigns = [
         beforeTerm,
         unless(within(10, any(contractions, pain), regular), legCramp, 2),
         near(contractions, any(unending, worsening)),
-        without(
-          state({
-            en: `im/am/shes/be/gone in/into labour/labor, labour/labor .. started/starting,
-              this is/be labour/labor, in early/preterm/premature labour/labor,
-              having/getting .. contractions, painful tightening*/contractions, lost .. plug,
-              plug .. came/come/gone, had a/my show, bloody show, pushing/bearing down,
-              pressure .. pelvis/bottom/down/vagina, pelvic pressure`,
-            de: `hab/habe .. wehen, vorzeitige/schmerzhafte wehen, frühwehen, schleimpfropf*,
-              druck/drückt .. nach unten, geht .. los`,
-          }),
-          seemsWell,
-        ),
+        without(labourNamed, seemsWell),
       ),
     ],
   },
@@ -310,7 +309,7 @@ export const labourSigns = [
       near(
         contractions,
         followedBy(
-          words({ en: 'every', de: 'alle' }),
+          every,
           measure('minutes', (minutes) => minutes <= 5),
           2,
         ),
@@ -319,25 +318,19 @@ export const labourSigns = [
         contractions,
         followedBy(
           measure('minutes', (minutes) => minutes <= 5),
-          words({ en: 'apart', de: 'abstand' }),
+          apart,
           0,
         ),
       ),
       near(
         contractions,
         followedBy(
-          words({ en: 'lasting, lasted, lasts', de: 'dauert, dauern' }),
+          lasting,
           measure('minutes', (minutes) => minutes >= 2),
           3,
         ),
       ),
-      near(
-        contractions,
-        words({
-          en: 'no break/gap/rest, back to back, on top of each, 6/7/8/six/seven .. in 10/ten',
-          de: 'ohne/keine pause*, 6/7/8/sechs/sieben .. in 10/zehn',
-        }),
-      ),
+      near(contractions, withoutBreak),
     ],
   },
 ];
