@@ -24,7 +24,9 @@ export const measure = (kind, test = () => true) =>
     measures.filter((found) => found.kind === kind && test(found.value, situation)),
   );
 
-export const any = (...parts) => concept(parts, (reading) => parts.flatMap(reading.spansOf));
+const spansOfAny = (parts, reading) => [...new Set(parts.flatMap(reading.spansOf))];
+
+export const any = (...parts) => concept(parts, (reading) => spansOfAny(parts, reading));
 
 /** The first concept, provided that the others occur anywhere in the text. */
 export const together = (first, ...others) =>
@@ -40,11 +42,13 @@ export const atLeast = (count, ...parts) =>
   });
 
 const nearest = (spanAt, { start, end }, distance) => {
+  if (spanAt.length === 0) return null;
+
   for (let position = start; position <= end; position += 1) {
-    if (spanAt.has(position)) return spanAt.get(position);
+    if (spanAt[position]) return spanAt[position];
   }
   for (let step = 1; step <= distance; step += 1) {
-    const found = spanAt.get(end + step) ?? spanAt.get(start - step);
+    const found = spanAt[end + step] ?? spanAt[Math.max(0, start - step)];
     if (found) return found;
   }
   return null;
@@ -76,7 +80,7 @@ export const followedBy = (first, second, gap = 2) =>
   concept([first, second], (reading) =>
     reading.spansOf(first).flatMap((span) => {
       for (let position = span.end + 1; position <= span.end + 1 + gap; position += 1) {
-        const next = reading.positionsOf(second).get(position);
+        const next = reading.positionsOf(second)[position];
         if (next) return [join(span, next)];
         if (reading.endsClause(position)) break;
       }
@@ -115,19 +119,19 @@ export const addingUpTo = (total, found, rows) =>
 /** A concept with none of the harmless explanations anywhere in the text. */
 export const without = (found, ...explanations) =>
   concept([found, ...explanations], (reading) => {
-    const isGiven = (explanation) => reading.affirmedAt(explanation).size > 0;
+    const isGiven = (explanation) => reading.affirmedAt(explanation).length > 0;
     return reading.has(found) && !explanations.some(isGiven) ? reading.spansOf(found) : [];
   });
 
 /** Any of the concepts, but only where `test(situation)` holds, such as an age. */
 export const only = (test, ...parts) =>
-  concept(parts, (reading) => (test(reading.situation) ? parts.flatMap(reading.spansOf) : []));
+  concept(parts, (reading) => (test(reading.situation) ? spansOfAny(parts, reading) : []));
 
 const saidOf =
   (person) =>
   (...parts) =>
     concept(parts, (reading) =>
-      parts.flatMap(reading.spansOf).filter(({ end }) => reading.personAt(end) === person),
+      spansOfAny(parts, reading).filter(({ end }) => reading.personAt(end) === person),
     );
 
 export const ofChild = saidOf('child');

@@ -10,7 +10,7 @@ export const SIX_MONTHS = 184;
 
 const warning = (sign, help) => ({ sign, subject: 'baby', help });
 
-/** The warning that a child's temperature calls for, or null. An unknown age counts as young. */
+/** The warning that a child's temperature calls for, or null. At an unknown age, any fever does. */
 export const judgeTemperature = ({ temperatureC, ageDays = null }) => {
   if (!Number.isFinite(temperatureC)) return null;
   const isUpTo = (days) => ageDays !== null && ageDays <= days;

@@ -18,9 +18,9 @@ const remembering = (compute) => {
 };
 
 const byPosition = (spans) => {
-  const spanAt = new Map();
+  const spanAt = [];
   for (const span of spans) {
-    for (let position = span.start; position <= span.end; position += 1) spanAt.set(position, span);
+    for (let position = span.start; position <= span.end; position += 1) spanAt[position] = span;
   }
   return spanAt;
 };

@@ -11,8 +11,8 @@ export const findPersons = (reading, firstPerson) => {
   let person = firstPerson;
 
   return reading.tokens.map((_, position) => {
-    if (childAt.has(position)) person = 'child';
-    else if (motherAt.has(position)) person = 'mother';
+    if (childAt[position]) person = 'child';
+    else if (motherAt[position]) person = 'mother';
     return person;
   });
 };
@@ -26,8 +26,8 @@ export const findSuppositions = (reading) => {
   let wordsLeft = 0;
 
   return reading.tokens.map((token, position) => {
-    if (opensAt.has(position)) wordsLeft = LONGEST_SUPPOSITION;
-    else if (token === FULL_STOP || closesAt.has(position)) wordsLeft = 0;
+    if (opensAt[position]) wordsLeft = LONGEST_SUPPOSITION;
+    else if (token === FULL_STOP || closesAt[position]) wordsLeft = 0;
     else wordsLeft -= 1;
     return wordsLeft > 0;
   });

@@ -11,7 +11,7 @@ const lowest = (values) =>
   );
 
 const measuresIn = (reading, concept) =>
-  reading.measures.filter(({ start }) => reading.positionsOf(concept).has(start));
+  reading.measures.filter(({ start }) => reading.positionsOf(concept)[start]);
 
 const statedAges = (reading) => {
   const ages = measuresIn(reading, people.statedAge).map(({ kind, value }) =>

@@ -45,12 +45,15 @@ import {
   shivering,
   sleepy,
 } from '../words/states.js';
-import { softSpot } from './baby/alertness.js';
 import { breath } from './baby/breathing.js';
-import { broughtUp, noUrine } from './baby/digestion.js';
-import { rash } from './baby/infection.js';
+import { noUrine } from './baby/fluids.js';
+import { softSpot } from './baby/headAndNeck.js';
 import { batteryOrMagnet, medicine, poison } from './baby/poisoning.js';
-import { contractions, leaking, movement } from './pregnancy/labour.js';
+import { rash } from './baby/skin.js';
+import { broughtUp } from './baby/vomiting.js';
+import { leaking } from './pregnancy/bleeding.js';
+import { contractions } from './pregnancy/labour.js';
+import { movement } from './pregnancy/movements.js';
 
 const vitalSign = any(breath, softSpot, noUrine);
 const signInPregnancy = only(fromWeek(20), movement, leaking, contractions, body.belly);

@@ -11,7 +11,7 @@ export const asking = words({
   de: `wie kann/soll/oft/viel/lange/bekomme/kriege/mache, warum, wieso, wann,
     was kann/ist/sind/brauch*/nehme/ziehe, wo, kann/soll/darf/muss ich/man, ist/geht das, gibt es,
     ob, wie .. ich/man, ist/sind die/der/diese .. noch/ok/okay/normal/schlimm/gut, hilft ein/eine,
-    bringt ein/eine, oder lieber, oder nicht`,
+    bringt ein/eine, oder lieber, oder nicht, was passiert/bedeutet`,
 });
 
 export const askingToLearn = words({

@@ -26,9 +26,11 @@ const feverAsATopic = words({
   en: `hay/baby/cabin fever, counts/count/classed/considered .. fever/temperature, what .. fever,
     take/taking/check/checking/measure a temp/temperature, is that/this/it .. fever,
     check* for .. fever, fever normal/common/likely/expected, expect .. fever/temperature,
-    if .. gets/get/develops/spikes a/high, cause/causes/give .. fever/temperature`,
+    if .. gets/get/develops/spikes a/high, cause/causes/give .. fever/temperature,
+    husband/dad/grandma/grandad/visitor/friend has/had .. fever/temperature`,
   de: `fieber .. messen, messe/misst .. fieber, ab wann .. fieber, als fieber, ist das .. fieber,
-    ab wieviel/welcher/wie .. fieber, falls/wenn .. fieber bekommt/kriegt, mit fieber rechnen`,
+    ab wieviel/welcher/wie .. fieber, falls/wenn .. fieber bekommt/kriegt, mit fieber rechnen,
+    mann/papa/oma/opa/besuch hat/hatte fieber`,
 });
 
 const measuring = words({

@@ -102,7 +102,7 @@ export const oddMovement = state({
     shudder*, clench*, ticking, thrash*, smacking, cycling, pumping, writh*, bobs, bobbing,
     fling*, clawing, clutching, locked, quiver*, spasm*`,
   de: `zuck, zuckt, zucken, steif, starr, zitter*, verkrampft, krümmt, windet, schmatzt,
-    überstreckt, pumpt, rudert, verdreht, ruckt`,
+    überstreckt, pumpt, rudert, verdreht, ruckt, unter strom`,
 });
 
 export const oddLook = state({
@@ -117,7 +117,7 @@ export const oddLook = state({
 
 export const colour = state({
   en: `blue*, purpl*, grey*, gray*, white, pale, yellow*, green*, red, pink*, black, brown*, dark,
-    colour, color`,
+    colour, color, orange, tan, coloured`,
   de: `blau, blaue*, bläulich*, lila, grau*, weiße*, blass*, gelb*, grün*, rot, rote*, rosa*,
     schwarz*, braun*, dunkel*, dunkle*, farbe`,
 });

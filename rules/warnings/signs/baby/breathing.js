@@ -1,3 +1,4 @@
+// Breathing that stops, is fast, noisy or hard work, or draws the chest in.
 import {
   any,
   close,
@@ -18,6 +19,22 @@ import { difficulty, not, severe, unending, unusual, worsening } from '../../wor
 import { longAgo, play } from '../../words/everyday.js';
 import { seemsWell } from '../../words/states.js';
 
+const distress = state({
+  en: `gasp, gasps, gasped, gasping, apnoea*, apnea*, stridor, retraction*, retracting,
+    recession*, recessing, indrawing, tracheal tug, suffocating, suffocated, respiratory distress,
+    head bob*, head is bobbing, doing/did/started/gave/giving cpr, rescue breaths,
+    no pulse/breathing/breath, turning blue, air hunger, starved of,
+    cant get .. words/sentence out, cant finish a sentence, for air, fish out of water,
+    get him/her going/breathing again, blow/blew in/on his/her face to, bring him/her back/round,
+    like im drowning/suffocating, mouth to mouth, breath* again, sucking air,
+    fighting for .. breath, owlet/snuza/monitor alarm*/went .. still/blue/grey/limp`,
+  de: `atemnot, luftnot, atemaussetzer*, atemstillstand, atempausen,
+    hatte/macht/lange .. atempause, atemprobleme, atembeschwerden, schnappatmung, apnoe*,
+    einziehung*, nasenflügeln, stridor, japst, japsen, ringt nach, erstickt, wiederbeleb*,
+    reanim*, kein/keinen puls, lufthunger, nach luft, um luft, fisch auf dem trockenen,
+    mund zu mund, beatmet, wieder geatmet/atmet/atmete, weiteratmet`,
+});
+
 const breathWord = words({
   en: `breath, breaths, breathe, breathes, breathing, breathed, resps, respiration*,
     respiratory rate, inhales, inhaling, exhal*, get/getting .. air, for air, gulp/gulps of air,
@@ -36,7 +53,7 @@ const harmlessBreath = state({
     breathing exercise*/technique*/monitor*/class*/sensor*/space/room, bad/smelly/milky breath,
     breath smell*, breath* through/out .. nose/contractions/labour, breath of fresh,
     check*/watch* .. breathing, hypnobirthing breath*, breathe through it, morning breath,
-    holds/hold .. breath .. poos/pooing/poops/swim*/underwater/wind`,
+    holds/hold .. breath .. poos/pooing/poops/swim*/underwater/wind, listen* to .. breathing`,
   de: `atmet/atmung normal/ruhig/gut/frei/unauffällig/ok,
     atmet/atmung ist/aber/ganz/sonst/völlig normal/ruhig/gut/frei/ok,
     atmet/atmung ist/aber/sonst ganz normal/ruhig, luft durch die nase,
@@ -45,20 +62,15 @@ const harmlessBreath = state({
 
 export const breath = except(breathWord, harmlessBreath);
 
-const distress = state({
-  en: `gasp, gasps, gasped, gasping, apnoea*, apnea*, stridor, retraction*, retracting,
-    recession*, recessing, indrawing, tracheal tug, suffocating, suffocated, respiratory distress,
-    head bob*, head is bobbing, doing/did/started/gave/giving cpr, rescue breaths,
-    no pulse/breathing/breath, turning blue, air hunger, starved of,
-    cant get .. words/sentence out, cant finish a sentence, for air, fish out of water,
-    get him/her going/breathing again, blow/blew in/on his/her face to, bring him/her back/round,
-    like im drowning/suffocating, mouth to mouth, breath* again, sucking air,
-    fighting for .. breath, owlet/snuza/monitor alarm*/went .. still/blue/grey/limp`,
-  de: `atemnot, luftnot, atemaussetzer*, atemstillstand, atempausen,
-    hatte/macht/lange .. atempause, atemprobleme, atembeschwerden, schnappatmung, apnoe*,
-    einziehung*, nasenflügeln, stridor, japst, japsen, ringt nach, erstickt, wiederbeleb*,
-    reanim*, kein/keinen puls, lufthunger, nach luft, um luft, fisch auf dem trockenen,
-    mund zu mund, beatmet, wieder geatmet/atmet/atmete, weiteratmet`,
+const breathStops = words({
+  de: 'atmet/atme .. nicht/kaum/nich, hält .. luft an, luft weg*, luft bleibt .. weg',
+});
+
+const pausing = state({
+  en: `pause*, pausing, gap, gaps, stop, stops, stopped, stopping, forget*, hold*, held, skips,
+    silence*, between, nothing for, start* .. again, restart*, another breath`,
+  de: `pause, pausen, aussetzer*, setzt, ausgesetzt, hört .. auf, aufgehört, stockt, vergisst,
+    stillstand, wieder .. angefangen/anfing/anfängt`,
 });
 
 const laboured = state({
@@ -71,19 +83,21 @@ const laboured = state({
     abgehackt, schultern, ruckartig`,
 });
 
-const pausing = state({
-  en: `pause*, pausing, gap, gaps, stop, stops, stopped, stopping, forget*, hold*, held, skips,
-    silence*, between, nothing for, start* .. again, restart*, another breath`,
-  de: `pause, pausen, aussetzer*, setzt, ausgesetzt, hört .. auf, aufgehört, stockt, vergisst,
-    stillstand, wieder .. angefangen/anfing/anfängt`,
+const passingSpell = words({
+  en: 'dream*, excit*, few seconds',
+  de: 'träum*, freu*, paar sekunden',
 });
+
+const longPause = measure('seconds', (seconds) => seconds > 10);
 
 const noisy = state({
   en: `grunt*, whistl*, squeak*, rasp*, harsh, crackl*, rattl*, high pitched, crowing, moan*,
     groan*, gurgl*, whoop*, noise/sound with/on/at every/each, noise*/sound* .. every/each,
-    end of every/each, seal, bark*, ugh, click*, snor* .. awake`,
+    end of every/each, seal, bark*, ugh, click*, snor* .. awake, whine*, whinny, creak*, honk*,
+    catch in, sigh with every`,
   de: `stöhn*, ächz*, pfeif*, quietsch*, rassel*, brodel*, fiep*, ziehend*, knorks*, grunz*,
-    juchz*, geräusch* bei jedem, bei jedem .. geräusch*, seehund, bell*, nickt`,
+    juchz*, geräusch* bei jedem, bei jedem .. geräusch*, seehund, bell*, nickt, winsel*, knarz*,
+    brumm*`,
 });
 
 const wheezing = state({
@@ -103,6 +117,7 @@ const drawnIn = state({
 });
 
 const nostrils = words({ en: 'nostril, nostrils, nose, nasal', de: 'nasenflügel, nasenlöcher' });
+
 const flaring = state({
   en: 'flar*, wide, widen*, in and out',
   de: 'beben, bläh*, gebläht, weit, weiten, flattern, bewegen, gehen',
@@ -113,9 +128,9 @@ const moving = words({
   de: 'hebt, bewegt, heben',
 });
 
-const perMinute = words({
-  en: 'a/per/one/1 minute/min, breaths, counted, rate',
-  de: 'pro/der/einer minute/min, atemzüge*, gezählt, zähle, atemfrequenz',
+const pumping = words({
+  en: 'up and down, in and out, pumping, going',
+  de: 'auf und ab, hoch und runter, hebt und senkt, pumpt',
 });
 
 // NICE NG143: over 60 a minute, over 50 from 6 months, over 40 from 12 months.
@@ -123,30 +138,28 @@ const isTooManyBreaths = (count, { ageDays }) => {
   if (ageDays === null || ageDays > 365) return count > 40;
   return count > (ageDays > 182 ? 50 : 59);
 };
+
 const manyBreaths = any(measure('number', isTooManyBreaths), measure('times', isTooManyBreaths));
 
-const oxygen = words({ en: 'oxygen, sats, saturation, spo', de: '*sättigung, sauerstoff*' });
-const lowSaturation = measure('number', (percent) => percent >= 50 && percent <= 93);
-const longPause = measure('seconds', (seconds) => seconds > 10);
+const perMinute = words({
+  en: 'a/per/one/1 minute/min, breaths, counted, rate',
+  de: 'pro/der/einer minute/min, atemzüge*, gezählt, zähle, atemfrequenz',
+});
 
-const breathStops = words({
-  de: 'atmet/atme .. nicht/kaum/nich, hält .. luft an, luft weg*, luft bleibt .. weg',
-});
-const passingSpell = words({
-  en: 'dream*, excit*, few seconds',
-  de: 'träum*, freu*, paar sekunden',
-});
-const pumping = words({
-  en: 'up and down, in and out, pumping, going',
-  de: 'auf und ab, hoch und runter, hebt und senkt, pumpt',
-});
+const oxygen = words({ en: 'oxygen, sats, saturation, spo', de: '*sättigung, sauerstoff*' });
+
+const lowSaturation = measure('number', (percent) => percent >= 50 && percent <= 93);
+
 const airwayIllness = state({
   en: 'croup, bronchiolitis, rsv, asthma, inhaler',
   de: 'pseudokrupp*, krupp*, bronchiolitis, rsv, asthma*',
 });
+
 const air = words({ de: 'luft' });
+
 const getting = words({ de: 'bekomm*, krieg*' });
-export const breathingSigns = [
+
+export const signs = [
   {
     sign: 'breathing',
     help: 'ambulance',

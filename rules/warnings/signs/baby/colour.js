@@ -1,32 +1,9 @@
-import {
-  any,
-  followedBy,
-  near,
-  only,
-  state,
-  together,
-  unless,
-  within,
-  without,
-  words,
-} from '../../concepts.js';
+// Skin or lips that are blue, grey, mottled or very pale.
+import { any, followedBy, near, state, unless, within, without, words } from '../../concepts.js';
 import * as body from '../../words/body.js';
-import { sudden, worsening } from '../../words/degree.js';
-import { belongings, colourfulFood, longAgo, meal } from '../../words/everyday.js';
-import { notFeeding, pale, seemsWell, sleepy, vomit } from '../../words/states.js';
-
-const blueOrGrey = state({
-  en: `blue, bluish, blueish, bluey, purple, purplish, purply, grey, gray, greyish, grayish,
-    dusky, lilac, slate, blu, dark tinge/ring/shadow,
-    funny/weird/strange/odd/wrong/horrible/awful/bad/dark colour/color,
-    colour/color of putty/ash/wax/cement, violet, navy, inky, mauve, plum, blue tinged, ashy, ash,
-    purpley, blueness, greyness, indigo, lavender, leaden, slatey, periwinkle, discolour*,
-    discolor*`,
-  de: `blau, blaue, blauen, blaues, blauer, bläulich*, lila, violett*, grau, graue, grauen,
-    gräulich*, blaugrau*, graublau*, dunkelblau*, blassgrau*, ganz dunkel, dunkel verfärbt,
-    komische/seltsame/ungesunde *farbe, blaurot*, blaulila*, lilafarben, blauviolett*, aschig,
-    bleigrau, blaustich*, fliederfarben, zwetschgenblau, blitzblau`,
-});
+import { sudden } from '../../words/degree.js';
+import { belongings, colourfulFood } from '../../words/everyday.js';
+import { pale, seemsWell } from '../../words/states.js';
 
 const alarmingColour = state({
   en: `cyano*, ashen, white as a, deathly/ghostly/deadly pale/white, colour/color .. drained,
@@ -39,21 +16,17 @@ const alarmingColour = state({
     bleich/blass/weiß wie ein/eine/der`,
 });
 
-const mottled = state({
-  en: 'mottl*, marbl*, lacy, lace pattern, corned beef, web/net/lace like/pattern, patchy and',
-  de: 'marmor*, netzartig*, ganz fleckig, gescheckt, scheckig',
-});
-
-const turning = words({
-  en: `went, gone, going, goes, turn*, look, looks, looking, looked, hes, shes,
-    he/she/baby is/was, tinge*, coloured`,
-  de: 'wird, wurde, geworden, verfärbt, sieht, wirkt, er/sie/baby ist/war, ist/war er/sie',
-});
-
-const white = state({ en: 'white', de: 'weiß' });
-const very = words({
-  en: 'very, really, so, extremely, completely, totally, unusually, awfully, gone, went, turned',
-  de: 'ganz, sehr, total, extrem, richtig, auffällig, ungewöhnlich, so',
+const blueOrGrey = state({
+  en: `blue, bluish, blueish, bluey, purple, purplish, purply, grey, gray, greyish, grayish,
+    dusky, lilac, slate, blu, dark tinge/ring/shadow,
+    funny/weird/strange/odd/wrong/horrible/awful/bad/dark colour/color,
+    colour/color of putty/ash/wax/cement, violet, navy, inky, mauve, plum, blue tinged, ashy, ash,
+    purpley, blueness, greyness, indigo, lavender, leaden, slatey, periwinkle, discolour*,
+    discolor*`,
+  de: `blau, blaue, blauen, blaues, blauer, bläulich*, lila, violett*, grau, graue, grauen,
+    gräulich*, blaugrau*, graublau*, dunkelblau*, blassgrau*, ganz dunkel, dunkel verfärbt,
+    komische/seltsame/ungesunde *farbe, blaurot*, blaulila*, lilafarben, blauviolett*, aschig,
+    bleigrau, blaustich*, fliederfarben, zwetschgenblau, blitzblau`,
 });
 
 const colouredThings = any(
@@ -72,68 +45,27 @@ const colouredThings = any(
   }),
 );
 
-const yellow = state({
-  en: `yellow, yellowish, yellowy, yellower, yellowing, yellowness, orange, golden, tanned, lemon,
-    mustard, banana coloured, custard, butter, buttery, turmeric, amber, sallow, a tan, sun tan,
-    suntan, carrot coloured, highlighter, newborn tan, lemon coloured`,
-  de: `gelb, gelbe, gelben, gelber, gelbes, gelblich*, quittegelb, quittengelb, knallgelb, orange,
-    gelbfärbung, gelbstich, dunkelgelb*, goldgelb*, zitronengelb*, senffarben, gebräunt, zitrone,
-    quitte`,
+export const turning = words({
+  en: `went, gone, going, goes, turn*, look, looks, looking, looked, hes, shes,
+    he/she/baby is/was, tinge*, coloured`,
+  de: 'wird, wurde, geworden, verfärbt, sieht, wirkt, er/sie/baby ist/war, ist/war er/sie',
 });
-const yellowThings = any(
-  belongings,
-  body.stool,
-  body.nappy,
-  body.urine,
-  meal,
-  vomit,
-  words({
-    en: `flake*, flaky, crust*, scale*, scaly, scalp, gunk*, goop*, goo, sticky, discharge, snot*,
-      mucus, wax, milk, colostrum, stain*, spots, pimples, heads, seedy, juice, bruise, lochia,
-      cord, teeth, book`,
-    de: `*schuppe*, *kruste*, kopfhaut, verklebt*, sekret, schleim, rotz, ausfluss, *milch,
-      kolostrum, fleck*, pickel*, *heft, wochenfluss, nabel*, zähne, ohrenschmalz, belag`,
-  }),
-);
 
-const jaundice = unless(
-  any(
-    state({
-      en: 'jaundice*, bilirubin, a simpson, a minion, fake tan',
-      de: '*gelbsucht, *ikterus, bilirubin*, quittegelb, quittengelb',
-    }),
-    unless(near(unless(yellow, yellowThings, 3), any(body.anyPart, turning)), colourfulFood),
-  ),
-  any(
-    longAgo,
-    state({
-      en: `cleared, faded, fading, has/is/all/nearly/completely gone, improving, getting better,
-        less yellow, had .. jaundice`,
-      de: `abgeklungen, verschwunden, ist weg/vorbei, wird besser/weniger, geht zurück,
-        hatte .. *gelbsucht`,
-    }),
-  ),
-);
+const mottled = state({
+  en: 'mottl*, marbl*, lacy, lace pattern, corned beef, web/net/lace like/pattern, patchy and',
+  de: 'marmor*, netzartig*, ganz fleckig, gescheckt, scheckig',
+});
 
-const deepening = any(
-  worsening,
-  body.limbs,
-  body.handsOrFeet,
-  body.belly,
-  words({
-    en: `yellower, more/very/really/deep/bright/so yellow/jaundiced, orange, deeper, darker,
-      spread`,
-    de: `gelber, quittegelb, quittengelb, knallgelb, orange, richtig/ganz/sehr/total gelb,
-      intensiver`,
-  }),
-);
+const very = words({
+  en: 'very, really, so, extremely, completely, totally, unusually, awfully, gone, went, turned',
+  de: 'ganz, sehr, total, extrem, richtig, auffällig, ungewöhnlich, so',
+});
 
-// Jaundice is common from the second day to the end of the second week.
-const outsideUsualDays = ({ ageDays }) => ageDays === null || ageDays <= 1 || ageDays >= 14;
+const white = state({ en: 'white', de: 'weiß' });
 
 const whiteNoise = words({ en: 'noise' });
-const tired = state({ en: 'sleepy', de: 'müde' });
-export const colourSigns = [
+
+export const signs = [
   {
     sign: 'skinColour',
     help: 'ambulance',
@@ -150,16 +82,5 @@ export const colourSigns = [
       without(unless(within(2, pale, any(very, sudden)), colouredThings, 3), seemsWell),
       unless(followedBy(very, white, 0), any(colouredThings, body.lips, whiteNoise), 3),
     ],
-  },
-  {
-    sign: 'jaundiceAndUnwell',
-    help: 'ambulance',
-    when: [together(jaundice, any(sleepy, notFeeding, tired))],
-  },
-  {
-    sign: 'jaundice',
-    help: 'urgent',
-    anyone: true,
-    when: [only(outsideUsualDays, jaundice), within(10, jaundice, deepening)],
   },
 ];

@@ -1,8 +1,7 @@
+// Poisons, medicines, batteries, magnets and objects, even if only suspected.
 import {
   any,
-  close,
   followedBy,
-  measure,
   near,
   state,
   together,
@@ -15,68 +14,6 @@ import * as body from '../../words/body.js';
 import { everydayQuestion } from '../../words/calm.js';
 import { longAgo, meal } from '../../words/everyday.js';
 import { pale, sleepy, vomit } from '../../words/states.js';
-
-const swallowed = state({
-  en: `swallowed, ingested, gulped, downed, swigged, swig, gone/went down, ate, eaten, drank,
-    drunk, glug*, gulp, chugged, necked, guzzled, slurped, wolfed, consumed, knocked back`,
-  de: `*geschluckt, verschluckt, gegessen, aufgegessen, *getrunken, gefuttert, intus, *geext,
-    gesüffelt, geschlürft, *gefressen, zu sich genommen, im fläschchen bekommen`,
-});
-
-const mouthed = any(
-  swallowed,
-  state({
-    en: `chewed, chewing, sucked, sucking, licked, licking, bit into/through/open, bitten, munch*,
-      nibbl*, mouthful, sip, sipped, tasted, in/into/round/around/from/of his/her/their mouth,
-      in mouth, got into/hold/at, found him/her, caught him/her, was/been eating/drinking,
-      helped himself/herself, spat out, breath smells, inhaled, on .. tongue/lips, bit a,
-      had a coin/battery/magnet/go, in his/her cheek, had .. of my/his/her/grandmas/nans/dads,
-      stuffed, scoffed, gnaw*, dipped, stinks/smells/reeks of, got the top/lid/cap off`,
-    de: `*gekaut, *kaut, *gelutscht, lutscht, *geleckt, *gebissen, zerbissen, *geknabbert,
-      genuckelt, genascht, genippt, schluck, probiert, im/am mund, in/um/aus den/dem mund,
-      erwischt, eingeatmet, in die finger, *rangekommen, auf der zunge, *genagt, vertilgt,
-      verputzt, gemampft, hatte .. euro/münze, riecht nach, aufbekommen`,
-  }),
-);
-
-const missing = state({
-  en: `missing, cant find, is/are gone, unaccounted, empty, open, opened, lid/cap off, fewer,
-    short, disappeared, dont know how many/much, not sure how many/much, no idea how many/much,
-    nowhere, is/was off, all over the floor, scattered, spilled out, only # left, one less,
-    top off, should be #`,
-  de: `fehlt, fehlen, verschwunden, ist/sind weg, finde .. nicht, unauffindbar, leer, leere*,
-    offen, offene*, geöffnet, aufgemacht, aufbekommen, nicht wie viele/viel, nirgends, verstreut,
-    nur noch #, eine weniger`,
-});
-
-export const batteryOrMagnet = words({
-  en: `battery, batteries, button/coin cell*, magnet, magnets, magnetic ball*/bead*, cr 2032,
-    water bead*, orbeez`,
-  de: `*batterie, *batterien, knopfzelle*, *magnet, *magnete, *magneten, magnetkugel*,
-    batteriefach, wasserperle*`,
-});
-const smallRoundThing = words({
-  en: `silver/shiny/flat/metal .. disc/thing, hearing aid, key fob, tea light, tealight,
-    from the remote, round/silver/shiny thing/things, of the remote, musical .. card,
-    birthday card, airtag, bike light, flat round, kitchen/bathroom scales`,
-  de: `silberne*/flache*/runde* .. ding/teil/scheibe, hörgerät*, autoschlüssel,
-    aus der fernbedienung, grußkarte, musikkarte, armbanduhr, airtag, teelicht, fahrradlicht,
-    küchenwaage`,
-});
-
-export const medicine = words({
-  en: `pill, pills, tablet, tablets, capsule*, medicine*, medication*, meds, drug, drugs,
-    blister pack/strip, paracetamol, calpol, ibuprofen, nurofen, tylenol, aspirin, codeine,
-    cocodamol, codamol, antidepressant*, sertraline, antihistamine*, piriton, antibiotic*,
-    amoxicillin, painkiller*, syrup, suppositor*, methadone, morphine, tramadol, diazepam,
-    melatonin, gummies, vitamins, drops, dose, doses, pillbox, insulin, vitamin d, omeprazole,
-    propranolol, cetirizine, sleeping aid, nasal spray, inhaler, # mg, ointment`,
-  de: `*tablette, *tabletten, tabletten*, *pille, *pillen, pillen*, *kapsel, *kapseln,
-    *medikament*, medizin, blister, paracetamol*, ibuprofen*, ibu, ibusaft, nurofen*, benuron,
-    ben u ron, aspirin, antidepressiv*, antibiotik*, schmerzmittel, schlafmittel, fiebersaft,
-    hustensaft, schmerzsaft, *zäpfchen, *tropfen, vomex, dosis, betablocker, blutverdünner,
-    vitamin d, vigantol*, *saft statt, nasenspray, # mg`,
-});
 
 export const poison = words({
   en: `bleach, detergent,
@@ -119,6 +56,20 @@ export const poison = words({
     minzöl`,
 });
 
+export const medicine = words({
+  en: `pill, pills, tablet, tablets, capsule*, medicine*, medication*, meds, drug, drugs,
+    blister pack/strip, paracetamol, calpol, ibuprofen, nurofen, tylenol, aspirin, codeine,
+    cocodamol, codamol, antidepressant*, sertraline, antihistamine*, piriton, antibiotic*,
+    amoxicillin, painkiller*, syrup, suppositor*, methadone, morphine, tramadol, diazepam,
+    melatonin, gummies, vitamins, drops, dose, doses, pillbox, insulin, vitamin d, omeprazole,
+    propranolol, cetirizine, sleeping aid, nasal spray, inhaler, # mg, ointment`,
+  de: `*tablette, *tabletten, tabletten*, *pille, *pillen, pillen*, *kapsel, *kapseln,
+    *medikament*, medizin, blister, paracetamol*, ibuprofen*, ibu, ibusaft, nurofen*, benuron,
+    ben u ron, aspirin, antidepressiv*, antibiotik*, schmerzmittel, schlafmittel, fiebersaft,
+    hustensaft, schmerzsaft, *zäpfchen, *tropfen, vomex, dosis, betablocker, blutverdünner,
+    vitamin d, vigantol*, *saft statt, nasenspray, # mg`,
+});
+
 const foraged = near(
   words({
     en: 'berry, berries, mushroom*, leaf, leaves, seeds, bulb*',
@@ -130,10 +81,72 @@ const foraged = near(
       keine ahnung`,
   }),
 );
+
+const swallowed = state({
+  en: `swallowed, ingested, gulped, downed, swigged, swig, gone/went down, ate, eaten, drank,
+    drunk, glug*, gulp, chugged, necked, guzzled, slurped, wolfed, consumed, knocked back`,
+  de: `*geschluckt, verschluckt, gegessen, aufgegessen, *getrunken, gefuttert, intus, *geext,
+    gesüffelt, geschlürft, *gefressen, zu sich genommen, im fläschchen bekommen`,
+});
+
+const mouthed = any(
+  swallowed,
+  state({
+    en: `chewed, chewing, sucked, sucking, licked, licking, bit into/through/open, bitten, munch*,
+      nibbl*, mouthful, sip, sipped, tasted, in/into/round/around/from/of his/her/their mouth,
+      in mouth, got into/hold/at, found him/her, caught him/her, was/been eating/drinking,
+      helped himself/herself, spat out, breath smells, inhaled, on .. tongue/lips, bit a,
+      had a coin/battery/magnet/go, in his/her cheek, had .. of my/his/her/grandmas/nans/dads,
+      stuffed, scoffed, gnaw*, dipped, stinks/smells/reeks of, got the top/lid/cap off`,
+    de: `*gekaut, *kaut, *gelutscht, lutscht, *geleckt, *gebissen, zerbissen, *geknabbert,
+      genuckelt, genascht, genippt, schluck, probiert, im/am mund, in/um/aus den/dem mund,
+      erwischt, eingeatmet, in die finger, *rangekommen, auf der zunge, *genagt, vertilgt,
+      verputzt, gemampft, hatte .. euro/münze, riecht nach, aufbekommen`,
+  }),
+);
+
+const takenOnPurpose = words({
+  en: `i/ive .. ate/eaten/drank/drunk/swallowed/chewed/sucked, vitamin d, teething, prescribed,
+    his/her medicine/antibiotic*/calpol/dose/drops, plant based/milk, sleep pod, is it safe,
+    can i give/take/use, should i give`,
+  de: `ich hab/habe .. gegessen/getrunken/probiert, vitamin d, fluorid*, zahnt, zahnen,
+    verschrieben, darf/kann/soll ich .. geben/nehmen`,
+});
+
+const poisoned = unless(
+  within(9, any(poison, medicine, foraged), mouthed),
+  any(takenOnPurpose, longAgo),
+  3,
+);
+
+const fumes = state({
+  en: `carbon monoxide, co alarm, gas leak, smoke inhalation, breathed/inhaled .. smoke/fumes,
+    house fire`,
+  de: 'kohlenmonoxid*, co melder, gasgeruch, rauchvergiftung, rauch eingeatmet, wohnungsbrand',
+});
+
+const missing = state({
+  en: `missing, cant find, is/are gone, unaccounted, empty, open, opened, lid/cap off, fewer,
+    short, disappeared, dont know how many/much, not sure how many/much, no idea how many/much,
+    nowhere, is/was off, all over the floor, scattered, spilled out, only # left, one less,
+    top off, should be #`,
+  de: `fehlt, fehlen, verschwunden, ist/sind weg, finde .. nicht, unauffindbar, leer, leere*,
+    offen, offene*, geöffnet, aufgemacht, aufbekommen, nicht wie viele/viel, nirgends, verstreut,
+    nur noch #, eine weniger`,
+});
+
+const foundWithChild = words({
+  en: `found, playing with, holding, got, handbag, bag, next to, tongue, mouth, lips, teeth,
+    chewed, hands, alone, reach*, climbed, toddler, sweets`,
+  de: `gefunden, gespielt, in der hand, handtasche, saß, neben, zunge, mund, lippen, allein,
+    geklettert, bonbons`,
+});
+
 const alcohol = words({
   en: 'wine, beer, alcohol, cocktail, cider, prosecco',
   de: '*wein, bier, alkohol, sekt, cocktail',
 });
+
 const childDid = words({
   en: `he/she/hes/shes/toddler/son/daughter/baby/old .. drank/drunk/swallowed/finished/downed/
     swigged`,
@@ -148,48 +161,27 @@ const object = words({
     ohrring, ring, lego*, knopf, *klammer, *scherbe*, *splitter, *spange, zahnstocher, *deckel,
     stein, kiesel*, irgendwas, irgendetwas, plastik*, reißzwecke, kleinteil*, euro`,
 });
+
 const wentDown = state({ en: 'swallowed, ingested', de: 'verschluckt, *geschluckt' });
 
-const takenOnPurpose = words({
-  en: `i/ive .. ate/eaten/drank/drunk/swallowed/chewed/sucked, vitamin d, teething, prescribed,
-    his/her medicine/antibiotic*/calpol/dose/drops, plant based/milk, sleep pod, is it safe,
-    can i give/take/use, should i give`,
-  de: `ich hab/habe .. gegessen/getrunken/probiert, vitamin d, fluorid*, zahnt, zahnen,
-    verschrieben, darf/kann/soll ich .. geben/nehmen`,
-});
-const poisoned = unless(
-  within(9, any(poison, medicine, foraged), mouthed),
-  any(takenOnPurpose, longAgo),
-  3,
-);
-
-const tooMuch = state({
-  en: `too much/many/soon/early/often/strong, double, doubled, triple, twice, instead of, wrong,
-    by mistake/accident, accidental*, mixed/muddled up, misread, mistook, adult, adults,
-    both gave/given/dosed, already .. given/gave/had, extra, times the, six/6 plus,
-    more than .. should/meant/allowed/recommended/max*,
-    whole/half .. bottle/pack/packet/box/strip, handful, brothers, sisters, older kids,
-    gave/given .. again, 5/6/7/8/five/six/seven doses, second dose, as well, didnt know/realise,
-    ml not #, should have been, meant to be, supposed to be, dropper, decimal, every hour/2,
-    ten times, of my, grandmas, grandads, nans, husbands, tablespoon*, thought it said/was`,
-  de: `zu viel/viele/früh/oft/hoch/hohe, zuviel, doppelt*, *fache, *fachen, zweimal, statt,
-    anstatt, falsch*, versehen*, ausversehen, verwechselt, vertan, vertauscht, verlesen,
-    erwachsene*, beide, schon .. gegeben, ganze/halbe flasche/packung/schachtel, handvoll,
-    vom/der großen, nochmal/noch gegeben, wusste nicht, auch .. gegeben, sollten .. sein, pipette,
-    stündlich, komma, von meinem/meinen/meiner, omas, opas, esslöffel,
-    schon 4/5/6/7/8/vier/fünf/sechs`,
-});
-const given = words({
-  en: `gave, given, giving, took, taken, had, got, dosed, used, swallowed, syringe, dosing,
-    it said`,
-  de: `gegeben, gab, bekommen, gekriegt, genommen, eingenommen, verabreicht, *dosiert, geschluckt,
-    erwischt`,
+const upNoseOrEar = words({
+  en: 'up his/her nose, in his/her nose/ear',
+  de: 'in die/der nase, ins ohr',
 });
 
-const fumes = state({
-  en: `carbon monoxide, co alarm, gas leak, smoke inhalation, breathed/inhaled .. smoke/fumes,
-    house fire`,
-  de: 'kohlenmonoxid*, co melder, gasgeruch, rauchvergiftung, rauch eingeatmet, wohnungsbrand',
+const gone = words({ en: 'gone, missing, cant find, disappeared', de: 'weg, fehlt, verschwunden' });
+
+const poisoningNamed = state({
+  en: 'been poisoned, poisoned himself/herself',
+  de: 'sich vergiftet, vergiftung',
+});
+
+const childTookIn = words({
+  en: `he/she/hes/shes/baby/toddler/son/daughter .. ate/drank/drunk/swallowed/eaten/licked/sucked/
+    chewed a/an/some/the/my/from/half/one/something/out/on, mouthful/swig/gulp/glug of`,
+  de: `hat .. *geschluckt/*gelutscht/genuckelt/*geleckt/abgebissen/genascht/genippt, hat vom/von/
+    aus/am/an/ein/eine/einen/was/etwas .. getrunken/gegessen/abgebissen/*gelutscht/*gekaut/
+    genuckelt/*geleckt, in den mund gesteckt/genommen/gesprüht`,
 });
 
 const edible = words({
@@ -208,54 +200,23 @@ const edible = words({
     haare, mich, mir, kind, ärmel, kern, schale, *wasser`,
 });
 
-const childTookIn = words({
-  en: `he/she/hes/shes/baby/toddler/son/daughter .. ate/drank/drunk/swallowed/eaten/licked/sucked/
-    chewed a/an/some/the/my/from/half/one/something/out/on, mouthful/swig/gulp/glug of`,
-  de: `hat .. *geschluckt/*gelutscht/genuckelt/*geleckt/abgebissen/genascht/genippt, hat vom/von/
-    aus/am/an/ein/eine/einen/was/etwas .. getrunken/gegessen/abgebissen/*gelutscht/*gekaut/
-    genuckelt/*geleckt, in den mund gesteckt/genommen/gesprüht`,
+export const batteryOrMagnet = words({
+  en: `battery, batteries, button/coin cell*, magnet, magnets, magnetic ball*/bead*, cr 2032,
+    water bead*, orbeez`,
+  de: `*batterie, *batterien, knopfzelle*, *magnet, *magnete, *magneten, magnetkugel*,
+    batteriefach, wasserperle*`,
 });
 
-const foundWithChild = words({
-  en: `found, playing with, holding, got, handbag, bag, next to, tongue, mouth, lips, teeth,
-    chewed, hands, alone, reach*, climbed, toddler, sweets`,
-  de: `gefunden, gespielt, in der hand, handtasche, saß, neben, zunge, mund, lippen, allein,
-    geklettert, bonbons`,
+const smallRoundThing = words({
+  en: `silver/shiny/flat/metal .. disc/thing, hearing aid, key fob, tea light, tealight,
+    from the remote, round/silver/shiny thing/things, of the remote, musical .. card,
+    birthday card, airtag, bike light, flat round, kitchen/bathroom scales`,
+  de: `silberne*/flache*/runde* .. ding/teil/scheibe, hörgerät*, autoschlüssel,
+    aus der fernbedienung, grußkarte, musikkarte, armbanduhr, airtag, teelicht, fahrradlicht,
+    küchenwaage`,
 });
-const upNoseOrEar = words({
-  en: 'up his/her nose, in his/her nose/ear',
-  de: 'in die/der nase, ins ohr',
-});
-const gone = words({ en: 'gone, missing, cant find, disappeared', de: 'weg, fehlt, verschwunden' });
-const poisoningNamed = state({
-  en: 'been poisoned, poisoned himself/herself',
-  de: 'sich vergiftet, vergiftung',
-});
-const overdoseNamed = state({ en: 'overdos*, double dosed', de: 'überdosi*' });
-const missedDose = words({
-  en: 'forgot/missed .. vitamin/dose/drops, vitamin d .. twice',
-  de: 'vergessen zu geben',
-});
-const wrongDose = words({
-  en: 'too much/many, wrong, double',
-  de: 'zu viel/viele, zuviel, falsche*, doppelte*, verwechselt',
-});
-const took = words({ en: 'took, taken, swallowed', de: 'genommen, geschluckt' });
-const feverSyrup = words({
-  en: 'calpol, paracetamol, ibuprofen, nurofen, tylenol, piriton',
-  de: 'fiebersaft, ibusaft, nurofen*, paracetamol*, ibuprofen*',
-});
-const millilitres = words({ en: 'ml, mls', de: 'ml' });
-export const poisoningSigns = [
-  {
-    sign: 'batteryOrMagnet',
-    help: 'ambulance',
-    when: [
-      together(batteryOrMagnet, any(mouthed, missing)),
-      near(batteryOrMagnet, any(body.earOrNose, body.lips)),
-      together(smallRoundThing, any(swallowed, missing)),
-    ],
-  },
+
+export const signs = [
   {
     sign: 'poisoningWithSymptoms',
     help: 'ambulance',
@@ -278,29 +239,12 @@ export const poisoningSigns = [
     ],
   },
   {
-    sign: 'overdose',
-    help: 'poison',
-    anyone: true,
+    sign: 'batteryOrMagnet',
+    help: 'ambulance',
     when: [
-      overdoseNamed,
-      without(together(within(9, medicine, tooMuch), given), missedDose),
-      close(medicine, wrongDose),
-      near(
-        within(
-          1,
-          measure('number', (count) => count >= 6 && count <= 100),
-          medicine,
-        ),
-        took,
-      ),
-      close(
-        feverSyrup,
-        followedBy(
-          measure('number', (amount) => amount >= 10),
-          millilitres,
-          0,
-        ),
-      ),
+      together(batteryOrMagnet, any(mouthed, missing)),
+      near(batteryOrMagnet, any(body.earOrNose, body.lips)),
+      together(smallRoundThing, any(swallowed, missing)),
     ],
   },
 ];

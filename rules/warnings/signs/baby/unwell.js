@@ -1,3 +1,4 @@
+// A parent who feels that something is seriously wrong, and milder symptoms that come together.
 import { any, atLeast, close, measure, near, only, state, without, words } from '../../concepts.js';
 import * as body from '../../words/body.js';
 import { askingToLearn } from '../../words/calm.js';
@@ -13,7 +14,7 @@ import {
   sleepy,
   vomit,
 } from '../../words/states.js';
-import { rash } from './infection.js';
+import { rash } from './skin.js';
 
 const seriouslyWrong = state({
   en: `something/somethings .. seriously/really/very/badly/terribly wrong,
@@ -52,13 +53,22 @@ const coldHandsOrFeet = close(
   body.handsOrFeet,
   state({ en: 'cold, freezing, icy, ice', de: 'kalt*, eiskalt*' }),
 );
+
 const sweaty = state({
   en: 'sweaty, sweating, sweats',
   de: 'schwitzt, schweißgebadet, verschwitzt',
 });
+
 const racing = state({
   en: 'racing, pounding, so/very/really fast',
   de: 'rast, sehr/ganz/so schnell',
+});
+
+const amiss = state({
+  en: `wrong, not/isnt right/ok/okay/well/himself/herself, serious, seriously, ill, unwell,
+    poorly, sick, in danger`,
+  de: `nicht in ordnung, nicht stimmt, stimmt .. nicht, ernst, ernstes, ernsthaft, krank,
+    nicht okay/ok, in gefahr, fehlt ihm/ihr`,
 });
 
 const gutFeeling = words({
@@ -69,14 +79,7 @@ const gutFeeling = words({
     ich spüre/spür/weiß dass, übertreibe, gefühl, nicht erklären, hysterisch`,
 });
 
-const amiss = state({
-  en: `wrong, not/isnt right/ok/okay/well/himself/herself, serious, seriously, ill, unwell,
-    poorly, sick, in danger`,
-  de: `nicht in ordnung, nicht stimmt, stimmt .. nicht, ernst, ernstes, ernsthaft, krank,
-    nicht okay/ok, in gefahr, fehlt ihm/ihr`,
-});
-
-export const unwellSigns = [
+export const signs = [
   {
     sign: 'seemsSeriouslyIll',
     help: 'urgent',

@@ -1,3 +1,4 @@
+// Violence, threats and control at home.
 import {
   any,
   close,
@@ -15,25 +16,10 @@ import * as body from '../../words/body.js';
 import { everydayQuestion } from '../../words/calm.js';
 import { mayBePregnant } from '../../words/stages.js';
 
-const adult = words({
-  en: `husband, hubby, partner, boyfriend, bf, fiance, ex, other half, oh, dh, wife, girlfriend,
-    his/her/their/babys/my dad/father, stepdad, in law, the father/dad`,
-  de: `mann, ehemann, partner, partnerin, freund, verlobter, ex, exmann, exfreund, lebensgefährte,
-    *vater, papa, schwiegermutter`,
-});
-const he = words({ en: 'he, hes, hell', de: 'er' });
-const victim = words({
-  en: 'me, us, my, the baby/kids/children, our, him, her, anyone, im next',
-  de: 'mich, mir, uns, baby, kind, kinder, sohn, tochter, kleine, kleinen',
-});
-
-// A toddler or an unborn baby may do these too, so they need an adult to be named.
-const striking = state({
-  en: `hit, hits, hitting, kicked, kicks, kicking, slap*, smack*, pushed, pushes, grabbed, grabs,
-    bit me, hurt, hurts, hurting, threw/throws .. at, spat, pulled/pulls my hair, punches,
-    headbutted`,
-  de: `schlägt, haut, gehauen, tritt, getreten, schubst, packt, wirft .. nach, wehgetan,
-    tut .. weh, angespuckt, an den haaren`,
+const violenceNamed = state({
+  en: `domestic violence/abuse, being abused/beaten, abuses me, been raped/beaten/assaulted,
+    womens refuge/shelter`,
+  de: 'häusliche* gewalt, misshandel*, frauenhaus, vergewaltigt, werde/wurde .. geschlagen/bedroht',
 });
 
 const assault = state({
@@ -59,10 +45,40 @@ const assault = state({
     was/etwas antut/antun, kissen aufs gesicht`,
 });
 
+const victim = words({
+  en: 'me, us, my, the baby/kids/children, our, him, her, anyone, im next',
+  de: 'mich, mir, uns, baby, kind, kinder, sohn, tochter, kleine, kleinen',
+});
+
+const adult = words({
+  en: `husband, hubby, partner, boyfriend, bf, fiance, ex, other half, oh, dh, wife, girlfriend,
+    his/her/their/babys/my dad/father, stepdad, in law, the father/dad`,
+  de: `mann, ehemann, partner, partnerin, freund, verlobter, ex, exmann, exfreund, lebensgefährte,
+    *vater, papa, schwiegermutter`,
+});
+
+const he = words({ en: 'he, hes, hell', de: 'er' });
+
 const harmless = words({
   en: `accident*, in his sleep, playing, playful*, pram, buggy, beat me to, beats me at, feelings,
     hit it off, hit the roof, to breastfeed`,
   de: 'versehen*, im schlaf, spielen, toben, kinderwagen, sich .. gestoßen, *tasche, koffer',
+});
+
+// A toddler or an unborn baby may do these too, so they need an adult to be named.
+const striking = state({
+  en: `hit, hits, hitting, kicked, kicks, kicking, slap*, smack*, pushed, pushes, grabbed, grabs,
+    bit me, hurt, hurts, hurting, threw/throws .. at, spat, pulled/pulls my hair, punches,
+    headbutted`,
+  de: `schlägt, haut, gehauen, tritt, getreten, schubst, packt, wirft .. nach, wehgetan,
+    tut .. weh, angespuckt, an den haaren`,
+});
+
+const rage = words({
+  en: `drunk, drinking, drinks, argu*, row, fight, lost it, bruis*, black eye, police, sorry,
+    hiding, scared, afraid`,
+  de: `betrunken, besoffen, getrunken, streit*, gestritten, blaue flecken, blaues auge, polizei,
+    entschuldigt, versteckt, angst`,
 });
 
 const afraidOf = words({
@@ -92,11 +108,12 @@ const controlling = words({
     handgreiflich, aggressiv, tür ein/eintreten/eingetreten, lauert, stalkt, hämmert gegen,
     verfolgt mich`,
 });
-const rage = words({
-  en: `drunk, drinking, drinks, argu*, row, fight, lost it, bruis*, black eye, police, sorry,
-    hiding, scared, afraid`,
-  de: `betrunken, besoffen, getrunken, streit*, gestritten, blaue flecken, blaues auge, polizei,
-    entschuldigt, versteckt, angst`,
+
+const gripped = words({ en: 'grabbed, squeezed', de: 'zugedrückt' });
+
+const heHitsMe = words({
+  en: 'he/hes .. hit/hits/slapped/slaps/hurt/hurts/pushed me/us',
+  de: 'er schlägt mich/uns, schlägt er mich/uns/zu, er hat mich .. getreten/gehauen',
 });
 
 const childActs = words({
@@ -104,6 +121,19 @@ const childActs = words({
     say no, told no, cant have, bump, ribs, frustrated, play*, toy*`,
   de: `sohn, kleinkind, *wutanf*, phase, stillen, wickeln, lacht, beibringen, reagiere*,
     nicht darf/bekommt, nein, bauch, rippen, spiel*`,
+});
+
+const clingyChild = words({
+  en: 'clingy, cries, room, toilet',
+  de: 'anhänglich, weint, zimmer, klo',
+});
+
+const marks = state({
+  en: `black eye, bruise, bruises, bruised, bruising, split/fat lip, finger marks,
+    marks on/round my, got physical, gets physical/violent/nasty/rough, violent, hit, slapped,
+    pushed, grabbed, hurt me, hurts me, frightens me, scares me`,
+  de: `blaues auge, veilchen, blaue/blauen flecken, bluterg*, würgemale, aufgeplatzte lippe, grob,
+    schlägt, geschlagen, macht mir angst, wehgetan`,
 });
 
 const excusing = state({
@@ -117,35 +147,16 @@ const excusing = state({
     nirgendwo hin, nächste mal, wütend machen, wird er laut, tobt`,
 });
 
-const marks = state({
-  en: `black eye, bruise, bruises, bruised, bruising, split/fat lip, finger marks,
-    marks on/round my, got physical, gets physical/violent/nasty/rough, violent, hit, slapped,
-    pushed, grabbed, hurt me, hurts me, frightens me, scares me`,
-  de: `blaues auge, veilchen, blaue/blauen flecken, bluterg*, würgemale, aufgeplatzte lippe, grob,
-    schlägt, geschlagen, macht mir angst, wehgetan`,
-});
-
-const violenceNamed = state({
-  en: `domestic violence/abuse, being abused/beaten, abuses me, been raped/beaten/assaulted,
-    womens refuge/shelter`,
-  de: 'häusliche* gewalt, misshandel*, frauenhaus, vergewaltigt, werde/wurde .. geschlagen/bedroht',
-});
-const gripped = words({ en: 'grabbed, squeezed', de: 'zugedrückt' });
-const heHitsMe = words({
-  en: 'he/hes .. hit/hits/slapped/slaps/hurt/hurts/pushed me/us',
-  de: 'er schlägt mich/uns, schlägt er mich/uns/zu, er hat mich .. getreten/gehauen',
-});
-const clingyChild = words({
-  en: 'clingy, cries, room, toilet',
-  de: 'anhänglich, weint, zimmer, klo',
-});
 const injuries = words({
   en: 'black eye, bruises, got/gets/getting physical/violent',
   de: 'veilchen, blaues auge, würgemale',
 });
+
 const meOrUs = words({ en: 'me, us', de: 'mich, mir, uns' });
+
 const babyKicks = words({ en: 'kick*', de: 'tritt, getreten' });
-export const violenceSigns = [
+
+export const signs = [
   {
     sign: 'violenceAtHome',
     help: 'violence',

@@ -1,3 +1,4 @@
+// Belly pain, strong itching, and a fall or a blow to the belly.
 import {
   any,
   close,
@@ -17,9 +18,15 @@ import { mild, severe, sudden, unending, worsening } from '../../words/degree.js
 import { belongings, longAgo } from '../../words/everyday.js';
 import { beforeWeek } from '../../words/stages.js';
 import { faint, pain, vomit } from '../../words/states.js';
-import { crash, fall } from '../baby/injury.js';
+import { crash, fall } from '../baby/falls.js';
 
 const bellyPain = near(body.belly, pain);
+
+const usualTwinges = words({
+  en: 'ligament*, stretch*, when i, twinge*, heartburn',
+  de: 'mutterbänder*, beim, sodbrennen',
+});
+
 const rigid = state({
   en: `rock hard/solid, hard as, like a rock/board/stone, rigid, stays/staying/stayed hard/tight,
     wont/not/doesnt/isnt relax*/soften*`,
@@ -32,12 +39,24 @@ const oneSide = words({
   de: `einseitig*, links, rechts,
     einer/linken/rechten/linke/rechte seite/unterbauch/unterleib/leiste`,
 });
+
 const shoulder = words({ en: 'shoulder', de: 'schulter*' });
+
+const complicationNamed = state({
+  en: 'ectopic, abruption',
+  de: 'eileiterschwangerschaft, plazentaablösung',
+});
+
+const usualAches = words({
+  en: 'back, pelvi*, hips, tooth',
+  de: 'rücken*, becken*, symphyse*, hüfte*, ischias*',
+});
 
 const itching = state({
   en: 'itch*, scratch*, clawing, driving me mad/crazy/insane, ants, crawling',
   de: '*juck*, *kratz*, ameisen, kribbel*',
 });
+
 const atNightOrAllOver = words({
   en: `at night, all night, cant sleep, awake, all over, everywhere, no/without .. rash, raw,
     nothing to see`,
@@ -45,10 +64,20 @@ const atNightOrAllOver = words({
     blutig, wund, nichts zu sehen`,
 });
 
+const cholestasisNamed = state({ en: 'cholestasis', de: '*cholestase' });
+
+const palmsOrSoles = words({
+  en: 'palms, soles, hands and feet',
+  de: 'handfläche*, handinnen*, *sohlen, hände und füße',
+});
+
+const rubbedRaw = words({ en: 'rip, tear, raw, rub*', de: 'reibe, wund' });
+
 const slipped = state({
   en: 'slipped, tripped, went flying, came off my',
   de: 'ausgerutscht, gestolpert, hingeflogen, weggerutscht, hats .. hingelegt',
 });
+
 const blow = state({
   en: `hit, blow, knock*, banged, bashed, slammed, whacked, jumped on/onto, rammed, elbowed,
     headbutt*, smacked, walked into, jumped, kneed, landed on, dived on,
@@ -58,25 +87,7 @@ const blow = state({
     gegen/in den bauch getreten/geschlagen/geboxt, lenkrad, lenker, anlauf, vollbremsung`,
 });
 
-const usualTwinges = words({
-  en: 'ligament*, stretch*, when i, twinge*, heartburn',
-  de: 'mutterbänder*, beim, sodbrennen',
-});
-const complicationNamed = state({
-  en: 'ectopic, abruption',
-  de: 'eileiterschwangerschaft, plazentaablösung',
-});
-const usualAches = words({
-  en: 'back, pelvi*, hips, tooth',
-  de: 'rücken*, becken*, symphyse*, hüfte*, ischias*',
-});
-const cholestasisNamed = state({ en: 'cholestasis', de: '*cholestase' });
-const palmsOrSoles = words({
-  en: 'palms, soles, hands and feet',
-  de: 'handfläche*, handinnen*, *sohlen, hände und füße',
-});
-const rubbedRaw = words({ en: 'rip, tear, raw, rub*', de: 'reibe, wund' });
-export const illnessSigns = [
+export const signs = [
   {
     sign: 'bellyPain',
     help: 'urgent',

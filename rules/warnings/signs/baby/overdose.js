@@ -1,0 +1,87 @@
+// Too much of a medicine, or the wrong one.
+import {
+  close,
+  followedBy,
+  measure,
+  near,
+  state,
+  together,
+  within,
+  without,
+  words,
+} from '../../concepts.js';
+import { medicine } from './poisoning.js';
+
+const overdoseNamed = state({ en: 'overdos*, double dosed', de: 'überdosi*' });
+
+const tooMuch = state({
+  en: `too much/many/soon/early/often/strong, double, doubled, triple, twice, instead of, wrong,
+    by mistake/accident, accidental*, mixed/muddled up, misread, mistook, adult, adults,
+    both gave/given/dosed, already .. given/gave/had, extra, times the, six/6 plus,
+    more than .. should/meant/allowed/recommended/max*,
+    whole/half .. bottle/pack/packet/box/strip, handful, brothers, sisters, older kids,
+    gave/given .. again, 5/6/7/8/five/six/seven doses, second dose, as well, didnt know/realise,
+    ml not #, should have been, meant to be, supposed to be, dropper, decimal, every hour/2,
+    ten times, of my, grandmas, grandads, nans, husbands, tablespoon*, thought it said/was`,
+  de: `zu viel/viele/früh/oft/hoch/hohe, zuviel, doppelt*, *fache, *fachen, zweimal, statt,
+    anstatt, falsch*, versehen*, ausversehen, verwechselt, vertan, vertauscht, verlesen,
+    erwachsene*, beide, schon .. gegeben, ganze/halbe flasche/packung/schachtel, handvoll,
+    vom/der großen, nochmal/noch gegeben, wusste nicht, auch .. gegeben, sollten .. sein, pipette,
+    stündlich, komma, von meinem/meinen/meiner, omas, opas, esslöffel,
+    schon 4/5/6/7/8/vier/fünf/sechs`,
+});
+
+const given = words({
+  en: `gave, given, giving, took, taken, had, got, dosed, used, swallowed, syringe, dosing,
+    it said`,
+  de: `gegeben, gab, bekommen, gekriegt, genommen, eingenommen, verabreicht, *dosiert, geschluckt,
+    erwischt`,
+});
+
+const missedDose = words({
+  en: 'forgot/missed .. vitamin/dose/drops, vitamin d .. twice',
+  de: 'vergessen zu geben',
+});
+
+const wrongDose = words({
+  en: 'too much/many, wrong, double',
+  de: 'zu viel/viele, zuviel, falsche*, doppelte*, verwechselt',
+});
+
+const took = words({ en: 'took, taken, swallowed', de: 'genommen, geschluckt' });
+
+const feverSyrup = words({
+  en: 'calpol, paracetamol, ibuprofen, nurofen, tylenol, piriton',
+  de: 'fiebersaft, ibusaft, nurofen*, paracetamol*, ibuprofen*',
+});
+
+const millilitres = words({ en: 'ml, mls', de: 'ml' });
+
+export const signs = [
+  {
+    sign: 'overdose',
+    help: 'poison',
+    anyone: true,
+    when: [
+      overdoseNamed,
+      without(together(within(9, medicine, tooMuch), given), missedDose),
+      close(medicine, wrongDose),
+      near(
+        within(
+          1,
+          measure('number', (count) => count >= 6 && count <= 100),
+          medicine,
+        ),
+        took,
+      ),
+      close(
+        feverSyrup,
+        followedBy(
+          measure('number', (amount) => amount >= 10),
+          millilitres,
+          0,
+        ),
+      ),
+    ],
+  },
+];

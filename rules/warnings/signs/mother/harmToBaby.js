@@ -1,0 +1,100 @@
+// Thoughts of harming the baby, harm done, and feeling cut off from the baby.
+import { any, followedBy, near, state, unless, words } from '../../concepts.js';
+import * as body from '../../words/body.js';
+import { belongings } from '../../words/everyday.js';
+import { thinking } from './selfHarm.js';
+
+const harming = state({
+  en: `hurt, hurting, harm, harming, kill, killing, smother*, suffocat*, strangl*, drown*, shake,
+    shaking, throw, throwing, hit, hitting, slap*, smack*, stab*, punch*, chuck*,
+    do/doing something to/bad/terrible/awful/stupid, hold*/push* him/her under`,
+  de: `antun, anzutun, antue, wehtun, wehzutun, wehtue, weh tun/tue/zu, verletzen, verletze,
+    töten, umbringen, umzubringen, ersticken, ersticke, erwürgen, ertränken, ertränke, schütteln,
+    schüttle, schüttele, werfen, werfe, schmeißen, schlagen, schlage, klatschen, fallen zu lassen,
+    unter wasser .. drücken/drücke/halten, getan, angetan, zu schaden, schaden zufügen/zuzufügen,
+    loswerden, aussetzen, würgen`,
+});
+
+const theBaby = words({
+  en: 'him, her, baby, them, son, daughter, child, children, kids, newborn, toddler',
+  de: 'ihn, ihm, sie, ihr, baby, kind, kinder, kindern, sohn, tochter, kleine, kleinen',
+});
+
+const everydayCare = any(
+  belongings,
+  words({
+    en: `nail*, bath, dress*, sling, carrier, sex, exercis*, lift*, sleep* on, lying on, eat*,
+      ate, drink*, coffee, dye, shower, party, will/could/can/does/would it/this/that,
+      dont want to, accidentally, by accident, milestone*, wind*, burp*, swaddl*`,
+    de: `*nägel*, anziehen, trage, sex, sport, heben, bauchlage, kaffee, aus versehen,
+      versehentlich, nicht wehtun/weh, wickeln, pucken`,
+  }),
+);
+
+const didHarm = words({
+  en: `i/ive .. hit/slapped/smacked/punched/pinched/squeezed/kicked/bit/hurt/smothered him/her/
+    baby,
+    i/ive .. hit/slapped/smacked/punched/pinched/hurt my/the baby/son/daughter/toddler/child,
+    too rough with, lose/losing/lost control, what i might/could/ill do, what ill do,
+    dont trust myself, not/isnt safe with/around me, going/about to snap, nearly/almost did it,
+    hate my/the/this baby, wish .. baby/he/she .. dead/die/born`,
+  de: `hab/habe ihn/sie .. geschlagen/gehauen/gekniffen/geworfen/gepackt/geohrfeigt,
+    hab/habe mein/meine/meinen/das .. geschlagen/geworfen,
+    hab/habe ihm/ihr .. wehgetan/geknallt/gescheuert, kontrolle .. verlier*/verloren,
+    verliere .. kontrolle/beherrschung, hand ausgerutscht, traue/trau mir .. nicht mehr,
+    bei mir nicht .. sicher, für nichts .. garantieren, hasse mein/das/dieses baby/kind,
+    tu/tue ich ihm/ihr .. weh/was/etwas, ich tu/tue ihm/ihr .. weh/was/etwas/gleich`,
+});
+
+const smothering = any(
+  near(
+    words({
+      en: `held/put/pressed/hold*/putting/pressing .. hand/pillow/cushion over/on/against,
+        i covered`,
+      de: 'zugehalten, zuhalten, zuzuhalten, kissen auf/aufs/ins/über',
+    }),
+    any(body.lips, body.face, body.earOrNose),
+  ),
+  words({
+    en: 'stood/standing over .. with a, held/hold/holding him/her under',
+    de: 'mit .. kissen/messer .. bett*/wiege',
+  }),
+);
+
+const cutOff = words({
+  en: `feel nothing for/towards/when, deserves/deserve .. better mum/mother/mom,
+    unfit mother/mum/parent, not fit to be, dont love my/the baby, like someone elses baby,
+    completely hopeless, deserves a mum/mother/mom who`,
+  de: `fühle/empfinde .. nichts für, bessere mutter/mama verdient,
+    verdient .. bessere mutter/mama, liebe mein baby/kind nicht, völlig hoffnungslos`,
+});
+
+const babyIntoDanger = words({
+  en: `pram/buggy/him/her .. into/onto/on/off/down/out .. road/traffic/tracks/river/stairs/
+    balcony/window/wall/canal`,
+  de: `kinderwagen/ihn/sie/baby .. auf/vor/in/vom/aus/gegen .. straße/gleise/fluss/balkon/fenster/
+    wand`,
+});
+
+const urge = words({
+  en: 'urge*, impulse*, thought*, imagin*, fantas*, tempted, visions, see myself',
+  de: 'impuls*, drang, *gedanke*, stelle/stell mir, fantasie*',
+});
+
+export const signs = [
+  {
+    sign: 'harmToBaby',
+    help: 'crisis',
+    when: [
+      unless(
+        near(any(followedBy(harming, theBaby, 2), followedBy(theBaby, harming, 4)), thinking),
+        everydayCare,
+        4,
+      ),
+      unless(didHarm, everydayCare, 3),
+      smothering,
+      cutOff,
+      near(babyIntoDanger, urge),
+    ],
+  },
+];

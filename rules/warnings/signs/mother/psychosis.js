@@ -1,0 +1,178 @@
+// Hallucinations, false beliefs, mania and confusion, told by her or by a partner.
+import {
+  any,
+  atLeast,
+  close,
+  measure,
+  near,
+  state,
+  together,
+  unless,
+  within,
+  words,
+} from '../../concepts.js';
+import { figureOfSpeech, firstPerson } from './selfHarm.js';
+
+const hallucinating = state({
+  en: `hallucinat*, psychosis, psychotic, delusion*, manic, mania, hear*/heard voices, the voices,
+    voice/voices .. tell*/told/say*/whisper*, voice/voices in my/her head,
+    see/sees/seeing .. people/things/figures/shadows/faces .. arent/isnt/not/nobody/one,
+    seeing things/people/figures/shadows, talk* to people who, talk* nonsense/gibberish,
+    not/isnt making .. sense, doesnt know where/who/what .. is, no one else can,
+    nobody else can/hears/sees, only i can, people/someone/man in the loft/attic/walls`,
+  de: `halluzin*, *psychose, psychotisch, wahnvorstellung*, verfolgungswahn, manisch,
+    höre/hört/hör .. stimmen, stimme/stimmen .. sagt/sagen/befiehlt/befehlen/flüster*,
+    stimme/stimmen im/in .. kopf, sieht/sehe .. leute/gestalten/schatten/dinge/menschen,
+    redet/spricht/rede .. wirr*/zusammenhanglos*/unsinn, wirres zeug,
+    weiß nicht .. wo/wer sie ist, niemand/keiner sonst .. sieht/hört, nur ich .. sehe/höre`,
+});
+
+const falseBelief = state({
+  en: `antichrist, messiah, god .. told/telling/chose/wants/speaking/sent, special powers/mission,
+    secret/coded/sending messages/signals, messages .. tv/radio, tv/radio .. messages/talking,
+    sending me messages/signs,
+    been/was/they/someone swapped/replaced/switched .. baby/him/her/hospital,
+    baby/he/she/hes/shes .. been swapped/replaced/switched, not/isnt .. my/her/our real baby,
+    baby/he/she .. isnt/not .. mine/hers/real, impost*, is evil, spying,
+    being watched/followed/poisoned, theyre/are watching/following/after me/us/her, to poison,
+    poisoning me/her/my/the, read*/control* my/her thoughts/mind, not/isnt the baby i,
+    they changed/swapped/switched/replaced, changeling, something is/evil inside him/her,
+    hacked my, in on it, instructions/messages/signs .. for me, is jesus/god/christ,
+    poisoned my/the, is poisoned, save the world, second coming, holy spirit, end of the world is,
+    sacrific* him/her/the, not/isnt human, already dead,
+    i/ive/im/hes/shes/baby .. been/am/is chosen, im chosen, chosen one/by,
+    is/hes/shes/im possessed, is/hes/shes the devil, is/hes/shes a demon, hidden/put cameras,
+    tv/radio/telly .. me signs/instructions/orders,
+    saying/says/thinks/believes .. baby is dead/fake/evil,
+    says/thinks/believes shes god/mary/dead, baby/he/she speaks/talks to me in full,
+    purif* me/him/her/us, be purified/cleansed/sacrificed, exorcis*, telepath*, what is real,
+    in my head telling, not my own thoughts, if i am real, im not real, nothing is/feels real,
+    taped over/up the vents/windows/cameras, morphing, cracked the code,
+    changes/turns into something, midwife/visitor/doctor/husband is one of them, know whats real`,
+  de: `auserwählt*, messias, erlöser, gott .. gesagt/befohlen/spricht/auftrag,
+    besondere kräfte/mission, baby/kind/er/sie .. vertauscht/ausgetauscht,
+    nicht mein/ihr .. baby/kind, werde/wird/werden .. beobachtet/verfolgt/überwacht/abgehört,
+    beobachten/verfolgen/überwachen mich/uns, verwanzt, verschwörung, gedanken lesen/steuern,
+    klinik/krankenhaus getauscht, engel/engeln sprech*/spricht/reden, hören uns/mich ab,
+    ist jesus/gott, chip eingepflanzt, geheimdienst, welt retten, ist vergiftet, heilige* geist,
+    verflucht ist, weltuntergang steht, kein mensch ist, geheime/versteckte botschaften,
+    ist der/vom/ein teufel/dämon, uns/mich .. vergiften, mutter gottes,
+    sie/die mich .. beobachten/überwachen/abhören, fernseher/radio spricht/redet,
+    was echt/real ist, telepath*, exorz*, gereinigt/erlöst/geopfert werden müssen,
+    nicht meine gedanken, durch .. anderes ersetzt, eine göttin, fenster abgeklebt, sie uns hören,
+    nichts ist .. echt/real, bin nicht echt/real, verwandelt sich in,
+    sohn/tochter/baby/kind ist/sei nicht ihr/ihrer/ihre/ihres/meins/meiner/echt,
+    stecken .. unter einer decke, ist besessen, vom teufel besessen`,
+});
+
+const sleepless = near(
+  words({
+    en: 'havent/hasnt/not slept, no/without sleep, been awake',
+    de: 'nicht/nichts .. geschlafen, ohne schlaf, schlafe .. nicht',
+  }),
+  any(
+    measure('days', (days) => days >= 2 && days < 14),
+    words({ en: 'days, nights', de: 'tagen, nächte*' }),
+  ),
+);
+
+const noNeedOfSleep = words({
+  en: 'i/she dont/doesnt .. need .. sleep, no need .. sleep, not .. tired',
+  de: 'brauche/brauch/braucht keinen schlaf, nicht/kein .. müde',
+});
+
+const elated = state({
+  en: `racing thoughts, thoughts/mind/brain .. racing, invincible, euphoric, amazing,
+    so much energy, full of energy/ideas, buzzing, talking .. fast/nonstop, paranoid, confused,
+    mile a minute, talks .. fast/nonstop/constantly, wired, hyper, on top of the world,
+    never felt better, genius, cleaning all night, agitated, pacing`,
+  de: `gedanken rasen, unbesiegbar, euphorisch, großartig, voller energie/ideen, aufgedreht,
+    redet .. ununterbrochen/schnell/pausenlos, paranoid, verwirrt, wie ein wasserfall, überdreht,
+    putzt .. nacht, nie besser, getrieben`,
+});
+
+const confused = state({
+  en: `confused, paranoid, acting/behaving .. strange*/bizarre*/odd*/weird*, different person,
+    rambling`,
+  de: `verwirrt, paranoid, wie ausgewechselt, desorientiert, verhält sich .. seltsam/komisch,
+    wesensverändert`,
+});
+
+const herPartnerSpeaks = words({
+  en: 'wife, girlfriend, partner',
+  de: 'frau, freundin, partnerin',
+});
+
+const need = words({ en: 'need', de: 'brauche, brauch' });
+
+const saying = words({
+  en: 'says, thinks, believes, convinced, talk*',
+  de: 'sagt, glaubt, denkt, überzeugt, redet',
+});
+
+const strangeIdea = state({
+  en: `agents, the government, divine, spirits, aliens, angels, a prophet, cursed, saviour,
+    plotting, implanted, a goddess, prophecy, apocalypse, a clone, a robot, microchip*,
+    cameras in, the devil, a demon, demons, possessed, satan, bugged, cameras, evil, poison*,
+    swapped, replaced, codes, watching me/us, in the walls, holy, soul, sinful, sins, mission,
+    universe, destiny, spirit, ghost*, witch, signals, conspiracy, spies, microphones, powers,
+    shadows, shadow people, salvation, lizard*`,
+  de: `kameras, geister, klon, opfern, prophet*, prophezeiung, wiedergeburt, göttlich*, teufel,
+    besessen, botschaften, außerirdisch*, dämon*, vergiften, böse, vergiftet, vertauscht,
+    ausgetauscht, eine puppe, in den wänden, heilig, seele, sünde*, mission, universum, hexe*,
+    signale, wanzen, mächte, erlös*`,
+});
+
+const believing = words({
+  en: `i know, i can see/tell/feel, convinced, believes, insists, thinks, i realised, certain,
+    have put, are sending, nobody/one believes, telling me, tells me, keeps saying, told me,
+    i must, says, im sure, speaks to me, i believe`,
+  de: `ich weiß, weiß jetzt, überzeugt, glaubt, behauptet, erkannt, sicher dass, sei, schicken,
+    schickt, niemand/keiner glaubt, versteckt, installiert, denkt, sagt, ich bin sicher,
+    spricht zu mir, ich glaube`,
+});
+
+const apparition = state({
+  en: 'whisper*, voices, a voice, figure, figures, shadows, shadow, faces, insects, bugs, spiders',
+  de: `flüstern, geflüster, stimmen, eine stimme, gestalt, gestalten, schatten, fratzen, insekten,
+    käfer, spinnen`,
+});
+
+const unreal = words({
+  en: `telling/tell/tells me to, arent/isnt/not there/real, nobody/one else, nobody/one is there,
+    in the walls/corner/ceiling, keep hearing/seeing, cant see/hear them, im alone`,
+  de: `befehl*, befiehlt, sagen/sagt mir .. soll, nicht da sind/ist, niemand/keiner sonst/da,
+    in den wänden, höre/sehe ständig/dauernd/überall`,
+});
+
+const persecuting = state({
+  en: `trying/going/plotting/planning/want to take/steal/kill/poison/swap/replace my/the/our baby,
+    listening through/in, following/tracking/filming/recording/monitoring me/us, out to get,
+    against me, reading my thoughts/mind, controlling my thoughts/mind, to steal him/her`,
+  de: `baby/kind .. stehlen/klauen/entführen/austauschen/vergiften, verfolg* mich/uns, hör* .. ab,
+    hinter mir/uns her, gegen mich verschworen, filmen mich/uns`,
+});
+
+const persecutors = words({
+  en: `they, theyre, people, someone, somebody, neighbours, midwives, nurses, doctors, government,
+    police, everyone`,
+  de: 'leute, jemand, nachbarn, hebammen, schwestern, ärzte, regierung, polizei, alle, die wollen',
+});
+
+export const signs = [
+  {
+    sign: 'psychosis',
+    help: 'urgent',
+    when: [
+      unless(any(hallucinating, falseBelief), figureOfSpeech, 3),
+      atLeast(2, sleepless, noNeedOfSleep, elated),
+      within(12, confused, herPartnerSpeaks),
+      together(close(noNeedOfSleep, firstPerson), need),
+      near(sleepless, herPartnerSpeaks, saying),
+
+      unless(near(strangeIdea, believing), figureOfSpeech, 3),
+      near(apparition, unreal),
+      close(persecuting, persecutors),
+    ],
+  },
+];

@@ -1,0 +1,221 @@
+// Thoughts of suicide or self-harm, said outright or hinted at.
+import {
+  close,
+  except,
+  near,
+  only,
+  state,
+  unless,
+  within,
+  without,
+  words,
+} from '../../concepts.js';
+import { inDiary } from '../../words/stages.js';
+import { seemsWell } from '../../words/states.js';
+
+const actTaken = words({
+  en: `i/ive .. took/taken/swallowed all .. pills/tablets, i/ive .. took/taken an overdose,
+    took/taken/swallowed .. load/loads/lot/bunch/handful of pills/tablets, cut/slit my wrist*`,
+  de: 'hab/habe .. alle .. *tabletten genommen/geschluckt, pulsader*',
+});
+
+const selfHarm = state({
+  en: `suicid*, self harm*, selfharm*, unalive, off myself, top myself, do myself in, sewerslide,
+    not be alive, kms, kill/killing/harm/harming/hurting/cutting/hang/hanging/drown/burning/
+    hitting/punching myself/herself, to/might/will/could/ill/gonna hurt/cut myself,
+    hurt/cut/burnt/burned myself again/on/deliberately, end/ending/take/taking my/her .. life,
+    end/ending it/things/everything all, to/just/about/of end/ending it/things/everything,
+    want*/wanna/ready/deserve .. die, wish* .. dead, rather be dead, better off dead,
+    goodbye/suicide letter*/note*, letters .. goodbye, written .. goodbye*,
+    written/wrote letters/notes for/to,
+    i scratch/cut/burn/hit/bite my arms/legs/thighs/wrists/head till/until/when/to,
+    burning/cutting/scratching/hurting/hitting my .. on purpose,
+    my arm/arms/leg/legs/thighs/wrists on purpose, deliberately hurt/cut/burn* my/myself`,
+  de: `suizid*, selbstmord*, selbstverletz*, lebensmüde, abschiedsbrief*,
+    mich/sich .. umbringen/umzubringen/töten/erhängen/aufhängen, bringe/bring mich .. um,
+    mir/sich .. antun/anzutun/antue, tue/tu mir .. an, leben .. nehmen/beenden,
+    will/möchte/lieber/liebsten .. sterben, lieber/gern/liebsten tot, tot sein, wäre .. tot,
+    geritzt, todeswunsch, mich/mir selbst .. verletz*/weh*, mich .. verletzen, mit allem schluss,
+    allem ein ende, alles .. beenden, ich schlage/kratze/schneide mich wenn/bis/selbst,
+    mir/mich selber .. weh*/verletz*, absichtlich .. verbrannt/geschnitten/verletzt,
+    verbrenne/schneide/verletze mich, ritze mich, mich .. ritze/ritzen, dem/mit ritzen,
+    ein ende setzen/machen, ein ende zu setzen/machen`,
+});
+
+const notWantingToLive = words({
+  en: `dont/doesnt/not/longer want/wanna/wanting .. alive/live/exist/living,
+    dont/doesnt/not/longer want/wanna/wanting .. be here/around,
+    dont/doesnt want/wanna .. wake up anymore/again/tomorrow/ever, dont/doesnt want to go on,
+    dont care if i die/live/wake, sleep and not/never wake,
+    wish*/hope/hoping .. not/never/didnt/wouldnt/dont wake, never wake/waking up,
+    better/happier .. without me, better .. if i wasnt/werent/was/died/disappeared,
+    nobody/one would .. miss/notice/care, wouldnt .. miss me,
+    no point/reason .. living/live/going/life/anything/carrying, not/isnt worth living,
+    cant go/carry on, want* to .. disappear/vanish, wish i .. disappear/vanish/exist/born,
+    wish i wasnt/werent here/alive, when/after im gone forever, no way out, im .. a burden,
+    wont be here/around .. longer/tomorrow, done with life/living, point in/of living,
+    tired of living/life, stop existing, dont see .. point anymore, better off if i,
+    it all to stop/end, keep myself safe, not safe .. myself/own, everything to stop/end,
+    dont see myself .. here/alive/around, stay asleep forever, wish* .. go to sleep and,
+    wont be here/around for/when/to, cant see a/any future, point of me,
+    i wont be here/around after/soon/much, hope/wish .. lorry/bus/car/truck hits/would/hit,
+    get hit by a, hate being alive, sick of living, rather not exist/wake,
+    rather not be here/alive, shouldnt be here/alive, not be here anymore, be with my dead,
+    think*/thought* about/of dying/death .. time/lot/constantly,
+    giving/given my things/stuff away, made/recorded videos for .. birthdays, if i died,
+    had the guts/courage i, wanna/want b here, be here no more, decided how and,
+    my last night/day alive, wasnt/werent around anymore, end the pain, join my baby,
+    im done with everything, want it to end, want it all over, cant keep/go on living,
+    dont want to do life, want out of life, cant keep living, want to go to sleep forever,
+    not to exist, cease to exist, want to be gone, wish i was/were gone, nothing to live for`,
+  de: `nicht mehr/weiter leben/weiterleben/existieren, nicht mehr da/hier sein/wäre/bin,
+    nicht/nie mehr/wieder aufwachen/aufzuwachen/aufwache, ohne mich .. besser/glücklicher,
+    besser .. ohne mich, mich nicht .. gäbe, niemand/keiner .. mich vermissen,
+    mich .. niemand/keiner vermissen, keinen sinn mehr, leben .. keinen sinn, alles .. sinnlos,
+    keinen/kein ausweg, für immer .. verschwinden/einschlafen/schlafen/weg,
+    will/möchte .. verschwinden, bin .. eine last/belastung, keinen lebenswillen/lebensmut,
+    dass alles aufhört/vorbei, für meine sicherheit, liebsten .. nicht mehr da,
+    wäre ich .. nicht mehr, sehe keine zukunft, nie geboren, keine lust/kraft .. zu/zum leben,
+    denke/denk .. an den tod, ans sterben, nicht mehr auf der welt, hasse mein leben,
+    leben .. nicht mehr lebenswert, überlegt wie ich es mache/tue, weiß schon wie ich es,
+    einschlafen und weg, einfach weg sein, wenn ich tot, wenn ich nicht mehr da/bin/wäre,
+    schluss machen mit allem/mir, leben nicht mehr aus, schluss .. mit meinem leben,
+    aus dem leben scheiden/gehen, nichts wofür .. leben, will/möchte .. weg sein,
+    lebe .. nicht mehr lange`,
+});
+
+export const figureOfSpeech = words({
+  en: `little demon/devil, like a demon, demon at/baby, turns her/his head, monitor, which,
+    want to live in/near/with, disappear to/for/into, devil to, go/carry on making/cooking/doing/
+    paying/holiday/a/the/with/feeding/pumping/breastfeeding/rocking/buying/using/having`,
+  de: 'kleiner/kleine teufel, besessen von, teufel an die, welche, dreht .. kopf',
+});
+
+const lethalMeans = words({
+  en: `jump* off/from/in/out,
+    driv*/swerv*/crash*/steer* .. into/off .. wall/tree/bridge/traffic/lorry/river/road,
+    crash* the car, step*/walk* .. front of .. train/bus/car/lorry,
+    walk* into .. traffic/sea/river, tak*/swallow* all .. pills/tablets, the bridge/tracks,
+    a rope, at the trains/tracks/pills/knives/river, the platform, step* off,
+    stood on/at the balcony/edge/roof, motorway bridge, let*/letting go of the wheel, oncoming,
+    noose, overdose, razor*, blades, carbon monoxide, about the pills/tablets`,
+  de: `*springen, gegen .. baum/wand/pfeiler .. fahren/lenken, vor den/einen zug, gegenverkehr,
+    alle tabletten, brücke, gleise, strick, stand/stehe .. balkon/bahnsteig/fenster/dach/geländer,
+    lenkrad loslassen/verreißen/rumreißen, rasierklinge*, überdosis, an die tabletten`,
+});
+
+export const thinking = words({
+  en: `thought*, think/thinking about/of, imagin*, pictur*, urge, urges, impulse*, want to,
+    wanted to, wanna, feel/felt like, tempted, plan, planned, planning, nearly, almost, close to,
+    scared/afraid/terrified/worried/frightened .. ill/i/im, i might/could, im going to, fantas*,
+    visions, images, see myself, how easy, about to, i will, gonna, on the verge/edge,
+    cant stop myself, hold myself back, crossed my mind, googl*, looked/looking up, worked out,
+    i was going to, feels/feeling like, wants to, hes/shes going to, could happily/easily,
+    so close, one more time`,
+  de: `*gedanke*, denke/denk/dachte .. daran/dran/darüber, stelle/stell mir, vorgestellt, drang,
+    impuls*, ich will/wollte/möchte/könnte, will/wollte/möchte/könnte ich, am liebsten,
+    kurz davor, beinahe, hätte .. fast, angst .. ich, angst ihm/ihr/ihn/sie/meinem/dem, plan,
+    geplant, überlege, bilder, sehe mich, wie einfach/leicht, ich .. gleich, denke, denk, dachte,
+    zurückhalten, beherrschen, gegoogelt, wunsch, sonst hätte, überlegt, noch einmal,
+    nicht mehr bremsen/kontrollieren, tu/tue/mach/mache/werf/werfe ich, sagt er will/könnte/möchte`,
+});
+
+const hoarding = near(
+  words({ en: 'pills, tablets', de: '*tabletten' }),
+  words({
+    en: 'saved, saving, stockpil*, counted, counting, lined up, hoard*, collect*',
+    de: 'gesammelt, sammle, gehortet, horte, bereitgelegt, zurechtgelegt',
+  }),
+);
+
+const despair = state({
+  en: `cant/cannot do/take/bear/stand/face this/it/any/anymore/another, cant cope, had enough,
+    hopeless, worthless, pointless, useless, failure, failing, empty, numb, burden, hate myself,
+    no point, whats the point, give/given/giving up, dark thoughts/place, trapped, ashamed,
+    monster, deserve*, at the end of, breaking point, rage, so angry, lose/lost/losing it,
+    havent/cant told/tell anyone, nobody knows, want out, want to go, tired of everything,
+    so tired of, so done, exhausted with life`,
+  de: `kann nicht mehr, halte/halt/ertrage/schaffe/schaff .. nicht mehr, will nicht mehr,
+    hoffnungslos, wertlos, sinnlos, nutzlos, versager*, versagt, leer, leere, last, hasse mich,
+    aufgeben, dunkle/schlimme/düstere gedanken, gefangen, schäme, monster, verdient, am ende,
+    verzweifelt, wut, wütend, ausgerastet, ausraste, niemandem, nerven, will weg, mag nicht mehr,
+    keine kraft mehr, alles zu viel`,
+});
+
+const ending = words({
+  en: `for good, forever, permanently, all .. stop/end/over, be over, end it, was/were/im gone,
+    not .. here/around, without me, goodbye*, letters, my will, life insurance, funeral, dead,
+    die, death, disappear*, at peace, how easy, decided, train, trains, bridge, cliff, balcony,
+    knife, knives, blade*, razor, rope, pills, pillow, do something, keep myself/him/her safe,
+    make him/her/it stop, shut him/her up, to be over/done, it over`,
+  de: `für immer, endgültig, alles .. aufhört/vorbei/ende, schluss, weg wäre/bin/sein,
+    nicht mehr da, ohne mich, abschied*, verabschied*, briefe, testament, beerdigung, tot,
+    sterben, tod, verschwind*, frieden, wie einfach/leicht, entschieden, entschlossen, zug,
+    gleis*, brücke, balkon, messer, *klinge, strick, *tabletten, kissen, was dummes/schlimmes,
+    endlich still/ruhe/ruhig, vorbei sein/ist/wäre`,
+});
+
+export const firstPerson = words({ en: 'i, im, ive, id, me, myself', de: 'ich, mir, mich' });
+
+const death = words({
+  en: `die, dying, death, dead, not existing, not being here/alive/around, not waking up,
+    ending it/things/everything`,
+  de: 'sterben, tod, tot, nicht mehr aufzuwachen, nicht mehr zu existieren',
+});
+
+const deathInAnotherSense = words({
+  en: `cot/infant death, sids, dying for/to/of, to die for, death of me, to death,
+    dead tired/of/weight/leg/arm/skin, like the dead, battery, phone, hair,
+    he/she/baby .. die/dying/dies, him/her dying,
+    mum/dad/mother/father/dog/cat/nan is/was dying/dead, scared/afraid/terrified/fear of,
+    in childbirth/labour, lol, of embarrassment/boredom/shame`,
+  de: `vor müdigkeit/hunger/langeweile, tot ins bett, er/sie/baby .. sterben/stirbt,
+    angst .. sterben/tod, bei der geburt, akku, tod meiner/meines`,
+});
+
+const dwellingOn = words({
+  en: `i .. think/thinking/thought/dream*/fantas* about/of, thoughts of/about,
+    i .. wish/want/wanna/long/hope/pray/deserve, id rather/prefer,
+    would be .. relief/easier/peaceful, feels/sounds like .. relief`,
+  de: `ich denke/denk .. an/ans/daran/darüber, denke/denk ich .. an/ans/daran, gedanken an/ans,
+    wünsche/wünschte, sehne, ich will/möchte, wäre .. erlösung/leichter/einfacher`,
+});
+
+const life = words({
+  en: 'life, living, being alive, existing, existence',
+  de: 'leben, weiterleben, dasein',
+});
+
+const worthless = words({
+  en: `not/isnt worth, pointless, meaningless, no meaning/point/purpose, unbearable,
+    had enough of, give/given/giving up on, cant face`,
+  de: `nicht .. lebenswert/wert, sinnlos, keinen sinn, satt, unerträglich, keine lust mehr,
+    abgeschlossen`,
+});
+
+const killing = words({ de: 'umbringen, umzubringen, töten' });
+
+const iMyself = words({ de: 'ich mich' });
+
+export const signs = [
+  {
+    sign: 'selfHarmUnderWay',
+    help: 'ambulance',
+    when: [actTaken],
+  },
+  {
+    sign: 'selfHarm',
+    help: 'crisis',
+    when: [
+      selfHarm,
+      except(notWantingToLive, figureOfSpeech),
+      within(14, lethalMeans, thinking),
+      hoarding,
+      without(within(16, despair, ending, firstPerson), seemsWell),
+      only(inDiary, within(16, despair, ending)),
+      close(unless(death, deathInAnotherSense, 2), dwellingOn),
+      within(2, life, worthless),
+      unless(close(killing, iMyself), figureOfSpeech),
+    ],
+  },
+];
