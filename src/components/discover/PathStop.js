@@ -52,7 +52,7 @@ const PathStop = ({ chapter, progress, reached, onLayout, ...leg }) => {
             {describeChapterAge(chapter, { t })}
           </AppText>
           {chapter.premium && !hasPlus && (
-            <Badge icon="lock" tone="amber" label={t('plus.badge')} />
+            <Badge icon="lock-outline" tone="amber" label={t('plus.badge')} />
           )}
         </Row>
         <AppText variant="heading">{chapter.title}</AppText>

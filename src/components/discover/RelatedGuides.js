@@ -1,31 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { guides } from '../../data/guides/index.js';
-import ListRow from '../ListRow.js';
-import RowGroup from '../RowGroup.js';
-import Section from '../Section.js';
+import GuideList from '../guides/GuideList.js';
+import { findGuide } from '../guides/library.js';
 
 const RelatedGuides = ({ guideIds }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <Section title={t('discover.relatedGuides')}>
-      <RowGroup>
-        {guides
-          .filter(({ id }) => guideIds.includes(id))
-          .map((guide) => (
-            <ListRow
-              key={guide.id}
-              icon="menu-book"
-              title={guide.title}
-              onPress={() => navigation.navigate('Guide', { guideId: guide.id })}
-            />
-          ))}
-      </RowGroup>
-    </Section>
-  );
+  return <GuideList title={t('discover.relatedGuides')} guides={guideIds.map(findGuide)} />;
 };
 
 export default RelatedGuides;

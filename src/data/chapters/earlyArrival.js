@@ -29,5 +29,5 @@ export const earlyArrival = {
     'Worry, low mood or memories of the birth will not let you rest',
   ],
   guideIds: ['safe-sleep', 'expressing-storing', 'postnatal-mood'],
-  sources: [sources.comfortHolding],
+  sources: [sources.comfortHolding, sources.pretermCues],
 };

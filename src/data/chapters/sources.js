@@ -3,6 +3,10 @@ export const sources = {
     title: 'Bliss: skin-to-skin and kangaroo care',
     url: 'https://bliss.org.uk/parents/in-hospital/looking-after-your-baby-on-the-neonatal-unit/skin-to-skin-and-kangaroo-care',
   },
+  pretermCues: {
+    title: 'Children’s Minnesota: infant behaviour cues',
+    url: 'https://www.childrensmn.org/educationmaterials/childrensmn/article/15276/infant-behavior-cues/',
+  },
   crying: {
     title: 'South Tees Hospitals NHS: babies cry, you can cope',
     url: 'https://southtees.nhs.uk/services/children-and-young-people/specialty/neonatal/family-guide/babies-cry',
