@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { bestEffort } from './bestEffort.js';
+
 const TEMPORARY_FOLDER = 'Temporary';
 
 // Where the pickers and the image manipulator leave their copies.
@@ -18,6 +20,10 @@ const fileIn = (folder, name) => {
 
 const deleteIfPresent = (entry) => {
   if (entry.exists) entry.delete();
+};
+
+const deleteFromCache = async ({ uri }) => {
+  if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
 };
 
 /** Each has a folder of its own, so that it can carry the name that a receiver should see. */
@@ -58,6 +64,8 @@ export const files = {
   },
 
   remove: async (name) => deleteIfPresent(new File(keptFolder(), name)),
+
+  discard: async (file) => bestEffort(deleteFromCache(file)),
 
   clear: async () => {
     deleteIfPresent(keptFolder());

@@ -20,7 +20,11 @@ const lasting = (duration, source) => (family) =>
   }));
 
 // Each lasts until the day that it announces.
-const SOURCES = [medicineReminders, lasting(2 * DAY, leapReminders), lasting(7 * DAY, scheduleReminders)];
+const SOURCES = [
+  medicineReminders,
+  lasting(2 * DAY, leapReminders),
+  lasting(7 * DAY, scheduleReminders),
+];
 
 const soonestFirst = (a, b) => a.at - b.at || (a.id < b.id ? -1 : 1);
 

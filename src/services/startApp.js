@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
+import { wipeFilesOnLeaving } from './documents/wipeFiles.js';
 import { createPreferences } from './preferences.js';
+import { cancelRemindersOnLeaving } from './reminders/index.js';
 import { openSession } from './session/index.js';
 
 /** Reads what the first screen needs. There is no `session` if the phone's storage cannot be read. */
@@ -11,6 +13,8 @@ export const startApp = async (services) => {
       openSession({ ...services, createId: randomUUID }),
       preferences.load(),
     ]);
+    cancelRemindersOnLeaving(session, services);
+    wipeFilesOnLeaving(session, services);
     return { preferences, session };
   } catch (error) {
     services.crashReports?.report(error);

@@ -3,6 +3,7 @@
 export { care } from './care.js';
 export { development } from './development.js';
 export { growth } from './growth.js';
+export { medicines } from './medicines.js';
 export { schedules } from './schedules.js';
 export { pregnancy } from './pregnancy.js';
 export { recovery } from './recovery.js';

@@ -35,6 +35,7 @@ export const files = {
   },
   list: () => keys(store),
   remove: (name) => del(name, store),
+  discard: async ({ uri }) => URL.revokeObjectURL(uri),
   clear: () => clear(store),
   readText: async (file) => (await toBlob(file)).text(),
   formPart: async (file) => new File([await toBlob(file)], file.name, { type: file.mimeType }),

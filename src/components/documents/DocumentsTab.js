@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { DOCUMENT_CATEGORIES } from '../../../rules/records/kinds/documents.js';
 import { SPACE } from '../../constants/theme.js';
-import { useChild } from '../../context/ChildContext.js';
 import { useRecords } from '../../context/useRecords.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
@@ -41,9 +40,9 @@ const CategoryGrid = ({ category, documents }) => {
   );
 };
 
-export const DocumentsAction = () => {
+export const DocumentsAction = ({ child }) => {
   const { t } = useTranslation();
-  const [addFrom, isBusy] = useAddDocument(useChild());
+  const [addFrom, isBusy] = useAddDocument(child);
 
   return (
     <Row gap="sm" wrap>

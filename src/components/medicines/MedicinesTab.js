@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { isBorn } from '../../../rules/children/index.js';
 import { isInUseOn, isVitaminD } from '../../../rules/medicines/index.js';
-import { useChild } from '../../context/ChildContext.js';
 import { useToday } from '../../context/useClock.js';
 import { useRecords } from '../../context/useRecords.js';
 import AppButton from '../AppButton.js';
@@ -42,12 +41,9 @@ const MedicineList = ({ title, medicines, tone, onOpen }) => {
   );
 };
 
-export const MedicinesAction = () => {
+export const MedicinesAction = ({ child }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const child = useChild();
-
-  if (!isBorn(child)) return null;
 
   return (
     <AppButton

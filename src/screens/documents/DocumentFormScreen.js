@@ -12,6 +12,7 @@ import TextField from '../../components/forms/TextField.js';
 import Notice from '../../components/Notice.js';
 import Sheet from '../../components/Sheet.js';
 import { RADIUS } from '../../constants/theme.js';
+import { useServices } from '../../context/ServicesContext.js';
 import { usePalette } from '../../context/usePalette.js';
 import { useRecordForm } from '../../context/useRecordForm.js';
 import { useRecord, useStore } from '../../context/useRecords.js';
@@ -37,6 +38,7 @@ const Preview = ({ file }) => {
 const DocumentFormScreen = ({ route }) => {
   const { t } = useTranslation();
   const { id, childId, file, title } = route.params;
+  const { files } = useServices();
   const store = useStore();
   const library = useDocumentLibrary();
   const [fresh] = useState(() => ({ id: store.createId(), createdAt: Date.now() }));
@@ -59,10 +61,14 @@ const DocumentFormScreen = ({ route }) => {
   });
   const category = useWatch({ control, name: 'category' });
 
-  // The photo is unsaved input too, so leaving without it asks first.
   useEffect(() => {
-    if (file) setValue('mimeType', file.mimeType, { shouldDirty: true });
-  }, [file, setValue]);
+    if (!file) return undefined;
+    // The photo is unsaved input too, so leaving without it asks first.
+    setValue('mimeType', file.mimeType, { shouldDirty: true });
+    return () => {
+      files.discard(file);
+    };
+  }, [file, files, setValue]);
 
   return (
     <Sheet

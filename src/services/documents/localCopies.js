@@ -20,7 +20,8 @@ export const createLocalCopies = ({ owner, store, api, files, images, isOpen }) 
     const found = await files.find(name);
     if (found) return found;
 
-    const kept = await keepAs(name, await make(record));
+    const made = await make(record);
+    const kept = await keepAs(name, made).finally(() => files.discard(made));
     if (isOpen() && isWanted(record)) return kept;
 
     // It was deleted, or the user left, while it was on its way.

@@ -6,21 +6,26 @@ const LONGEST_SIDE = 2400;
 
 const PDF_SIGNATURE = '%PDF';
 
-const startsAsPdf = (bytes) =>
-  String.fromCharCode(...bytes.subarray(0, PDF_SIGNATURE.length)) === PDF_SIGNATURE;
+const checkPdf = async (file, files) => {
+  if (file.size > DOCUMENT_MAX_BYTES) throw new DocumentError('documentTooLarge');
+
+  const opening = (await files.readBytes(file)).subarray(0, PDF_SIGNATURE.length);
+  if (String.fromCharCode(...opening) !== PDF_SIGNATURE) throw new DocumentError('documentType');
+  return file;
+};
 
 /**
  * Makes a picked file ready to store. A picture is drawn anew, which drops its location. What the
  * server would refuse is refused here, while the parent still has the paper in hand.
  */
 export const prepareFile = async (picked, { files, images }) => {
-  const file = isPdf(picked)
-    ? picked
-    : await images.scaleDown(picked, LONGEST_SIDE).catch(failWith('documentType'));
-
-  if (file.size > DOCUMENT_MAX_BYTES) throw new DocumentError('documentTooLarge');
-  if (isPdf(file) && !startsAsPdf(await files.readBytes(file))) {
-    throw new DocumentError('documentType');
+  let prepared;
+  try {
+    prepared = isPdf(picked)
+      ? await checkPdf(picked, files)
+      : await images.scaleDown(picked, LONGEST_SIDE).catch(failWith('documentType'));
+    return prepared;
+  } finally {
+    if (prepared !== picked) await files.discard(picked);
   }
-  return file;
 };

@@ -43,6 +43,15 @@ test('removing a file twice is harmless', async () => {
   expect(await files.find('finding.pdf')).toBeNull();
 });
 
+test('discarding removes a temporary file, and spares any other', async () => {
+  const temporary = await writePdf('text');
+  const kept = await files.keep('finding.pdf', temporary);
+
+  await Promise.all([temporary, kept].map(files.discard));
+
+  expect([temporary, kept].map(({ uri }) => new File(uri).exists)).toEqual([false, true]);
+});
+
 test('clearing leaves no kept file, export or picked original behind', async () => {
   await files.keep('finding.pdf', await writePdf('text'));
   new Directory(Paths.cache, 'ImagePicker').create();
