@@ -2,12 +2,12 @@ import { readFile } from 'node:fs/promises';
 
 import { DOCUMENT_MAX_BYTES } from '../../rules/records/kinds/documents.js';
 import { expect, test } from './support/fixtures.js';
-import { openHealthTab } from './support/healthRecord.js';
+import { openHealthRecord } from './support/healthSteps.js';
 import { pdfFile, photoFile, PRIVATE_METADATA } from './support/papers.js';
 import { button, field, sheet } from './support/steps.js';
 
 const openDocuments = async (phone) => {
-  await openHealthTab(phone, 'Documents');
+  await openHealthRecord(phone, 'Documents');
   return phone;
 };
 

@@ -1,6 +1,6 @@
 import { at, doseAt, medicineAt } from '../support/medicines.js';
 import { expect, test } from './support/fixtures.js';
-import { openHealthTab } from './support/healthRecord.js';
+import { openHealthRecord } from './support/healthSteps.js';
 import { button, field, openTab, sheet } from './support/steps.js';
 
 const card = (phone) => phone.getByRole('group', { name: 'Medicines' });
@@ -17,7 +17,7 @@ test('vitamin D is set up in one tap, and the partner sees who gave it', async (
   const family = await seedFamily({ now: at('01-09 07:30') });
   const [anna, ben] = [await openPhone(family.owner), await openPhone(family.partner)];
 
-  await openHealthTab(anna, 'Medicines');
+  await openHealthRecord(anna, 'Medicines');
   await button(anna, 'Add vitamin D').click();
   await expect.poll(async () => (await reminderTimes(ben))[0]).toBe(at('01-09 09:00'));
 
@@ -79,7 +79,7 @@ test('doses around midnight give a reminder at midnight, not noon', async ({ see
 test('a course of two doses a day reminds at the typed times until its last day', async ({ seedFamily, openPhone }) => {
   const family = await seedFamily({ now: at('01-09 12:00') });
   const phone = await openPhone(family.owner);
-  await openHealthTab(phone, 'Medicines');
+  await openHealthRecord(phone, 'Medicines');
 
   await button(phone, 'Add a medicine').click();
   await expect(field(phone, 'Dose')).toHaveValue('');
@@ -105,7 +105,7 @@ test('an as-needed medicine has no reminder, and joins Today once it is given', 
   await expect(phone.getByText('Log your first feed')).toBeVisible();
   await expect(card(phone)).toBeHidden();
 
-  await openHealthTab(phone, 'Medicines');
+  await openHealthRecord(phone, 'Medicines');
   await button(phone, 'Log a dose of Iron drops').click();
   await button(phone, 'Back').click();
   await openTab(phone, 'Today');
@@ -152,6 +152,6 @@ test('stopping a medicine ends its reminders, and deleting it can be undone', as
   await button(phone, 'Delete').click();
   await expect(phone.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
   await button(phone, 'Undo').click();
-  await openHealthTab(phone, 'Medicines');
+  await openHealthRecord(phone, 'Medicines');
   await expect(phone.getByText('Once a day · Stopped')).toBeVisible();
 });

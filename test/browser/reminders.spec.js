@@ -1,7 +1,7 @@
 import { HOUR } from '../../rules/time/index.js';
 import { at, medicineAt } from '../support/medicines.js';
 import { expect, test } from './support/fixtures.js';
-import { openHealthTab } from './support/healthRecord.js';
+import { openHealthRecord } from './support/healthSteps.js';
 import { button } from './support/steps.js';
 
 const WITH_MEDICINE = { now: at('01-09 08:30'), records: [medicineAt(['09:00'])] };
@@ -18,7 +18,7 @@ test('permission is asked for when the first reminder is wanted', async ({ seedF
   // A country with no bundled check-ups, so that nothing is wanted at first.
   const family = await seedFamily({ country: 'FR' });
   const phone = await openPhone(family.owner);
-  await openHealthTab(phone, 'Medicines');
+  await openHealthRecord(phone, 'Medicines');
   expect(await permission(phone)).toBe('undetermined');
 
   await button(phone, 'Add vitamin D').click();

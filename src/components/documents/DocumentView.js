@@ -4,21 +4,19 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { isPdf } from '../../../rules/records/kinds/documents.js';
 import { useAction, useErrorText } from '../../context/useAction.js';
 import { useInk } from '../../context/usePalette.js';
-import { useStore } from '../../context/useRecords.js';
 import AppButton from '../AppButton.js';
 import Card from '../Card.js';
 import EmptyState from '../EmptyState.js';
 import { CATEGORY_LOOK } from './look.js';
+import { useDocumentLibrary } from './useDocumentLibrary.js';
 import ZoomableImage from './ZoomableImage.js';
 
 const Unavailable = ({ record, error, onRetry }) => {
   const { t } = useTranslation();
-  const store = useStore();
+  const library = useDocumentLibrary();
   const errorText = useErrorText();
   const isLost = error.code === 'documentUnknown';
-
-  // Without a `remoteId`, any phone that still holds the file uploads it again.
-  const [handleRecall] = useAction(() => store.save('document', { id: record.id, remoteId: null }));
+  const [handleRecall] = useAction(() => library.recall(record));
 
   return (
     <EmptyState

@@ -18,8 +18,7 @@ export const createUploads = ({ store, api, files, copies, isOpen }) => {
     if (!file || !isOpen()) return;
 
     const remoteId = await api.upload(record, await files.formPart(file));
-    // Saving would bring back a document that was deleted meanwhile.
-    if (store.find('document', id)) await store.save('document', { id, remoteId });
+    await store.annotate(record, { remoteId });
   };
 
   const uploadEach = async () => {
@@ -44,6 +43,9 @@ export const createUploads = ({ store, api, files, copies, isOpen }) => {
     /** Why the server turned a file away, as an error code by document id. */
     refusals,
     forgetRefusal: ({ id }) => refusals.update({ [id]: null }),
+
+    /** Has any phone that holds the file upload it again, as after a restore of the server. */
+    recall: (record) => store.annotate(record, { remoteId: null }),
 
     uploadPending: () => {
       lastRun = lastRun.then(uploadEach);
