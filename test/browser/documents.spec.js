@@ -29,7 +29,10 @@ const tile = (phone, title) => phone.getByRole('button', { name: new RegExp(`^${
 const storedFiles = (server, { household }) =>
   server.query('SELECT bytes FROM documents WHERE household_id = $1', [household.id]);
 
-test('acceptance check 11: with the camera denied, adding a document opens file import', async ({ seedFamily, openPhone }) => {
+test('acceptance check 11: with the camera denied, adding a document opens file import', async ({
+  seedFamily,
+  openPhone,
+}) => {
   const family = await seedFamily();
   const phone = await openPhone(family.owner, { permissions: { camera: 'denied' } });
   await openDocuments(phone);
@@ -46,7 +49,11 @@ test('acceptance check 11: with the camera denied, adding a document opens file 
     ]);
 });
 
-test('a photo reaches the partner scaled down and without its metadata', async ({ seedFamily, openPhone, server }) => {
+test('a photo reaches the partner scaled down and without its metadata', async ({
+  seedFamily,
+  openPhone,
+  server,
+}) => {
   const family = await seedFamily();
   const anna = await openDocuments(await openPhone(family.owner));
   const ben = await openDocuments(await openPhone(family.partner));
@@ -67,7 +74,11 @@ test('a photo reaches the partner scaled down and without its metadata', async (
   expect(bytes.includes(PRIVATE_METADATA)).toBe(false);
 });
 
-test('a document is renamed on both phones, and deleting it removes every copy', async ({ seedFamily, openPhone, server }) => {
+test('a document is renamed on both phones, and deleting it removes every copy', async ({
+  seedFamily,
+  openPhone,
+  server,
+}) => {
   const family = await seedFamily();
   const anna = await openDocuments(await openPhone(family.owner));
   const ben = await openDocuments(await openPhone(family.partner));
@@ -90,7 +101,11 @@ test('a document is renamed on both phones, and deleting it removes every copy',
   expect(await storedFiles(server, family)).toEqual([]);
 });
 
-test('a pending upload survives a restart and a failed attempt, and is stored once', async ({ seedFamily, openPhone, server }) => {
+test('a pending upload survives a restart and a failed attempt, and is stored once', async ({
+  seedFamily,
+  openPhone,
+  server,
+}) => {
   const family = await seedFamily();
   const phone = await openDocuments(await openPhone(family.owner));
   await phone.goOffline();
@@ -108,7 +123,10 @@ test('a pending upload survives a restart and a failed attempt, and is stored on
   expect(await family.storedRecords('document')).toHaveLength(1);
 });
 
-test('a file that is too large or is no document is refused with its reason', async ({ seedFamily, openPhone }) => {
+test('a file that is too large or is no document is refused with its reason', async ({
+  seedFamily,
+  openPhone,
+}) => {
   const family = await seedFamily();
   const phone = await openDocuments(await openPhone(family.owner));
 

@@ -13,7 +13,10 @@ const reminderTimes = async (phone) =>
     .map((notification) => notification.at)
     .sort((a, b) => a - b);
 
-test('vitamin D is set up in one tap, and the partner sees who gave it', async ({ seedFamily, openPhone }) => {
+test('vitamin D is set up in one tap, and the partner sees who gave it', async ({
+  seedFamily,
+  openPhone,
+}) => {
   const family = await seedFamily({ now: at('01-09 07:30') });
   const [anna, ben] = [await openPhone(family.owner), await openPhone(family.partner)];
 
@@ -45,7 +48,10 @@ test('a second dose is logged only after a question', async ({ seedFamily, openP
   await expect.poll(() => family.storedRecords('medDose')).toHaveLength(2);
 });
 
-test('doses that two parents logged unaware are both kept and pointed out', async ({ seedFamily, openPhone }) => {
+test('doses that two parents logged unaware are both kept and pointed out', async ({
+  seedFamily,
+  openPhone,
+}) => {
   const family = await seedFamily({ now: at('01-09 08:00'), records: [medicineAt(['09:00'])] });
   const [anna, ben] = [await openPhone(family.owner), await openPhone(family.partner)];
   await expect(card(ben)).toBeVisible();
@@ -64,7 +70,10 @@ test('doses that two parents logged unaware are both kept and pointed out', asyn
   await expect(ben.getByText('logged twice')).toBeVisible();
 });
 
-test('doses around midnight give a reminder at midnight, not noon', async ({ seedFamily, openPhone }) => {
+test('doses around midnight give a reminder at midnight, not noon', async ({
+  seedFamily,
+  openPhone,
+}) => {
   const nights = ['01-05 23:50', '01-07 00:10', '01-07 23:55', '01-09 00:05'];
   const records = [medicineAt(['09:00']), ...nights.map((time) => doseAt(time, '09:00'))];
   const family = await seedFamily({ now: at('01-09 10:00'), records });
@@ -76,7 +85,10 @@ test('doses around midnight give a reminder at midnight, not noon', async ({ see
   await expect(phone.getByText('Learnt from 4 doses')).toBeVisible();
 });
 
-test('a course of two doses a day reminds at the typed times until its last day', async ({ seedFamily, openPhone }) => {
+test('a course of two doses a day reminds at the typed times until its last day', async ({
+  seedFamily,
+  openPhone,
+}) => {
   const family = await seedFamily({ now: at('01-09 12:00') });
   const phone = await openPhone(family.owner);
   await openHealthRecord(phone, 'Medicines');
@@ -99,7 +111,10 @@ test('a course of two doses a day reminds at the typed times until its last day'
     .toEqual(['01-09 19:30', '01-10 08:00', '01-10 19:30'].map(at));
 });
 
-test('an as-needed medicine has no reminder, and joins Today once it is given', async ({ seedFamily, openPhone }) => {
+test('an as-needed medicine has no reminder, and joins Today once it is given', async ({
+  seedFamily,
+  openPhone,
+}) => {
   const family = await seedFamily({ now: at('01-09 03:00'), records: [medicineAt([])] });
   const phone = await openPhone(family.owner);
   await expect(phone.getByText('Log your first feed')).toBeVisible();
@@ -135,7 +150,10 @@ test('an earlier dose can be added, corrected and deleted', async ({ seedFamily,
   await expect(button(phone, 'Tick off Iron drops, dose 1 of 2')).toBeVisible();
 });
 
-test('stopping a medicine ends its reminders, and deleting it can be undone', async ({ seedFamily, openPhone }) => {
+test('stopping a medicine ends its reminders, and deleting it can be undone', async ({
+  seedFamily,
+  openPhone,
+}) => {
   const records = [medicineAt(['09:00']), doseAt('01-08 09:00', '09:00')];
   const family = await seedFamily({ now: at('01-09 07:00'), records });
   const phone = await openPhone(family.owner);

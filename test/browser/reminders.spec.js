@@ -14,7 +14,10 @@ const notification = (phone) => phone.getByRole('status', { name: 'Notification'
 
 const inApp = (phone) => phone.getByRole('group', { name: 'Reminders' });
 
-test('permission is asked for when the first reminder is wanted', async ({ seedFamily, openPhone }) => {
+test('permission is asked for when the first reminder is wanted', async ({
+  seedFamily,
+  openPhone,
+}) => {
   // A country with no bundled check-ups, so that nothing is wanted at first.
   const family = await seedFamily({ country: 'FR' });
   const phone = await openPhone(family.owner);
@@ -27,7 +30,10 @@ test('permission is asked for when the first reminder is wanted', async ({ seedF
   await expect.poll(() => scheduled(phone)).not.toEqual([]);
 });
 
-test('a tapped reminder selects its child and opens its screen', async ({ seedFamily, openPhone }) => {
+test('a tapped reminder selects its child and opens its screen', async ({
+  seedFamily,
+  openPhone,
+}) => {
   const children = [{ name: 'Mila' }, { name: 'Noah' }];
   const family = await seedFamily({ now: WITH_MEDICINE.now, children });
   await family.addRecords([medicineAt(['09:00'], { childId: family.children[1].id })]);
@@ -44,7 +50,10 @@ test('a tapped reminder selects its child and opens its screen', async ({ seedFa
   await expect(phone.getByRole('group', { name: 'Medicines' })).toContainText('Iron drops');
 });
 
-test('with notifications denied, a reminder shows on Today until it is dismissed', async ({ seedFamily, openPhone }) => {
+test('with notifications denied, a reminder shows on Today until it is dismissed', async ({
+  seedFamily,
+  openPhone,
+}) => {
   const family = await seedFamily(WITH_MEDICINE);
   const phone = await openPhone(family.owner, { permissions: { notifications: 'declines' } });
   await expect.poll(() => permission(phone)).toBe('denied');
@@ -61,7 +70,10 @@ test('with notifications denied, a reminder shows on Today until it is dismissed
   await expect(inApp(phone)).toBeHidden();
 });
 
-test('allowing notifications in the phone’s settings schedules them', async ({ seedFamily, openPhone }) => {
+test('allowing notifications in the phone’s settings schedules them', async ({
+  seedFamily,
+  openPhone,
+}) => {
   const family = await seedFamily({ ...WITH_MEDICINE, now: at('01-09 10:00') });
   const phone = await openPhone(family.owner, { permissions: { notifications: 'denied' } });
   await expect(inApp(phone)).toBeVisible();

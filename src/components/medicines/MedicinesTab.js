@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { isBorn } from '../../../rules/children/index.js';
 import { isInUseOn, isVitaminD } from '../../../rules/medicines/index.js';
 import { useToday } from '../../context/useClock.js';
 import { useRecords } from '../../context/useRecords.js';
@@ -59,7 +58,6 @@ const MedicinesTab = ({ child }) => {
   const navigation = useNavigation();
   const today = useToday();
   const medicines = useRecords('medication', { childId: child.id });
-  const emptyWords = isBorn(child) ? 'medicines.empty' : 'medicines.beforeBirth';
   const handleOpen = ({ id }) => navigation.navigate('Medicine', { id });
 
   return (
@@ -67,8 +65,8 @@ const MedicinesTab = ({ child }) => {
       {medicines.length === 0 && (
         <EmptyState
           {...MEDICINE_LOOK}
-          title={t(`${emptyWords}.title`)}
-          text={t(`${emptyWords}.text`)}
+          title={t('medicines.empty.title')}
+          text={t('medicines.empty.text')}
         />
       )}
       <DosesCard
@@ -82,7 +80,7 @@ const MedicinesTab = ({ child }) => {
         medicines={medicines.filter((medicine) => isInUseOn(medicine, today))}
         onOpen={handleOpen}
       />
-      {isBorn(child) && !medicines.some(isVitaminD) && <VitaminDOffer child={child} />}
+      {!medicines.some(isVitaminD) && <VitaminDOffer child={child} />}
       <MedicineList
         title={t('medicines.earlier')}
         tone="neutral"

@@ -14,10 +14,6 @@ export default {
       title: 'No medicines yet',
       text: 'Add one, tick it off on Today, and everyone at home sees who gave it and when.',
     },
-    beforeBirth: {
-      title: 'Ready for after the birth',
-      text: 'Once your baby is here, you can tick off vitamin D and any medicines together.',
-    },
     vitaminD: {
       name: 'Vitamin D',
       title: 'Giving vitamin D?',
