@@ -8,7 +8,7 @@ import { DAYS_PER_MONTH, FIRST_STANDING_DAY, LAST_STANDARD_DAY } from './indicat
 import { valueAtZ, zOfPercentile } from './standard.js';
 
 const PERCENTILES = [3, 15, 50, 85, 97];
-const MARGIN = { top: 22, right: 28, bottom: 22, left: 28 };
+const MARGIN = { top: 22, right: 28, bottom: 36, left: 28 };
 const CURVE_STEPS = 90;
 const VALUE_TICKS = 6;
 const VALUE_PADDING = 0.04;

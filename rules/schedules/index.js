@@ -3,6 +3,7 @@ export {
   doneFields,
   firstOfEachSeries,
   identityOf,
+  isForEveryChild,
   likelyDoneDate,
   validateDoneDate,
 } from './ticks.js';

@@ -1,4 +1,6 @@
 // How an item of a bundled schedule applies to one child. The shapes are in src/data/schedules.
+import { max } from 'd3-array';
+
 import { isPreterm } from '../children/index.js';
 import { addDays, addMonths } from '../time/index.js';
 
@@ -29,10 +31,9 @@ export const appliesTo = (child, { bornFrom, bornBefore, bornInMonths, forPreter
 /** Schedules count from the birth, for preterm babies too. All three dates are included. */
 export const datesFor = ({ birthDate }, { from, before, onlyBefore }) => {
   const dayBefore = (offset) => addDays(dateAfter(birthDate, offset), -1);
+  const dates = { dueFrom: dateAfter(birthDate, from), dueTo: dayBefore(before) };
+  if (!onlyBefore) return { ...dates, lastDate: null };
 
-  return {
-    dueFrom: dateAfter(birthDate, from),
-    dueTo: dayBefore(before),
-    lastDate: onlyBefore ? dayBefore(onlyBefore) : null,
-  };
+  // A baby born on the last day of a season still has the whole of its window.
+  return { ...dates, lastDate: max([dates.dueTo, dayBefore(onlyBefore)]) };
 };

@@ -14,6 +14,8 @@ export const identityOf = ({ id, childId, name, doseNo, item, record }) => ({
 export const doneFields = (appointment, date = null) => ({
   ...identityOf(appointment),
   outcome: 'done',
+  // Stated, or the note of a deleted record with this id would come back.
+  note: appointment.record?.note ?? null,
   [DATE_FIELDS[appointment.kind].done]: date,
 });
 
@@ -23,6 +25,8 @@ export const likelyDoneDate = (appointment, today) => {
   if (movedBy === 'booked' && dueFrom <= today) return dueFrom;
   return status === 'earlier' || status === 'closed' ? null : today;
 };
+
+export const isForEveryChild = ({ item }) => !item?.proviso;
 
 /** Two doses of one vaccine are never given at one visit. */
 export const firstOfEachSeries = (appointments) =>

@@ -5,8 +5,7 @@ export const describeAppointment = (t, { name, doseNo }) =>
   doseNo ? t('schedules.nameAndDose', { name, doseNo }) : name;
 
 /** The age that the schedule gives for it. Empty for a parent's own. */
-export const describeUsualAge = (t, { item }) =>
-  joinDetails(item?.when, item?.isOptional && t('common.optional'));
+export const describeUsualAge = ({ item }) => joinDetails(item?.when, item?.proviso);
 
 const describeWindow = (t, format, { dueFrom, dueTo }) =>
   dueFrom >= dueTo
@@ -15,7 +14,7 @@ const describeWindow = (t, format, { dueFrom, dueTo }) =>
 
 /** When an appointment is due, or what became of it. */
 export const describeDates = (t, format, appointment) => {
-  const { status, dueFrom, dueTo, lastDate, doneOn, movedBy } = appointment;
+  const { kind, status, dueFrom, dueTo, lastDate, doneOn, movedBy } = appointment;
   const withDate = (key, date) => t(`schedules.dates.${key}`, { date: format.date(date) });
 
   if (status === 'done') return doneOn ? withDate('done', doneOn) : t('schedules.outcomes.done');
@@ -24,6 +23,7 @@ export const describeDates = (t, format, appointment) => {
   if (movedBy === 'booked') return withDate('booked', dueFrom);
   if (status === 'due') return withDate('due', dueTo);
   if (status === 'upcoming') return describeWindow(t, format, appointment);
-  if (lastDate) return withDate('stillOpen', lastDate);
+  // A vaccine's limit can be years away, and naming it here would invite waiting.
+  if (kind === 'checkup' && lastDate) return withDate('stillOpen', lastDate);
   return dueFrom ? withDate('since', dueFrom) : t('schedules.outcomes.planned');
 };

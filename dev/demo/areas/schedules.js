@@ -1,5 +1,10 @@
 import { isBorn } from '../../../rules/children/index.js';
-import { doneFields, planFor } from '../../../rules/schedules/index.js';
+import {
+  doneFields,
+  identityOf,
+  isForEveryChild,
+  planFor,
+} from '../../../rules/schedules/index.js';
 import { addDays, daysBetween } from '../../../rules/time/index.js';
 import { schedulesFor } from '../../../src/data/schedules/index.js';
 
@@ -14,10 +19,12 @@ export const schedules = ({ child, today }) => {
 
   return Object.entries(schedulesFor('DE')).flatMap(([kind, { items }]) =>
     planFor({ kind, child, items, records: [], today })
-      .filter((appointment) => !appointment.item.isOptional && visitDate(appointment) < today)
+      .filter((appointment) => visitDate(appointment) < today)
       .map((appointment) => ({
         kind,
-        ...doneFields(appointment, visitDate(appointment)),
+        ...(isForEveryChild(appointment)
+          ? doneFields(appointment, visitDate(appointment))
+          : { ...identityOf(appointment), outcome: 'skipped' }),
         note: NOTES[appointment.item.code],
       })),
   );

@@ -17,6 +17,7 @@ import Row from '../Row.js';
 import Segments from '../Segments.js';
 import ChartLegend from './ChartLegend.js';
 import { CHILD_TONE } from './chartLook.js';
+import GrowthAdvice from './GrowthAdvice.js';
 import GrowthChart from './GrowthChart.js';
 import PointHeadline from './PointHeadline.js';
 
@@ -57,6 +58,7 @@ const ZoomableChart = ({ child, trend }) => {
       ) : (
         <AppText tone="muted">{t(`growth.empty.${indicator}`, { name: child.name })}</AppText>
       )}
+      {trend.advice && <GrowthAdvice child={child} advice={trend.advice} />}
       <GrowthChart
         trend={trend}
         span={span}

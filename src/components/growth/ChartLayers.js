@@ -38,8 +38,8 @@ export const Axes = ({ chart, unit }) => {
           </ChartLabel>
         </G>
       ))}
-      <ChartLabel x={plot.right} y={plot.bottom - 6} textAnchor="end" fontWeight="600">
-        {t(`growth.ageUnits.${ageUnit}`)}
+      <ChartLabel x={(plot.left + plot.right) / 2} y={plot.bottom + 33} fontSize={11}>
+        {t('growth.ageAxis', { unit: t(`growth.ageUnits.${ageUnit}`) })}
       </ChartLabel>
     </G>
   );

@@ -6,7 +6,7 @@ import { growthChart } from '../../../rules/growth/index.js';
 import ChartFrame from '../charts/ChartFrame.js';
 import { Axes, ChildCurve, WhoCurves } from './ChartLayers.js';
 
-const HEIGHT = 290;
+const HEIGHT = 300;
 
 /** A touch selects the nearest point. The list of measurements offers the same without aiming. */
 const GrowthChart = ({ trend, span, unit, summary, selectedId, onSelect }) => {

@@ -8,7 +8,6 @@ import { useServices } from '../../context/ServicesContext.js';
 import { useRecords } from '../../context/useRecords.js';
 import AppButton from '../AppButton.js';
 import EmptyState from '../EmptyState.js';
-import Notice from '../Notice.js';
 import OrientationNote from '../OrientationNote.js';
 import RowGroup from '../RowGroup.js';
 import SourceList from '../SourceList.js';
@@ -29,8 +28,6 @@ const SOURCES = [
 ];
 
 const BabyGrowth = ({ child }) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const { healthStore } = useServices();
   const measurements = useRecords('measurement', { childId: child.id });
   const [shownIndicator, setShownIndicator] = useState('weight');
@@ -43,15 +40,6 @@ const BabyGrowth = ({ child }) => {
 
   return (
     <>
-      {trend.advice && (
-        <Notice
-          tone="amber"
-          icon="support-agent"
-          title={t(`growth.advice.${trend.advice}.title`)}
-          text={t(`growth.advice.${trend.advice}.text`, { name: child.name })}
-          onPress={() => navigation.navigate('Emergency')}
-        />
-      )}
       <ChartCard child={child} trend={trend} onIndicatorChange={setShownIndicator} />
       {trend.latest && <TrendCard child={child} trend={trend} />}
       <OrientationNote />

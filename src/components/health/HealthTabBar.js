@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { COMPACT_FONT_SCALE, RADIUS, SPACE, TOUCH_TARGET } from '../../constants/theme.js';
 import { useTone } from '../../context/usePalette.js';
@@ -8,10 +8,13 @@ import Card from '../Card.js';
 import Icon from '../Icon.js';
 import Tappable from '../Tappable.js';
 
-/** Shows every tab at once. On a narrow phone or with large text, they take a second row. */
+const NARROW_PHONE = 360;
+
+/** Shows every tab at once, so that none has to be found by scrolling. */
 const HealthTabBar = ({ tabs, value, onChange }) => {
   const { t } = useTranslation();
   const { soft } = useTone('primary');
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
 
   return (
     <Card role="tablist" aria-label={t('health.title')} style={styles.bar}>
@@ -27,7 +30,14 @@ const HealthTabBar = ({ tabs, value, onChange }) => {
             onPress={() => onChange(name)}
           >
             <Icon name={icon} tone={tone} />
-            <AppText variant="caption" tone={tone} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            <AppText
+              variant="caption"
+              tone={tone}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={isNarrow && styles.narrowLabel}
+            >
               {t(`health.tabs.${name}`)}
             </AppText>
           </Tappable>
@@ -40,7 +50,6 @@ const HealthTabBar = ({ tabs, value, onChange }) => {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: 0,
     padding: SPACE.xs,
     marginHorizontal: SPACE.lg,
@@ -48,6 +57,7 @@ const styles = StyleSheet.create({
   },
   tab: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: 2,
     minWidth: TOUCH_TARGET,
@@ -55,6 +65,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.card - SPACE.xs,
   },
+  narrowLabel: { fontSize: 10 },
 });
 
 export default HealthTabBar;

@@ -26,7 +26,7 @@ const AppointmentRow = ({ appointment }) => {
   const format = useFormat();
   const navigation = useNavigation();
   const { id, kind, childId, record, status } = appointment;
-  const remark = record?.note || describeUsualAge(t, appointment);
+  const remark = record?.note || describeUsualAge(appointment);
 
   return (
     <ListRow

@@ -7,7 +7,7 @@ import PlanOverview from './PlanOverview.js';
 import PlanSection from './PlanSection.js';
 import { usePlan } from './usePlan.js';
 
-const BabyPlan = ({ kind, child, edition }) => {
+const BabyPlan = ({ kind, child, schedule }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const plan = usePlan(kind, child);
@@ -15,7 +15,9 @@ const BabyPlan = ({ kind, child, edition }) => {
 
   return (
     <>
-      {edition && <PlanOverview kind={kind} child={child} plan={plan} edition={edition} />}
+      {schedule.edition && (
+        <PlanOverview kind={kind} child={child} plan={plan} schedule={schedule} />
+      )}
       <PlanSection title={t('schedules.sections.due')} appointments={due}>
         {due.length > 1 && (
           <AppButton

@@ -1,19 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
 import { expectedPlanFor, visitsOf } from '../../../rules/schedules/index.js';
+import AppText from '../AppText.js';
+import Card from '../Card.js';
 import ListRow from '../ListRow.js';
-import Notice from '../Notice.js';
 import RowGroup from '../RowGroup.js';
+import EditionNote from './EditionNote.js';
 
 /** During a pregnancy: what will come, by age and without dates. */
-const ExpectedPlan = ({ kind, child, items }) => {
+const ExpectedPlan = ({ kind, child, schedule }) => {
   const { t } = useTranslation();
-  const visits = visitsOf(expectedPlanFor({ kind, child, items }));
+  const visits = visitsOf(expectedPlanFor({ kind, child, items: schedule.items }));
   if (visits.length === 0) return null;
 
   return (
     <>
-      <Notice title={t('schedules.expected.title')} text={t('schedules.expected.text')} />
+      <Card>
+        <AppText role="heading" aria-level={2} variant="heading">
+          {t('schedules.expected.title')}
+        </AppText>
+        <AppText tone="muted">{t('schedules.expected.text')}</AppText>
+        <EditionNote schedule={schedule} />
+      </Card>
       <RowGroup>
         {visits.map(({ date, appointments }) => (
           <ListRow

@@ -10,13 +10,13 @@ const ItemFacts = ({ appointment }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { kind, item, status, lastDate, movedBy } = appointment;
-  const isAhead = status === 'due' || status === 'upcoming';
+  const isOpen = ['upcoming', 'due', 'earlier'].includes(status);
 
   const sentences = [
     item.about && t(`schedules.${kind}.about`, { about: item.about }),
     item.hint,
-    isAhead && movedBy === 'afterLastDose' && t('schedules.movedAfterLastDose'),
-    isAhead && lastDate && t('schedules.lastDate', { date: format.date(lastDate) }),
+    isOpen && movedBy === 'afterLastDose' && t('schedules.movedAfterLastDose'),
+    isOpen && lastDate && t('schedules.lastDate', { date: format.date(lastDate) }),
   ];
 
   return (

@@ -1,23 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { withStatus } from '../../../rules/schedules/index.js';
-import { useHousehold } from '../../context/SessionContext.js';
-import { joinDetails } from '../../utils/format.js';
+import { isForEveryChild, withStatus } from '../../../rules/schedules/index.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import ProgressBar from '../ProgressBar.js';
+import EditionNote from './EditionNote.js';
 
-const PlanOverview = ({ kind, child, plan, edition }) => {
+const PlanOverview = ({ kind, child, plan, schedule }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { country } = useHousehold();
 
   const done = withStatus(plan, 'done').length;
   const total = plan.length - withStatus(plan, 'skipped').length;
   const progress = t('schedules.progress', { done, total });
-  const hasEarlier = withStatus(plan, 'earlier', 'closed').length > 0;
+  const hasEarlier = withStatus(plan, 'earlier', 'closed').some(isForEveryChild);
 
   return (
     <Card>
@@ -25,9 +23,7 @@ const PlanOverview = ({ kind, child, plan, edition }) => {
         {progress}
       </AppText>
       <ProgressBar progress={done / Math.max(1, total)} label={progress} tone="nappy" />
-      <AppText variant="detail" tone="muted">
-        {joinDetails(t(`countries.${country}`), edition)}
-      </AppText>
+      <EditionNote schedule={schedule} />
       {hasEarlier && (
         <AppButton
           compact

@@ -13,28 +13,25 @@ import { useSchedule } from './usePlan.js';
 /** The Check-ups tab or the Vaccinations tab, by `kind`. */
 const ScheduleTab = ({ kind, child }) => {
   const { t } = useTranslation();
-  const { edition, hint, sources, items } = useSchedule(kind);
+  const schedule = useSchedule(kind);
 
   return (
     <>
-      {!edition && (
+      {!schedule.edition && (
         <Notice
           title={t('schedules.none.title')}
           text={t('schedules.none.text', { context: child.mode })}
         />
       )}
       {isBorn(child) ? (
-        <BabyPlan kind={kind} child={child} edition={edition} />
+        <BabyPlan kind={kind} child={child} schedule={schedule} />
       ) : (
-        <ExpectedPlan kind={kind} child={child} items={items} />
+        <ExpectedPlan kind={kind} child={child} schedule={schedule} />
       )}
-      {edition && (
+      {schedule.edition && (
         <>
-          <Notice
-            title={edition}
-            text={[hint, t('schedules.doctorDecides')].filter(Boolean).join(' ')}
-          />
-          <SourceList sources={sources} />
+          <Notice text={t('schedules.doctorDecides')} />
+          <SourceList sources={schedule.sources} />
           <OrientationNote />
         </>
       )}

@@ -48,7 +48,7 @@ const SECOND_YEAR_DOSES = [
   between(years(1), years(2), 'From 1 year'),
   between(months(13), years(2), 'From 13 months'),
 ];
-const PAID = { isOptional: true, hint: 'Recommended, but not part of the free programme.' };
+const PAID = { proviso: 'Recommended, but not free' };
 
 const vaccination = {
   edition: 'Impfplan Österreich 2025/26 and 2026/27, in part',
@@ -76,7 +76,7 @@ const vaccination = {
         {
           ...between(weeks(14), weeks(20), 'From 14 weeks'),
           onlyBefore: weeks(32),
-          isOptional: true,
+          proviso: 'Only with the three-dose brand',
         },
       ],
       { hint: 'By brand, two doses before 24 weeks or three before 32, at least 4 weeks apart.' },

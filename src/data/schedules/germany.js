@@ -45,7 +45,7 @@ const PRETERM = { forPreterm: true, hint: 'Babies born before 37 weeks have one 
 
 const vaccination = {
   edition: 'STIKO recommendations 2026',
-  hint: 'A new edition comes out each January.',
+
   sources: [
     { title: 'Standing Committee on Vaccination (STIKO)', url: 'https://www.stiko.de' },
     {
@@ -75,7 +75,7 @@ const vaccination = {
       [
         { ...between(weeks(6), weeks(12), 'From 6 weeks'), onlyBefore: weeks(12) },
         { ...between(weeks(10), weeks(16), 'From 10 weeks'), onlyBefore: weeks(24) },
-        { ...atMonths(4), onlyBefore: weeks(32), isOptional: true },
+        { ...atMonths(4), onlyBefore: weeks(32), proviso: 'Only with the three-dose brand' },
       ],
       {
         hint: 'By brand, two doses before 24 weeks or three before 32. The first is given by 12 weeks.',

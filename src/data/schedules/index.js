@@ -19,7 +19,7 @@ import { unitedKingdom } from './unitedKingdom.js';
  * @property {object} [onlyBefore] From this age it is no longer offered.
  * @property {string} [follows] The code of the dose before it.
  * @property {object} [gap] The least time after that dose.
- * @property {boolean} [isOptional] Not every child has it.
+ * @property {string} [proviso] Why not every child has it.
  * @property {string} [bornFrom]
  * @property {string} [bornBefore]
  * @property {number[]} [bornInMonths]

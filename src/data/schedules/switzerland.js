@@ -32,20 +32,20 @@ const checkup = {
   items: [
     { code: 'ch-newborn', name: 'Newborn check', ...FIRST_WEEK },
     ...[1, 2, 4, 6].map(monthCheck),
-    { ...monthCheck(9), isOptional: true },
+    { ...monthCheck(9), proviso: 'Optional at some practices' },
     ...[12, 18].map(monthCheck),
     yearCheck(2),
-    { ...yearCheck(3), isOptional: true },
+    { ...yearCheck(3), proviso: 'Optional at some practices' },
     yearCheck(4),
   ],
 };
 
 const RSV = { bornFrom: '2024-04-01', onlyBefore: next('04-01', days(1)) };
-const SUPPLEMENTARY = { isOptional: true, hint: 'Recommended as a supplementary vaccination.' };
+const SUPPLEMENTARY = { proviso: 'Supplementary' };
 
 const vaccination = {
   edition: 'Swiss vaccination plan 2026',
-  hint: 'A new edition comes out early each year. For a baby born early, ask your paediatrician whether the dates differ.',
+  hint: 'For a baby born early, ask your paediatrician whether the dates differ.',
   sources: [
     {
       title: 'Federal Office of Public Health: chickenpox and MMRV',
@@ -80,7 +80,7 @@ const vaccination = {
     series('mmrv', [atMonths(9), atMonths(12)]),
     series('menAcwy', [atMonths(12, 18)], {
       ...SUPPLEMENTARY,
-      hint: 'A supplementary vaccination, of one or two doses by brand.',
+      hint: 'One or two doses, by brand.',
     }),
     series('fourInOne', [atYears(4, 7)]),
   ].flat(),

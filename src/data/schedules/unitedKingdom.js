@@ -105,8 +105,7 @@ const vaccination = {
       {
         bornFrom: '2020-01-01',
         bornBefore: PRESCHOOL_MMRV,
-        isOptional: true,
-        hint: 'For children who are not yet protected against chickenpox.',
+        proviso: 'If not yet protected against chickenpox',
       },
     ),
 

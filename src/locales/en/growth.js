@@ -18,6 +18,7 @@ export default {
   correctedAge: '{{age}} corrected',
 
   ageUnits: { weeks: 'weeks', months: 'months', years: 'years' },
+  ageAxis: 'Age in {{unit}}',
   zoomIn: 'Show a shorter time',
   zoomOut: 'Show a longer time',
   legend: { corridor: 'Own corridor so far', f: 'WHO curves for girls', m: 'WHO curves for boys' },
@@ -72,12 +73,12 @@ export default {
 
   advice: {
     earlyLoss: {
-      title: 'Please call your midwife or doctor today',
-      text: '{{name}} is more than 10% below birth weight. They will want to see your baby and help with feeding.',
+      title: 'Please call your midwife or doctor',
+      text: '{{name}} was more than 10% below birth weight when last weighed. If they don’t know yet, call today.',
     },
     notRegained: {
       title: 'Please talk to your midwife or doctor',
-      text: 'Most babies are back at their birth weight by 3 weeks, and {{name}} isn’t yet.',
+      text: 'Most babies are back at their birth weight by 3 weeks, and {{name}} wasn’t when last weighed.',
     },
     fallen: {
       title: 'Worth showing your midwife or doctor',

@@ -35,6 +35,8 @@ const AppointmentScreen = ({ route }) => {
     defaults: {
       childId,
       name: '',
+      note: null,
+      [planned]: null,
       outcome: appointment && appointment.status !== 'upcoming' ? 'done' : 'planned',
       ...(appointment && identityOf(appointment)),
     },

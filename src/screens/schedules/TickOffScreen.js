@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import {
   doneFields,
   firstOfEachSeries,
+  isForEveryChild,
   validateDoneDate,
   withStatus,
 } from '../../../rules/schedules/index.js';
@@ -39,9 +40,7 @@ const TickOffScreen = ({ route }) => {
 
   const [child] = useState(() => store.find('child', childId));
   const offered = withStatus(usePlan(kind, child), ...STATUSES[which]);
-  const likely = (isOneVisit ? firstOfEachSeries(offered) : offered).filter(
-    ({ item }) => !item?.isOptional,
-  );
+  const likely = (isOneVisit ? firstOfEachSeries(offered) : offered).filter(isForEveryChild);
   const [ticks, setTicks] = useState(() => Object.fromEntries(likely.map(({ id }) => [id, true])));
   const chosen = offered.filter(({ id }) => ticks[id]);
 
@@ -85,7 +84,7 @@ const TickOffScreen = ({ route }) => {
             key={appointment.id}
             tone="nappy"
             title={describeAppointment(t, appointment)}
-            detail={describeUsualAge(t, appointment)}
+            detail={describeUsualAge(appointment)}
             checked={Boolean(ticks[appointment.id])}
             onChange={(isTicked) => setTicks({ ...ticks, [appointment.id]: isTicked })}
           />
