@@ -1,7 +1,7 @@
 import { indexLibrary } from './library.js';
 import { priorFor } from './priors.js';
 import { readQuestion } from './question.js';
-import { scoreToBeat } from './scope.js';
+import { isInScope } from './scope.js';
 
 const LEAST_SHARE_OF_BEST = 0.25;
 
@@ -19,13 +19,13 @@ export const createGuideSearch = (guides) => {
     const priorOf = priorFor(question, stage);
     const ranked = library.index
       .score(question.query)
-      .map((score, at) => ({ guide: guides[at], score: score * priorOf(guides[at]) }))
+      .map((fit, at) => ({ guide: guides[at], fit, score: fit * priorOf(guides[at]) }))
       .sort((a, b) => b.score - a.score);
 
-    const best = ranked[0]?.score ?? 0;
-    if (best <= scoreToBeat(question, library.index)) return [];
+    const [best] = ranked;
+    if (!best || !isInScope(question, best.fit, library.index)) return [];
     return ranked
-      .filter(({ score }) => score >= best * LEAST_SHARE_OF_BEST)
+      .filter(({ score }) => score >= best.score * LEAST_SHARE_OF_BEST)
       .map(({ guide }) => guide);
   };
 };

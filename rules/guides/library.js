@@ -6,11 +6,10 @@ const FIELD_WEIGHTS = {
   title: 0.2,
   names: 0.35,
   shortKeywords: 0.4,
-  keywords: 0.6,
+  keywords: 1,
   keywordPairs: 0.8,
   keywordWordings: 0.25,
   text: 0.7,
-  textPairs: 0.25,
 };
 const PHRASE_REACH = 2;
 
@@ -36,7 +35,6 @@ const fieldsOf = (guide) => {
     keywordPairs: pairsIn(keywords),
     keywordWordings: keywords.flatMap(({ wordings }) => wordings),
     text: termsIn(sentences),
-    textPairs: pairsIn(sentences),
   };
 };
 

@@ -1,8 +1,8 @@
 import { PREGNANCY_DAYS } from '../children/index.js';
 
-const OTHER_SIDE_OF_BIRTH = { pregnancy: 0.25, baby: 0.4, mother: 0.3 };
+const OTHER_SIDE_OF_BIRTH = { pregnancy: 0.25, baby: 0.35, mother: 0.3 };
 const FAR_OUTSIDE_AGES = 0.3;
-const DAYS_TO_HALFWAY = 30;
+const DAYS_TO_HALFWAY = 21;
 
 const SUBJECT_FIT = {
   child: { pregnancy: 0.9, baby: 1, mother: 0.7 },

@@ -2,10 +2,10 @@ import { isWeak, keysOf, pairsOf, readText, termsOfPair } from './terms.js';
 import { BROADER_WORDS } from './words/broaderWords.js';
 
 const PHRASE_REACH = 3;
-const WEAK_TERM_WEIGHT = 0.4;
+const WEAK_TERM_WEIGHT = 0.5;
 const WEAK_PAIR_WEIGHT = 0.65;
 const LOOSE_PAIR_WEIGHT = 0.6;
-const BROADER_TERM_WEIGHT = 0.6;
+const BROADER_TERM_WEIGHT = 0.7;
 
 const broaderTerms = new Map(
   Object.entries(BROADER_WORDS).flatMap(([word, narrower]) =>

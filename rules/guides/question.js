@@ -1,8 +1,12 @@
 import { queryOf } from './query.js';
-import { readWords, wordsOf } from './terms.js';
+import { readText, readWords, wordsOf } from './terms.js';
 
 const MOST_WORDS_COMPLETED = 3;
 const COMPLETION_WEIGHT = 0.4;
+
+// In "a runny nose since starting nursery", the nursery is only the background.
+const BACKGROUND = /\bsince( \w+){1,3}/g;
+const BACKGROUND_WEIGHT = 0.5;
 
 const CHILD_WORDS = /\b(he|hes|him|his|she|shes|her|baby|babys|newborn|toddler|son|daughter)\b/;
 const OWN_WORDS = /\b(i|im|ive|my|me|myself)\b/;
@@ -14,6 +18,8 @@ const completionsFor = (text, typed, speller) =>
     ? speller.complete(typed.at(-1))
     : [];
 
+const weighed = (terms, weight) => terms.map((term) => [term, weight]);
+
 /** Reads typed text as it was probably meant: what to look up, and whom it speaks of. */
 export const readQuestion = (text, speller) => {
   const typed = wordsOf(text);
@@ -24,10 +30,16 @@ export const readQuestion = (text, speller) => {
   const reading = readWords(words);
   const guesses = completions.flatMap((word) => readWords([word]).terms);
   const sentence = words.join(' ');
+  const background = (sentence.match(BACKGROUND) ?? []).flatMap((clause) => readText(clause).terms);
 
   return {
     ...reading,
-    query: new Map([...guesses.map((term) => [term, COMPLETION_WEIGHT]), ...queryOf(reading)]),
+    wordCount: words.length,
+    query: new Map([
+      ...weighed(guesses, COMPLETION_WEIGHT),
+      ...queryOf(reading),
+      ...weighed(background, BACKGROUND_WEIGHT),
+    ]),
     namesChild: CHILD_WORDS.test(sentence),
     namesSelf: OWN_WORDS.test(sentence),
     namesPregnancy: PREGNANCY_WORDS.test(sentence),

@@ -2,30 +2,41 @@ import { hasBroaderTerm } from './query.js';
 import { isWeak, keysOf } from './terms.js';
 import { OTHER_TOPICS } from './words/otherTopics.js';
 
-const SCORE_PER_TERM = {
-  aboutChild: { known: 0.2, unknown: 0.2, otherTopic: 3 },
-  otherwise: { known: 0.8, unknown: 1.5, otherTopic: 7 },
+// How much better the best guide must fit for each cause of doubt, and how many of each count.
+const DOUBT = {
+  words: { each: 0.35, most: 5 },
+  terms: { each: 0.2, most: 40 },
+  unknownTerms: { each: 0.7, most: 3 },
+  otherTopics: { each: 4, most: 3 },
 };
-const MOST_TERMS_COUNTED = 5;
+const DOUBT_LEFT_WITH_CHILD = 0.6;
+
+// "Is this normal?" shares its words with many guides and asks about none of them. Shorter text is
+// a search being typed, and longer text can show its subject through its wording alone.
+const VAGUE = { fewestWords: 3, mostWords: 5, doubt: 2 };
+
+const otherTopicKeys = new Set(Object.values(OTHER_TOPICS).flatMap(keysOf));
 
 const distinct = (items) => [...new Set(items)];
 
-const otherTopics = new Set(Object.values(OTHER_TOPICS).flatMap(keysOf));
+const doubtFrom = (count, { each, most }) => each * Math.min(count, most);
 
 /**
- * The score that the best guide must beat for a question to be answered. One shared word is enough
- * for a one-word search or a question about the child, but not among words that no guide knows or
- * that belong to another subject.
+ * Whether the best guide's fit is more than chance. One shared word is enough for a one-word
+ * search, but not among words that no guide knows or that belong to another subject.
  */
-export const scoreToBeat = ({ terms, wordings, namesChild }, index) => {
+export const isInScope = ({ terms, wordings, wordCount, namesChild }, fit, index) => {
   const telling = distinct(terms).filter((term) => !isWeak(term));
-  const known = telling.filter((term) => index.has(term) || hasBroaderTerm(term));
-  const elsewhere = distinct([...terms, ...wordings]).filter((term) => otherTopics.has(term));
+  const unknown = telling.filter((term) => !index.has(term) && !hasBroaderTerm(term));
+  const otherTopics = distinct([...terms, ...wordings]).filter((key) => otherTopicKeys.has(key));
 
-  const perTerm = namesChild ? SCORE_PER_TERM.aboutChild : SCORE_PER_TERM.otherwise;
-  const total =
-    perTerm.known * known.length +
-    perTerm.unknown * (telling.length - known.length) +
-    perTerm.otherTopic * elsewhere.length;
-  return total * Math.min(1, MOST_TERMS_COUNTED / telling.length);
+  const doubt =
+    doubtFrom(wordCount, DOUBT.words) +
+    doubtFrom(telling.length, DOUBT.terms) +
+    doubtFrom(unknown.length, DOUBT.unknownTerms) +
+    doubtFrom(otherTopics.length, DOUBT.otherTopics);
+  const isVague =
+    telling.length === 0 && wordCount >= VAGUE.fewestWords && wordCount <= VAGUE.mostWords;
+
+  return fit > doubt * (namesChild ? DOUBT_LEFT_WITH_CHILD : 1) + (isVague ? VAGUE.doubt : 0);
 };

@@ -4,6 +4,7 @@ import { STOP_WORDS, WEAK_WORDS } from './words/stopWords.js';
 import { SYNONYMS } from './words/synonyms.js';
 
 const LONGEST_SYNONYM = 3;
+const MOST_STEMS_KEPT = 10_000;
 
 // Stemming would make these the same as an unrelated word: "evening" is not "even".
 const OWN_STEMS = new Map([
@@ -15,7 +16,14 @@ const OWN_STEMS = new Map([
   ['teething', 'teething'],
 ]);
 
-export const stemOf = (word) => OWN_STEMS.get(word) ?? stemmer(word);
+// Stemming is the slow part of reading, and the same few thousand words keep coming back.
+const keptStems = new Map();
+
+export const stemOf = (word) => {
+  const stem = keptStems.get(word) ?? OWN_STEMS.get(word) ?? stemmer(word);
+  if (keptStems.size < MOST_STEMS_KEPT) keptStems.set(word, stem);
+  return stem;
+};
 
 /** Lower-case words without accents or apostrophes, with digits apart from letters. */
 export const wordsOf = (text) =>

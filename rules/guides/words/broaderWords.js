@@ -4,7 +4,7 @@
  */
 export const BROADER_WORDS = {
   // Food and drink
-  alcohol: 'lager, pint, whisky, rum, tipple, tipsy, pub, hangover, aperol, guinness, hen do',
+  alcohol: 'lager, pint, whisky, rum, tipple, tipsy, aperol, guinness, hen do',
   cheese: `brie, camembert, cheddar, stilton, gorgonzola, roquefort, feta, halloumi, mozzarella,
     ricotta, mascarpone, gouda, fondue`,
   eat: 'nibble, munch, scoff, devour, mouthful',
@@ -25,7 +25,8 @@ export const BROADER_WORDS = {
   medicine: `lemsip, beechams, strepsils, piriton, loratadine, cetirizine, antihistamine, codeine,
     amoxicillin, penicillin, antibiotic, citalopram, fluoxetine, sertraline, ssri, sumatriptan,
     imodium, canesten, paracetamol, ibuprofen, calpol, painkiller, chemist, pharmacist, migraine`,
-  nausea: 'heave, retch',
+  nail: 'claws, talons, fingernail, toenail',
+  nausea: 'heave, retch, hangover',
   rash: 'blotch, pimple, welt, scab, spotty',
   sore: 'killing, throb, sting, twinge, tender, ouch, wince, excruciating, uncomfortable, stabbing',
   small: 'tiny, dinky, diddy, titchy, smallest, smaller, shortest, shorter, lightest, scrawny',
@@ -40,6 +41,7 @@ export const BROADER_WORDS = {
   hit: 'whack, wallop, clobber, thump, smack, slap, shove, punch, swipe',
   kick: 'gymnastics, acrobatics, disco, boot, jiggle, prod, poke, ripple, karate',
   roll: 'flip',
+  swim: 'breaststroke, backstroke, aquanatal',
   sleep: 'doze, snooze, kip, nod off, drift off, drop off, conk out, zonk',
   throw: 'chuck, lob, hurl, fling, launch',
   climb: 'clamber, scramble up, mountaineer',
@@ -52,12 +54,18 @@ export const BROADER_WORDS = {
   clothes: 'jumper, romper, babygrow, outfit, jacket, leggings, pramsuit, pjs',
   pet: `dog, cat, hamster, guinea pig, parrot, tortoise, terrier, collie, retriever, cockapoo,
     greyhound, staffy, pug`,
-  visitor: 'aunt, auntie, uncle, cousin, niece, nephew, grandparent',
   sibling: 'brother, sister, stepson, stepdaughter, preschooler',
-  hot: 'boiling, sweltering, roasting, scorching, stuffy, clammy',
+  hot: 'boiling, sweltering, scorching, stuffy, clammy',
+
+  // Colours
+  brown: 'brownish, browny',
+  green: 'greenish, greeny',
+  orange: 'orangey, carroty',
+  red: 'reddish, scarlet',
+  yellow: 'yellowish, yellowy',
 
   // Feelings
-  angry: 'furious, livid, fury, seething, rage',
+  angry: 'furious, livid, fury, ragey, seething, rage',
   anxious: 'panicky, jittery, paranoid, spiral, fret, obsess, on edge, convinced',
   sad: 'miserable, unhappy, gloomy, hollow, joyless, hopeless, grieve',
 };

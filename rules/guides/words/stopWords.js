@@ -26,4 +26,6 @@ export const WEAK_WORDS = listOf(`
   over own past people put right safe same say see since six small soon start still stop suddenly
   take tell three through time told too try twice two under up use usual want way week well while
   whole without worry worse worth wrong year yet
+
+  aunt cousin doctor friend grandparent health midwife neighbour uncle
 `);

@@ -78,7 +78,6 @@ export default {
     'biscuits',
     'maple syrup',
     'red around the mouth',
-    'is it ok for him to eat',
     'can she try',
     'not allowed to eat',
     'banned',
@@ -100,6 +99,7 @@ export default {
     'sweet things',
     'rice milk',
     'milk in cooking',
+    'ok to eat',
   ],
   body: `## In short
 

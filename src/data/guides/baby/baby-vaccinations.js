@@ -80,6 +80,8 @@ export default {
     'space them out',
     'spat out the drops',
     'spots a week after',
+    'live vaccine',
+    'given by mouth',
   ],
   body: `## In short
 

@@ -79,6 +79,8 @@ export default {
     'get it home',
     'label',
     'syringes of colostrum',
+    'by hand',
+    'into a syringe',
   ],
   body: `## In short
 

@@ -79,6 +79,8 @@ export default {
     'on and off all evening',
     'let her lead',
     'timetable for feeds',
+    'one side or both',
+    'too many feeds',
   ],
   body: `## In short
 

@@ -94,6 +94,7 @@ export default {
     'get him weighed',
     'on the scales',
     'lost 7 percent',
+    'back to what she was born at',
   ],
   body: `## In short
 

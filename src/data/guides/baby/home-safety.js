@@ -104,6 +104,8 @@ export default {
     "grandparents' house",
     'upstairs window',
     'lower the cot',
+    'how small is too small',
+    'picks things off the floor',
   ],
   body: `## In short
 

@@ -89,6 +89,9 @@ export default {
     'wobbly',
     'feet turn in',
     'up on toes',
+    'jumping',
+    'running',
+    'manage stairs',
   ],
   body: `## In short
 

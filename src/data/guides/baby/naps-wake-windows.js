@@ -75,6 +75,8 @@ export default {
     "won't sleep in the day",
     'only naps moving',
     'link cycles',
+    'lunch nap',
+    'wake him after two hours',
   ],
   body: `## In short
 

@@ -96,6 +96,7 @@ export default {
     'play by himself',
     'what can she see',
     'flashcards',
+    'tablet in a restaurant',
   ],
   body: `## In short
 

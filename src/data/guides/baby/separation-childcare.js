@@ -87,6 +87,7 @@ export default {
     'starts next month',
     'prepare for nursery',
     'weekend away from her',
+    'never been left',
   ],
   body: `## In short
 

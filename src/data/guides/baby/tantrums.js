@@ -94,6 +94,7 @@ export default {
     'everyone staring',
     'pulls my hair',
     'turn off the TV',
+    'sank his teeth',
   ],
   body: `## In short
 

@@ -84,6 +84,7 @@ export default {
     'chews the brush',
     'toothless',
     'beads',
+    'coming at the back',
   ],
   body: `## In short
 

@@ -82,6 +82,9 @@ export default {
     'put a suppository in',
     'keep in the cupboard',
     'finish the course',
+    'spat out the dose',
+    'half the dose',
+    'thermometer tip',
   ],
   body: `## In short
 

@@ -85,6 +85,7 @@ export default {
     'how many snacks',
     'food touching',
     'poison',
+    'enough iron',
   ],
   body: `## In short
 

@@ -52,6 +52,7 @@ export default {
     'need vitamins on formula',
     'winter sunlight',
     'Ddrops',
+    'A C and D',
   ],
   body: `## In short
 

@@ -96,6 +96,8 @@ export default {
     "can't stop thinking about the birth",
     'more than the blues',
     'partner seems low',
+    'feel flat',
+    'nothing to look forward to',
   ],
   body: `## In short
 

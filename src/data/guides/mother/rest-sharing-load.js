@@ -97,6 +97,8 @@ export default {
     'no village',
     'accept help',
     'who does what',
+    'nap when he naps',
+    'nothing gets done',
   ],
   body: `## In short
 

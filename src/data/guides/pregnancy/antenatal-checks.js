@@ -85,6 +85,7 @@ export default {
     'Edwards',
     'optional tests',
     'next visit',
+    'how often will I be seen',
   ],
   body: `## In short
 

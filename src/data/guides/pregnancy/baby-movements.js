@@ -77,6 +77,7 @@ export default {
     'low down',
     'her routine in there',
     'does she sleep in there',
+    'home heartbeat',
   ],
   body: `## In short
 

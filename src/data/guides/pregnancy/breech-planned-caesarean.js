@@ -69,6 +69,7 @@ export default {
     'night before the operation',
     'choose a caesarean',
     'deliver naturally if breech',
+    'head up by my ribs',
   ],
   body: `## In short
 

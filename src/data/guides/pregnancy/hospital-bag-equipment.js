@@ -80,6 +80,10 @@ export default {
     'car seat to go home',
     'overnight stay',
     'slippers',
+    'wear home',
+    'phone charger',
+    'big knickers',
+    'forgotten anything',
   ],
   body: `## In short
 

@@ -86,6 +86,8 @@ export default {
     'hate how I look',
     'thought of the birth',
     'cold feet',
+    "wasn't planned",
+    'all over the place',
   ],
   body: `## In short
 

@@ -83,7 +83,6 @@ export default {
     'eating out',
     'barbecue',
     'can I have',
-    'is it off the menu',
     'just ate',
     'accidentally had',
     'charcuterie',
@@ -103,6 +102,7 @@ export default {
     'craving',
     'what should I be eating',
     'vegetarian',
+    'off the menu',
   ],
   body: `## In short
 

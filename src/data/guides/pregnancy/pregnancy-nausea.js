@@ -73,6 +73,10 @@ export default {
     'mouth keeps watering',
     'water tastes awful',
     'when will I feel human',
+    'perfume',
+    'aftershave',
+    'sets me off',
+    'permanent hangover',
   ],
   body: `## In short
 

@@ -73,6 +73,8 @@ export default {
     'up five times for the toilet',
     'bizarre dreams',
     'started snoring',
+    'body pillow',
+    'U-shaped pillow',
   ],
   body: `## In short
 
