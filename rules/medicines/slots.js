@@ -1,17 +1,29 @@
 // A slot is one of a medicine's daily doses, such as "the morning one", across all days.
-import { least, maxIndex, median } from 'd3-array';
+import { greatest, least, maxIndex } from 'd3-array';
 
 import { clockDistance, clockMinutesAt, MINUTES_PER_DAY } from '../time/index.js';
 import { gapsAroundClock, inClockOrder } from './plan.js';
 
 const DOSES_TO_LEARN_FROM = 7;
+const MOST_MINUTES_AVERAGED = 4 * 60;
 
-/** Cuts the clock face open at its widest gap, so that 23:50 and 00:10 give midnight, not noon. */
+/**
+ * The median of clock times, given oldest first. The clock face is cut open at its widest gap, so
+ * that 23:50 and 00:10 give midnight, not noon.
+ */
 export const clockMedian = (times) => {
   const ordered = inClockOrder(times);
-  const cutAfter = maxIndex(gapsAroundClock(ordered));
-  const unrolled = ordered.map((time, index) => (index > cutAfter ? time : time + MINUTES_PER_DAY));
-  return Math.round(median(unrolled)) % MINUTES_PER_DAY;
+  const cut = maxIndex(gapsAroundClock(ordered)) + 1;
+  const unrolled = [...ordered.slice(cut), ...ordered.slice(0, cut)];
+  const lower = unrolled[Math.floor((times.length - 1) / 2)];
+  const upper = unrolled[Math.floor(times.length / 2)];
+  const apart = clockDistance(lower, upper);
+
+  // Halfway between an evening and a morning dose, a reminder would wake the family for nothing.
+  if (apart > MOST_MINUTES_AVERAGED) {
+    return greatest([lower, upper], (time) => times.lastIndexOf(time));
+  }
+  return Math.round(lower + apart / 2) % MINUTES_PER_DAY;
 };
 
 const nearestPlannedTime = ({ times }, minutes) =>

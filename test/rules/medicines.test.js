@@ -46,6 +46,10 @@ describe('the learned time', () => {
     assert.deepEqual(usualTimes(daily, FOUR_NIGHTS), ['00:00']);
   });
 
+  test('is the latest time, not the small hours, after an evening and a morning dose', () => {
+    assert.deepEqual(usualTimes(daily, dailyDoses('01-05 21:00', '01-06 08:00')), ['08:00']);
+  });
+
   test('moves with a habit, wherever on the clock it lies', () => {
     const habit = array(integer({ min: 0, max: 600 }), { minLength: 1, maxLength: 7 });
     const movesAlong = (times, shift) => {
