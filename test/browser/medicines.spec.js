@@ -134,12 +134,12 @@ test('an earlier dose can be added, corrected and deleted', async ({ seedFamily,
   const family = await seedFamily({ now: at('01-09 19:00'), records });
   const phone = await openPhone(family.owner);
   const history = phone.getByRole('group', { name: 'Doses given' });
-  await card(phone).getByText('dose 1 of 2').click();
+  await card(phone).getByText('1st dose').click();
 
   await button(phone, 'Log an earlier dose').click();
   await field(phone, 'Given at').fill('7:45');
   await button(phone, 'Save').click();
-  await expect(button(phone, 'Given. Log more of Iron drops, dose 1 of 2')).toBeVisible();
+  await expect(button(phone, 'Given. Log more of Iron drops, 1st dose')).toBeVisible();
 
   await history.getByText('Today, 07:45').click();
   await field(phone, 'Given at').fill('8:15');
@@ -147,7 +147,7 @@ test('an earlier dose can be added, corrected and deleted', async ({ seedFamily,
 
   await history.getByText('Today, 08:15').click();
   await button(phone, 'Delete').click();
-  await expect(button(phone, 'Tick off Iron drops, dose 1 of 2')).toBeVisible();
+  await expect(button(phone, 'Tick off Iron drops, 1st dose')).toBeVisible();
 });
 
 test('stopping a medicine ends its reminders, and deleting it can be undone', async ({

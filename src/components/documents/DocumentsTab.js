@@ -56,13 +56,14 @@ export const DocumentsAction = ({ child }) => {
         variant="raised"
         icon="upload-file"
         label={t('documents.import')}
+        style={styles.action}
         onPress={() => addFrom('files')}
       />
       <AppButton
         icon="photo-camera"
         label={t('documents.takePhoto')}
         isBusy={isBusy}
-        style={styles.mainAction}
+        style={styles.action}
         onPress={() => addFrom('camera')}
       />
     </Row>
@@ -99,7 +100,7 @@ const DocumentsTab = ({ child }) => {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.md / 2 },
   cell: { width: '50%', padding: SPACE.md / 2 },
-  mainAction: { flexGrow: 1 },
+  action: { flexGrow: 1 },
 });
 
 export default DocumentsTab;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TOUCH_TARGET } from '../../constants/theme.js';
+import { joinDetails } from '../../utils/format.js';
 import AppText from '../AppText.js';
 import Icon from '../Icon.js';
 import ListRow from '../ListRow.js';
@@ -18,9 +19,10 @@ const TICKS = {
 };
 
 /** A medicine with its tick. `status` is 'open', 'given' or 'asNeeded'. */
-const DoseRow = ({ medicine, plannedTime, status, title, lines, lastDose, onOpen }) => {
+const DoseRow = ({ medicine, plannedTime, status, position, lines, lastDose, onOpen }) => {
   const { t } = useTranslation();
   const handleTick = useLogDose(medicine, plannedTime);
+  const spokenName = [medicine.name, position].filter(Boolean).join(', ');
 
   return (
     <Row gap="xs">
@@ -28,11 +30,11 @@ const DoseRow = ({ medicine, plannedTime, status, title, lines, lastDose, onOpen
         {...lookOf(medicine)}
         title={
           <>
-            {title}
-            {Boolean(medicine.dose) && <AppText tone="muted"> · {medicine.dose}</AppText>}
+            {medicine.name}
+            {Boolean(medicine.dose) && <AppText tone="muted"> ({medicine.dose})</AppText>}
           </>
         }
-        detail={lines.join('\n')}
+        detail={joinDetails(position, lines.join('\n'))}
         trailing={null}
         style={styles.medicine}
         onPress={onOpen && (() => onOpen(medicine))}
@@ -44,7 +46,7 @@ const DoseRow = ({ medicine, plannedTime, status, title, lines, lastDose, onOpen
         )}
       </ListRow>
       <Tappable
-        aria-label={t(`medicines.tick.${status}`, { medicine: title })}
+        aria-label={t(`medicines.tick.${status}`, { medicine: spokenName })}
         style={styles.tick}
         onPress={handleTick}
       >

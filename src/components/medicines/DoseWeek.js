@@ -40,7 +40,9 @@ const SlotWeek = ({ medicine, slot }) => {
   return (
     <View style={styles.slot}>
       <Row spread wrap gap="xs">
-        <AppText variant="label">{t('medicines.week.time', learned)}</AppText>
+        <AppText variant="label">
+          {t(slot.learnedFrom > 0 ? 'medicines.usually' : 'medicines.planned', learned)}
+        </AppText>
         <AppText variant="detail" tone="muted">
           {t('medicines.week.learned', learned)}
         </AppText>

@@ -5,7 +5,6 @@ import { useRecentRecords } from '../../context/useRecords.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import DoseRow from './DoseRow.js';
-import DoubleDoseNotices from './DoubleDoseNotices.js';
 import { useDoseRows } from './useDoseRows.js';
 
 const isIdle = ({ status, lastDose }) => status === 'asNeeded' && !lastDose;
@@ -15,20 +14,17 @@ const DosesCard = ({ title, childId, medicines, hidesIdle = false, onOpen }) => 
   const doses = useRecentRecords('medDose', childId);
   const rows = useDoseRows(medicines, doses).filter((row) => !(hidesIdle && isIdle(row)));
 
+  if (rows.length === 0) return null;
+
   return (
-    <>
-      <DoubleDoseNotices medicines={medicines} doses={doses} />
-      {rows.length > 0 && (
-        <Card role="group" aria-label={title} style={styles.card}>
-          <AppText role="heading" aria-level={2} variant="heading">
-            {title}
-          </AppText>
-          {rows.map((row) => (
-            <DoseRow key={`${row.medicine.id} ${row.plannedTime}`} {...row} onOpen={onOpen} />
-          ))}
-        </Card>
-      )}
-    </>
+    <Card role="group" aria-label={title} style={styles.card}>
+      <AppText role="heading" aria-level={2} variant="heading">
+        {title}
+      </AppText>
+      {rows.map((row) => (
+        <DoseRow key={`${row.medicine.id} ${row.plannedTime}`} {...row} onOpen={onOpen} />
+      ))}
+    </Card>
   );
 };
 

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { findDoubleDoses } from '../../../rules/medicines/index.js';
+import { SPACE } from '../../constants/theme.js';
 import { useTimeZone } from '../../context/PhoneContext.js';
 import { useNow } from '../../context/useClock.js';
+import { useRecentRecords, useRecords } from '../../context/useRecords.js';
 import AppButton from '../AppButton.js';
 import Notice from '../Notice.js';
 import { useDismissed } from '../reminders/useDismissed.js';
@@ -12,7 +15,7 @@ import { useDoseWords } from './useDoseWords.js';
 
 const BUTTON_LOOK = { compact: true, variant: 'raised', tone: 'amber' };
 
-const DoubleDoseNotice = ({ medicine, first, second, onDismiss }) => {
+const DoubleDoseNotice = ({ child, medicine, first, second, onDismiss }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { byWhom } = useDoseWords();
@@ -21,10 +24,10 @@ const DoubleDoseNotice = ({ medicine, first, second, onDismiss }) => {
     <Notice
       icon="people"
       tone="amber"
-      title={t('medicines.double.title', { medicine: medicine.name })}
+      title={t('medicines.double.title', { medicine: medicine.name, name: child.name })}
       text={t('medicines.double.text', { first: byWhom(first), second: byWhom(second) })}
     >
-      <Row gap="sm" wrap>
+      <Row gap="sm" wrap style={styles.buttons}>
         <AppButton
           {...BUTTON_LOOK}
           label={t('medicines.double.numbers')}
@@ -37,7 +40,9 @@ const DoubleDoseNotice = ({ medicine, first, second, onDismiss }) => {
 };
 
 /** Points out where two parents each logged a dose, as happens when one phone was offline. */
-const DoubleDoseNotices = ({ medicines, doses }) => {
+const DoubleDoseNotices = ({ child }) => {
+  const medicines = useRecords('medication', { childId: child.id });
+  const doses = useRecentRecords('medDose', child.id);
   const now = useNow();
   const timeZone = useTimeZone();
   const { isDismissed, dismiss } = useDismissed();
@@ -48,6 +53,7 @@ const DoubleDoseNotices = ({ medicines, doses }) => {
       .map(([first, second]) => (
         <DoubleDoseNotice
           key={second.id}
+          child={child}
           medicine={medicine}
           first={first}
           second={second}
@@ -56,5 +62,9 @@ const DoubleDoseNotices = ({ medicines, doses }) => {
       )),
   );
 };
+
+const styles = StyleSheet.create({
+  buttons: { marginTop: SPACE.sm },
+});
 
 export default DoubleDoseNotices;

@@ -11,6 +11,7 @@ import RowGroup from '../RowGroup.js';
 import Section from '../Section.js';
 import DoseAdvice from './DoseAdvice.js';
 import DosesCard from './DosesCard.js';
+import DoubleDoseNotices from './DoubleDoseNotices.js';
 import { lookOf, MEDICINE_LOOK } from './look.js';
 import { useDoseWords } from './useDoseWords.js';
 import VitaminDOffer from './VitaminDOffer.js';
@@ -69,6 +70,7 @@ const MedicinesTab = ({ child }) => {
           text={t('medicines.empty.text')}
         />
       )}
+      <DoubleDoseNotices child={child} />
       <DosesCard
         title={t('medicines.today')}
         childId={child.id}

@@ -7,9 +7,13 @@ import {
   isAsNeeded,
   isInUseOn,
 } from '../../../rules/medicines/index.js';
+import { daysBetween } from '../../../rules/time/index.js';
 import { useTimeZone } from '../../context/PhoneContext.js';
 import { useNow, useToday } from '../../context/useClock.js';
+import { formatClock } from '../../utils/format.js';
 import { useDoseWords } from './useDoseWords.js';
+
+const OTHER_NIGHTS = { '-1': 'lastNight', 1: 'tonight' };
 
 /** The props of a DoseRow for each of today's doses, then for each medicine given as needed. */
 export const useDoseRows = (medicines, doses) => {
@@ -19,26 +23,28 @@ export const useDoseRows = (medicines, doses) => {
   const today = useToday();
   const timeZone = useTimeZone();
 
-  const titleOf = ({ name, times }, { plannedTime }) =>
-    t('medicines.round', {
-      medicine: name,
-      position: inClockOrder(times).indexOf(plannedTime) + 1,
-      count: times.length,
+  const positionOf = ({ times }, { plannedTime }) =>
+    times.length > 1 &&
+    t('medicines.position', { count: inClockOrder(times).indexOf(plannedTime) + 1, ordinal: true });
+
+  const expectedAt = (slot, date) =>
+    t(slot.learnedFrom > 0 ? 'medicines.usually' : 'medicines.planned', {
+      time: formatClock(slot.usualTime),
+      context: OTHER_NIGHTS[daysBetween(today, date)],
     });
 
-  const roundRow = (medicine, { slot, dueAt, doses: given }) => {
-    const waiting = slot.learnedFrom > 0 ? 'medicines.usually' : 'medicines.planned';
+  const roundRow = (medicine, { slot, date, doses: given }) => {
     const isGiven = given.length > 0;
 
     return {
       medicine,
       plannedTime: slot.plannedTime,
       status: isGiven ? 'given' : 'open',
-      title: titleOf(medicine, slot),
+      position: positionOf(medicine, slot),
       lastDose: given.at(-1),
       lines: isGiven
         ? given.map((dose) => t('medicines.given', { byWhom: words.byWhom(dose) }))
-        : [t(waiting, { when: words.when(dueAt) })],
+        : [expectedAt(slot, date)],
     };
   };
 
@@ -50,7 +56,7 @@ export const useDoseRows = (medicines, doses) => {
       t('medicines.inLastDay', { count: given.length }),
     ].filter(Boolean);
 
-    return { medicine, status: 'asNeeded', title: medicine.name, lastDose, lines };
+    return { medicine, status: 'asNeeded', lastDose, lines };
   };
 
   const roundRows = medicines.flatMap((medicine) =>

@@ -8,7 +8,7 @@ import { useAccount, useAuthorName } from '../../context/SessionContext.js';
 import { useToday } from '../../context/useClock.js';
 import { joinDetails } from '../../utils/format.js';
 
-const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+const NEAR_DAYS = { '-1': 'yesterday', 0: 'today' };
 
 /** The phrases that the medicine screens share. */
 export const useDoseWords = () => {
@@ -37,8 +37,6 @@ export const useDoseWords = () => {
   };
 
   return {
-    when,
-    who,
     /** "by Ben at 08:05" */
     byWhom: (dose) => t('medicines.byWhom', { who: who(dose), when: when(dose.takenAt) }),
     /** "2.5 ml · 2 times a day · Until 14 Jan" */

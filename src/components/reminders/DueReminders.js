@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { isDue } from '../../../rules/reminders/index.js';
+import { useChildren } from '../../context/ChildContext.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useNow } from '../../context/useClock.js';
 import AppText from '../AppText.js';
 import ListRow from '../ListRow.js';
+import DoubleDoseNotices from '../medicines/DoubleDoseNotices.js';
 import RoundButton from '../RoundButton.js';
 import Row from '../Row.js';
 import RowGroup from '../RowGroup.js';
@@ -61,10 +63,22 @@ const ReminderList = () => {
   );
 };
 
-/** The reminders that have fallen due, on a phone that may not show them as notifications. */
+/**
+ * What must not be missed, whichever child is selected: a dose that was logged twice and, on a
+ * phone that shows no notifications, the reminders that have fallen due.
+ */
 const DueReminders = () => {
+  const { children } = useChildren();
   const delivery = useReminderDelivery();
-  return delivery === 'off' || delivery === 'denied' ? <ReminderList /> : null;
+
+  return (
+    <>
+      {children.map((child) => (
+        <DoubleDoseNotices key={child.id} child={child} />
+      ))}
+      {(delivery === 'off' || delivery === 'denied') && <ReminderList />}
+    </>
+  );
 };
 
 const styles = StyleSheet.create({

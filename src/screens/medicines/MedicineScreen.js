@@ -7,6 +7,7 @@ import DoseAdvice from '../../components/medicines/DoseAdvice.js';
 import DoseHistory from '../../components/medicines/DoseHistory.js';
 import DosesCard from '../../components/medicines/DosesCard.js';
 import DoseWeek from '../../components/medicines/DoseWeek.js';
+import DoubleDoseNotices from '../../components/medicines/DoubleDoseNotices.js';
 import { useDoseWords } from '../../components/medicines/useDoseWords.js';
 import RoundButton from '../../components/RoundButton.js';
 import RowGroup from '../../components/RowGroup.js';
@@ -44,6 +45,7 @@ const MedicineScreen = ({ navigation, route }) => {
       }
     >
       <SyncNotices />
+      <DoubleDoseNotices child={child} />
       <RowGroup>
         <ListRow
           icon="child-care"
