@@ -1,101 +1,68 @@
-import { sectionsOf } from '../guides/passages.js';
-import { describeLog } from './describeLog.js';
-import { asksForATime, figuresAskedFor, figuresBeside, periodIn } from './figures.js';
+import { asksAboutAnAmount, asksForATime } from './figures.js';
 import { reassures } from './replyCheck.js';
-import { describesSymptoms } from './symptoms.js';
+import { asksForADose } from './symptoms.js';
 import { WORDING } from './wording.js';
 
 const QUOTED_PASSAGES = 2;
 
-const plain = (markdown) => markdown.replaceAll('**', '');
+const fromTheLog = ({ question, figures, lead, isAboutTheLog }) => {
+  const isSaidByGuide = (usual) => !isAboutTheLog && usual?.statedIn?.includes(lead?.guide.id);
+  const lastLogged = figures.findLast(({ isLogged }) => isLogged);
 
-/** Keeps only what our own copy of a guide says, so an outdated app cannot revive old advice. */
-const checkExcerpts = (excerpts, guides) =>
-  excerpts.flatMap(({ guideId, passages }) => {
-    const guide = guides.find(({ id }) => id === guideId);
-    const ownPassages = guide?.body.split('\n').map((line) => plain(line).replace(/^- /, ''));
-    return guide
-      ? [
-          {
-            guide,
-            passages: passages.map(plain).filter((text) => text && ownPassages.includes(text)),
-          },
-        ]
-      : [];
-  });
-
-const describeFigures = (figures, { question, week }, usualFor) => {
-  if (figures.length === 0) return [];
-
-  const period = asksForATime(question) ? 'today' : periodIn(question);
   const paragraphs = figures.map((figure) =>
-    [describeLog(figure, week, period), usualFor(figure)?.text].filter(Boolean).join(' '),
+    [
+      figure.own,
+      !isSaidByGuide(figure.usual) && figure.usual?.text,
+      figure === lastLogged && WORDING.onlyWhatWasLogged,
+    ]
+      .filter(Boolean)
+      .join(' '),
   );
-  return [
-    asksForATime(question) && WORDING.timesAreOnToday,
-    ...paragraphs,
-    figures.some((figure) => week.totals[figure] > 0) && WORDING.onlyWhatWasLogged,
-  ].filter(Boolean);
+  return [isAboutTheLog && asksForATime(question) && WORDING.timesAreOnToday, ...paragraphs];
 };
 
-/** All that an answer may draw on, whether it is composed here or worded by a model. */
-export const gatherFacts = (request, { guides, usualRanges, country }) => {
-  const { question, age, week } = request;
-  const usualFor = (figure) => usualRanges[figure].find(({ untilDays }) => age.ageDays < untilDays);
-  const hasSymptoms = describesSymptoms(question);
+const fromTheGuide = ({ lead, pointed, figures, isAboutTheLog, hasSymptoms }) => {
+  if (!lead) return [];
+  if (isAboutTheLog) return lead.passages;
 
-  const askedFor = figuresAskedFor(question, week);
-  const ownGuideId = askedFor.length > 0 && usualFor(askedFor[0])?.guideId;
-  const found = checkExcerpts(
-    ownGuideId && !hasSymptoms ? [{ guideId: ownGuideId, passages: [] }] : request.excerpts,
-    guides,
-  );
-  const lead = found[0]?.guide;
-  const figures = askedFor.length > 0 ? askedFor : figuresBeside(lead?.id, question, week);
-  const sections = lead && sectionsOf(lead, country);
+  const isUnfit = (text) => hasSymptoms && reassures(text);
+  const passages = [...new Set([pointed, ...lead.passages])]
+    .filter((passage) => passage && !isUnfit(passage))
+    .slice(0, figures.length > 0 ? 1 : QUOTED_PASSAGES);
 
-  return {
-    hasSymptoms,
-    log: describeFigures(figures, request, usualFor),
-    excerpts: found.map(({ guide, passages }) => ({
-      title: guide.title,
-      inShort: plain(sectionsOf(guide, country).inShort),
-      passages,
-    })),
-    guideIds: found.map(({ guide }) => guide.id),
-    isForOlder: lead?.stage === 'baby' && age.ageDays !== null && age.ageDays < lead.ageFromDays,
-    countryNote: askedFor.length === 0 && sections?.countryNote,
-    whenToAsk: sections?.whenToAsk ?? WORDING.whenToAsk,
-  };
+  return passages.includes(pointed) ? [...passages, lead.inShort] : [lead.inShort, ...passages];
 };
 
-const answerWith = (facts, paragraphs) => ({
+// Some advice is only in the note, so it is left out only where something else has answered.
+const countryNoteFor = ({ lead, pointed, figures }) =>
+  lead && (lead.noteBearsOnQuestion || (!pointed && figures.length === 0)) && lead.countryNote;
+
+const isForOlderChildren = ({ lead, age: { ageDays } }) =>
+  lead?.guide.stage === 'baby' && ageDays !== null && ageDays < lead.guide.ageFromDays;
+
+/** Sets paragraphs, composed or a model's, between the parts that no model may word. */
+export const frameAnswer = (facts, paragraphs) => ({
   text: [
     facts.hasSymptoms && WORDING.cannotJudge,
-    facts.isForOlder && WORDING.forOlderChildren,
+    asksForADose(facts.question) && WORDING.noDoses,
+    isForOlderChildren(facts) && WORDING.forOlderChildren,
     ...paragraphs,
-    facts.countryNote,
+    countryNoteFor(facts),
   ]
     .filter(Boolean)
     .join('\n\n'),
-  whenToAsk: facts.whenToAsk,
-  sourceGuideIds: facts.guideIds,
+  whenToAsk: facts.lead?.whenToAsk ?? WORDING.whenToAsk,
+  sourceGuideIds: facts.excerpts.map(({ guide }) => guide.id),
   helpComesFirst: facts.hasSymptoms,
   isDeclined: false,
 });
 
-const adviceFrom = ({ excerpts: [lead], hasSymptoms }) => {
-  if (!lead) return [];
-  const mayQuote = (text) => !hasSymptoms || !reassures(text);
-  const passages = lead.passages.filter(mayQuote).slice(0, QUOTED_PASSAGES);
-  return passages.length > 0 ? passages : [lead.inShort].filter(mayQuote);
-};
-
 export const composeAnswer = (facts) => {
-  if (facts.log.length > 0 || facts.excerpts.length > 0) {
-    return answerWith(facts, [...facts.log, ...adviceFrom(facts)]);
+  if (!facts.lead && facts.figures.length === 0) {
+    return { ...frameAnswer(facts, []), text: WORDING.noGuide, isDeclined: true };
   }
-  return { ...answerWith(facts, []), text: WORDING.noGuide, isDeclined: true };
-};
 
-export const withModelText = (facts, text) => answerWith(facts, [text]);
+  const parts = [fromTheLog(facts), fromTheGuide(facts)];
+  const logComesFirst = facts.isAboutTheLog || asksAboutAnAmount(facts.question);
+  return frameAnswer(facts, (logComesFirst ? parts : parts.reverse()).flat());
+};

@@ -1,13 +1,8 @@
 // A week's figures in words. They are set beside what is usual and never judged against it, because
 // nobody knows how much went unlogged.
-import { daysLogging } from '../summaries/index.js';
+import { daysLogging, WEEK_DAYS } from '../summaries/index.js';
 import { MINUTE } from '../time/index.js';
 import { fromStored } from '../units/index.js';
-
-const counted = (one, many) => (value) => {
-  const count = Math.round(value * 10) / 10;
-  return `${count} ${count === 1 ? one : many}`;
-};
 
 const duration = (length) => {
   const total = Math.round(length / MINUTE);
@@ -17,26 +12,35 @@ const duration = (length) => {
   return total % 60 === 0 ? hours : `${hours} ${minutes}`;
 };
 
-const timed = (what) => (value) => `${duration(value)} ${what}`;
-const measured = (what) => (value, unit) => `${fromStored(value, unit)} ${unit} ${what}`;
+const count = (value) => String(Math.round(value * 10) / 10);
 
-const WORDING = {
-  feeds: { entries: 'feeds', amount: counted('feed', 'feeds') },
-  bottleMl: { entries: 'bottles', amount: measured('by bottle') },
-  breastMs: { entries: 'breastfeeds', amount: timed('at the breast') },
-  sleepMs: { entries: 'sleeps', amount: timed('of sleep') },
-  nappies: { entries: 'nappies', amount: counted('nappy', 'nappies') },
-  wetNappies: { entries: 'wet nappies', amount: counted('wet nappy', 'wet nappies') },
-  dirtyNappies: { entries: 'dirty nappies', amount: counted('dirty nappy', 'dirty nappies') },
-  pumpedMl: { entries: 'pumping sessions', amount: measured('pumped') },
+const volume = (value, unit) => `${fromStored(value, unit)} ${unit}`;
+
+const FIGURES = {
+  feeds: { format: count, one: 'feed', entries: 'feeds' },
+  bottleMl: { format: volume, of: 'by bottle', entries: 'bottles' },
+  breastMs: { format: duration, of: 'at the breast', entries: 'breastfeeds' },
+  sleepMs: { format: duration, of: 'of sleep', entries: 'sleeps' },
+  nappies: { format: count, one: 'nappy', entries: 'nappies' },
+  wetNappies: { format: count, one: 'wet nappy', entries: 'wet nappies' },
+  dirtyNappies: { format: count, one: 'dirty nappy', entries: 'dirty nappies' },
+  pumpedMl: { format: volume, of: 'pumped', entries: 'pumping sessions' },
 };
 
-export const FIGURE_NAMES = Object.keys(WORDING);
+export const FIGURE_NAMES = Object.keys(FIGURES);
+
+const describeAmount = (figure, value, { volumeUnit }) => {
+  const { format, of, one, entries } = FIGURES[figure];
+  const amount = format(value, volumeUnit);
+  return `${amount} ${of ?? (amount === '1' ? one : entries)}`;
+};
 
 const describeDay = (figure, week, period) => {
-  const { entries, amount } = WORDING[figure];
-  const on = (day) => (day[figure] > 0 ? amount(day[figure], week.volumeUnit) : `no ${entries}`);
-  const [yesterday, today] = week.days.slice(-2).map(on);
+  const [yesterday, today] = week.days
+    .slice(-2)
+    .map((day) =>
+      day[figure] > 0 ? describeAmount(figure, day[figure], week) : `no ${FIGURES[figure].entries}`,
+    );
 
   return {
     today: `Your log shows ${today} so far today.`,
@@ -46,26 +50,23 @@ const describeDay = (figure, week, period) => {
 };
 
 const describeWeek = (figure, week) => {
-  const amount = (value) => WORDING[figure].amount(value, week.volumeUnit);
-  const logged = daysLogging(week.days, figure);
-  const span = logged.length < week.days.length ? `${logged.length} of the last 7` : 'the last 7';
+  const average = describeAmount(figure, week.averages[figure], week);
+  const total = FIGURES[figure].format(week.totals[figure], week.volumeUnit);
+  const loggedDays = daysLogging(week.days, figure).length;
+  const gaps = loggedDays < WEEK_DAYS ? `, with entries on ${loggedDays} of them` : '';
   const spacing =
-    figure === 'feeds' && week.feedIntervalMs
-      ? `, about ${duration(week.feedIntervalMs)} apart`
-      : '';
+    figure === 'feeds' && week.feedIntervalMs ? `, ${duration(week.feedIntervalMs)} apart` : '';
 
-  const total = `Your log shows ${amount(week.totals[figure])} over ${span} days.`;
-  if (logged.length === 1) return total;
-  return `${total} The daily average, leaving out today, is ${amount(week.averages[figure])}${spacing}.`;
+  return `Your log shows ${average} a day on average${spacing}, and ${total} in all over the last ${WEEK_DAYS} days${gaps}.`;
 };
 
 /** What the log holds of one figure: on the day that `period` names, or else over the week. */
 export const describeLog = (figure, week, period) => {
   if (week.totals[figure] === 0) {
-    return `No ${WORDING[figure].entries} are logged for the last 7 days, so I have no figure of your own to give.`;
+    return `Your log has no ${FIGURES[figure].entries} for the last ${WEEK_DAYS} days, so there is no figure of your own to show.`;
   }
-  const isOnlyToday = week.days.at(-1)[figure] === week.totals[figure];
-  const hasEarlierDays = daysLogging(week.days, figure).length > 1;
-  if (isOnlyToday && !hasEarlierDays) return describeDay(figure, week, period ?? 'today');
-  return period ? describeDay(figure, week, period) : describeWeek(figure, week);
+  const beganToday = daysLogging(week.days.slice(0, -1), figure).length === 0;
+  return period || beganToday
+    ? describeDay(figure, week, period ?? 'today')
+    : describeWeek(figure, week);
 };

@@ -7,7 +7,7 @@ const MOST_FIGURES = 3;
 const FIGURES = [
   {
     name: 'sleepMs',
-    isNamed: anyOf('sleep*, slept, asleep, nap, naps, napp(ed|ing)'),
+    isNamed: anyOf('sleep*, slept, asleep, nap, naps, napp(ed|ing), wakes, waking'),
     guides: ['newborn-sleep', 'naps-wake-windows', 'night-waking', 'settling-bedtime'],
   },
   {
@@ -62,11 +62,13 @@ const isAboutAnAdult =
 const isAboutSomethingElse = anyOf(`powder, scoop*, water, fridge, freez*, steril*, warm*, teat*,
   buy, pack, cost*, size, wear*, layers`);
 
-const asksWhatWasLogged = anyOf(`how (much|many|long|often|well) .. (did|has|have|was|were)
+const asksForAFigure = anyOf(`how (much|many|long|often|well) .. (did|has|have|was|were)
     (she|he|we|i|they|my|our|baby|the baby|there),
   how (did|has|was) .. (sleep*|slept|feed*|fed|nap*),
   how (much|many|long|often) .. (today|yesterday|week|last night|so far),
   (average|total) .. (today|yesterday|week), (her|his|babys|our|my) (daily |weekly )?(average|total),
+  sleep* (enough|too much|too little), (enough|how much|how many hours of) sleep,
+  how (much|many hours) (should|does|do) .. sleep, how much formula,
   (the|my|our|her|his) (log|logs|figures|numbers|stats), logged,
   ^(sleep|naps|feeds|bottles|nappies) (today|yesterday|this week|last night)`);
 
@@ -77,9 +79,12 @@ const asksForAnOverview = anyOf(`summary, summarise, summarize, overview, sum up
 export const asksForATime = anyOf(`(when|what time) (was|did) .. last,
   (when|whens|what time) .. next (feed|nap|sleep|bottle|nappy), how long (ago|since)`);
 
-const weighsAnAmount = anyOf(`how (much|many|long|often), enough, too (much|many|little|few|often),
-  a lot, loads, all (the time|day|night|evening), constantly, non.?stop, every, only, barely, hardly,
-  less, fewer, more than, short, hasnt, average, hours, days, times, pattern, rhythm, routine`);
+export const asksAboutAnAmount = anyOf(`how (much|often), how many .. (nappies|poos|feeds),
+  enough, too (much|many|little|few|often)`);
+
+const tellsOfARhythm = anyOf(`how many, a lot, loads, all (the time|day|night|evening), constantly,
+  non.?stop, every, only, barely, hardly, less, fewer, more than, short, hasnt, average, hours, days,
+  times, pattern, rhythm`);
 
 /** The day that a question is about, if it names one. */
 export const periodIn = (question) =>
@@ -105,9 +110,7 @@ export const figuresAskedFor = (question, week) => {
   if (asksForAnOverview(question) && named.length === 0) {
     return /day|week/i.test(question) ? ['feeds', 'sleepMs', 'nappies'] : [];
   }
-  const isAsked = [asksWhatWasLogged, asksForATime, asksForAnOverview].some((asks) =>
-    asks(question),
-  );
+  const isAsked = [asksForAFigure, asksForATime, asksForAnOverview].some((asks) => asks(question));
   return isAsked ? named.slice(0, MOST_FIGURES) : [];
 };
 
@@ -115,7 +118,7 @@ export const figuresAskedFor = (question, week) => {
 export const figuresBeside = (guideId, question, week) => {
   if (!week || isAboutAnAdult(question) || isAboutSomethingElse(question)) return [];
   if (guideId === 'milk-supply') return ['feeds', 'wetNappies'];
-  if (!weighsAnAmount(question)) return [];
+  if (!asksAboutAnAmount(question) && !tellsOfARhythm(question)) return [];
 
   return namedIn(question, week)
     .filter(({ guides }) => guides.includes(guideId))

@@ -1,4 +1,5 @@
 // What a model's text may not do. Any doubt costs nothing: the composed answer takes its place.
+import { MEDICINE } from './symptoms.js';
 import { anyOf } from './terms.js';
 
 const MOST_CHARACTERS = 1500;
@@ -17,10 +18,9 @@ const diagnoses = anyOf(`diagnos(is is|ed as|e this), i (think|suspect|believe),
     (has|have|is|are|may|might|could|must|probably|likely|most likely|seems?|appears?) .. ${CONDITION},
   (hes|shes|its|thats|youre|youve) .. ${CONDITION}, (case|sign|signs|symptoms?) of .. ${CONDITION}`);
 
-const namesAMedicine = anyOf(`paracetamol, acetaminophen, ibuprofen, aspirin, calpol, nurofen,
-  tylenol, gaviscon, infacol, simeticone, simethicone, lactulose, cetirizine, *cillin, *mycin, *azole,
-  antibiotic*, antihistamine*, laxative*, painkiller*, suppositor*, syrup, medicine*, medication*,
-  supplement*, vitamin*, folic acid, iron, fluoride, dose, doses, dosage`);
+const isTakenInDoses = anyOf(
+  `${MEDICINE}, supplement*, vitamin*, folic acid, iron, fluoride, dos(e|es|age)`,
+);
 
 const AMOUNT = '(\\d+|a|one|two|three|four|five|six|eight|ten|half|quarter)';
 
@@ -36,7 +36,7 @@ export const reassures = anyOf(`
   (dont|do not|neednt|need not|shouldnt|wouldnt|would not|try not to) .. (worry|worried|concerned|panic),
   (no need|dont need|do not need|doesnt need|does not need) .. (doctor|midwife|gp|hospital|seen|checked),
   nothing (is )?(serious|wrong), (not|isnt|rarely) .. (serious|dangerous|a problem|a concern), rest assured,
-  all is well, harmless, reassuring, (perfectly|completely|totally|absolutely|entirely|quite) (normal|healthy|safe|well),
+  all is well, but your baby is otherwise well, harmless, reassuring, (perfectly|completely|totally|absolutely|entirely|quite) (normal|healthy|safe|well),
   (is|are|be|its|thats|hes|shes|youre|sounds?|seems?|looks?|doing) (just |all |probably |usually |perfectly |completely |absolutely |totally )?(fine|ok|okay|alright|all right),
   ((he|she|baby|child|this|that|it|which|everything) (is|sounds|seems|looks)|its|thats|hes|shes)
     (all |very )?(normal|healthy|well|thriving|doing well|doing great|on track),
@@ -50,7 +50,7 @@ const numbersIn = (text) => text.match(/\d+(?:[.,]\d+)*/g) ?? [];
 const FAULTS = {
   length: (text) => text.trim() === '' || text.length > MOST_CHARACTERS,
   markup: hasMarkupOrLink,
-  dose: (text) => isInDoseUnits(text) || (namesAMedicine(text) && namesAnAmount(text)),
+  dose: (text) => isInDoseUnits(text) || (isTakenInDoses(text) && namesAnAmount(text)),
   diagnosis: diagnoses,
   reassurance: reassures,
   inventedFigure: (text, facts) => {
@@ -62,3 +62,14 @@ const FAULTS = {
 /** The name of the first rule that a model's text breaks, or null. `facts` is all that it was given. */
 export const findFault = (text, facts) =>
   Object.keys(FAULTS).find((fault) => FAULTS[fault](text, facts)) ?? null;
+
+const sentencesOf = (text) => text.split(/(?<=[.!?])\s+/);
+
+/** A model's text without the sentences that it copied from a guide, which may well list signs. */
+export const ownWordsIn = (text, excerpts) => {
+  const given = excerpts.flatMap(({ inShort, passages }) => [inShort, ...passages]);
+  const copied = new Set(given.flatMap(sentencesOf));
+  return sentencesOf(text)
+    .filter((sentence) => !copied.has(sentence))
+    .join(' ');
+};

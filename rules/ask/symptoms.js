@@ -21,5 +21,17 @@ export const describesSymptoms = anyOf(`
   lethargic, drowsy, sleepier, twitch*, trembl*, jerk*, limp*,
   off (his|her) (food|feeds|milk), (wont|not|stopped|barely|hardly) (feed*|eat*|drink*|gaining),
   (losing|lost) weight, (fewer|less|no) wet, dry napp*, moving less,
+  floppy, stiff, too sleepy, not respond*, (went|gone|turn*) (blue|grey|purple|white), fontanel*,
+  (refus*|turned down) .. (feed|feeds|milk), hardly drunk, (fewer|less) (kick*|movement*),
+  (less|fewer|more) than (usual|normal), (3[4-9]|4[0-2]|9[4-9]|10[0-6])[.,]\\d[cf]?, temp* .. \\d+,
+  fell (off|down|from|out|over), dropped (him|her), bumped, banged, swallowed, chok(ed|es),
+  scared, frighten*, something .. wrong, cant cope, hopeless,
   anxious, depress*, panic*, feel* .. (low|down|sad),
   fieber*, *schmerz*, weh, husten, hustet, schnupfen, ausschlag, durchfall, erbr*, *blutung*, krank`);
+
+export const MEDICINE = `(paracetamol|acetaminophen|ibuprofen|aspirin|calpol|nurofen|tylenol|
+  gaviscon|infacol|simeth?icone|lactulose|cetirizine|*cillin|*mycin|*azole|antibiotic*|
+  antihistamine*|laxative*|painkiller*|suppositor*|syrup|medicine*|medication*)`;
+
+export const asksForADose = anyOf(`(how (much|many|often)|dose|dosage) .. ${MEDICINE},
+  ${MEDICINE} .. (dose|dosage|how (much|many|often))`);

@@ -5,7 +5,7 @@
  */
 export const anyOf = (list) => {
   const terms = list
-    .split(',')
+    .split(/,\s/)
     .map((term) => term.trim().replace(/\s+/g, ' ').replaceAll('| ', '|'))
     .map((term) => term.replaceAll('*', '[a-zäöüß]{0,20}'))
     .map((term) => term.replaceAll(' .. ', ',? (?:[^\\s.!?]{1,30} ){0,5}'));

@@ -2,10 +2,12 @@
 export const WORDING = {
   cannotJudge:
     'I can’t tell what is behind this or how serious it is, so what follows is general guidance.',
-  forOlderChildren: 'This advice is for children older than yours, so read it as a look ahead.',
+  noDoses:
+    'I can’t give a dose. Follow the leaflet or the prescription, or ask a pharmacist or doctor.',
+  forOlderChildren: 'This guide is for children older than yours, so it may not apply yet.',
   timesAreOnToday:
     'I only see daily figures. The Today tab shows the last feed, nappy and sleep, and when the next is likely.',
-  onlyWhatWasLogged: 'Your figures count only what was logged, so there may have been more.',
+  onlyWhatWasLogged: 'Your figures count only what was logged.',
   noGuide:
     'I couldn’t find a guide that answers this, and I’d rather not guess. I answer in English, about pregnancy, the first two years and recovery after birth. Try other words, or browse the guides.',
   whenToAsk:

@@ -1,5 +1,6 @@
-import { composeAnswer, gatherFacts, withModelText } from '../../rules/ask/compose.js';
-import { findFault } from '../../rules/ask/replyCheck.js';
+import { composeAnswer, frameAnswer } from '../../rules/ask/compose.js';
+import { contextOf, gatherFacts } from '../../rules/ask/facts.js';
+import { findFault, ownWordsIn } from '../../rules/ask/replyCheck.js';
 import { findWarning } from '../../rules/warnings/index.js';
 import { guides } from '../../src/data/guides/index.js';
 import { usualRanges } from '../../src/data/usualRanges/index.js';
@@ -16,8 +17,7 @@ export const answerQuestion = async (request, { country, model, log }) => {
   const composed = { answer: composeAnswer(facts) };
   if (!model || composed.answer.isDeclined) return composed;
 
-  const { question, age } = request;
-  const context = { age, log: facts.log, guides: facts.excerpts, question };
+  const context = contextOf(facts);
   let text;
   try {
     text = withoutEmphasis(await model.complete(promptFor(context)));
@@ -26,11 +26,11 @@ export const answerQuestion = async (request, { country, model, log }) => {
     return composed;
   }
 
-  const warning = findWarning(text, age);
+  const warning = findWarning(ownWordsIn(text, context.guides), request.age);
   if (warning) return { warning };
 
   const fault = findFault(text, JSON.stringify(context));
-  if (!fault) return { answer: withModelText(facts, text) };
+  if (!fault) return { answer: frameAnswer(facts, [text]) };
   log.warn({ fault }, "The model's answer was set aside");
   return composed;
 };

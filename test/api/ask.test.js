@@ -117,7 +117,7 @@ it('has no daily limit on Plus, and refuses a flood without offering Plus', asyn
 it('does not count a question that it declines', async () => {
   const { owner } = await api.createFamily();
 
-  const { body } = await ask(owner, askRequest('who won the football'));
+  const { body } = await ask(owner, askRequest('how do I fill in my tax return'));
 
   assert.equal(body.isDeclined, true);
   assert.equal(body.quota.remaining, 5);

@@ -73,9 +73,18 @@ it("turns a warning sign in the model's text into the Help card, at no cost", as
   assert.deepEqual([role, help, text, quota.remaining], ['help', 'ambulance', undefined, 5]);
 });
 
+it('raises no alarm when the model only quotes the signs that a guide lists', async () => {
+  const quoted = 'Yellow skin in the first 24 hours needs checking at once.';
+  model.behave({ text: quoted });
+
+  const answer = await ask({ excerpts: [{ guideId: 'newborn-jaundice', passages: [] }] });
+
+  assert.ok(answer.text.startsWith(quoted));
+});
+
 it('does not call the model for a warning sign or a question out of scope', async () => {
   await ask({ question: 'baby not breathing properly' });
-  await ask({ question: 'who won the football', excerpts: [] });
+  await ask({ question: 'how do I fill in my tax return', excerpts: [] });
 
   assert.deepEqual(model.requests, []);
 });

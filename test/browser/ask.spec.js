@@ -78,15 +78,24 @@ test('the Help card works offline and over the limit, and can be removed', async
   await expect(phone.getByText('her lips have gone blue')).toBeHidden();
 });
 
-test('the Help card does not wait for a slow answer', async ({ seedFamily, openPhone }) => {
-  const phone = await openAsk(openPhone((await seedFamily()).owner));
-  await phone.route('**/ask', () => {});
+test('the Help card neither waits for a slow reply nor gives way to the paywall', async ({
+  seedFamily,
+  openPhone,
+}) => {
+  const { owner } = await seedFamily();
+  await useUpQuestions(owner);
+  const phone = await openAsk(openPhone(owner));
+  const held = [];
+  await phone.route('**/ask', (route) => held.push(route));
   await ask(phone, QUESTION);
   await expect(phone.getByText('Finding an answer…')).toBeVisible();
 
   await ask(phone, 'baby not breathing properly');
-
   await expect(helpCard(phone)).toBeInViewport();
+
+  await held[0].continue();
+  await expect(questionField(phone)).toHaveValue(QUESTION);
+  await expect(phone.getByText('Cancel at any time')).toBeHidden();
 });
 
 test('an answer has the figures of History, and is asked for without names', async ({
@@ -103,9 +112,7 @@ test('an answer has the figures of History, and is asked for without names', asy
   await expect(phone.getByText('What is sent when you ask')).toBeHidden();
   expect(sentTo('/ask')[0]).not.toMatch(/Mila|Ben/);
 
-  const [, average] = /daily average.*? is (\d+\sh(?: \d+\smin)?)/.exec(
-    await answers(phone).innerText(),
-  );
+  const [, average] = /shows (.+?) of sleep a day/.exec(await answers(phone).innerText());
   await openTab(phone, 'History');
   await openTab(phone, 'Sleep');
   await expect(phone.getByText('Daily average', { exact: true }).locator('..')).toContainText(
@@ -202,7 +209,7 @@ test('a question out of scope is declined, with a way to Emergency', async ({
 }) => {
   const phone = await openAsk(openPhone((await seedFamily()).owner));
 
-  await ask(phone, 'who won the football');
+  await ask(phone, 'how do I fill in my tax return');
   await expect(answers(phone)).toContainText('I answer in English');
 
   await button(answers(phone), 'Emergency numbers').click();

@@ -1,5 +1,6 @@
 // Questions as a phone prepares them, for a household with one baby and a steady week behind it.
-import { composeAnswer, gatherFacts } from '../../rules/ask/compose.js';
+import { composeAnswer } from '../../rules/ask/compose.js';
+import { gatherFacts } from '../../rules/ask/facts.js';
 import { createNameFinder } from '../../rules/ask/names.js';
 import { prepareQuestion } from '../../rules/ask/request.js';
 import { createGuideSearch } from '../../rules/guides/index.js';

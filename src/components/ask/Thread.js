@@ -28,10 +28,12 @@ const Thread = ({ thread, waiting, onAsk }) => {
   const exchanges = withWaiting(thread.exchanges, waiting);
   const shown = exchanges.slice(-shownCount);
   const latest = shown.at(-1);
+  // It is measured afresh when earlier months arrive from storage and push it down.
+  const latestKey = `${latest?.id} ${exchanges.length}`;
 
   // An answer is read from its start, so the thread stops at the latest question, not at its end.
   const handleLatestLayout = ({ nativeEvent }) => {
-    const step = `${latest.id} ${latest === waiting}`;
+    const step = `${latestKey} ${latest === waiting}`;
     if (scrolledTo.current === step) return;
     scrolledTo.current = step;
     scroller.current.scrollTo({ y: nativeEvent.layout.y - SPACE.sm, animated: false });
@@ -56,7 +58,10 @@ const Thread = ({ thread, waiting, onAsk }) => {
         />
       )}
       {shown.map((exchange) => (
-        <View key={exchange.id} onLayout={exchange === latest ? handleLatestLayout : undefined}>
+        <View
+          key={exchange === latest ? latestKey : exchange.id}
+          onLayout={exchange === latest ? handleLatestLayout : undefined}
+        >
           <Exchange exchange={exchange} onRemove={() => thread.removeHelp(exchange.id)} />
         </View>
       ))}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { useIsOnline } from '../../context/PhoneContext.js';
 import { useApi, useSession } from '../../context/SessionContext.js';
@@ -10,6 +11,7 @@ import { useQuota } from './useQuota.js';
 
 /** Takes a question to its answer or Help card. `problem` is the key of a text. */
 export const useAsking = (thread) => {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const api = useApi(createAskApi);
   const session = useSession();
@@ -19,12 +21,16 @@ export const useAsking = (thread) => {
   const [waiting, setWaiting] = useState(null);
   const [problem, setProblem] = useState(null);
   const isSending = useRef(false);
+  const isHelpLatest = useRef(false);
 
   const offerPlus = async () => {
     setQuota({ remaining: 0 });
     // Plus may have run out since this phone last looked.
     await session.refresh();
-    navigation.navigate('Paywall', { isOverLimit: true });
+    // A slow refusal must never cover the Help card or Emergency.
+    if (navigation.isFocused() && !isHelpLatest.current) {
+      navigation.navigate('Paywall', { isOverLimit: true });
+    }
   };
 
   const fetchAnswer = async (exchange, { request, child }) => {
@@ -32,6 +38,7 @@ export const useAsking = (thread) => {
     setQuota(quotaLeft);
     if (role === 'help') thread.addHelp(exchange, reply);
     else await thread.addAnswer(exchange, reply, child?.id);
+    AccessibilityInfo.announceForAccessibility(t('ask.answered'));
   };
 
   /** Resolves to whether the question has its place in the thread. If not, its text must be kept. */
@@ -39,6 +46,7 @@ export const useAsking = (thread) => {
     const exchange = thread.begin(typed.trim());
     const prepared = prepare(exchange.question);
     setProblem(prepared.problem);
+    isHelpLatest.current = Boolean(prepared.warning);
 
     if (prepared.warning) {
       Keyboard.dismiss();

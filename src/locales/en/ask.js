@@ -20,6 +20,7 @@ export default {
     placeholder: 'Ask a question',
     send: 'Send',
     thinking: 'Finding an answer…',
+    answered: 'Your answer is here',
     suggested: 'You could ask',
     earlier: 'Show earlier questions',
     remaining_zero: 'No free questions left today',
