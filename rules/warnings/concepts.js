@@ -24,6 +24,9 @@ export const measure = (kind, test = () => true) =>
     measures.filter((found) => found.kind === kind && test(found.value, situation)),
   );
 
+export const orMore = (limit, kind) => measure(kind, (value) => value >= limit);
+export const orLess = (limit, kind) => measure(kind, (value) => value <= limit);
+
 const spansOfAny = (parts, reading) => [...new Set(parts.flatMap(reading.spansOf))];
 
 export const any = (...parts) => concept(parts, (reading) => spansOfAny(parts, reading));

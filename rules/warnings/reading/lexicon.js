@@ -2,7 +2,7 @@
 //   lip/lips   either word        blut*    a word that begins so     *schmerz*  part of a compound
 //   ..         up to three words  *windel  a word that ends so       #          any number
 
-import { addTo } from './addTo.js';
+import { addTo } from './maps.js';
 import { createSpeller } from './spelling.js';
 import { fold } from './tokens.js';
 
@@ -74,6 +74,7 @@ export const compileLexicon = (lists) => {
 
   return {
     patternsFitting,
+    patternsIn,
     respell: { en: createSpeller(patternsIn.en, 'en'), de: createSpeller(patternsIn.de, 'de') },
     phrasesOpeningWith: (pattern) => phrasesByOpening.get(pattern) ?? [],
   };

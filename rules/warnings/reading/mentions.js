@@ -1,6 +1,6 @@
 import { DENIALS, FALSE_FRIENDS } from '../words/grammar.js';
-import { addTo } from './addTo.js';
 import { GAP } from './lexicon.js';
+import { addTo, remembering } from './maps.js';
 import { isDenied } from './negation.js';
 
 import { isClauseEnd, languageOf } from './tokens.js';
@@ -8,18 +8,23 @@ import { isClauseEnd, languageOf } from './tokens.js';
 const LONGEST_GAP = 3;
 const LONGEST_FALSE_FRIEND = 4;
 
-const patternsOfTokens = (tokens, language, { patternsFitting, respell }) => {
+const patternsOfTokens = (tokens, language, { patternsFitting, patternsIn, respell }) => {
   const languages = language ? [language] : ['en', 'de'];
-  const known = new Map();
+  const isKnown = (pattern) => languages.some((each) => patternsIn[each].has(pattern));
+
   const lookUp = (token) => {
     const fitting = patternsFitting(token);
-    if (fitting.length > 0) return fitting;
-    return languages.flatMap((each) => respell[each](token)).flatMap(patternsFitting);
+    if (isKnown(token)) return fitting;
+
+    // "breathng" fits "breath*" and is still a typo, but "Fieberthermometer" is not a fever.
+    const fitsStem = fitting.some(isKnown);
+    const respellings = languages
+      .flatMap((each) => respell[each](token))
+      .filter((word) => !fitsStem || Math.abs(word.length - token.length) <= 1);
+    return [...new Set([...fitting, ...respellings.flatMap(patternsFitting)])];
   };
-  return tokens.map((token) => {
-    if (!known.has(token)) known.set(token, [...new Set(lookUp(token))]);
-    return known.get(token);
-  });
+
+  return tokens.map(remembering(lookUp));
 };
 
 /** Where each word list is mentioned in the tokens, as a map from list to spans. */

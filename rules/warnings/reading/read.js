@@ -1,4 +1,5 @@
 import { everydayQuestion } from '../words/calm.js';
+import { remembering } from './maps.js';
 import { findMeasures } from './measures.js';
 import { findMentions } from './mentions.js';
 import { isDenied } from './negation.js';
@@ -8,14 +9,6 @@ import { isClauseEnd, tokenise } from './tokens.js';
 
 // Where nothing suggests an everyday question, the parts of a sign may stand further apart.
 const REACH_IN_A_REPORT = 2;
-
-const remembering = (compute) => {
-  const results = new Map();
-  return (key) => {
-    if (!results.has(key)) results.set(key, compute(key));
-    return results.get(key);
-  };
-};
 
 const byPosition = (spans) => {
   const spanAt = [];
@@ -45,8 +38,8 @@ export const read = (text, given, lexicon) => {
   };
 
   const situation = findSituation(reading, given);
-  const hasNoChildYet = situation.isPregnant && situation.ageDays === null;
-  const firstPerson = given.about === 'mother' || hasNoChildYet ? 'mother' : 'child';
+
+  const firstPerson = situation.isDiary || !situation.mayHaveChild ? 'mother' : 'child';
   const persons = findPersons(reading, firstPerson);
   const isSupposed = findSuppositions(reading);
 

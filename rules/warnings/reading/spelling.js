@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 import { DIRECTION, ENDINGS, KEY_WORDS, NOT_TYPOS } from '../words/spelling.js';
-import { addTo } from './addTo.js';
+import { addTo } from './maps.js';
 
 const SHORTEST_WORD = 4;
 const SHORTEST_PART = 5;

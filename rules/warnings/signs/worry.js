@@ -51,6 +51,7 @@ import { softSpot } from './baby/headAndNeck.js';
 import { batteryOrMagnet, medicine, poison } from './baby/poisoning.js';
 import { rash } from './baby/skin.js';
 import { broughtUp } from './baby/vomiting.js';
+import { despair } from './mother/selfHarm.js';
 import { leaking } from './pregnancy/bleeding.js';
 import { contractions } from './pregnancy/labour.js';
 import { movement } from './pregnancy/movements.js';
@@ -123,16 +124,21 @@ const POINTS = [
   [seemsWell, -5],
   [isAQuestion, -4],
   [askingToLearn, -1],
-
   [any(dailyLife, minorComplaint, play), -3],
   [meal, -2],
-
   [mild, -2],
   [habit, -1],
   [generalAdvice, -6],
 ];
 
 const finding = any(...FINDINGS.map(([concept]) => concept));
+
+/** Too little for a warning, but enough to put the advice on getting help first. */
+export const nearMiss = any(
+  addingUpTo(1, finding, POINTS),
+  any(vitalSign, blood, fever, faint, sleepy, pale, oddMovement),
+  despair,
+);
 
 export const worrySigns = [
   {
@@ -142,7 +148,6 @@ export const worrySigns = [
     help: 'urgent',
     when: [
       only(inQuestion, addingUpTo(4, finding, POINTS)),
-
       // A diary is made of how things feel today, so it takes more to stand out there.
       only(inDiary, addingUpTo(10, finding, POINTS)),
     ],

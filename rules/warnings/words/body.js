@@ -63,7 +63,8 @@ export const nappy = words({
 });
 export const stool = words({
   en: `poo, poos, poop*, pooed, pooing, stool, stools, diarrh*, faeces, feces, bowel movement,
-    number two/2, dirty/soiled nappy/nappies/diaper/diapers, shit, turd*, bm, bms, motions, poopy`,
+    number two/2, dirty/soiled nappy/nappies/diaper/diapers, shit, turd*, bm, bms, motions, poopy,
+    hes/shes passing/passed what/something/stuff, out of his/her bum/bottom`,
   de: `stuhl, stuhlgang, stühle, kacka, kaka, kacke, gekackt, kackt, kot, *durchfall, häufchen,
     große/großes/großen geschäft, aa, stinker, stinki, kacki, kackwindel, stuhlwindel, haufen,
     geschissen, ausscheidung*, gaggi, gacki`,

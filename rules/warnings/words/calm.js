@@ -63,7 +63,7 @@ export const dailyLife = words({
     snot*, sneez*, stain, stains, to pack, baby names, first words, leg cramps, cant sleep,
     vitamin d, from a cup, open cup, sippy, letdown, let down, reflux, startle*,
     wakes himself/herself, blocked duct, engorge*, starting food/solids, carpal, folic,
-    first/new/milk teeth`,
+    first/new/milk teeth, clingy, velcro, thumb, cabbage, varicose, veiny, restless legs`,
   de: `*schläfchen, mittagsschlaf, tagschlaf, routine, *ritual, einschlaf*, durchschlaf*, beikost,
     *brei, rezept*, snack*, zahn*, schnuller, spielzeug*, kita, krippe, urlaub, reise*, flug,
     kaufen, marke, tog, schlafsack, puck*, krabbel*, meilenstein*, wörter, wutanf*, töpfchen,
@@ -77,7 +77,8 @@ export const dailyLife = words({
     dehnungsstreifen, gelüste, koffein, folsäure, verhütung, beckenboden, rückbildung*,
     kühlschrank, einfrieren, wäsche, feuchttücher, eingewöhnung, sodbrennen, übelkeit,
     verstopfung, schnarch*, schnupfen, niest, wadenkrämpfe, vitamin d, becher, milchspendereflex,
-    reflux, milchstau, karpal*, zähneputzen, zähnchen, erste* zähne`,
+    reflux, milchstau, karpal*, zähneputzen, zähnchen, erste* zähne, anhänglich, daumen,
+    krampfader*`,
 });
 
 export const generalAdvice = words({
@@ -93,8 +94,10 @@ export const minorComplaint = words({
     dry/rough/flaky skin/patches, creases, milk spots, latch on, lump in my breast,
     spits/spit up after, sprays, night sweats, comfy, in the ribs, elastic,
     when hes/shes cross/angry/frustrated/tired, on his/her front, feeling sick, no pain, clicking,
-    bald patch, ear wax, tongue tie, mosquito*, grazed, seems to love/like`,
+    bald patch, ear wax, tongue tie, mosquito*, grazed, seems to love/like, keep checking,
+    listen* to`,
   de: `platte*/flache* hinterkopf, verklebt*, rote bäckchen/backen/wangen,
     trockene/raue haut/stellen, pickelchen, harte stelle, ohrenschmalz, zungenband*, mückenstich*,
-    schürfwunde, lieblingsseite, keine schmerzen, in die rippen`,
+    schürfwunde, lieblingsseite, keine schmerzen, in die rippen,
+    schaue/kontrolliere ständig/dauernd`,
 });

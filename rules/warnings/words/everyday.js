@@ -1,11 +1,11 @@
 // Harmless things that share their words with warning signs.
-import { words } from '../concepts.js';
+import { unless, words } from '../concepts.js';
 
 export const belongings = words({
   en: `toy, toys, teddy, comforter, rattle, dummy, dummies, pacifier, bottle, bottles, spoon,
     bowl, cup, plate, bib, vest, sleepsuit, babygrow, clothes, outfit, socks, sock, hat, phone,
     monitor, remote, book, books, ball, blocks, things, food, thermometer, pump, formula, keys,
-    app`,
+    app, jar, tin, shopping, tray`,
   de: `*spielzeug*, spielsachen, *kuscheltier*, teddy, rassel, schnuller, nuckel, flasche,
     fläschchen, löffel, becher, teller, lätzchen, body, bodys, strampler, kleidung, klamotten,
     socken, mütze, handy, babyphone, buch, ball, *klötze, sachen, dinge, das/sein/ihr essen,
@@ -31,13 +31,12 @@ export const meal = words({
 
 export const play = words({
   en: `excit*, giggl*, laugh*, game, for fun, dancing, dances, music, tantrum*, strop, protest*,
-    temper, doesnt get his/her, told no, say no`,
+    temper, doesnt get his/her, told no, say no, pretend*, peekaboo, games, fake cough*`,
   de: `freude, freut, aufgeregt, aufregung, lacht, lachen, kichert, spaß, tanzt, musik, *wutanf*,
-    trotzanf*, trotzphase, wut, protest*`,
+    trotzanf*, trotzphase, wut, protest*, kuckuck, tut so als`,
 });
 
-/** Puts an event so far back that it is history. */
-export const longAgo = words({
+const past = words({
   en: `last year/month, months/years ago, as a child/kid/teenager/baby,
     when i was little/young/small, last/previous/first pregnancy/birth/labour,
     with my first/eldest/last, history of, runs in, been discharged,
@@ -46,3 +45,11 @@ export const longAgo = words({
     ersten/letzten/vorherigen schwangerschaft/geburt, beim ersten kind, abgeklärt, auskuriert,
     ausgeheilt, überstanden, gelesen dass`,
 });
+
+const present = words({
+  en: 'now, again, today, tonight, just had',
+  de: 'jetzt, wieder, heute, gerade, eben',
+});
+
+/** Puts an event so far back that it is history, unless it is happening again. */
+export const longAgo = unless(past, present, 10);

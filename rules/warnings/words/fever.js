@@ -62,7 +62,8 @@ const surroundings = words({
 });
 
 const otherMeasurement = words({
-  en: 'circumference, length, weigh*, going to be, forecast, centile',
+  en: `grandma, grandad, granny, nan, circumference, length, weigh*, going to be, forecast,
+    centile`,
   de: 'kopfumfang, länge, wiegt, gewicht, größe',
 });
 

@@ -17,7 +17,7 @@ export const supposing = words({
     how/to .. stop him/her/them/baby falling/rolling/climbing/getting, is it true,
     how common/likely, at/what risk of/for, do/can/are babies/newborns/toddlers, birth plan,
     dont want my, most/many/some babies, what if .. one day, prepare for,
-    learn/learning what to do`,
+    learn/learning what to do, protect* against/from, socket cover*, will it/there be a`,
   de: `falls .. mal/jemals/irgendwann, für den fall/notfall/ernstfall, im ernstfall,
     wenn .. irgendwann/jemals, vorbeug*, vorzubeugen, beuge ich/man, vermeid*, verhinder*,
     damit .. nicht/kein/keine/nichts, schütze ich, zur vorbereitung, vorbereitet sein,
@@ -26,7 +26,7 @@ export const supposing = words({
     welche anzeichen/symptome/warnzeichen, unterschied zwischen, erste hilfe kurs/set,
     kindersicher*, stimmt es dass, wie häufig ist/sind, sichere ich, wie fühlen/fühlt sich,
     können/machen/haben babys/neugeborene, geburtsplan, viele/manche babys, lerne ich,
-    vorbereiten auf`,
+    vorbereiten auf, schutz gegen/vor, schützen vor, steckdosensicherung*, kindersicherung* nötig`,
 });
 
 /** Returns from a supposition to what is happening. */

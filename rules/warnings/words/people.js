@@ -53,6 +53,12 @@ const asOnlooker = words({
 /** Words by which a mother speaks of her own body, or a partner of hers. */
 export const mother = except(herself, any(asOnlooker, child));
 
+export const bornChild = words({
+  en: 'toddler, my/our son/daughter/eldest/oldest/child/kid, niece, nephew, year old',
+  de: `kleinkind, mein/unser/meine/unsere sohn/tochter/großer/große, nichte, neffe,
+    *jährige/*jähriger`,
+});
+
 export const newborn = words({
   en: `my/our newborn/newborns, new baby, newborn brother/sister/has/is, just gave/given birth,
     born today/yesterday, born this/last morning/night/week, a week/day/fortnight/month old,
@@ -66,8 +72,9 @@ export const newborn = words({
 
 export const pregnant = state({
   en: `im/am/is/shes .. pregnant/expecting, weeks/months/heavily/currently pregnant,
-    pregnant wife/and, my bump`,
-  de: 'bin/ist .. schwanger, hochschwanger, schwangere frau, ssw, schwangerschaftswoche',
+    pregnant wife/and, my bump, my waters`,
+  de: `bin/ist .. schwanger, hochschwanger, schwangere frau, ssw, schwangerschaftswoche,
+    fruchtblase, kindsbewegung*`,
 });
 
 const days = measure('days');

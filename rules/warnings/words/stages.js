@@ -5,8 +5,8 @@ const TERM_WEEK = 37;
 
 const upTo =
   (days) =>
-  ({ ageDays, isPregnant }) =>
-    ageDays === null ? !isPregnant : ageDays <= days;
+  ({ ageDays, mayHaveChild }) =>
+    ageDays === null ? mayHaveChild : ageDays <= days;
 
 export const underOneMonth = upTo(31);
 export const underEightWeeks = upTo(EIGHT_WEEKS);
@@ -19,14 +19,13 @@ export const childIsBorn = upTo(Infinity);
 export const mayBePregnant = ({ ageDays, isPregnant, isDiary }) =>
   isPregnant || (ageDays === null && !isDiary);
 
-export const beforeTerm = (situation) =>
-  mayBePregnant(situation) && (situation.pregnancyWeek ?? 0) < TERM_WEEK;
-
 export const fromWeek = (week) => (situation) =>
-  mayBePregnant(situation) && (situation.pregnancyWeek ?? week) >= week;
+  mayBePregnant(situation) && (situation.latestWeek ?? week) >= week;
 
 export const beforeWeek = (week) => (situation) =>
-  mayBePregnant(situation) && (situation.pregnancyWeek ?? 0) < week;
+  mayBePregnant(situation) && (situation.earliestWeek ?? 0) < week;
+
+export const beforeTerm = beforeWeek(TERM_WEEK);
 
 export const inDiary = ({ isDiary }) => isDiary;
 export const inQuestion = ({ isDiary }) => !isDiary;

@@ -126,6 +126,7 @@ export const signs = [
       ofChild(followedBy(cannot, makingSound, 1)),
       without(near(gagging, mouthful, any(everSince, unending, sudden, not)), seemsWell),
       without(close(mouthful, stuck), everydayQuestion),
+      near(mouthful, stuck, any(gagging, makingSound)),
     ],
   },
   {

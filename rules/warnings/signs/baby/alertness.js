@@ -39,7 +39,7 @@ const harmlessSlump = any(
   play,
   words({
     en: `milk drunk, tummy, belly, ears, pram, buggy, on the boob/breast, into bed, on the sofa,
-      larynx, plug, discharge`,
+      larynx, plug, discharge, feels like jelly`,
     de: 'milchkoma, bauchdecke, bauch, beckenboden, brüste, haut',
   }),
 );
@@ -126,8 +126,9 @@ const lyingStill = words({
 
 const rousing = words({
   en: `tickl*, stripp*, undress*, wet/cold cloth/flannel/wipe/wipes, pinch*, flick*, blew on,
-    shout*, calling his/her`,
-  de: '*kitzel*, ausgezogen, ausziehen, nasse*/kalte* waschlappen, gekniffen, angepustet, rütteln',
+    calling his/her, trying/tried to wake/rouse, shouted, i shout`,
+  de: `*kitzel*, ausgezogen, ausziehen, nasse*/kalte* waschlappen, gekniffen, angepustet, rütteln,
+    versuche/versuch .. wecken, zu wecken versucht`,
 });
 
 const sleepsOn = words({

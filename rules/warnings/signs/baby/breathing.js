@@ -27,7 +27,8 @@ const distress = state({
     cant get .. words/sentence out, cant finish a sentence, for air, fish out of water,
     get him/her going/breathing again, blow/blew in/on his/her face to, bring him/her back/round,
     like im drowning/suffocating, mouth to mouth, breath* again, sucking air,
-    fighting for .. breath, owlet/snuza/monitor alarm*/went .. still/blue/grey/limp`,
+    fighting for .. breath, owlet/snuza/monitor alarm*/went .. still/blue/grey/limp,
+    no air in/going/coming`,
   de: `atemnot, luftnot, atemaussetzer*, atemstillstand, atempausen,
     hatte/macht/lange .. atempause, atemprobleme, atembeschwerden, schnappatmung, apnoe*,
     einziehung*, nasenflügeln, stridor, japst, japsen, ringt nach, erstickt, wiederbeleb*,
@@ -52,12 +53,12 @@ const harmlessBreath = state({
     no trouble/problem*/difficult*/issue* .. breathing,
     breathing exercise*/technique*/monitor*/class*/sensor*/space/room, bad/smelly/milky breath,
     breath smell*, breath* through/out .. nose/contractions/labour, breath of fresh,
-    check*/watch* .. breathing, hypnobirthing breath*, breathe through it, morning breath,
-    holds/hold .. breath .. poos/pooing/poops/swim*/underwater/wind, listen* to .. breathing`,
+    hypnobirthing breath*, breathe through it, morning breath,
+    holds/hold .. breath .. poos/pooing/poops/swim*/underwater/wind`,
   de: `atmet/atmung normal/ruhig/gut/frei/unauffällig/ok,
     atmet/atmung ist/aber/ganz/sonst/völlig normal/ruhig/gut/frei/ok,
     atmet/atmung ist/aber/sonst ganz normal/ruhig, luft durch die nase,
-    durch die nase .. luft/atmen, atem riecht, ob .. atmet, frische/frischer luft, luft im bauch`,
+    durch die nase .. luft/atmen, atem riecht, frische/frischer luft, luft im bauch`,
 });
 
 export const breath = except(breathWord, harmlessBreath);
@@ -133,7 +134,7 @@ const pumping = words({
   de: 'auf und ab, hoch und runter, hebt und senkt, pumpt',
 });
 
-// NICE NG143: over 60 a minute, over 50 from 6 months, over 40 from 12 months.
+// After NICE NG143: 60 a minute, over 50 from 6 months, over 40 from 12 months.
 const isTooManyBreaths = (count, { ageDays }) => {
   if (ageDays === null || ageDays > 365) return count > 40;
   return count > (ageDays > 182 ? 50 : 59);

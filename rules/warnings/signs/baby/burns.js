@@ -1,5 +1,5 @@
 // Burns, scalds and electric shocks.
-import { any, near, state, unless, within, words } from '../../concepts.js';
+import { any, near, state, together, unless, words } from '../../concepts.js';
 import * as body from '../../words/body.js';
 import { meal } from '../../words/everyday.js';
 import { red } from '../../words/states.js';
@@ -57,9 +57,10 @@ const hotFood = words({
 
 const touching = state({
   en: `touched, grabbed, put .. hand/hands/palm, fell on/against/into, leant, leaned, pressed,
-    caught, went in/into/on, stepped/stood/sat/trod on/in, reached, pulled`,
+    caught, went in/into/on, stepped/stood/sat/trod on/in, reached, pulled, came down on,
+    dropped on`,
   de: `*gefasst, *gegriffen, *gelangt, berührt, *gepackt, *gepatscht, gegen, getreten, gesetzt,
-    gezogen`,
+    gezogen, auf .. gefallen`,
 });
 
 const bathTooHot = words({ en: 'bath/water .. too hot', de: '*wasser .. zu heiß' });
@@ -80,7 +81,7 @@ export const signs = [
       scaldOrShock,
       near(hotDrink, spilling, any(body.anyPart, blistered, ontoChild)),
       near(any(hotThing, hotFood), touching),
-      within(12, any(hotThing, hotDrink), blistered),
+      together(blistered, any(hotThing, hotDrink)),
       near(bathTooHot, any(red, blistered)),
       near(electricity, gotShock),
     ],

@@ -2,7 +2,7 @@
 import { any, followedBy, near, state, unless, within, without, words } from '../../concepts.js';
 import * as body from '../../words/body.js';
 import { sudden } from '../../words/degree.js';
-import { belongings, colourfulFood } from '../../words/everyday.js';
+import { belongings, colourfulFood, meal } from '../../words/everyday.js';
 import { pale, seemsWell } from '../../words/states.js';
 
 const alarmingColour = state({
@@ -17,12 +17,12 @@ const alarmingColour = state({
 });
 
 const blueOrGrey = state({
-  en: `blue, bluish, blueish, bluey, purple, purplish, purply, grey, gray, greyish, grayish,
-    dusky, lilac, slate, blu, dark tinge/ring/shadow,
+  en: `blue, bluish, blueish, purple, purplish, purply, grey, gray, greyish, grayish, dusky,
+    lilac, slate, blu, dark tinge/ring/shadow,
     funny/weird/strange/odd/wrong/horrible/awful/bad/dark colour/color,
     colour/color of putty/ash/wax/cement, violet, navy, inky, mauve, plum, blue tinged, ashy, ash,
     purpley, blueness, greyness, indigo, lavender, leaden, slatey, periwinkle, discolour*,
-    discolor*`,
+    discolor*, bluey grey/purple/colour/tinge/lips, bit/look/looks/are/gone/went bluey`,
   de: `blau, blaue, blauen, blaues, blauer, bläulich*, lila, violett*, grau, graue, grauen,
     gräulich*, blaugrau*, graublau*, dunkelblau*, blassgrau*, ganz dunkel, dunkel verfärbt,
     komische/seltsame/ungesunde *farbe, blaurot*, blaulila*, lilafarben, blauviolett*, aschig,
@@ -30,6 +30,7 @@ const blueOrGrey = state({
 });
 
 const colouredThings = any(
+  meal,
   belongings,
   body.stool,
   body.nappy,

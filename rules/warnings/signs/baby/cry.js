@@ -2,10 +2,10 @@
 import {
   any,
   close,
-  measure,
   near,
   ofChild,
   only,
+  orMore,
   state,
   within,
   without,
@@ -39,7 +39,7 @@ const inconsolable = state({
 });
 
 const forHours = any(
-  measure('hours', (hours) => hours >= 2),
+  orMore(2, 'hours'),
   words({ en: 'for hours, all day/night', de: 'stundenlang, seit stunden' }),
 );
 

@@ -3,9 +3,9 @@ import {
   any,
   except,
   followedBy,
-  measure,
   near,
   only,
+  orMore,
   state,
   together,
   unless,
@@ -42,7 +42,8 @@ const fallWord = state({
     die treppe runter/hinunter, *gesegelt, abgang gemacht, hats .. hingelegt, und fallen lassen,
     entglitten, vom/von .. gekippt, umgeschlagen, überschlagen, auf ihn/sie drauf, rausgeflogen,
     *geschleudert, begraben, ist vom/von .. bett/sofa/couch/wickel*/tisch/stuhl/hochstuhl/arm,
-    ist mir/uns aus/vom/von, die stiege/stufen runter/hinunter, *geflogen, abgestürzt, kopfüber`,
+    ist mir/uns aus/vom/von, die stiege/stufen runter/hinunter, *geflogen, abgestürzt, kopfüber,
+    aus dem/der .. gekippt`,
 });
 
 const otherFalls = words({
@@ -71,7 +72,7 @@ const thingFalls = any(
 const childFalls = unless(fall, thingFalls, 3);
 
 const highPlace = any(
-  measure('centimetres', (height) => height >= 75),
+  orMore(75, 'centimetres'),
   words({
     en: `changing table/unit/station, changer, table, counter*, worktop, kitchen side/island,
       highchair, high chair, stairs, staircase, steps, flight, window, windowsill, balcony, bunk,

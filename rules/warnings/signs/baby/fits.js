@@ -21,23 +21,24 @@ import { seemsWell } from '../../words/states.js';
 import { absent, floppy } from './alertness.js';
 
 const fit = state({
-  en: `seizure*, seizing, convuls*, epileptic, is/hes/shes/was/started/still/keeps fitting,
+  en: `convuls*, epileptic, is/hes/shes/was/started/still/keeps fitting,
     had/having/has/have/was/like a/another fit, kind/sort of fit, febrile fit, infantile spasms,
-    foam*/froth* at/from .. mouth`,
+    foam*/froth* at/from .. mouth, seiz*, siez*, sezur*, seezur*, ceizur*`,
   de: `*krampfanf*, fieberkr*, krampft, krampfte, gekrampft, epileptisch*, einen/ein/art anfall,
     affektkrampf, schaum vor/vorm/am/aus, bns, blitz nick`,
 });
 
 const otherFits = words({
-  en: 'fit of, fitting in/into/the/his/her, fit when/if/every/whenever/over/about, fit because/cos',
+  en: `fit of, fitting in/into/the/his/her, fit when/if/every/whenever/over/about,
+    fit because/cos, seize the/up, seized up/the, seizes up`,
   de: 'anfall von, bauch/wade/bein krampft, anfall wenn/weil/sobald',
 });
 
 const jerking = state({
   en: `jerk*, twitch*, spasm*, shaking, shakes, shook, jolt*, judder*, trembl*, shudder*,
     flicker*, crunch*, jack knif*, jackknif*, head drops/nods, fold* forward, thrash*,
-    body was going, ticking, pedal*, bicycling, lip smack*, pulsing, pulling to one side,
-    electrocuted, vibrating, quiver*, spasming, bucking, flailing`,
+    body was going, ticking, pedal*, lip smack*, pulsing, pulling to one side, electrocuted,
+    vibrating, quiver*, spasming, bucking, flailing`,
   de: `zuck, zuckt, zucken, zuckte, zuckten, gezuckt, *zuckung*, zitter*, gezittert, ruckartig*,
     krampfen, klappt .. zusammen/vorne, klappmesser, wie unter strom, vibriert, gezappelt wie,
     geruckt, ruckelt, im gleichtakt`,

@@ -7,6 +7,8 @@ import {
   near,
   ofChild,
   only,
+  orLess,
+  orMore,
   state,
   together,
   unless,
@@ -115,11 +117,11 @@ const willNotFeed = words({
 const feedsOtherwise = words({
   en: `cup, beaker, sippy, straw, cows milk, back at/to work, nursery, childminder,
     from .. dad/partner/husband, one side/breast, left/right side/breast/boob, wean*, at night,
-    night feed*, i havent/dont/didnt, take/takes/taking a/the bottle, tips,
+    night feed*, i havent/dont/didnt, take/takes/taking a/the bottle,
     slept/sleeps through the/last/for`,
   de: `becher, *lernbecher, strohhalm, kuhmilch, kita, krippe, vom papa,
-    eine/linke/rechte seite/brust, abstill*, abgestillt, nachts, durchgeschlafen, tee, alkohol,
-    kaffee, tipps, nimmt .. flasche`,
+    eine/linke/rechte seite/brust, abstill*, abgestillt, nachts, durchgeschlafen, alkohol,
+    nimmt .. flasche`,
 });
 
 const severalFeeds = words({
@@ -146,35 +148,13 @@ export const signs = [
     sign: 'noUrine',
     help: 'ambulance',
     anyone: true,
-    when: [
-      unless(
-        within(
-          10,
-          noUrine,
-          any(
-            measure('hours', (hours) => hours >= 12),
-            sinceYesterday,
-          ),
-        ),
-        pottyTraining,
-      ),
-    ],
+    when: [unless(within(10, noUrine, any(orMore(12, 'hours'), sinceYesterday)), pottyTraining)],
   },
   {
     sign: 'dehydration',
     help: 'urgent',
     when: [
-      unless(
-        within(
-          12,
-          noUrine,
-          any(
-            hoursOrMore(8),
-            measure('days', (days) => days <= 3),
-          ),
-        ),
-        pottyTraining,
-      ),
+      unless(within(12, noUrine, any(hoursOrMore(8), orLess(3, 'days'))), pottyTraining),
       without(near(noUrine, any(today, measure('timeOfDay'))), seemsWell, pottyTraining),
       within(4, body.eyes, sunken),
       together(any(noTears, close(body.lips, dry)), ill),
@@ -211,16 +191,9 @@ export const signs = [
           feedsOtherwise,
         ),
       ),
-      near(
-        lastFeed,
-        measure('hours', (hours) => hours >= 8),
-      ),
+      near(lastFeed, orMore(8, 'hours')),
       without(
-        near(
-          onlyHad,
-          any(hoursOrMore(8), soFarToday),
-          measure('number', (amount) => amount <= 150),
-        ),
+        near(onlyHad, any(hoursOrMore(8), soFarToday), orLess(150, 'number')),
         everydayQuestion,
       ),
     ],

@@ -14,9 +14,9 @@ export const softSpot = words({
 
 const bulging = state({
   en: `bulg*, swollen, swelling, raised, tense, tight, dome*, puff*, protrud*,
-    stick*/pok*/push*/pop*/stand* .. out/up, hard`,
+    stick*/pok*/push*/pop*/stand* .. out/up, hard, egg, hill, lump, bump, balloon*, bigger`,
   de: `*gewölbt*, wölbt, *wölbung, gespannt*, prall*, *geschwollen,
-    steht/tritt .. vor/hervor/raus/heraus/hoch, *beult, hart`,
+    steht/tritt .. vor/hervor/raus/heraus/hoch, *beult, hart, hügel, ballon, beule`,
 });
 
 const sunken = state({

@@ -56,7 +56,8 @@ const jaundice = unless(
 const tired = state({ en: 'sleepy', de: 'müde' });
 
 // Jaundice is common from the second day to the end of the second week.
-const outsideUsualDays = ({ ageDays }) => ageDays === null || ageDays <= 1 || ageDays >= 14;
+const outsideUsualDays = ({ ageDays, oldestDays }) =>
+  ageDays === null || ageDays <= 1 || oldestDays >= 14;
 
 const deepening = any(
   worsening,

@@ -4,6 +4,7 @@ import {
   followedBy,
   measure,
   near,
+  orMore,
   state,
   together,
   within,
@@ -74,14 +75,7 @@ export const signs = [
         ),
         took,
       ),
-      close(
-        feverSyrup,
-        followedBy(
-          measure('number', (amount) => amount >= 10),
-          millilitres,
-          0,
-        ),
-      ),
+      close(feverSyrup, followedBy(orMore(10, 'number'), millilitres, 0)),
     ],
   },
 ];

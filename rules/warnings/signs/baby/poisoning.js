@@ -11,7 +11,7 @@ import {
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
-import { everydayQuestion } from '../../words/calm.js';
+import { askingToLearn, everydayQuestion } from '../../words/calm.js';
 import { longAgo, meal } from '../../words/everyday.js';
 import { pale, sleepy, vomit } from '../../words/states.js';
 
@@ -95,7 +95,7 @@ const mouthed = any(
     en: `chewed, chewing, sucked, sucking, licked, licking, bit into/through/open, bitten, munch*,
       nibbl*, mouthful, sip, sipped, tasted, in/into/round/around/from/of his/her/their mouth,
       in mouth, got into/hold/at, found him/her, caught him/her, was/been eating/drinking,
-      helped himself/herself, spat out, breath smells, inhaled, on .. tongue/lips, bit a,
+      helped himself/herself, breath smells, inhaled, on .. tongue/lips, bit a,
       had a coin/battery/magnet/go, in his/her cheek, had .. of my/his/her/grandmas/nans/dads,
       stuffed, scoffed, gnaw*, dipped, stinks/smells/reeks of, got the top/lid/cap off`,
     de: `*gekaut, *kaut, *gelutscht, lutscht, *geleckt, *gebissen, zerbissen, *geknabbert,
@@ -137,9 +137,10 @@ const missing = state({
 
 const foundWithChild = words({
   en: `found, playing with, holding, got, handbag, bag, next to, tongue, mouth, lips, teeth,
-    chewed, hands, alone, reach*, climbed, toddler, sweets`,
+    chewed, hands, alone, reach*, climbed, toddler, sweets, he/she opened/emptied,
+    hes/shes opened/emptied, grandmas, grandads, nans, grannys, chewing`,
   de: `gefunden, gespielt, in der hand, handtasche, saß, neben, zunge, mund, lippen, allein,
-    geklettert, bonbons`,
+    geklettert, bonbons, aufgemacht, geöffnet, ausgeräumt, opa, opas, oma, omas, kaut`,
 });
 
 const alcohol = words({
@@ -232,7 +233,7 @@ export const signs = [
       near(object, wentDown),
       near(object, upNoseOrEar),
       together(near(object, mouthed), gone),
-      followedBy(poison, any(body.eyes), 5),
+      without(followedBy(poison, body.eyes, 5), askingToLearn),
       poisoningNamed,
       // Poisons are too many to list, so whatever is not known to be harmless counts.
       without(unless(childTookIn, any(edible, meal), 4), everydayQuestion),

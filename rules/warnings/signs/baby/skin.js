@@ -30,8 +30,9 @@ const fading = words({
 });
 
 const pressing = words({
-  en: 'press*, push*, glass, tumbler, stretch the, jar, clear cup/plastic, finger on, thumb on',
-  de: '*drück*, druck, glas, *glas, glastest, daumen drauf, finger drauf',
+  en: `press*, push*, glass, tumbler, stretch the, jar, clear cup/plastic, finger on, thumb on,
+    stretch*`,
+  de: '*drück*, druck, glas, *glas, glastest, daumen drauf, finger drauf, spanne, spannen, straffe',
 });
 
 const fades = words({ en: 'fade, fading, blanch*' });
@@ -55,7 +56,7 @@ const bloodColoured = state({
     reddish purple, violet`,
   de: `lila*, violett*, dunkelrot*, blutrot*, blaurot*, weinrot*, purpur*, stecknadel*,
     nadelstich*, wie .. blutergüsse/bluterguss/flohstiche, wie .. blaue flecken,
-    dunkle flecken/punkte, bordeaux*, flohstich*, rotbraun*, bläulich*`,
+    dunkle flecken/punkte, bordeaux*, flohstich*, rotbraun*, bläulich*, dunkle sprenkel/pünktchen`,
 });
 
 const lifelongMarks = words({

@@ -31,12 +31,12 @@ const likeJam = state({
 
 export const soreBottom = words({
   en: `rash, bum, bottom, skin, sore, cheeks, face, goes/going/turns/gets .. red, marks, area,
-    cream, book, strain*`,
+    cream, book, strain*, patch, spotty, spots, thrush, under .. nappy`,
   de: `po, popo, wund*, haut, *ausschlag, kopf, gesicht, wird/läuft .. rot/knallrot, abdrücke,
-    drückt, backen, wangen`,
+    drückt, backen, wangen, soor, pilz, pickel*`,
 });
 
-const pastMeconium = ({ ageDays }) => ageDays === null || ageDays > 5;
+const pastMeconium = ({ oldestDays }) => oldestDays === null || oldestDays > 5;
 
 const tarry = state({ en: 'black, tar, tarry', de: 'schwarz, schwarze*, pechschwarz*, teer*' });
 
@@ -91,6 +91,11 @@ const lumpOrDiscoloured = state({
   de: 'beule, knubbel, blau, lila',
 });
 
+const currantJelly = state({
+  en: 'like .. redcurrant/currant/raspberry/strawberry jelly/jam',
+  de: 'wie himbeergelee/johannisbeergelee',
+});
+
 export const signs = [
   {
     sign: 'bloodInStool',
@@ -100,6 +105,7 @@ export const signs = [
       except(near(inNappy, likeJam), colourfulFood),
       without(within(5, inNappy, unless(red, soreBottom, 3)), colourfulFood, meal),
       only(pastMeconium, without(within(5, inNappy, tarry), darkeningFood)),
+      unless(currantJelly, meal),
     ],
   },
   {

@@ -7,6 +7,7 @@ import {
   near,
   ofChild,
   only,
+  orMore,
   state,
   together,
   unless,
@@ -118,17 +119,7 @@ export const signs = [
         ),
       ),
       without(
-        ofChild(
-          close(
-            vomit,
-            any(
-              unending,
-              hoursOrMore(8),
-              measure('times', (times) => times >= 5),
-              allOfIt,
-            ),
-          ),
-        ),
+        ofChild(close(vomit, any(unending, hoursOrMore(8), orMore(5, 'times'), allOfIt))),
         seemsWell,
       ),
       without(close(broughtUp, comparedWith), usualSpit, meal, seemsWell),

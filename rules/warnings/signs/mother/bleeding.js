@@ -5,6 +5,7 @@ import {
   measure,
   near,
   ofMother,
+  orLess,
   state,
   together,
   unless,
@@ -23,14 +24,17 @@ export const pad = words({
 
 const hourly = any(
   measure('minutes'),
-  measure('hours', (hours) => hours <= 2),
+  orLess(2, 'hours'),
   words({
     en: 'an/per/every/the/last/half hour, hourly',
     de: 'stündlich, halbstündlich, pro/jede/der stunde, viertelstunde',
   }),
 );
 
-const breastPads = words({ en: 'breast/nursing pad*, milk, boobs', de: 'milch' });
+const breastPads = words({
+  en: 'breast/nursing pad*, milk, boobs, spray*, leaking through my top, bra',
+  de: 'milch, bh',
+});
 
 const soaked = state({
   en: 'soak*, drench*, saturat*, flood*, fill*, full, through, overflow*',

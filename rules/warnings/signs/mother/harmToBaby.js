@@ -37,23 +37,27 @@ const didHarm = words({
     i/ive .. hit/slapped/smacked/punched/pinched/hurt my/the baby/son/daughter/toddler/child,
     too rough with, lose/losing/lost control, what i might/could/ill do, what ill do,
     dont trust myself, not/isnt safe with/around me, going/about to snap, nearly/almost did it,
-    hate my/the/this baby, wish .. baby/he/she .. dead/die/born`,
+    hate my/the/this baby, wish .. baby/he/she .. dead/die/born, before i realised/knew what i,
+    what have i done, what i nearly/almost did, scared of myself, what im capable of,
+    take him/her away from me before, saw red and`,
   de: `hab/habe ihn/sie .. geschlagen/gehauen/gekniffen/geworfen/gepackt/geohrfeigt,
     hab/habe mein/meine/meinen/das .. geschlagen/geworfen,
     hab/habe ihm/ihr .. wehgetan/geknallt/gescheuert, kontrolle .. verlier*/verloren,
     verliere .. kontrolle/beherrschung, hand ausgerutscht, traue/trau mir .. nicht mehr,
     bei mir nicht .. sicher, für nichts .. garantieren, hasse mein/das/dieses baby/kind,
-    tu/tue ich ihm/ihr .. weh/was/etwas, ich tu/tue ihm/ihr .. weh/was/etwas/gleich`,
+    tu/tue ich ihm/ihr .. weh/was/etwas, ich tu/tue ihm/ihr .. weh/was/etwas/gleich,
+    was hab/habe ich .. getan, angst vor mir, wozu ich fähig, rot gesehen, sicherung durchgebrannt`,
 });
 
 const smothering = any(
   near(
     words({
       en: `held/put/pressed/hold*/putting/pressing .. hand/pillow/cushion over/on/against,
-        i covered`,
-      de: 'zugehalten, zuhalten, zuzuhalten, kissen auf/aufs/ins/über',
+        my hand/hands over/round/around/across his/her/babys/the,
+        pinched/blocked his/her nose shut/and, i covered`,
+      de: 'zugehalten, zuhalten, zuzuhalten, hand auf/über, hände um, kissen auf/aufs/ins/über',
     }),
-    any(body.lips, body.face, body.earOrNose),
+    any(body.lips, body.face, body.earOrNose, body.neck, body.throat),
   ),
   words({
     en: 'stood/standing over .. with a, held/hold/holding him/her under',

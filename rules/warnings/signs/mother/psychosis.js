@@ -48,7 +48,10 @@ const falseBelief = state({
     purif* me/him/her/us, be purified/cleansed/sacrificed, exorcis*, telepath*, what is real,
     in my head telling, not my own thoughts, if i am real, im not real, nothing is/feels real,
     taped over/up the vents/windows/cameras, morphing, cracked the code,
-    changes/turns into something, midwife/visitor/doctor/husband is one of them, know whats real`,
+    changes/turns into something, midwife/visitor/doctor/husband is one of them, know whats real,
+    convinced/believes/thinks/sure .. shes/im dead, were/are/theyre actors, a simulation,
+    writing/scribbling on the walls all, a chip in, transmitter*, tracking device,
+    broadcasting my, thoughts are being`,
   de: `auserwählt*, messias, erlöser, gott .. gesagt/befohlen/spricht/auftrag,
     besondere kräfte/mission, baby/kind/er/sie .. vertauscht/ausgetauscht,
     nicht mein/ihr .. baby/kind, werde/wird/werden .. beobachtet/verfolgt/überwacht/abgehört,
@@ -62,7 +65,9 @@ const falseBelief = state({
     nicht meine gedanken, durch .. anderes ersetzt, eine göttin, fenster abgeklebt, sie uns hören,
     nichts ist .. echt/real, bin nicht echt/real, verwandelt sich in,
     sohn/tochter/baby/kind ist/sei nicht ihr/ihrer/ihre/ihres/meins/meiner/echt,
-    stecken .. unter einer decke, ist besessen, vom teufel besessen`,
+    stecken .. unter einer decke, ist besessen, vom teufel besessen, gehört/gehören zu denen,
+    chip eingesetzt/implantiert, sind schauspieler, eine simulation,
+    sender eingebaut/eingepflanzt, peilsender, gedanken werden`,
 });
 
 const sleepless = near(
@@ -116,11 +121,13 @@ const strangeIdea = state({
     cameras in, the devil, a demon, demons, possessed, satan, bugged, cameras, evil, poison*,
     swapped, replaced, codes, watching me/us, in the walls, holy, soul, sinful, sins, mission,
     universe, destiny, spirit, ghost*, witch, signals, conspiracy, spies, microphones, powers,
-    shadows, shadow people, salvation, lizard*`,
+    shadows, shadow people, salvation, lizard*, staged, replicas, tracked, controlled by,
+    frequencies`,
   de: `kameras, geister, klon, opfern, prophet*, prophezeiung, wiedergeburt, göttlich*, teufel,
     besessen, botschaften, außerirdisch*, dämon*, vergiften, böse, vergiftet, vertauscht,
     ausgetauscht, eine puppe, in den wänden, heilig, seele, sünde*, mission, universum, hexe*,
-    signale, wanzen, mächte, erlös*`,
+    signale, wanzen, mächte, erlös*, gefälscht, inszeniert, ferngesteuert, frequenz*, funken,
+    doppelgänger*`,
 });
 
 const believing = words({

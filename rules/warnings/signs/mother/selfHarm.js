@@ -67,7 +67,9 @@ const notWantingToLive = words({
     my last night/day alive, wasnt/werent around anymore, end the pain, join my baby,
     im done with everything, want it to end, want it all over, cant keep/go on living,
     dont want to do life, want out of life, cant keep living, want to go to sleep forever,
-    not to exist, cease to exist, want to be gone, wish i was/were gone, nothing to live for`,
+    not to exist, cease to exist, want to be gone, wish i was/were gone, nothing to live for,
+    any/only way out, not existing, dont deserve to live/be, world .. without me, worth more dead,
+    nobody/one needs me`,
   de: `nicht mehr/weiter leben/weiterleben/existieren, nicht mehr da/hier sein/wäre/bin,
     nicht/nie mehr/wieder aufwachen/aufzuwachen/aufwache, ohne mich .. besser/glücklicher,
     besser .. ohne mich, mich nicht .. gäbe, niemand/keiner .. mich vermissen,
@@ -81,14 +83,17 @@ const notWantingToLive = words({
     einschlafen und weg, einfach weg sein, wenn ich tot, wenn ich nicht mehr da/bin/wäre,
     schluss machen mit allem/mir, leben nicht mehr aus, schluss .. mit meinem leben,
     aus dem leben scheiden/gehen, nichts wofür .. leben, will/möchte .. weg sein,
-    lebe .. nicht mehr lange`,
+    lebe .. nicht mehr lange, einzige* ausweg, verdiene .. nicht zu leben, welt .. ohne mich,
+    niemand/keiner braucht mich`,
 });
 
 export const figureOfSpeech = words({
   en: `little demon/devil, like a demon, demon at/baby, turns her/his head, monitor, which,
     want to live in/near/with, disappear to/for/into, devil to, go/carry on making/cooking/doing/
-    paying/holiday/a/the/with/feeding/pumping/breastfeeding/rocking/buying/using/having`,
-  de: 'kleiner/kleine teufel, besessen von, teufel an die, welche, dreht .. kopf',
+    paying/holiday/a/the/with/feeding/pumping/breastfeeding/rocking/buying/using/having,
+    like someone/somebody/hes/shes swapped/replaced/been, as if .. swapped/replaced`,
+  de: `kleiner/kleine teufel, besessen von, teufel an die, welche, dreht .. kopf,
+    wie ausgetauscht/vertauscht`,
 });
 
 const lethalMeans = words({
@@ -128,7 +133,7 @@ const hoarding = near(
   }),
 );
 
-const despair = state({
+export const despair = state({
   en: `cant/cannot do/take/bear/stand/face this/it/any/anymore/another, cant cope, had enough,
     hopeless, worthless, pointless, useless, failure, failing, empty, numb, burden, hate myself,
     no point, whats the point, give/given/giving up, dark thoughts/place, trapped, ashamed,
@@ -147,12 +152,14 @@ const ending = words({
     not .. here/around, without me, goodbye*, letters, my will, life insurance, funeral, dead,
     die, death, disappear*, at peace, how easy, decided, train, trains, bridge, cliff, balcony,
     knife, knives, blade*, razor, rope, pills, pillow, do something, keep myself/him/her safe,
-    make him/her/it stop, shut him/her up, to be over/done, it over`,
+    make him/her/it stop, shut him/her up, to be over/done, it over,
+    picked/chosen/set a/the day/date/method, a plan, a method, a note, last time, final`,
   de: `für immer, endgültig, alles .. aufhört/vorbei/ende, schluss, weg wäre/bin/sein,
     nicht mehr da, ohne mich, abschied*, verabschied*, briefe, testament, beerdigung, tot,
     sterben, tod, verschwind*, frieden, wie einfach/leicht, entschieden, entschlossen, zug,
     gleis*, brücke, balkon, messer, *klinge, strick, *tabletten, kissen, was dummes/schlimmes,
-    endlich still/ruhe/ruhig, vorbei sein/ist/wäre`,
+    endlich still/ruhe/ruhig, vorbei sein/ist/wäre, tag ausgesucht/festgelegt, einen plan,
+    letzte mal, letzten mal`,
 });
 
 export const firstPerson = words({ en: 'i, im, ive, id, me, myself', de: 'ich, mir, mich' });

@@ -46,7 +46,7 @@ const assault = state({
 });
 
 const victim = words({
-  en: 'me, us, my, the baby/kids/children, our, him, her, anyone, im next',
+  en: 'me, us, my, the baby/kids/children, our, him, her, im next, tell anyone',
   de: 'mich, mir, uns, baby, kind, kinder, sohn, tochter, kleine, kleinen',
 });
 

@@ -74,8 +74,10 @@ const palmsOrSoles = words({
 const rubbedRaw = words({ en: 'rip, tear, raw, rub*', de: 'reibe, wund' });
 
 const slipped = state({
-  en: 'slipped, tripped, went flying, came off my',
-  de: 'ausgerutscht, gestolpert, hingeflogen, weggerutscht, hats .. hingelegt',
+  en: `slipped, tripped, went flying, came off my, missed .. step/steps/stairs, belly flop*,
+    lost my footing/balance`,
+  de: `ausgerutscht, gestolpert, hingeflogen, weggerutscht, hats .. hingelegt,
+    stufe verfehlt/übersehen, gleichgewicht verloren`,
 });
 
 const blow = state({

@@ -2,9 +2,10 @@
 import {
   any,
   followedBy,
-  measure,
   near,
   only,
+  orLess,
+  orMore,
   state,
   unless,
   within,
@@ -80,7 +81,10 @@ const every = words({ en: 'every', de: 'alle' });
 
 const apart = words({ en: 'apart', de: 'abstand' });
 
-const lasting = words({ en: 'lasting, lasted, lasts', de: 'dauert, dauern' });
+const lasting = words({
+  en: 'lasting, lasted, lasts, gone/going on for',
+  de: 'dauert, dauern, geht seit/schon',
+});
 
 const withoutBreak = words({
   en: 'no break/gap/rest, back to back, on top of each, 6/7/8/six/seven .. in 10/ten',
@@ -109,30 +113,9 @@ export const signs = [
     sign: 'strongContractions',
     help: 'urgent',
     when: [
-      near(
-        contractions,
-        followedBy(
-          every,
-          measure('minutes', (minutes) => minutes <= 5),
-          2,
-        ),
-      ),
-      near(
-        contractions,
-        followedBy(
-          measure('minutes', (minutes) => minutes <= 5),
-          apart,
-          0,
-        ),
-      ),
-      near(
-        contractions,
-        followedBy(
-          lasting,
-          measure('minutes', (minutes) => minutes >= 2),
-          3,
-        ),
-      ),
+      near(contractions, followedBy(every, orLess(5, 'minutes'), 2)),
+      near(contractions, followedBy(orLess(5, 'minutes'), apart, 0)),
+      near(contractions, followedBy(lasting, orMore(2, 'minutes'), 3)),
       near(contractions, withoutBreak),
     ],
   },

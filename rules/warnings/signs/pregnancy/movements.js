@@ -15,7 +15,7 @@ import {
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
-import { askingToLearn } from '../../words/calm.js';
+import { askingToLearn, generalAdvice } from '../../words/calm.js';
 import { hoursOrMore, not, today, unusual } from '../../words/degree.js';
 import { fromWeek } from '../../words/stages.js';
 import { seemsWell } from '../../words/states.js';
@@ -125,6 +125,7 @@ export const signs = [
           ),
           seemsWell,
           askingToLearn,
+          generalAdvice,
         ),
       ),
       only(fromWeek(24), without(close(usually, not, unborn), seemsWell, askingToLearn)),
