@@ -1,4 +1,5 @@
 import { DENIALS, FALSE_FRIENDS } from '../words/grammar.js';
+import { KEY_WORDS } from '../words/spelling.js';
 import { GAP } from './lexicon.js';
 import { addTo, remembering } from './maps.js';
 import { isDenied } from './negation.js';
@@ -12,6 +13,10 @@ const patternsOfTokens = (tokens, language, { patternsFitting, patternsIn, respe
   const languages = language ? [language] : ['en', 'de'];
   const isKnown = (pattern) => languages.some((each) => patternsIn[each].has(pattern));
 
+  const isKeyWordLike = (word, token) =>
+    Math.abs(word.length - token.length) <= 1 &&
+    languages.some((each) => KEY_WORDS[each].has(word));
+
   const lookUp = (token) => {
     const fitting = patternsFitting(token);
     if (isKnown(token)) return fitting;
@@ -20,7 +25,7 @@ const patternsOfTokens = (tokens, language, { patternsFitting, patternsIn, respe
     const fitsStem = fitting.some(isKnown);
     const respellings = languages
       .flatMap((each) => respell[each](token))
-      .filter((word) => !fitsStem || Math.abs(word.length - token.length) <= 1);
+      .filter((word) => !fitsStem || isKeyWordLike(word, token));
     return [...new Set([...fitting, ...respellings.flatMap(patternsFitting)])];
   };
 

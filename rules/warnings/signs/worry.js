@@ -57,7 +57,7 @@ import { contractions } from './pregnancy/labour.js';
 import { movement } from './pregnancy/movements.js';
 
 const vitalSign = any(breath, softSpot, noUrine);
-const signInPregnancy = only(fromWeek(20), movement, leaking, contractions, body.belly);
+const signInPregnancy = only(fromWeek(20), movement, leaking, contractions);
 const vitalPart = any(
   body.lips,
   body.throat,
@@ -84,6 +84,7 @@ const danger = any(hazard, poison, medicine, batteryOrMagnet);
 const FINDINGS = [
   [vitalSign, 4],
   [signInPregnancy, 2],
+  [only(fromWeek(20), body.belly), 1],
   [blood, 3],
   [pain, 1],
   [faint, 3],
@@ -99,7 +100,7 @@ const FINDINGS = [
   [otherPart, 2],
   [colour, 1],
   [danger, 2],
-  [poison, 2],
+  [poison, 1],
   [takenIn, 2],
   [mishap, 3],
 ];

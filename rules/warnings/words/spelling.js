@@ -26,14 +26,16 @@ export const DIRECTION =
 export const ENDINGS = { en: ['s'], de: ['e', 'n', 'en', 'm', 's'] };
 
 /** Real words that lie a slip away from a word in the tables. */
-export const NOT_TYPOS = wordSet(`angel angles bakterie barley batter beach beds begegnungen
-  bewerbungen bewertungen blending blond bloods bloom blues breaching breadth breeding brood brunt
-  bugging butt buttery camera camps cashed choke colds collapse collapses confusing confusion
-  consulting contraption conversion cooked cooking crams cups diary dies drains einfallen
-  eingefangen fasst fats fewer fieser fits fiver fliessen form fruchtbar fruchtbare gassing gazed
-  geschmolzen geschwommen geschworen gestuetzt grasping greens hase hiess holy hopping image
-  inching kaempfe kills kuchen kuechen lallen lappen lieblos lisp mark mist nett nippy overdo
-  overdone painting pant pile planting potting breach trick spritze spritzen platt bought backed treat packing dating paying storing cured projection protective puddles putze quite reds
-  scarred schall scherzen scolded selling shopped sizing slur smelling snuggling spelling stair
-  stars stepped stomped symptom unconsciously verfrueht verirrt verschickt verschlucken
-  verschreckt vices wandel wave weise wheeling whites winkel wood`);
+export const NOT_TYPOS = wordSet(`angel angles backed bakterie barley batter beach beds
+  begegnungen bewerbungen bewertungen blending blond bloods bloom blues bought braving breach
+  breaching breadth breeding brood brunt bugging bumping butt buttery camera camps cashed choke
+  cleanser cleansing colds collapse collapses confusing confusion consulting contraption
+  conversion cooked cooking crams cups cured dating diary dies drains einfallen eingefangen fasst
+  fats fewer fieser fits fiver fliessen form fruchtbar fruchtbare gassing gazed geschmolzen
+  geschwommen geschworen gestuetzt grasped grasping greens hase hiess holy hopping image inching
+  kaempfe kills kuchen kuechen lallen lappen lieblos lisp mark mist nett nippy overdo overdone
+  packing painting pant paying peeping pile planting platt potting projection protective puddles
+  putze quite reagiere reds remove scarred schall scherzen scolded seated selling shopped sizes
+  sizing slur smelling snuggling spelling spritze spritzen stair stars stepped stomped storing
+  symptom tied treat trick unconsciously verfrueht verirrt verschickt verschlucken verschreckt
+  vices wandel wave weise wheeling whisk whites winkel wood`);

@@ -161,7 +161,7 @@ const heavyFurniture = words({
 export const crash = state({
   en: `car/road/traffic/bike accident/crash, crashed, a crash, collision, rear ended,
     drove/went/ran into .. us/me/back/car, hit by a, run over, knocked down/over by, airbag* went,
-    prang, shunt*`,
+    prang, shunt*, a bump/smash in the car`,
   de: `autounfall, auffahrunfall, verkehrsunfall, fahrradunfall, unfall, angefahren, überfahren,
     aufgefahren, draufgefahren, reingefahren, umgefahren, umgerannt, zusammenstoß, gecrasht`,
 });

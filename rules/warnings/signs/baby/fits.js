@@ -30,7 +30,7 @@ const fit = state({
 
 const otherFits = words({
   en: `fit of, fitting in/into/the/his/her, fit when/if/every/whenever/over/about,
-    fit because/cos, seize the/up, seized up/the, seizes up`,
+    fit because/cos, seize the/up, seized up/the, seizes up, seizes`,
   de: 'anfall von, bauch/wade/bein krampft, anfall wenn/weil/sobald',
 });
 
