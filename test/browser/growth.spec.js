@@ -179,3 +179,17 @@ test('a refused health store shows “Not allowed”, and the measurement stays 
   await expect.poll(stored).toMatchObject([{ weightG: 7300, syncedToHealth: false }]);
   expect(await healthSamples(phone)).toEqual([]);
 });
+
+test('without a health store, Settings says so and offers no switch', async ({
+  seedFamily,
+  openPhone,
+}) => {
+  const standIns = { withheldServices: ['healthStore'] };
+  const { phone } = await openGrowth({ seedFamily, openPhone }, { standIns });
+
+  await button(phone, 'Back').click();
+  await phone.getByRole('button', { name: /^Settings/ }).click();
+
+  await expect(phone.getByText(/^Not available in this version. Measurements/)).toBeVisible();
+  await expect(healthSwitch(phone)).toBeHidden();
+});
