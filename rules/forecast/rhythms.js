@@ -64,3 +64,7 @@ export const currentRhythms = (events, now) =>
     startToStart('nappy', nappyEpisodes(events, now), SHORT_GAP),
     sleepRhythm(events, now),
   ].filter((rhythm) => rhythm.from !== undefined);
+
+/** One kind's finished intervals, oldest first. */
+export const pastSpans = (kind, events, now) =>
+  currentRhythms(events, now).find((rhythm) => rhythm.kind === kind)?.spans ?? [];

@@ -7,9 +7,12 @@ import {
   sleepEpisodes,
   spansBetween,
 } from '../care/index.js';
-import { addDays, dateAt, datesBetween, startOfDate } from '../time/index.js';
+import { addDays, dateAt, datesBetween, instantAt, startOfDate } from '../time/index.js';
 
 export const WEEK_DAYS = 7;
+
+/** In minutes on the clock. Sleep outside it is night sleep. */
+export const DAYTIME = [7 * 60, 19 * 60];
 
 // Each figure is averaged over the days on which its sort of entry was logged at all.
 const LOGGED_WHEN = {
@@ -20,6 +23,7 @@ const LOGGED_WHEN = {
   wetNappies: 'nappies',
   dirtyNappies: 'nappies',
   sleepMs: 'sleepMs',
+  daySleepMs: 'sleepMs',
   pumpedMl: 'pumpedMl',
 };
 
@@ -40,6 +44,7 @@ const summariseDay = ({ date, events, feeds, sleeps, now, timeZone }) => {
   const nappies = ofType('nappy');
   const dayStart = startOfDate(date, timeZone);
   const dayEnd = startOfDate(addDays(date, 1), timeZone);
+  const daytime = DAYTIME.map((minutes) => instantAt(date, minutes, timeZone));
 
   return {
     date,
@@ -50,6 +55,7 @@ const summariseDay = ({ date, events, feeds, sleeps, now, timeZone }) => {
     wetNappies: nappies.filter(({ nappy }) => nappy !== 'dirty').length,
     dirtyNappies: nappies.filter(({ nappy }) => nappy !== 'wet').length,
     sleepMs: sum(sleeps, (sleep) => overlapWith(sleep, dayStart, dayEnd)),
+    daySleepMs: sum(sleeps, (sleep) => overlapWith(sleep, ...daytime)),
     pumpedMl: sum(ofType('pump'), (pumping) => pumping.amountMl),
   };
 };

@@ -1,7 +1,9 @@
 import { createContext, useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MINUTE } from '../../rules/time/index.js';
 import { createAccountApi } from '../services/api/accountApi.js';
+import { useClockReading } from './useClock.js';
 
 export const SessionContext = createContext(null);
 
@@ -16,7 +18,14 @@ export const useAccount = () => useContext(AccountContext);
 
 export const useHousehold = () => useAccount()?.household ?? null;
 
-export const useHasPlus = () => useHousehold()?.plan === 'plus';
+/** Expiry is checked here too, since a phone may be offline when it comes. */
+export const useHasPlus = () => {
+  const household = useHousehold();
+  return useClockReading(
+    MINUTE,
+    (now) => household?.plan === 'plus' && now < household.planExpiresAt,
+  );
+};
 
 export const useWorkspace = () => useContext(WorkspaceContext);
 

@@ -34,9 +34,9 @@ export const useRecords = (kind, { childId, from, to } = {}) => {
   return useSyncExternalStore(store.subscribe, getRecords);
 };
 
-/** The last two weeks or so of a kind with a history, which are always in memory. */
-export const useRecentRecords = (kind, childId) => {
-  const from = startOfDate(addDays(useToday(), -RECENT_DAYS), useTimeZone());
+/** The last `days` of a kind with a history. The default of two weeks or so is always in memory. */
+export const useRecentRecords = (kind, childId, days = RECENT_DAYS) => {
+  const from = startOfDate(addDays(useToday(), -days), useTimeZone());
   return useRecords(kind, { childId, from });
 };
 

@@ -58,3 +58,12 @@ export const describeFigure = (figure, value, format) => {
   if (figure.endsWith('Ml')) return format.volume(value);
   return String(Math.round(value * 10) / 10);
 };
+
+/** "7 feeds · 240 ml · 6 nappies · 14 h asleep" */
+export const describeTotals = ({ feeds, bottleMl, nappies, sleepMs }, { t, format }) =>
+  joinDetails(
+    feeds && t('history.day.feeds', { count: feeds }),
+    bottleMl && format.volume(bottleMl),
+    nappies && t('history.day.nappies', { count: nappies }),
+    sleepMs && t('history.day.sleep', { duration: format.duration(sleepMs) }),
+  );

@@ -77,6 +77,7 @@ export const createFormat = ({ t, timeZone, today, units }) => {
     day,
     date: (date) => withYearIfNeeded(date, 'd MMM'),
     fullDate: (date) => formatDate(toLocalDate(date), 'd MMMM yyyy'),
+    dayAndMonth: (date) => formatDate(toLocalDate(date), 'd MMM'),
     weekday: (date) => formatDate(toLocalDate(date), 'EEE'),
     dayAndTime: (instant) => `${day(dateAt(instant, timeZone))}, ${time(instant)}`,
     duration: (duration) => formatDuration(t, duration),

@@ -36,7 +36,7 @@ const CalendarPicker = ({ label, date, allowsFuture = false, onPick, onClose }) 
 };
 
 const styles = StyleSheet.create({
-  month: { height: 420, flexShrink: 1 },
+  month: { height: 470, flexShrink: 1 },
 });
 
 export default CalendarPicker;

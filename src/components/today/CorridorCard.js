@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CORRIDOR_LOOKBACK_DAYS, needCorridor } from '../../../rules/summaries/corridor.js';
-import { addDays, startOfDate } from '../../../rules/time/index.js';
 import { FIGURE_TONES } from '../../constants/careTypes.js';
 import { RADIUS } from '../../constants/theme.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useTimeZone } from '../../context/PhoneContext.js';
-import { useToday } from '../../context/useClock.js';
 import { usePalette } from '../../context/usePalette.js';
-import { useRecords } from '../../context/useRecords.js';
+import { useRecentRecords } from '../../context/useRecords.js';
 import { describeFigure } from '../../utils/describeEntry.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
@@ -57,8 +55,7 @@ const CorridorCard = ({ child, now }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const timeZone = useTimeZone();
-  const from = startOfDate(addDays(useToday(), -CORRIDOR_LOOKBACK_DAYS - 1), timeZone);
-  const events = useRecords('careEvent', { childId: child.id, from });
+  const events = useRecentRecords('careEvent', child.id, CORRIDOR_LOOKBACK_DAYS + 1);
   const { today, corridors } = useMemo(
     () => needCorridor({ child, events, now, timeZone }),
     [child, events, now, timeZone],

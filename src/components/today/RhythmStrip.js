@@ -34,7 +34,7 @@ const RhythmStrip = ({ forecasts, now }) => {
   const step = Math.max(1, Math.ceil(reach / HOUR / HOUR_MARKS)) * HOUR;
   const span = [now - step / 2, now + (HOUR_MARKS + 0.5) * step];
   const position = scaleLinear(span, [0, 100]).clamp(true);
-  const firstHour = Math.ceil((now + 0.7 * step) / HOUR) * HOUR;
+  const firstHour = Math.ceil((now + 0.6 * step) / HOUR) * HOUR;
 
   return (
     <View aria-hidden style={[styles.strip, { backgroundColor: palette.inset }]}>

@@ -39,7 +39,7 @@ export default {
     tomorrow: 'Tomorrow',
     minutes: '{{minutes}}\u00a0min',
     hours: '{{hours}}\u00a0h',
-    hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
+    hoursAndMinutes: '{{hours}}\u00a0h\u00a0{{minutes}}\u00a0min',
     justNow: 'Just now',
     ago: '{{duration}} ago',
     daysAgo: '{{count}} days ago',
