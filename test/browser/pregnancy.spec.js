@@ -108,6 +108,8 @@ for (const [timeZone, offset] of [
     const phone = await openPhone(family.owner, { timeZone });
 
     await expect(shown(phone, /^26\+5$/)).toBeVisible();
+    // A font that is still loading would take the jump for a time-out.
+    await phone.evaluate(() => document.fonts.ready);
     await phone.clock.fastForward(DAY - 10 * MINUTE);
     await expect(shown(phone, /^26\+5$/)).toBeVisible();
     await phone.clock.fastForward(10 * MINUTE);

@@ -6,7 +6,7 @@ const BUMP = { weeksPregnant: 33, name: 'Bean' };
 
 const openArchiveOrDelete = async (phone) => {
   await openTab(phone, 'Family');
-  await row(phone, 'Bean Week').click();
+  await row(phone, 'Bean ').click();
   await button(phone, 'Archive or delete').click();
 };
 
@@ -70,6 +70,20 @@ test('archiving quietens both phones and keeps everything for later', async ({
   await expect(tick(phone, 'Fit the car seat')).toBeChecked();
 });
 
+test('archiving a child stops the reminders on both phones', async ({ seedFamily, openPhone }) => {
+  const family = await seedFamily({ children: [{ name: 'Bean', ageDays: 30 }] });
+  const options = { permissions: { notifications: 'granted' } };
+  const phones = [await openPhone(family.owner, options), await openPhone(family.partner, options)];
+  const scheduledOn = (phone) =>
+    expect.poll(async () => (await phone.readStandIns()).scheduledNotifications);
+  for (const phone of phones) await scheduledOn(phone).not.toEqual([]);
+
+  await openArchiveOrDelete(phones[0]);
+  await button(phones[0], 'Archive').click();
+
+  for (const phone of phones) await scheduledOn(phone).toEqual([]);
+});
+
 test('after deleting a pregnancy, For you stays and never mentions a baby', async ({
   seedFamily,
   openPhone,
@@ -83,7 +97,7 @@ test('after deleting a pregnancy, For you stays and never mentions a baby', asyn
   await openArchiveOrDelete(phone);
   await button(phone, 'Delete').click();
   await button(phone, 'Delete for everyone').click();
-  await expect(shown(other, 'No longer here')).toBeVisible();
+  await expect(shown(other, 'Here when you need us')).toBeVisible();
 
   await phone.restart();
   await openForYou(phone);

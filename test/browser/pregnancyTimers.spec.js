@@ -67,6 +67,7 @@ test('a timer that was left running can be corrected, and a missed contraction a
   await button(phone, 'Contractions').click();
   await timeContraction(phone, 200);
   await expect(advice).toBeVisible();
+  await expect(button(phone, 'Time to phone')).toBeInViewport();
 
   await row(phone, 'Lasted').click();
   await field(phone, 'Started').fill('03:00');

@@ -7,6 +7,7 @@ import {
   findReasonToPhone,
   isContractionRunning,
   listContractions,
+  stopContraction,
   summariseLastHour,
 } from '../../rules/pregnancy/index.js';
 import { addDays, MINUTE, SECOND } from '../../rules/time/index.js';
@@ -74,6 +75,10 @@ describe('timing contractions', () => {
     assert.equal(listContractions(records).length, 4);
     assert.equal(summariseLastHour(listContractions(records), now).interval, 8 * MINUTE);
     assert.equal(reasonFor(records), null);
+  });
+
+  it('stops after its start even on a phone whose clock is behind', () => {
+    assert.equal(stopContraction(contraction(0, null), now - 5 * MINUTE).endAt, now + SECOND);
   });
 
   it('does not let a forgotten timer swallow the contractions after it', () => {

@@ -44,6 +44,21 @@ const ContractionsScreen = ({ navigation, child }) => {
     );
   }
 
+  // A reason that arises while timing is repeated by the button, as its card may be scrolled away.
+  const footer = (
+    <>
+      {reasonToPhone && reasonToPhone !== 'preterm' && (
+        <Notice
+          icon="call"
+          tone="danger"
+          title={t('contractions.timeToPhone')}
+          onPress={() => navigation.navigate('Help', { help: 'urgent', subject: 'pregnancy' })}
+        />
+      )}
+      <ContractionButton childId={child.id} running={running} />
+    </>
+  );
+
   return (
     <Screen
       title={t('contractions.title')}
@@ -54,7 +69,7 @@ const ContractionsScreen = ({ navigation, child }) => {
           onPress={() => navigation.navigate('EditContraction', { childId: child.id })}
         />
       }
-      footer={<ContractionButton childId={child.id} running={running} />}
+      footer={footer}
     >
       {reasonToPhone && (
         <PhoneNowCard

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EARLIEST_BIRTH_WEEK } from '../../../../rules/pregnancy/index.js';
-import { guides } from '../../../data/guides/index.js';
 import { pregnancyWeeks, pregnancyWeekSources } from '../../../data/pregnancyWeeks/index.js';
+import { findGuide } from '../../guides/library.js';
 import ListRow from '../../ListRow.js';
 import RowGroup from '../../RowGroup.js';
 import Section from '../../Section.js';
@@ -19,7 +19,7 @@ const WeeksView = ({ child, week, currentWeek, onChangeWeek }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const content = pregnancyWeeks.find((entry) => entry.week === week);
-  const guide = guides.find(({ id }) => id === content.guideId);
+  const guide = findGuide(content.guideId);
   const todos = useTodos(child).filter((todo) => todo.week === week);
 
   return (

@@ -26,6 +26,7 @@ export default {
     started: 'Started',
     length: 'Length',
     seconds: 'seconds',
+    timeToPhone: 'Time to phone',
     phoneNow: 'Phone your maternity unit now',
     phoneNow_preterm: 'Contractions before 37 weeks? Phone\u00a0now',
     reasons: {

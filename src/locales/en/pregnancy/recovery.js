@@ -2,7 +2,7 @@
 export default {
   recovery: {
     title: 'For you',
-    private: 'Private. Nobody else in your household sees this.',
+    private: 'Private. Your household can’t see this.',
     views: { mood: 'Mood', exercises: 'Exercises', body: 'Body' },
     crisis:
       'Feeling like this is not your fault, and you do not have to carry it alone. Please talk to someone now.',

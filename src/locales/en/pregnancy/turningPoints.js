@@ -20,8 +20,6 @@ export default {
     since: 'Archived on {{date}}',
     forYouStays:
       'Whichever you choose, For you stays under Family, with your own notes and support.',
-    goneTitle: 'No longer here',
-    goneText: 'These records have been deleted from your household.',
     archive: {
       title: 'Put away for now',
       text: 'Cards and reminders stop for everyone in your household. All records are kept, and you can bring them back at any time.',
