@@ -1,13 +1,14 @@
+import { soundsUnwell } from '../warnings/index.js';
 import { describeLog } from './describeLog.js';
 import { excerptWith, pointedPassage, readExcerpt } from './excerpts.js';
 import { asksForATime, figuresAskedFor, figuresBeside, periodIn } from './figures.js';
-import { describesSymptoms } from './symptoms.js';
+import { namesASymptom } from './symptoms.js';
 
 /** All that an answer may draw on, whether it is composed or worded by a model. */
 export const gatherFacts = (request, { guides, usualRanges, country }) => {
   const { question, age, week } = request;
   const usualFor = (figure) => usualRanges[figure].find(({ untilDays }) => age.ageDays < untilDays);
-  const hasSymptoms = describesSymptoms(question);
+  const hasSymptoms = namesASymptom(question) || soundsUnwell(question, age);
 
   // A question about the log is answered with the guide that explains its figure at this age.
   const askedFor = figuresAskedFor(question, week);

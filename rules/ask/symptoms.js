@@ -4,7 +4,7 @@ import { anyOf } from './terms.js';
  * Whether a question speaks of someone being unwell. It is generous, since a match only moves
  * the advice on getting help to the front.
  */
-export const describesSymptoms = anyOf(`
+export const namesASymptom = anyOf(`
   unwell, poorly, ill, sick, sickness, nause*, queasy, symptom*, infect*, not (him|her|my)self,
   fever*, (a|high|raised|slight) temp*, (feels|is|bit|very) (hot|warm), shiver*, sweat*,
   pain, pains, painful, hurt*, ache, aches, aching, achy, (head|back|ear|tummy|belly)ache*, sore*, tender,

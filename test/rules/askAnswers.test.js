@@ -84,6 +84,12 @@ it('puts help first for symptoms, and never says that all is well', () => {
   assert.equal(answerTo('when can we start tummy time').helpComesFirst, false);
 });
 
+it('puts help first for a worry that names no symptom', () => {
+  const question = 'picked her up and shes like a rag doll, arms just hanging';
+
+  assert.equal(composeFor({ ...askRequest(), question }).helpComesFirst, true);
+});
+
 it('leads with the passage that names the very thing asked about', () => {
   assert.match(textOf('can i eat brie', { child: pregnancyInWeek(12) }), /^[^\n]*Brie/);
 });

@@ -1,7 +1,10 @@
+import { useEffect } from 'react';
+
 import { createNameFinder } from '../../../rules/ask/names.js';
 import { prepareQuestion } from '../../../rules/ask/request.js';
 import { WEEK_DAYS } from '../../../rules/summaries/index.js';
-import { DAY, MINUTE } from '../../../rules/time/index.js';
+import { DAY, MINUTE, SECOND } from '../../../rules/time/index.js';
+import { findWarning } from '../../../rules/warnings/index.js';
 import { useChild } from '../../context/ChildContext.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useTimeZone } from '../../context/PhoneContext.js';
@@ -19,6 +22,12 @@ export const usePrepareQuestion = () => {
   const selectedChild = useChild();
   const timeZone = useTimeZone();
   const { units } = useFormat();
+
+  // The first check compiles its tables, which an urgent question should not have to wait for.
+  useEffect(() => {
+    const timer = setTimeout(() => findWarning(''), SECOND / 2);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (typed) => {
     // History counts a running timer to the last whole minute, and the figures must agree.
