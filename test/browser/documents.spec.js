@@ -155,3 +155,19 @@ test('a photo is not lost to a stray tap or a full phone', async ({ seedFamily, 
   await button(phone, 'Save').click();
   await expect(tile(phone, 'Check-up booklet')).toBeVisible();
 });
+
+test('files leave a phone that was removed from the household while closed', async ({
+  seedFamily,
+  openPhone,
+}) => {
+  const { owner, partner } = await seedFamily();
+  const phone = await openDocuments(await openPhone(partner));
+  await addPhoto(phone, 'U4');
+  await expect.poll(() => phone.keptFiles()).toHaveLength(2);
+
+  await phone.toBackground();
+  await owner.call('DELETE', `/households/members/${partner.id}`);
+  await phone.restart();
+
+  await expect.poll(() => phone.keptFiles()).toEqual([]);
+});

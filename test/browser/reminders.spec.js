@@ -2,7 +2,7 @@ import { HOUR } from '../../rules/time/index.js';
 import { at, medicineAt } from '../support/medicines.js';
 import { expect, test } from './support/fixtures.js';
 import { openHealthRecord } from './support/healthSteps.js';
-import { button } from './support/steps.js';
+import { button, openTab } from './support/steps.js';
 
 const WITH_MEDICINE = { now: at('01-09 08:30'), records: [medicineAt(['09:00'])] };
 
@@ -13,6 +13,12 @@ const permission = async (phone) => (await phone.readStandIns()).permissions.not
 const notification = (phone) => phone.getByRole('status', { name: 'Notification' });
 
 const inApp = (phone) => phone.getByRole('group', { name: 'Reminders' });
+
+const tapNotificationsSwitch = async (phone) => {
+  await openTab(phone, 'Family');
+  await phone.getByRole('button', { name: /^Settings/ }).click();
+  await phone.getByRole('switch', { name: 'Notifications' }).click();
+};
 
 test('permission is asked for when the first reminder is wanted', async ({
   seedFamily,
@@ -107,3 +113,30 @@ for (const [ending, bringAbout] of Object.entries(ENDINGS)) {
     await expect.poll(() => scheduled(phone)).toEqual([]);
   });
 }
+
+test('switching notifications off moves reminders to Today', async ({ seedFamily, openPhone }) => {
+  const family = await seedFamily({ ...WITH_MEDICINE, now: at('01-09 10:00') });
+  const phone = await openPhone(family.owner);
+  await expect.poll(() => scheduled(phone)).not.toEqual([]);
+
+  await tapNotificationsSwitch(phone);
+
+  await expect.poll(() => scheduled(phone)).toEqual([]);
+  await button(phone, 'Back').click();
+  await openTab(phone, 'Today');
+  await expect(inApp(phone)).toContainText('Iron drops');
+});
+
+test('the switch leads to the phone’s settings when notifications are blocked', async ({
+  seedFamily,
+  openPhone,
+}) => {
+  const family = await seedFamily();
+  const phone = await openPhone(family.owner, { permissions: { notifications: 'denied' } });
+
+  await tapNotificationsSwitch(phone);
+  await button(phone, 'Open phone settings').click();
+
+  await expect(phone.getByText('Blocked by this phone')).toBeVisible();
+  await expect.poll(async () => (await phone.readStandIns()).openedLinks).toHaveLength(1);
+});
