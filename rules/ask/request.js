@@ -3,6 +3,7 @@ import { bestPassages } from '../guides/passages.js';
 import { summariseWeek } from '../summaries/index.js';
 import { dateAt } from '../time/index.js';
 import { findWarning } from '../warnings/index.js';
+import { FIGURE_NAMES } from './describeLog.js';
 import { MOST_EXCERPTS, PASSAGES_PER_EXCERPT } from './limits.js';
 import { replaceNames } from './names.js';
 import { questionSchema } from './schemas.js';
@@ -17,9 +18,19 @@ const childAskedAbout = (names, selected, children) => {
   return named.find(({ id }) => id === selected?.id) ?? named[0] ?? selected;
 };
 
+// Picked by name, so that nothing added to the summary leaves the phone unasked.
+const figuresOf = (summary) =>
+  Object.fromEntries(FIGURE_NAMES.map((name) => [name, summary[name]]));
+
 const weekToSend = ({ volumeUnit, ...log }) => {
-  const week = summariseWeek(log);
-  return { ...week, days: week.days.map(({ date, ...figures }) => figures), volumeUnit };
+  const { days, totals, averages, feedIntervalMs } = summariseWeek(log);
+  return {
+    days: days.map(figuresOf),
+    totals: figuresOf(totals),
+    averages: figuresOf(averages),
+    feedIntervalMs,
+    volumeUnit,
+  };
 };
 
 /**
