@@ -4,6 +4,7 @@ import { developmentKinds } from './development.js';
 import { documentKinds } from './documents.js';
 import { familyKinds } from './family.js';
 import { growthKinds } from './growth.js';
+import { importKinds } from './imports.js';
 import { medicineKinds } from './medicines.js';
 import { pregnancyKinds } from './pregnancy.js';
 import { recoveryKinds } from './recovery.js';
@@ -16,6 +17,7 @@ const allKinds = [
   ...documentKinds,
   ...familyKinds,
   ...growthKinds,
+  ...importKinds,
   ...medicineKinds,
   ...pregnancyKinds,
   ...recoveryKinds,
