@@ -33,7 +33,6 @@ export const createBackup = ({ records, documentFiles, account, now, timeZone })
     timeZone,
     user: { id: user.id, displayName: user.displayName, email: user.email },
     household: {
-      name: household.name,
       country: household.country,
       timeZone: household.timeZone,
       plan: household.plan,
