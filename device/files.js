@@ -26,6 +26,9 @@ const deleteFromCache = async ({ uri }) => {
   if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
 };
 
+const emptyCache = async () =>
+  CACHE_FOLDERS.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
+
 /** Each has a folder of its own, so that it can carry the name that a receiver should see. */
 export const newTemporaryFile = (name) =>
   fileIn(
@@ -67,9 +70,11 @@ export const files = {
 
   discard: async (file) => bestEffort(deleteFromCache(file)),
 
+  clearTemporary: async () => bestEffort(emptyCache()),
+
   clear: async () => {
     deleteIfPresent(keptFolder());
-    CACHE_FOLDERS.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
+    await emptyCache();
   },
 
   readBytes: ({ uri }) => new File(uri).bytes(),

@@ -15,6 +15,8 @@ export const startApp = async (services) => {
     ]);
     cancelRemindersOnLeaving(session, services);
     wipeFilesOnLeaving(session, services);
+    // Whatever was shared last time has been read by now.
+    services.files.clearTemporary();
     return { preferences, session };
   } catch (error) {
     services.crashReports?.report(error);

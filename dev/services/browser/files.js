@@ -36,6 +36,8 @@ export const files = {
   list: () => keys(store),
   remove: (name) => del(name, store),
   discard: async ({ uri }) => URL.revokeObjectURL(uri),
+  // A browser's temporary files end with the page.
+  clearTemporary: async () => {},
   clear: () => clear(store),
   readText: async (file) => (await toBlob(file)).text(),
   formPart: async (file) => new File([await toBlob(file)], file.name, { type: file.mimeType }),

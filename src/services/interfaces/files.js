@@ -18,6 +18,7 @@
  * @property {(name: string) => Promise<void>} remove Does nothing if there is no such kept file.
  * @property {(file: LocalFile) => Promise<void>} discard
  *   Removes a temporary or picked file, never the user's original. Never rejects.
+ * @property {() => Promise<void>} clearTemporary Never fails.
  * @property {() => Promise<void>} clear Removes every kept and temporary file.
  * @property {(file: LocalFile) => Promise<Uint8Array>} readBytes
  * @property {(file: LocalFile) => Promise<string>} readText As UTF-8.

@@ -62,6 +62,15 @@ test('clearing leaves no kept file, export or picked original behind', async () 
   expect(Paths.cache.list()).toEqual([]);
 });
 
+test('clearing temporary files leaves the kept ones', async () => {
+  await files.keep('finding.pdf', await writePdf('text'));
+
+  await files.clearTemporary();
+
+  expect(await files.list()).toEqual(['finding.pdf']);
+  expect(Paths.cache.list()).toEqual([]);
+});
+
 test('a form part has the shape that React Native uploads', async () => {
   const file = await writePdf('text');
   expect(await files.formPart(file)).toEqual({
