@@ -112,25 +112,22 @@ Formula powder is not sterile, and bacteria multiply fast in warm milk. Countrie
 
 - To make a bottle, wash your hands, measure the water first and then add level scoops, using the scoop from that tin. Never make formula stronger or weaker, or add anything to it.
 - Test the milk on the inside of your wrist, where it should feel lukewarm. Never warm a bottle in the microwave, because hot spots can scald.
-- At night or on the go, keep measured powder and a flask of water apart and mix just before the feed, or use ready-made liquid formula. Do not keep made-up milk warm or reheat leftovers.
+- At night or on the go, keep measured powder and a vacuum flask of freshly boiled water apart, or use ready-made liquid formula. Mix just before the feed, with the water at the temperature advised in your country. Do not keep made-up milk warm or reheat leftovers.
 - Hold your baby fairly upright with the bottle almost level, begin with a slow teat and allow pauses. Never prop a bottle or leave them alone with it.
 - Straight after each feed, take the bottle and teat apart, scrub them in hot soapy water and rinse well.
 
 ## When to ask for help
 
-**Phone your paediatrician or midwife now** if your baby refuses bottles, has far fewer wet nappies, has blood in their poo or is unusually sleepy. Call an ambulance for green vomit, or for swelling or breathing trouble after a feed.
+**Phone your paediatrician or midwife now** if your baby refuses bottles, has far fewer wet nappies, has blood in their poo or is unusually sleepy. Call an ambulance for green vomit, a baby who is floppy or hard to wake, or swelling or breathing trouble after a feed.
 
 **Mention it soon** if they always take much more or less than expected, or you are thinking of a special formula.`,
   countryNotes: {
-    DE: `In Germany, mix formula with water at no more than 40 °C, just before the feed. Run the tap until it is cold, and in the first months boil the water and let it cool first. Thorough washing is considered enough for a healthy baby's bottles; boil rubber teats now and then.`,
-    GB: `In the UK, boil at least a litre of fresh tap water and leave it for no more than 30 minutes, so that it is still 70 °C or hotter when you add the powder. Cool the bottle under the cold tap before feeding. Avoid bottled water, and sterilise bottles and teats until 12 months.`,
+    DE: `In Germany, mix formula with water at no more than 40 °C, just before the feed. Run the tap until it is cold, and in the first months boil the water and let it cool first. Do not use water from lead pipes, an untested well or a household filter. Thorough washing is considered enough for a healthy baby's bottles; boil rubber teats now and then.`,
+    GB: `In the UK, boil at least a litre of fresh tap water and leave it for no more than 30 minutes, so that it is still 70 °C or hotter when you add the powder. Water from a flask must be just as hot. Cool the bottle under the cold tap before feeding. Avoid bottled water, and sterilise bottles and teats until 12 months.`,
+    IE: `In Ireland, boil one litre of fresh tap water and leave it for 30 minutes, no longer, so that it is at least 70 °C when the powder goes in. Use sterilised bottles and teats, and cool the feed quickly before you give it.`,
     other: `Some countries advise mixing formula with boiled water that is still at least 70 °C and then cooling the bottle; others use boiled water cooled to drinking temperature. Follow the tin and your midwife, and ask whether to sterilise, above all for a premature baby.`,
   },
   sources: [
-    {
-      title: 'NHS Start for Life: How to make up a feed',
-      url: 'https://www.nhs.uk/start-for-life/baby/feeding-your-baby/bottle-feeding/how-to-make-up-a-feed/',
-    },
     {
       title: 'Nottinghamshire Healthcare: Formula feeding',
       url: 'https://www.nottinghamshirehealthcare.nhs.uk/bis-formula-feeding',
@@ -142,6 +139,10 @@ Formula powder is not sterile, and bacteria multiply fast in warm milk. Countrie
     {
       title: 'kindergesundheit-info.de: Hygiene bei der Flaschenfütterung',
       url: 'http://www.kindergesundheit-info.de/themen/ernaehrung/alltagstipps/0-12-monate/hygiene-flaschenfuetterung/tipps/50694/',
+    },
+    {
+      title: 'safefood: Guidelines on preparing bottle feeds',
+      url: 'https://www.safefood.eu/News/2008/New-guidelines-on-preparing-bottle-feeds-for-babie.aspx',
     },
   ],
 };

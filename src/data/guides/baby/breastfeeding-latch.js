@@ -108,7 +108,7 @@ Tongue-tie, a short strip of skin under the tongue, makes it hard for some babie
 
 ## When to ask for help
 
-**Phone your midwife or paediatrician now** if your newborn will not feed, is hard to wake or has fewer wet nappies, or if you have a fever with a hot, painful breast.
+**Call an ambulance** for a baby who is limp or hard to wake, or yellow and feeding poorly. **Phone your midwife or paediatrician now** if your newborn will not feed or has fewer wet nappies, or if you have a fever with a hot, painful breast.
 
 **Mention it soon**, ideally today, if every feed hurts, a nipple is cracked or bleeding, your baby keeps slipping off, or new pain begins after weeks of comfortable feeding.`,
   sources: [

@@ -99,14 +99,14 @@ If you are expressing in place of breastfeeding a newborn, aim for 8 to 10 times
 - Before expressing, wash your hands, get comfortable and massage the breast lightly. Warmth, or a photo or video of your baby, helps the milk to flow.
 - To hand express, make a C with your thumb and fingers 2 to 3 cm behind the nipple, then press and release in a rhythm. Move round the breast when the drips slow.
 - Pumping should not hurt, so centre your nipple in a funnel that fits and keep the suction comfortable. Wash the parts in hot soapy water after every use, and sterilise them as the maker advises.
-- Freeze breast milk in dated portions of 60 to 120 ml, leaving room for it to expand, and use the oldest first.
+- Freeze breast milk in sterilised containers or milk storage bags, in dated portions of 60 to 120 ml, leaving room for it to expand, and use the oldest first.
 - Defrost breast milk overnight in the fridge, or in a jug of warm water if you are in a hurry, and use it as soon as it has thawed. It can be given cool or at body temperature.
 - Once your baby has drunk from a bottle of breast milk, use it within an hour and discard the rest.
 - To carry milk home from work, chill it first. It then keeps for up to 24 hours in a cool bag with ice packs.
 
 ## When to ask for help
 
-**Phone your paediatrician now** if your baby is feverish, keeps vomiting or seems ill after milk that may have spoiled. Ring your own doctor or midwife straight away if you are shivery with a hot, sore breast.
+**Phone your paediatrician now** if your baby is feverish, keeps vomiting or seems ill after milk that may have spoiled. Under three months, a temperature of 38 °C or more is an emergency. Ring your own doctor or midwife straight away if you are shivery with a hot, sore breast.
 
 **Mention it soon** if pumping is painful, your nipples are damaged, or your baby depends on expressed milk and the amounts are falling.`,
   countryNotes: {
@@ -127,8 +127,8 @@ If you are expressing in place of breastfeeding a newborn, aim for 8 to 10 times
       url: 'https://services.nhslothian.scot/neonatalunit/infant-feeding/infant-feeding-breastfeeding/storing-breast-milk',
     },
     {
-      title: 'Gesundheits-Lexikon: Muttermilch richtig aufbewahren',
-      url: 'https://www.gesundheits-lexikon.com/Schwangerschaft-Stillphase/Praktische-Hinweise-zum-Stillen/Muttermilch-richtig-aufbewahren-Kuehlschrank-Gefrierfach-und-Hygiene-Tipps',
+      title: 'HealthLink BC: Storing and using breast milk',
+      url: 'https://healthlinkbc.ca/living-well/parenting/parenting-babies-0-12-months/breastfeeding/storing-and-using-breastmilk',
     },
   ],
 };

@@ -104,14 +104,14 @@ Between 6 and 12 months, most babies have about five or six milk feeds or meals 
 
 - Let your baby finish the first breast and then offer the other. Letting go, turning away and relaxed hands are signs of a full tummy.
 - You cannot overfeed or spoil a baby at the breast, so feeding for comfort is fine. With a bottle, stop when they lose interest, even if milk is left.
-- Wake a sleepy newborn about every three hours if they would otherwise miss eight feeds a day, and follow your midwife's plan if they are small or jaundiced. A thriving baby can usually be left to wake by themselves.
-- For an evening of cluster feeding, settle in with water and snacks and let someone else cook. If you might doze off, move off the sofa or armchair.
+- Wake a sleepy newborn about every three hours if they would otherwise miss eight feeds a day, and follow your midwife's plan if they are small or jaundiced. Once back at birth weight and gaining well, a baby can usually be left to wake by themselves.
+- For an evening of cluster feeding, settle in with water and snacks and let someone else cook. If you might doze off, lay your baby in the cot, because sleeping together on a sofa or armchair is dangerous.
 
 ## When to ask for help
 
-**Phone your midwife or paediatrician now** if a newborn is not feeding, an older baby has drunk nothing for eight hours, or wet nappies drop off. A baby who is limp or will not wake properly needs an ambulance.
+**Phone your midwife or paediatrician now** if a newborn is not feeding, an older baby has drunk nothing for eight hours, or wet nappies drop off. A baby who is limp, will not wake properly, or is jaundiced and too sleepy to feed needs an ambulance.
 
-**Mention it soon** if feeds regularly last over an hour, your baby never seems content afterwards, or a newborn feeds fewer than eight times a day.`,
+**Mention it soon** if feeds are always very short or very long, or your baby never seems content afterwards. Ask the same day if a newborn has fewer than eight feeds in 24 hours.`,
   sources: [
     {
       title: 'NCT: How often should I breastfeed my baby?',
@@ -126,8 +126,8 @@ Between 6 and 12 months, most babies have about five or six milk feeds or meals 
       url: 'https://www.birthingrampian.scot.nhs.uk/cluster-feeding-and-growth-spurts/',
     },
     {
-      title: 'Breastfeeding Support: How often should a newborn feed?',
-      url: 'https://breastfeeding.support/how-often-should-a-newborn-feed/',
+      title: 'Mayo Clinic: Should I wake my baby for feedings?',
+      url: 'https://www.mayoclinic.org/healthy-lifestyle/infant-and-toddler-health/expert-answers/newborn/faq-20057752?p=1',
     },
   ],
 };

@@ -101,7 +101,7 @@ Frequent feeds, fussy evenings, shorter feeds or getting little from a pump do n
 
 ## When to ask for help
 
-**Call an ambulance** if your baby is floppy or hard to wake. **Phone your midwife or paediatrician now** if they refuse feeds, have no wet nappy for eight hours, or have dark urine, a dry mouth or deepening jaundice.
+**Call an ambulance** if your baby is floppy, hard to wake, jaundiced and feeding poorly, or has passed no urine for 12 hours. **Phone your midwife or paediatrician now** if they refuse feeds, have no wet nappy for eight hours, or have dark urine, a dry mouth, a sunken soft spot or deepening jaundice.
 
 **Mention it soon**, the same day for a newborn, if nappies are fewer than expected, poo is still black on day 4, or weight gain is slow.`,
   sources: [
@@ -110,12 +110,12 @@ Frequent feeds, fussy evenings, shorter feeds or getting little from a pump do n
       url: 'https://laleche.org.uk/how-to-increase-your-milk-supply/',
     },
     {
-      title: 'NHS Start for Life: Things that can affect your milk supply',
-      url: 'https://dct-start4life.service.nhs.uk/start4life/baby/breastfeeding/things-that-can-affect-your-milk-supply/',
+      title: 'East Lancashire Hospitals: Early breastfeeding days',
+      url: 'https://elht.nhs.uk/services/maternity-and-newborn-services/infant-feeding/early-breastfeeding-days',
     },
     {
-      title: 'Oklahoma WIC: Low milk supply',
-      url: 'https://oklahoma.wicresources.org/breastfeeding/low-milk-supply',
+      title: 'Oxford Health: Helping your breastfed baby get all the milk they need',
+      url: 'https://oxfordhealth.nhs.uk/leaflets/title/children-and-young-people-0-19-service-helping-your-breastfed-baby-get-all-the-milk-they-need',
     },
   ],
 };

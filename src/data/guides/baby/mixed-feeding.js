@@ -76,7 +76,7 @@ You can combine breastfeeding with bottles of expressed milk or formula, and any
 
 ## What is normal
 
-Each breastfeed that you replace with formula tells your body to make less milk. The effect is greatest in the early weeks; later on, supply usually holds as long as you breastfeed every day.
+Each breastfeed that you replace with formula tells your body to make less milk. The effect is greatest in the early weeks and can be hard to reverse; later on, supply usually holds as long as you breastfeed every day.
 
 Breasts take about three to seven days to adjust to one dropped feed, and may feel full at that hour in the meantime.
 
@@ -95,7 +95,7 @@ So-called nipple confusion is often a liking for the faster flow of a bottle. A 
 
 ## When to ask for help
 
-**Phone your midwife or paediatrician now** if your baby is refusing both breast and bottle, is much drier than usual or is unusually drowsy. Swollen lips or wheezing after formula needs an ambulance.
+**Phone your midwife or paediatrician now** if your baby is refusing both breast and bottle, is much drier than usual or is unusually drowsy. Swollen lips or wheezing after formula needs an ambulance, and so does a baby who is hard to wake.
 
 **Mention it soon** if you are adding formula because of pain or doubts about your milk, a breast stays lumpy after you drop a feed, or you want to stop top-ups that were medically advised.`,
   sources: [

@@ -112,25 +112,25 @@ All babies swallow some air as they feed or cry. Some need burping at every feed
 
 ## When to ask for help
 
-**Call an ambulance** for green or bloody vomit, or choking with trouble breathing. **Phone your paediatrician or midwife now** for repeated forceful vomiting, a swollen or tender tummy, fever, blood in the poo, refusing feeds or fewer wet nappies.
+**Call an ambulance** for green, bloody or black vomit, choking with trouble breathing, a baby who is floppy or hard to wake, or 38 °C or more under three months. **Phone your paediatrician or midwife now** for forceful vomiting, a swollen or tender tummy, fever in an older baby, blood in the poo, refusing feeds or fewer wet nappies.
 
 **Mention it soon** if your baby often cries or arches during feeds, gains weight slowly, or the spitting up begins after six months or continues past one year.`,
   sources: [
-    {
-      title: 'NHS Healthier Together: My baby is vomiting',
-      url: 'https://frimley-healthiertogether.nhs.uk/national/worried-your-baby-unwell-under-3-months/my-baby-vomiting',
-    },
     {
       title: 'NCT: What is baby reflux?',
       url: 'https://nct.org.uk/information/baby-toddler/baby-and-toddler-health/what-baby-reflux-symptoms-and-support',
     },
     {
-      title: 'Soteria: Wind and hiccups in newborns',
-      url: 'https://soteria.co.nz/baby-care/wind-and-hiccups/',
-    },
-    {
       title: 'PubMed Central: Is gripe water baby-friendly?',
       url: 'https://www.ncbi.nlm.nih.gov/pmc/articles/PMC3356971/',
+    },
+    {
+      title: 'NHS Healthier Together: My baby is vomiting',
+      url: 'https://wyhealthiertogether.nhs.uk/parentscarers/my-baby-under-3-months/my-baby-vomiting',
+    },
+    {
+      title: 'Red Nose: My baby has reflux',
+      url: 'https://rednose.org.au/safe-sleep-and-safer-pregnancy/newborn-to-1-year/my-baby-has-reflux',
     },
   ],
 };

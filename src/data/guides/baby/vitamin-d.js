@@ -73,7 +73,7 @@ Premature babies, and children on a vegan or very limited diet, may need further
 ## What helps
 
 - Read the label each time you buy vitamin D, because products differ in strength and the number of drops is not the same for every brand.
-- Give vitamin D on a small spoon with a little milk, or with the dropper or syringe provided. Do not put it in a full bottle, which may not be finished.
+- Give vitamin D on a small spoon with a little milk, or with the dropper or syringe provided. Let a tablet dissolve on the spoon first. Do not put it in a full bottle, which may not be finished.
 - If you forget the vitamin D one day, simply give the usual amount the next. Never double up to make up for it.
 - Tie the drops to something that you do each morning, such as getting your baby dressed, and agree who gives them so that it does not happen twice.
 - Too much vitamin D is harmful, so use only one product that contains it. Multivitamin drops and cod liver oil count as well.
@@ -88,7 +88,7 @@ Premature babies, and children on a vegan or very limited diet, may need further
     AT: `In Austria, babies are given 400 IU (10 micrograms) of vitamin D a day throughout the first year.`,
     CH: `In Switzerland, the advice is 400 IU of vitamin D a day in the first year, then 600 IU a day until the third birthday.`,
     GB: `In the UK, give 8.5 to 10 micrograms of vitamin D a day in the first year, and 10 micrograms from age 1 to 4. Vitamins A and C are added from six months. Babies who drink 500 ml or more of formula a day need none of these.`,
-    IE: `In Ireland, give 5 micrograms of vitamin D3 a day from birth to 12 months if your baby is breastfed or drinks less than 300 ml of formula a day.`,
+    IE: `In Ireland, give 5 micrograms of vitamin D3 a day from birth to 12 months if your baby is breastfed or drinks less than 300 ml of formula a day. From age 1 to 4, all children get 5 micrograms a day between 31 October and 17 March.`,
     other: `The recommended daily amount of vitamin D varies between countries, so ask your paediatrician or pharmacist which product to use and for how long.`,
   },
   sources: [
@@ -100,10 +100,10 @@ Premature babies, and children on a vegan or very limited diet, may need further
       title: 'familienplanung.de: Vitamin D',
       url: 'https://www.familienplanung.de/schwangerschaft/nach-der-geburt/das-wochenbett-von-a-bis-z/das-kind-im-wochenbett/vitamin-d',
     },
-    {
-      title: 'Liverpool John Moores University: Vitamin supplements in young children',
-      url: 'https://ljmu.ac.uk/microsites/promoting-healthy-weight-in-pre-school-children/modules/infant-and-child-nutrition/vitamin-supplements-in-young-children',
-    },
     { title: 'Hebamme hoch 2: Vitamin D', url: 'https://hebammehoch2.ch/hebammenblog/1669' },
+    {
+      title: 'NHS: Vitamins for children',
+      url: 'https://www.nhs.uk/conditions/pregnancy-and-baby/vitamins-for-children/',
+    },
   ],
 };

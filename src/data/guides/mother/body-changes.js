@@ -116,9 +116,9 @@ Most women lose about half of their pregnancy weight by six weeks, and the rest 
 
 ## When to ask for help
 
-**Phone your midwife or doctor now** if sweating comes with a fever or shivering, one leg is swollen and painful, or you have sudden swelling with a headache or blurred sight.
+**Call an ambulance** for chest pain, breathlessness, one swollen and painful leg, a severe headache, blurred sight, or a racing heart with faintness. **Phone your midwife or doctor now** for sudden swelling, new palpitations, or sweating with a fever or shivering.
 
-**Mention it soon** if you have bald patches, thin hair after a year or a changed mole, or if feelings about your body affect your eating. Palpitations, unexplained weight change or deep exhaustion are reasons to ask for a thyroid and iron check.`,
+**Mention it soon** if you have bald patches, thin hair after a year or a changed mole, or if feelings about your body affect your eating. Unexplained weight change and deep exhaustion are reasons to ask for a thyroid and iron check.`,
   sources: [
     {
       title: "News-Medical: A dermatologist's tips on hair loss in new mothers",
@@ -133,8 +133,8 @@ Most women lose about half of their pregnancy weight by six weeks, and the rest 
       url: 'http://www.mayoclinic.org/healthy-lifestyle/labor-and-delivery/in-depth/art-20047813?footprints=mine&pg=2',
     },
     {
-      title: 'Parents: Post-baby body changes',
-      url: 'http://www.parents.com/pregnancy/my-body/postpartum/post-baby-body/?page=3',
+      title: 'Milton Keynes University Hospital: Important symptoms after birth',
+      url: 'https://www.mkuh.nhs.uk/maternity-services/your-pregnancy-journey/postnatal-care/important-symptoms',
     },
   ],
 };

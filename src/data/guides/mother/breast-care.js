@@ -96,11 +96,11 @@ Engorgement typically comes two to five days after the birth, when extra milk, b
 
 Milk may leak between feeds, or drip from one side while your baby is on the other. Some women leak for months and some never do.
 
-A blocked duct feels like a small, tender lump, where swelling has narrowed the milk channels. There is no plug to force out, and hard squeezing makes it worse.
+A blocked duct feels like a small, tender lump, and is thought to come from swelling that narrows the milk channels. Do not try to force it out, as hard squeezing makes it worse.
 
 Mastitis is stronger inflammation, usually in one breast, with a hot, painful area and often aches or chills. Redness can be harder to see on brown or black skin, and your milk remains safe for your baby.
 
-A tiny white dot on the nipple is often a milk bleb. If it does not hurt, leave it alone and it will go.
+A tiny white dot on the nipple is often a milk bleb. Do not pick or pierce it, and ask for advice if it hurts.
 
 ## What helps
 
@@ -126,8 +126,8 @@ A tiny white dot on the nipple is often a milk bleb. If it does not hurt, leave 
       url: 'https://breastfeeding.support/engorged-breasts/',
     },
     {
-      title: 'Eliza Birth Doula: Changed advice on blocked ducts and mastitis',
-      url: 'https://elizabirthdoula.co.uk/2025/02/27/care-for-blocked-ducts-and-mastitis',
+      title: 'Academy of Breastfeeding Medicine: The mastitis spectrum',
+      url: 'https://www.liebertpub.com/doi/10.1089/bfm.2022.29207.kbm',
     },
   ],
 };

@@ -95,12 +95,12 @@ One caesarean does not always mean another. Ask why yours was needed, and what t
 - Once the dressing is off, rinse the wound daily in the shower and pat it dry. Loose clothes and high-waisted cotton knickers keep seams off it.
 - For six weeks, leave the pram, car seat, shopping and vacuuming to others, and let a toddler climb up beside you for cuddles.
 - Drive after a caesarean only when you can do an emergency stop without pain, often at around six weeks. Check with your doctor and your insurer first.
-- Short daily walks help to prevent blood clots after the operation. Add low-impact exercise after your postnatal check, and wait at least three months before running or jumping.
+- Short daily walks help to prevent blood clots after the operation, as does finishing any blood-thinning injections that you were given. Add low-impact exercise after your postnatal check, and wait at least three months before running or jumping.
 - When the scar has fully closed and healed, gentle massage can soften it and ease tightness.
 
 ## When to ask for help
 
-**Call an ambulance** for chest pain, breathlessness or heavy bleeding. **Phone your midwife or doctor now** if you have a painful or swollen calf, a fever or worsening tummy pain, or if the wound is red, opening, oozing or smelly.
+**Call an ambulance** for chest pain, breathlessness, heavy bleeding, a painful or swollen calf, a severe headache, or fever together with tummy pain. **Phone your midwife or doctor now** for any fever, worsening tummy pain, numb or weak legs, trouble passing urine or a headache that is worse upright. Ring too if the wound is red, opening, oozing or smelly.
 
 **Mention it soon** if you still have pain at six weeks, or the way the birth went keeps troubling you.`,
   sources: [
@@ -115,6 +115,10 @@ One caesarean does not always mean another. Ask why yours was needed, and what t
     {
       title: 'University Hospitals Plymouth: After a caesarean section',
       url: 'https://www.plymouthhospitals.nhs.uk/display-pil/pil-post-caesarean-section-c-section--5733',
+    },
+    {
+      title: 'North Bristol NHS Trust: Discharge advice after an epidural or spinal anaesthetic',
+      url: 'https://www.nbt.nhs.uk/maternity-services/after-birth/discharge-advice-after-an-epidural-or-spinal-anaesthetic',
     },
   ],
 };

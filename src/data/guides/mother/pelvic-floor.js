@@ -98,7 +98,7 @@ Heaviness, dragging or a bulge in the vagina can mean that the pelvic organs hav
 
 ## When to ask for help
 
-**Phone your midwife or doctor now** if you cannot pass urine, suddenly lose control of your bladder or bowel, or have burning when you wee together with fever or back pain.
+**Phone your midwife or doctor now** if you cannot pass urine, suddenly lose control of your bladder or bowel, have numb or weak legs or buttocks, or have burning when you wee together with fever or back pain. Say if you had an epidural or spinal anaesthetic.
 
 **Mention it soon** if you are still leaking at your postnatal check, cannot hold wind or poo, feel a bulge, or find sex painful. Ask to see a pelvic health physiotherapist, however long ago the birth was.`,
   sources: [
@@ -115,8 +115,8 @@ Heaviness, dragging or a bulge in the vagina can mean that the pelvic organs hav
       url: 'https://abuhb.nhs.wales/hospitals/a-z-of-services/physiotherapy/pelvic-health-physiotherapy/physiotherapy-maternity-postnatal/',
     },
     {
-      title: 'NHS Suffolk and North East Essex: Pelvic floor exercises',
-      url: 'https://flipbooks.gs-cdn.co.uk/snee-maternity-transformation-program/after-birth/18',
+      title: 'North Bristol NHS Trust: Discharge advice after an epidural or spinal anaesthetic',
+      url: 'https://www.nbt.nhs.uk/maternity-services/after-birth/discharge-advice-after-an-epidural-or-spinal-anaesthetic',
     },
   ],
 };

@@ -89,17 +89,17 @@ export default {
   ],
   body: `## In short
 
-Bleeding after birth, called lochia, starts out heavy and red and tails off over about two to six weeks. Afterpains fade within a week or so, and stitches dissolve by themselves in about a month. Everything should gradually get better, so bleeding or pain that increases needs a call.
+Bleeding after birth, called lochia, starts out heavy and red and tails off over about two to six weeks. Afterpains fade within a week or so, and stitches dissolve by themselves within about six weeks. Everything should gradually get better, so bleeding or pain that increases needs a call.
 
 ## What is normal
 
 Lochia follows both vaginal and caesarean births. It soaks a maternity pad every few hours on the first day, turns pink or brown during the first week or two, and ends creamy white.
 
-Small clots are common in the first days after birth. The flow may be a little redder during a breastfeed or after a busy day, and should ease again when you rest.
+Small clots are common in the first days after birth, but tell your midwife about any that you pass. The flow may be a little redder during a breastfeed or after a busy day, and should ease again when you rest.
 
 Afterpains are cramps from the womb shrinking back. They are often stronger while you breastfeed and after a second or later baby.
 
-About 9 in 10 women have some kind of tear or graze with a vaginal birth. It is sore for days or sometimes weeks, and most tears and episiotomies have healed by six weeks.
+Up to 9 in 10 women have a tear, graze or cut with a first vaginal birth. It is sore for days or sometimes weeks, and most tears and episiotomies have healed by six weeks.
 
 ## What helps
 
@@ -112,9 +112,9 @@ About 9 in 10 women have some kind of tear or graze with a vaginal birth. It is 
 
 ## When to ask for help
 
-**Call an ambulance** for sudden or very heavy bleeding, more than a pad soaked in an hour, large clots, faintness or a racing heart. **Phone your midwife or doctor now** for fever, shivering, a tender belly, foul-smelling discharge, or stitches that gape, ooze or hurt more.
+**Call an ambulance** for sudden or very heavy bleeding, more than a pad soaked in an hour, large clots, faintness or a racing heart. Fever or shivering together with tummy pain or foul-smelling discharge is also an emergency. **Phone your midwife or doctor now** for any one of fever, shivering, a tender belly, a bad smell, bleeding that gets heavier, or stitches that gape, ooze or hurt more.
 
-**Mention it soon** if bleeding is still bright red after two weeks, or you are still bleeding or sore after six.`,
+**Mention it soon** if you are still bleeding after six weeks or sore after three, and the same day if bleeding stays heavy and bright red beyond the first week.`,
   sources: [
     {
       title: 'NHS Healthier Together: Blood loss after birth',
@@ -129,8 +129,8 @@ About 9 in 10 women have some kind of tear or graze with a vaginal birth. It is 
       url: 'https://www.somersetft.nhs.uk/maternity-new/maternity/after-your-babys-birth/for-you/perineal-care/',
     },
     {
-      title: 'Mum & Baby: Perineal after-care',
-      url: 'https://mumandbabyaccessible.imagineear.com/category/after-your-baby-is-born/your-physical-health-and-wellbeing-after-birth/perineal-after-care',
+      title: 'Milton Keynes University Hospital: Important symptoms after birth',
+      url: 'https://www.mkuh.nhs.uk/maternity-services/your-pregnancy-journey/postnatal-care/important-symptoms',
     },
   ],
 };

@@ -103,7 +103,7 @@ Your back and core will be weaker than before pregnancy and your joints less fir
 
 ## When to ask for help
 
-**Stop and call an ambulance** if you get chest pain, unusual breathlessness or a sudden heavy bleed. **Phone your doctor or midwife now** about a hot, swollen calf, severe tummy pain or a wound that opens.
+**Stop and call an ambulance** if you get chest pain, unusual breathlessness, a sudden heavy bleed, or one painful, swollen or red calf. **Phone your doctor or midwife now** about severe tummy pain or a wound that opens.
 
 **Mention it soon** if the muscle gap is still obvious at eight weeks, or exercise brings on backache, leaking or a dragging feeling. A physiotherapist can give you a programme of your own.`,
   sources: [
@@ -116,8 +116,12 @@ Your back and core will be weaker than before pregnancy and your joints less fir
       url: 'https://bromley0to19.co.uk/0-4-years/health-and-care/your-post-pregnancy-body/physical-problems-after-pregancy',
     },
     {
-      title: 'NHS Suffolk and North East Essex: Returning to exercise',
-      url: 'https://flipbooks.gs-cdn.co.uk/snee-maternity-transformation-program/after-birth/22',
+      title: 'NHS London: Gradual return to running',
+      url: 'https://myhealth.london.nhs.uk/maternity/video-companion-guide-gradual-return-to-running',
+    },
+    {
+      title: 'POGP: Exercise in the childbearing years',
+      url: 'https://thepogp.co.uk/patient_information/womens_health/advice_guidance_for_exercise_in_the_childbearing_years.aspx',
     },
   ],
 };

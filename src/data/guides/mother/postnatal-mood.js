@@ -124,7 +124,7 @@ Many new parents have sudden unwanted thoughts or images of harm coming to the b
 
 ## When to ask for help
 
-**Phone a crisis line or an ambulance now** if you have thoughts of harming yourself or your baby, or feel suddenly cut off from them. Confusion, racing energy, strange beliefs, or hearing or seeing things is an emergency too, and someone close may need to make the call.
+**Phone a crisis line or an ambulance now** if you have thoughts of harming yourself or your baby, or feel suddenly cut off from them. Confusion, racing energy, strange beliefs, or hearing or seeing things can be postpartum psychosis, which needs emergency care; someone close may need to make the call.
 
 **Mention it soon** to your midwife or doctor if low mood or worry lasts beyond two weeks, and earlier if you are struggling to cope.`,
   sources: [
@@ -141,8 +141,8 @@ Many new parents have sudden unwanted thoughts or images of harm coming to the b
       url: 'https://www.tommys.org/pregnancy-information/im-pregnant/mental-wellbeing/getting-help-and-support-mental-health',
     },
     {
-      title: 'Parent Partner: Postnatal depression or baby blues?',
-      url: 'http://www.parentpartner.co.uk/postnatal-depression-or-baby-blues/',
+      title: 'Action on Postpartum Psychosis: What is postpartum psychosis?',
+      url: 'https://www.app-network.org/postpartum-psychosis/',
     },
   ],
 };

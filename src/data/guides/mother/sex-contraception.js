@@ -94,19 +94,19 @@ Without breastfeeding, periods can return from five or six weeks after the birth
 
 The first periods after a baby may be irregular, heavier or more crampy than before. Milk supply can dip for a few days around them, and you can carry on feeding.
 
-Breastfeeding is about 98% effective as contraception only while all three of these hold: your baby is under six months, has nothing but breastfeeds by day and night, and your periods have not returned.
+Breastfeeding is up to 98% effective as contraception only while all three of these hold: your baby is under six months, your periods have not returned, and every feed is at the breast, at least every four hours by day and six by night. Longer gaps, expressing or a dummy make it less reliable.
 
 ## What helps
 
 - The first few times that you have sex, go slowly, use plenty of lubricant and stop if it hurts. Say what feels good, and remember that closeness need not mean penetration.
 - Condoms, the progestogen-only pill and the implant can be started soon after birth and suit breastfeeding.
 - A copper or hormonal coil can be fitted within 48 hours of the birth, or otherwise from about four to six weeks.
-- The combined pill, patch and ring contain oestrogen, which is unsuitable in the first weeks and can reduce milk supply. Do not restart an old packet without asking your doctor.
+- The combined pill, patch and ring contain oestrogen, which is unsuitable in the first weeks (at least six if you breastfeed) and can reduce milk supply. Do not restart an old packet without asking your doctor.
 - If you hope for another baby, leaving at least a year before the next pregnancy is safest for you both.
 
 ## When to ask for help
 
-**Phone a doctor now** for very heavy bleeding, fever with pelvic pain, or one-sided pain when you could be pregnant. After unprotected sex, ask a pharmacist about emergency contraception the same day; it can be used while breastfeeding.
+**Call an ambulance** for very heavy bleeding, fever with pelvic pain in the weeks after birth, or sudden tummy pain with faintness. **Phone a doctor now** for one-sided or shoulder-tip pain when you could be pregnant. After unprotected sex, ask a pharmacist about emergency contraception the same day, and say if you are breastfeeding, as that can affect which pill you get.
 
 **Mention it soon** to your midwife or doctor if sex keeps hurting, your periods are much heavier than before, or you feel pressured into sex.`,
   sources: [
@@ -115,12 +115,12 @@ Breastfeeding is about 98% effective as contraception only while all three of th
       url: 'https://www.midyorks.nhs.uk/contraception-after-birth',
     },
     {
-      title: 'True Relationships and Reproductive Health: After childbirth',
-      url: 'https://www.true.org.au/FAQs/after-childbirth',
+      title: 'NHS Healthier Together: Sex and contraception',
+      url: 'https://www.what0-18.nhs.uk/after-you-have-had-your-baby-2/postnatal-information/sex-and-contraception',
     },
     {
-      title: 'Somerset Young Parents: Love, sex and contraception',
-      url: 'http://www.somersetyoungparents.org.uk/page/love-sex-amp-contraception/49/',
+      title: 'Hywel Dda University Health Board: Lactation amenorrhoea method',
+      url: 'https://hduhb.nhs.wales/healthcare/services-and-teams/maternity-services1/being-pregnant/health-in-pregnancy/sexual-health/sexual-health/lactation-amenorrhoea-method/',
     },
   ],
 };

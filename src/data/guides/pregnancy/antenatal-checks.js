@@ -105,7 +105,7 @@ Screening for Down's, Edwards' and Patau's syndromes gives a chance, never a cer
 
 After a higher-chance screening result, only chorionic villus sampling (CVS) or amniocentesis can say for sure. Both carry a small risk of miscarriage, so take time to talk it through.
 
-If your blood group is rhesus negative, you may be offered an anti-D injection at about 28 to 30 weeks.
+If your blood group is rhesus negative, you may be offered an anti-D injection at about 28 to 30 weeks. You may also need one promptly after bleeding or a blow to your bump.
 
 About 1 woman in 4 carries group B strep, which is harmless to her but can, rarely, make a newborn seriously ill. Not every country tests for it routinely; if it is found, you will be offered antibiotics in labour.
 
@@ -117,7 +117,7 @@ About 1 woman in 4 carries group B strep, which is harmless to her but can, rare
 
 ## When to ask for help
 
-**Phone your maternity unit now**, without waiting for the next appointment, for bleeding, leaking fluid, tummy pain, a fever, changed movements, strong itching, a severe headache, disturbed sight or sudden swelling.
+**Phone your maternity unit now**, without waiting for the next appointment, for bleeding, leaking fluid, pain in your tummy or at the tip of your shoulder, a fall, a fever, changed movements, strong itching, a severe headache, disturbed sight or sudden swelling.
 
 **Mention it soon** to your midwife or doctor if you have missed a check, are still waiting for a result, or do not understand an entry in your notes.`,
   countryNotes: {
@@ -127,20 +127,20 @@ About 1 woman in 4 carries group B strep, which is harmless to her but can, rare
   },
   sources: [
     {
-      title: "Tommy's: Screening and diagnostic tests",
-      url: 'https://www.tommys.org/pregnancy-information/i’m-pregnant/antenatal-care/screening-and-diagnostic-tests',
-    },
-    {
-      title: 'NCT: Deciding about antenatal screening and testing',
-      url: 'https://www.nct.org.uk/pregnancy/tests-scans-and-antenatal-checks/deciding-about-antenatal-screening-and-testing',
-    },
-    {
       title: 'gesundheitsinformation.de: Schwangerenvorsorge und Mutterpass',
       url: 'https://www.gesundheitsinformation.de/schwangerenvorsorge-und-mutterpass.html',
     },
     {
       title: 'Royal Free London: Group B streptococcus',
       url: 'https://www.royalfree.nhs.uk/patients-and-visitors/patient-information-leaflets/group-b-streptococcus',
+    },
+    {
+      title: 'Norfolk and Norwich University Hospitals: Screening in pregnancy',
+      url: 'https://www.nnuh.nhs.uk/clinics/antenatal-clinic/testing-for-down-syndrome/',
+    },
+    {
+      title: 'Salisbury NHS Foundation Trust: Antenatal care timeline',
+      url: 'https://www.salisbury.nhs.uk/wards-departments/departments/maternity/your-pregnancy/antenatal-care-timeline/',
     },
   ],
 };

@@ -93,7 +93,7 @@ With the placenta at the front of the womb (anterior), movements can be felt lat
 
 Unborn babies sleep in spells of about 20 to 40 minutes, and many are liveliest in the afternoon and evening.
 
-Small rhythmic jerks in your bump are usually your baby's hiccups, which are common in the womb.
+Small rhythmic jerks in your bump are usually your baby's hiccups, which are common but do not count as movements.
 
 As kicks grow stronger, a partner can often feel them with a hand on your bump, and from around 28 weeks you may see them too.
 
@@ -119,8 +119,12 @@ As kicks grow stronger, a partner can often feel them with a hand on your bump, 
       url: 'https://bswtogether.org.uk/maternity/pregnancy/problems-in-pregnancy/',
     },
     {
-      title: 'My Expert Midwife: What are normal baby movements?',
-      url: 'https://myexpertmidwife.com/blogs/my-expert-midwife/what-are-normal-baby-movements',
+      title: 'Kingston Hospital: Baby movements in pregnancy',
+      url: 'https://kingstonhospital.nhs.uk/information/baby-movements-in-pregnancy/',
+    },
+    {
+      title: 'Betsi Cadwaladr University Health Board: Fetal movements',
+      url: 'https://bcuhb.nhs.wales/health-advice/best-start/fetal-movements/',
     },
   ],
 };

@@ -93,13 +93,13 @@ For a low-risk pregnancy, birth at home or in a midwife-led unit means less chan
 
 A planned home birth carries a slightly higher risk for a first baby, and in an English study 45% of first-time mothers transferred to hospital, against 12% of those who had given birth before.
 
-An epidural is placed in your lower back by an anaesthetist and takes about 20 minutes to work. You will have a drip, and your baby's heartbeat will be monitored throughout.
+An epidural is placed in your lower back by an anaesthetist, and can take about 40 minutes to set up and start working. You will have a drip, and your baby's heartbeat will be monitored throughout.
 
-An epidural can lower your blood pressure, make your legs heavy and lengthen the pushing stage. About 1 woman in 100 gets a severe headache afterwards, nerve damage is rare, and it does not cause long-term backache.
+An epidural can lower your blood pressure, make your legs heavy and lengthen the pushing stage, and it may make forceps or ventouse more likely. About 1 woman in 100 gets a severe headache afterwards, nerve damage is rare, and it does not cause long-term backache.
 
 Gas and air works within seconds and wears off just as quickly. It dulls the pain without removing it, and may make you light-headed or sick.
 
-Opioid injections such as pethidine ease labour pain for two to four hours. They can make you drowsy, and some reaches your baby, which may make the first feeds harder.
+Opioid injections such as pethidine ease labour pain for two to four hours. They can make you drowsy, and some reaches your baby, which may slow their first breaths and make the first feeds harder.
 
 ## What helps
 
@@ -107,7 +107,7 @@ Opioid injections such as pethidine ease labour pain for two to four hours. They
 - A bath or birthing pool soothes labour pain and reduces the need for drugs. A TENS machine is most useful early on, and must come off before you get into water.
 - Keep a birth plan to one page: who will be with you, the pain relief you would like, and what matters to you if a caesarean is needed.
 - Visit your birth place and ask which kinds of pain relief it offers, and how long any transfer would take.
-- Massaging the perineum from about 34 weeks slightly lowers the chance of a deeper tear with a first baby.
+- Massaging the perineum from about 34 weeks slightly lowers the chance of a deeper tear with a first baby. Leave it out if you have a vaginal infection or your waters may have broken.
 
 ## When to ask for help
 
@@ -128,8 +128,8 @@ Opioid injections such as pethidine ease labour pain for two to four hours. They
       url: 'https://www.kentandmedwaylms.nhs.uk/my-birth/coping-labour/pain-relief',
     },
     {
-      title: 'Mum & Baby: Coping strategies and pain relief in labour',
-      url: 'https://mumandbabyaccessible.imagineear.com/category/labour-and-birth/what-to-expect-in-labour-and-birth/coping-strategies-and-pain-relief-in-labour',
+      title: "Obstetric Anaesthetists' Association: Epidural advice and information",
+      url: 'https://labourpains.org/during-labour/epidural-advice-and-information',
     },
   ],
 };

@@ -79,7 +79,7 @@ Many babies lie bottom first earlier in pregnancy, and all but 3 or 4 in 100 tur
 
 At 28 weeks about 1 baby in 5 is breech, so the position at a mid-pregnancy scan says little about the birth. Staying breech is mostly chance, though a low placenta, twins or the amount of fluid can play a part.
 
-In external cephalic version (ECV), offered from about 36 weeks, a doctor presses firmly on your bump to roll the baby head down. It works about half the time and can be uncomfortable; your baby is monitored, and only rarely is an urgent caesarean needed.
+In external cephalic version (ECV), offered from about 36 weeks, a doctor presses firmly on your bump to roll the baby head down. It works about half the time and can be uncomfortable; your baby is monitored, and about 1 in 200 needs an urgent caesarean afterwards.
 
 For a breech baby, a planned caesarean is slightly safer around the birth, but it carries more risk for you and for later pregnancies. A vaginal breech birth can be a reasonable choice with a team experienced in it.
 
@@ -104,16 +104,16 @@ A caesarean may also be planned for a low-lying placenta, a baby lying sideways 
       url: 'https://www.hey.nhs.uk/patient-leaflet/breech-presentation-turning-breech-baby-womb-external-cephalic-version/',
     },
     {
-      title: 'University Hospitals Birmingham: Breech and external cephalic version',
-      url: 'https://www.uhb.nhs.uk/services/maternity/complications/breech-and-external-cephalic-version.htm',
-    },
-    {
       title: "Tommy's: C-sections",
       url: 'https://www.tommys.org/pregnancy-information/giving-birth/caesarean-section/c-sections-everything-you-need-know',
     },
     {
       title: 'Gateshead Health: Elective caesarean section',
       url: 'https://www.qegateshead.nhs.uk/resources/elective-caesarean-section/',
+    },
+    {
+      title: 'North Bristol NHS Trust: Breech baby at the end of pregnancy and ECV',
+      url: 'https://www.nbt.nhs.uk/maternity-services/pregnancy/pregnancy-complications/breech-baby-at-end-pregnancy-ecv',
     },
   ],
 };

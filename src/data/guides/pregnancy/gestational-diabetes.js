@@ -86,10 +86,11 @@ Having had gestational diabetes makes type 2 diabetes more likely later, so go t
 - With gestational diabetes, choose slow-release foods such as wholegrain bread, pulses and vegetables, and swap juice and sugary drinks for water. A dietitian can fit this to the way you eat.
 - A walk of about half an hour after a meal helps to bring blood sugar down.
 - Write down finger-prick readings alongside what you ate, and use the targets that your own team gives you. Needing insulin does not mean that you have failed.
+- On insulin, shaking, sweating or dizziness can mean low blood sugar, called a hypo. Take fast-acting sugar straight away, check your level and tell your team.
 
 ## When to ask for help
 
-**Phone your maternity unit now** if your baby moves less, you are vomiting and cannot eat or drink, or a reading is as high or low as your team told you to report at once.
+**Call an ambulance** if someone on insulin passes out, and give nothing by mouth. **Phone your maternity unit now** if your baby moves less, you are vomiting and cannot eat or drink, or a reading is as high or low as your team told you to report at once.
 
 **Mention it soon** to your midwife or diabetes team if readings keep landing above target, or you are unusually thirsty or keep getting urine infections.`,
   countryNotes: {
@@ -107,12 +108,12 @@ Having had gestational diabetes makes type 2 diabetes more likely later, so go t
       url: 'https://healthforunder5s.co.uk/leicestershire/services/your-maternity-service/having-a-glucose-tolerance-test-gtt-in-pregnancy/',
     },
     {
-      title: 'iatroX: Summary of NICE guidance on gestational diabetes',
-      url: 'https://www.iatrox.com/shared/68be59fc9ef3af8529e6d9b0/gestational-dm-management-e6d9b0',
-    },
-    {
       title: 'Marien-Hospital Euskirchen: Schwangerschaftsdiabetes erkennen',
       url: 'https://marien-hospital.com/marien-hospital-euskirchen/diabeteszentrum/schwangerschaftsdiabetes-erkennen',
+    },
+    {
+      title: "The Royal Women's Hospital: Hypoglycaemia symptoms and treatment",
+      url: 'https://www.thewomens.org.au/hypoglycaemia-symptoms-and-treatment',
     },
   ],
 };

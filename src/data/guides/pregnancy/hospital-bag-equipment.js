@@ -105,7 +105,8 @@ Second-hand baby clothes, prams and cots are often hardly used. Wash them, check
 - A birth partner needs a small bag too, with food, a change of clothes and a toothbrush. Let them do the packing, so that they know where everything is.
 - For sleep, get a cot, crib or Moses basket for your room, with a firm, flat mattress that fits without gaps, a few sheets and a newborn sleeping bag. Do not buy pillows or cot bumpers.
 - About eight vests and eight sleepsuits are enough baby clothes to start with, since the smallest size is soon outgrown.
-- Practise fitting the car seat a few weeks ahead, and if you plan to use formula, have bottles, teats and a bottle brush at home.
+- Practise fitting a rear-facing car seat a few weeks ahead, and never put it on a front seat with an active airbag.
+- If you plan to use formula, have bottles, teats and a bottle brush at home.
 
 ## When to ask for help
 
@@ -122,12 +123,8 @@ Second-hand baby clothes, prams and cots are often hardly used. Wash them, check
       url: 'https://www.northerntrust.hscni.net/services/maternity-services/postnatal-and-early-years/when-you-go-home/',
     },
     {
-      title: 'Safe Motherhood: Buying baby equipment second-hand',
-      url: 'http://www.safemotherhood.org/becoming-a-mother/pregnancy/Buying-baby-equipment-secondhand.html',
-    },
-    {
-      title: 'Family Friendly HQ: Baby clothes for the hospital bag',
-      url: 'https://familyfriendlyhq.ie/amp/pregnancy/labour-birth/what-baby-clothes-do-i-need-in-my-hospital-bag-3526',
+      title: 'Bliss: Car seat safety for the journey home',
+      url: 'https://bliss.org.uk/parents/going-home-from-the-neonatal-unit/preparing-to-go-home-from-the-neonatal-unit/travelling-home-from-the-neonatal-unit',
     },
   ],
 };

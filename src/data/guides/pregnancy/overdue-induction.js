@@ -91,7 +91,7 @@ Only about 1 baby in 20 arrives on the due date. Going over is more likely with 
 
 A membrane sweep is an internal examination in which a midwife or doctor circles a finger inside the cervix to encourage labour. It can be uncomfortable and cause slight spotting, and it makes an induction less likely to be needed.
 
-Induction usually starts by softening the cervix with a hormone medicine or a small balloon. Your waters may then be broken, and a hormone drip is added if contractions need help.
+Induction usually starts by softening the cervix with a hormone medicine or a small balloon. Your waters may then be broken, and a hormone drip is added if contractions need help. Induced contractions may be more painful, and a home birth or birth centre may no longer be an option.
 
 An induction can take several days from start to birth, especially with a first baby. If it does not work, you can discuss resting and trying again, or a caesarean.
 
@@ -106,7 +106,7 @@ Induction may be advised earlier if your waters have broken without labour, you 
 
 ## When to ask for help
 
-**Phone your maternity unit now** if your baby's movements lessen or change, your waters break, or you have fresh bleeding, constant tummy pain, a severe headache or disturbed sight. During an induction at home, also phone for very long or very frequent contractions.
+**Phone your maternity unit now** if your baby's movements lessen or change, your waters break, or you have fresh bleeding, constant tummy pain, a severe headache or disturbed sight. During an induction at home, also phone once contractions are regular or painful, or if you feel unwell, cannot pass urine, or the pessary or balloon falls out.
 
 **Mention it soon** to your midwife or doctor if your due date has passed with no further check booked, or you have doubts about the plan.`,
   sources: [
@@ -119,12 +119,12 @@ Induction may be advised earlier if your waters have broken without labour, you 
       url: 'https://www.nct.org.uk/labour-birth/getting-ready-for-birth/overdue-baby-what-happens-if-my-baby-late',
     },
     {
-      title: 'Royal Free London: Induction of labour',
-      url: 'https://www.royalfree.nhs.uk/services/services-a-z/maternity-services/induction-of-labour',
-    },
-    {
       title: 'Somerset NHS: When pregnancy goes beyond your due date',
       url: 'https://somersetft.nhs.uk/maternity-new/maternity/labour-and-birth/assisted-birth/when-pregnancy-goes-beyond-your-due-date',
+    },
+    {
+      title: 'NHS Lothian: Can I be at home during induction?',
+      url: 'https://services.nhslothian.scot/maternity/all-about-birth/induction-of-labour/can-i-be-at-home-during-induction',
     },
   ],
 };

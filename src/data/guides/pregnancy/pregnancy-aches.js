@@ -127,8 +127,8 @@ From the second trimester, a sudden movement can pull on the round ligaments tha
       url: 'https://www.womenshealth.ie/pregnancy-a-to-z/swollen-ankles-feet-and-fingers',
     },
     {
-      title: 'MadeForMums: Pregnancy aches and pains',
-      url: 'https://madeformums.com/pregnancy/pregnancy-aches-and-pains',
+      title: 'Rotunda Hospital: Problems and concerns in pregnancy',
+      url: 'https://rotunda.ie/pregnancy-journey/problems-and-concerns-in-pregnancy/',
     },
   ],
 };

@@ -102,21 +102,25 @@ Piles (haemorrhoids) are swollen blood vessels in or around the bottom. They may
 
 ## When to ask for help
 
-**Phone your maternity unit now** for strong or lasting pain under the ribs, especially with a headache, disturbed sight or sudden swelling, since pre-eclampsia can feel like heartburn. Phone too for severe tummy pain or any blood that might be vaginal.
+**Phone your maternity unit now** for strong or lasting pain under the ribs, or heartburn that antacids do not ease, especially with a headache, disturbed sight or sudden swelling, since pre-eclampsia can feel like heartburn. Phone too for severe tummy pain or any blood that might be vaginal. Chest pain or trouble breathing calls for an ambulance.
 
-**Mention it soon** to your midwife or doctor if remedies are not working, eating is difficult, or you notice bleeding from your bottom.`,
+**Mention it soon** to your midwife or doctor if constipation or piles are not improving, eating is difficult, or you notice bleeding from your bottom.`,
   sources: [
     {
       title: 'NHS: Piles in pregnancy',
       url: 'https://www.nhs.uk/pregnancy/related-conditions/common-symptoms/piles/',
     },
     {
-      title: 'Modor and Bearn: Indigestion in pregnancy',
-      url: 'https://modorandbearn.uk/indigestion/',
+      title: 'Rotunda Hospital: Problems and concerns in pregnancy',
+      url: 'https://rotunda.ie/pregnancy-journey/problems-and-concerns-in-pregnancy/',
     },
     {
-      title: 'MadeForMums: Piles in pregnancy',
-      url: 'https://www.madeformums.com/pregnancy/piles-in-pregnancy/',
+      title: 'Action on Pre-eclampsia: What is pre-eclampsia?',
+      url: 'https://action-on-pre-eclampsia.org.uk/public-area/what-is-pre-eclampsia/',
+    },
+    {
+      title: 'NCT: Heartburn, indigestion and acid reflux in pregnancy',
+      url: 'https://www.nct.org.uk/pregnancy/worries-and-discomforts/common-discomforts/heartburn-indigestion-and-acid-reflux-pregnancy',
     },
   ],
 };

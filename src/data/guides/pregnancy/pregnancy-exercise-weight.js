@@ -86,7 +86,7 @@ export default {
   ],
   body: `## In short
 
-In a straightforward pregnancy, exercise is good for you both: aim for about 150 minutes a week at a pace that lets you talk. Most women gain roughly 10 to 12.5 kg, though the healthy amount depends on your starting weight. Pregnancy is not a time to diet.
+In a straightforward pregnancy, exercise is good for you both: aim for about 150 minutes a week at a pace that lets you talk. A gain of roughly 10 to 16 kg is usual if you began at a healthy weight. Pregnancy is not a time to diet.
 
 ## What is normal
 
@@ -98,7 +98,7 @@ Weight gain is usually small in the first trimester and picks up after that. Muc
 
 Women who start pregnancy underweight are generally advised to gain more, and those who start overweight less, so ask what range suits you.
 
-There is no need to eat for two. You need only about 200 extra calories a day, and only in the last three months: a yoghurt and a banana will do it.
+There is no need to eat for two. You need only about 200 to 250 extra calories a day, and only in the last three months: a yoghurt and a banana will do it.
 
 ## What helps
 
@@ -110,7 +110,7 @@ There is no need to eat for two. You need only about 200 extra calories a day, a
 
 ## When to ask for help
 
-**Stop and phone your maternity unit now** for bleeding, leaking fluid, regular tightenings, fewer movements, or after a fall or a blow to your bump. Chest pain or breathlessness at rest needs an ambulance.
+**Stop and phone your maternity unit now** for bleeding, leaking fluid, regular tightenings, fewer movements, dizziness, a painful or swollen calf, or after a fall or a blow to your bump. Chest pain or breathlessness at rest needs an ambulance.
 
 **Mention it soon** to your midwife if your weight worries you. Ask before exercising if you have a low placenta, high blood pressure, a heart or lung condition, or had an early birth before.`,
   sources: [
@@ -123,12 +123,12 @@ There is no need to eat for two. You need only about 200 extra calories a day, a
       url: 'https://www.frimleyhealthandcare.org.uk/maternity/your-pregnancy/exercise-in-pregnancy/',
     },
     {
-      title: 'Safer Pregnancy: Weight and exercise',
-      url: 'https://saferpregnancy.org.uk/keeping-healthy-pregnancy/weight-exercise-in-pregnancy',
-    },
-    {
       title: 'Whittington Health: Weight in pregnancy',
       url: 'https://whittington.nhs.uk/default.asp?c=45275',
+    },
+    {
+      title: 'Wort & Bild Verlag: Gewichtszunahme in der Schwangerschaft',
+      url: 'https://www.presseportal.de/pm/52678/5753632',
     },
   ],
 };

@@ -112,7 +112,7 @@ Most food is safe in pregnancy. Leave out alcohol, liver, pâté, raw or underco
 
 Hard cheeses such as cheddar and parmesan are fine in pregnancy, as are pasteurised milk, yoghurt, cream cheese and ice cream. Brie, camembert, rinded goat's cheese and soft blue cheese can carry listeria, so eat them only cooked until steaming hot.
 
-Cooked fish and cooked shellfish, including prawns, are good for you while pregnant. Keep to two portions of oily fish and four cans of tuna a week, and avoid shark, swordfish and marlin because of mercury.
+Cooked fish and cooked shellfish, including prawns, are good for you while pregnant. Keep to two portions of oily fish a week. Because of mercury, avoid shark, swordfish and marlin, and go easy on tuna, for which national limits differ.
 
 Sushi is suitable in pregnancy when the fish in it has been thoroughly cooked. Skip raw shellfish, and eat smoked salmon or gravlax only if it is heated right through.
 
@@ -136,16 +136,13 @@ No amount of alcohol is known to be safe for an unborn baby, so it is best to ha
 
 **Mention it soon** if something you ate is preying on your mind, you follow a vegan or restricted diet, or giving up alcohol is proving hard.`,
   countryNotes: {
-    DE: `German advice also rules out Mett, Teewurst and smear-ripened cheeses such as Limburger. Eat eggs only when cooked through, which excludes home-made tiramisu and mayonnaise, and heat frozen foods and herbs thoroughly.`,
-    CH: `Swiss advice on cheese is stricter: avoid soft and semi-hard cheeses such as Tilsiter, even when pasteurised. Leave out dishes made with raw egg, such as tiramisu, too.`,
-    GB: `UK advice allows runny or raw hen eggs with the British Lion or Laid in Britain mark, including in mayonnaise and mousse; cook all other eggs until firm. Pasteurised feta, mozzarella, ricotta and halloumi are fine.`,
+    DE: `German advice also rules out Mett, Teewurst and smear-ripened cheeses such as Limburger, and counts tuna among the fish to avoid. Eat eggs only when cooked through, which excludes home-made tiramisu and mayonnaise, and heat frozen foods and herbs thoroughly.`,
+    CH: `Swiss advice on cheese is stricter: avoid feta, soft cheeses and semi-hard ones such as Tilsiter, even when pasteurised. Leave out dishes made with raw egg, such as tiramisu, too.`,
+    GB: `UK advice allows runny or raw hen eggs with the British Lion or Laid in Britain mark, including in mayonnaise and mousse; cook all other eggs until firm. Pasteurised feta, mozzarella, ricotta and halloumi are fine. The weekly limit for tuna is four medium cans or two steaks.`,
+    IE: `Irish advice limits tuna to two medium cans or one steak a week. It also rules out soft-serve ice cream and anything made with raw or undercooked egg, such as home-made mayonnaise.`,
     other: `Cook eggs until the white and yolk are firm, and skip home-made mayonnaise, mousse and tiramisu made with raw egg. With fresh cheeses such as feta or mozzarella, check that they are pasteurised and ask your midwife what is advised locally.`,
   },
   sources: [
-    {
-      title: 'NHS 111 Wales: Foods to avoid (dairy and meat)',
-      url: 'https://111.wales.nhs.uk/doityourself/pregnancy/FoodsToAvoid/',
-    },
     {
       title: 'NHS 111 Wales: Foods to avoid (eggs and fish)',
       url: 'https://111.wales.nhs.uk/livewell/pregnancy/foodstoavoidhw',
@@ -157,6 +154,10 @@ No amount of alcohol is known to be safe for an unborn baby, so it is best to ha
     {
       title: 'Gesund ins Leben: Listeriose und Toxoplasmose in der Schwangerschaft',
       url: 'https://www.gesund-ins-leben.de/netzwerk-gesund-ins-leben/aktuelle-meldungen/meldungen-2025/listeriose-und-toxoplasmose-in-der-schwangerschaft',
+    },
+    {
+      title: 'HSE: Food and drinks to avoid in pregnancy',
+      url: 'https://www2.hse.ie/pregnancy-birth/keeping-well/food-drink/what-to-avoid/',
     },
   ],
 };

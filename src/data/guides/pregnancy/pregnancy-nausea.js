@@ -104,7 +104,7 @@ Severe pregnancy sickness, called hyperemesis gravidarum, can leave you dehydrat
 
 ## When to ask for help
 
-**Phone your midwife or doctor now** if you have kept no food or drink down for 24 hours, have very dark urine or none for 8 hours, feel faint, vomit blood, are losing weight, or have tummy pain or a fever. Later in pregnancy, also phone for vomiting with a headache or blurred sight.
+**Call an ambulance** for sudden, intense tummy pain with dizziness or fainting. **Phone your midwife or doctor now** if you have kept no food or drink down for 24 hours, have very dark urine or none for 8 hours, feel faint, vomit blood, are losing weight, or have bleeding, a fever, or pain in your tummy or shoulder tip. Later in pregnancy, also phone for vomiting with a headache or blurred sight.
 
 **Mention it soon** if nausea is getting in the way of work, sleep or ordinary life.`,
   sources: [
@@ -117,12 +117,12 @@ Severe pregnancy sickness, called hyperemesis gravidarum, can leave you dehydrat
       url: 'https://www2.hse.ie/conditions/child-health/morning-sickness-nausea-and-vomiting/morning-sickness-nausea-and-vomiting.html',
     },
     {
-      title: "Tommy's: Morning sickness relief",
-      url: 'https://www.tommys.org/pregnancy-information/im-pregnant/early-pregnancy/morning-sickness-relief-information-and-support',
+      title: 'HSE: When to get medical advice for morning sickness',
+      url: 'https://www2.hse.ie/conditions/morning-sickness/when-get-medical-advice/',
     },
     {
-      title: 'My BabyManual: Common pregnancy problems',
-      url: 'https://mybabymanual.co.uk/pregnancy/common-pregnancy-problems/',
+      title: 'Health for Under 5s: Ectopic pregnancy',
+      url: 'https://healthforunder5s.co.uk/sections/pregnancy/ectopic-pregnancy',
     },
   ],
 };

@@ -110,7 +110,6 @@ Vivid dreams and nightmares are common while you are expecting, and snoring and 
       title: 'Health for Under 5s: Your sleep position during pregnancy',
       url: 'https://healthforunder5s.co.uk/sections/pregnancy/your-sleep-position-during-pregnancy/',
     },
-    { title: "Tommy's: Sleep position in pregnancy", url: 'https://www.tommys.org/comment/19962' },
     {
       title: 'Well Pharmacy: Sleep and pregnancy',
       url: 'https://well.co.uk/health-advice/womens-health/pregnancy/sleep-and-pregnancy/',
@@ -118,6 +117,10 @@ Vivid dreams and nightmares are common while you are expecting, and snoring and 
     {
       title: 'My BabyManual: Tiredness and sleep problems in pregnancy',
       url: 'https://mybabymanual.co.uk/pregnancy/common-pregnancy-problems/tiredness-and-sleep-problems-in-pregnancy/',
+    },
+    {
+      title: "Tommy's: Sleep On Side",
+      url: 'https://www.tommys.org/pregnancy-information/sleep-side-pregnancy-campaign',
     },
   ],
 };

@@ -89,7 +89,7 @@ export default {
   ],
   body: `## In short
 
-Take folic acid every day until you are 12 weeks pregnant, and avoid anything containing vitamin A (retinol). Check every medicine with a pharmacist, midwife or doctor first. Never stop a prescribed medicine on your own, because that can harm you and your baby.
+Take folic acid every day until you are 12 weeks pregnant, and avoid anything containing vitamin A (retinol). Check every medicine with a pharmacist, midwife or doctor first. If a medicine was prescribed before this pregnancy, ask your doctor about it today: many are dangerous to stop on your own, but a few must be stopped or changed quickly.
 
 ## What is normal
 
@@ -99,11 +99,12 @@ Some women need a stronger folic acid on prescription, for example with diabetes
 
 Iron tablets are advised in pregnancy when a blood test shows that your level is low. Meat, pulses and green vegetables supply iron, and it is absorbed better with fruit than with tea or coffee.
 
-Paracetamol is the usual choice for pain or fever in pregnancy, taken for the shortest time that helps. Avoid ibuprofen and similar anti-inflammatory painkillers, especially late in pregnancy, and take aspirin only when your maternity team has advised it.
+Paracetamol is the usual choice for pain or fever in pregnancy, taken for the shortest time that helps. At every stage of pregnancy, take ibuprofen, aspirin and similar anti-inflammatory painkillers only when a doctor or your maternity team has advised it.
 
 ## What helps
 
-- If you take regular medicine, such as for epilepsy, diabetes, asthma or depression, keep taking it and speak to your doctor as soon as you know about the pregnancy.
+- If you take regular medicine, such as for epilepsy, diabetes, asthma or depression, keep taking it and speak to your doctor on the day you learn of the pregnancy. Valproate, warfarin and some blood pressure tablets need an urgent review, but never stop epilepsy medicine by yourself.
+- The acne medicine isotretinoin is an exception, because it can seriously harm an unborn baby. Stop it as soon as you think you may be pregnant, and phone your doctor.
 - Ask the pharmacist before using hay fever tablets, cough mixtures, nasal sprays or cold and flu remedies, since only some of them suit pregnancy.
 - Tell any doctor or dentist that you are pregnant before they prescribe antibiotics or start a treatment.
 - Read the label of your multivitamin to be sure that it is meant for pregnancy and free of retinol. Cod liver oil is high in vitamin A, so leave it out.
@@ -133,8 +134,8 @@ Paracetamol is the usual choice for pain or fever in pregnancy, taken for the sh
       url: 'https://gesund-ins-leben.de/fuer-familien/fit-durch-die-schwangerschaft/folsaeure-jod-und-co',
     },
     {
-      title: 'HealthInfo New Zealand: Medicines in pregnancy',
-      url: 'https://www.healthinfo.org.nz/WestCoast/Medications-in-pregnancy.htm',
+      title: 'UK Teratology Information Service: Isotretinoin',
+      url: 'https://medicinesinpregnancy.org/Medicine--pregnancy/Isotretinoin-tablets/',
     },
   ],
 };

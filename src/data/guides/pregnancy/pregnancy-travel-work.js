@@ -103,10 +103,10 @@ Some work needs adjusting when you are pregnant, such as heavy lifting, long hou
 ## What helps
 
 - Before you book a trip, check the airline's pregnancy rules for the return date as well. Make sure that your insurance covers pregnancy and the care of a baby born early.
-- On a long flight, choose an aisle seat, walk about every hour, drink plenty of water and wear fitted compression stockings.
+- On a long flight, choose an aisle seat, move your legs or walk about every half hour, drink plenty of water and wear fitted compression stockings.
 - In the car, always wear the seat belt, with the lap strap under your bump and the diagonal strap between your breasts. Stop regularly to stretch, and share the driving.
 - Take your maternity record on every trip, and find out where the nearest maternity unit is.
-- Get travel health advice before booking anywhere tropical. Infections carried by mosquitoes, such as malaria, are more dangerous in pregnancy, and some travel vaccines cannot be given.
+- Get travel health advice before booking anywhere tropical. Infections carried by mosquitoes, such as malaria and Zika, are more dangerous in pregnancy, so avoid affected areas if you can. Some travel vaccines cannot be given.
 - Tell your employer early if your job is physical or involves hazards, and ask for a risk assessment. Different duties, shorter hours or more breaks are common adjustments.
 
 ## When to ask for help
@@ -121,20 +121,20 @@ Some work needs adjusting when you are pregnant, such as heavy lifting, long hou
   },
   sources: [
     {
-      title: 'Mum & Baby: Travel safety',
-      url: 'https://mumandbabyaccessible.imagineear.com/category/health-and-wellbeing-in-pregnancy/travel-safety',
-    },
-    {
       title: 'CDC Yellow Book: Pregnant travelers',
       url: 'https://wwwnc.cdc.gov/travel/yellowbook/2024/family/pregnant-travelers',
     },
     {
-      title: 'Essential Parent: Is it safe to fly and drive during pregnancy?',
-      url: 'https://hospital.essentialparent.com/lesson/is-it-safe-to-fly-and-drive-during-pregnancy-1838',
-    },
-    {
       title: 'East Cambridgeshire District Council: Pregnant employees',
       url: 'https://www.eastcambs.gov.uk/content/pregnant-employees',
+    },
+    {
+      title: 'Regierungspräsidium Kassel: Schutzfristen',
+      url: 'https://rp-kassel.hessen.de/%C3%BCber-uns/gleichstellungsshybeauftragte/elternstammtisch/elternwerden/schutzfristen',
+    },
+    {
+      title: 'Nursing in Practice: Travel and pregnancy',
+      url: 'https://www.nursinginpractice.com/article/travel-and-pregnancy-advice-mothers-be',
     },
   ],
 };

@@ -81,11 +81,11 @@ A sore or red arm, a mild headache or feeling achy for a day or two is common af
 
 ## When to ask for help
 
-**Call an ambulance** if your face or throat swells or breathing becomes hard after a vaccine. **Phone your midwife or doctor now** if you have a fever, think you have flu, or your baby's movements change; do not put it down to the jab.
+**Call an ambulance** if your face or throat swells or breathing becomes hard after a vaccine. **Phone your midwife or doctor now** if you have a fever, think you have flu, or your baby's movements change; do not put it down to the jab. Ring too about a new rash, or contact with measles, rubella or chickenpox.
 
-**Mention it soon** if you reach 28 weeks without being offered a whooping cough vaccine, or have reacted badly to a vaccine before.`,
+**Mention it soon** if you reach 20 weeks with no plan for a whooping cough vaccine, or have reacted badly to a vaccine before.`,
   countryNotes: {
-    DE: `In Germany, whooping cough vaccination is advised from week 28, or sooner if an early birth is likely, and flu vaccination from the second trimester. For RSV, babies are offered an antibody injection for their first winter.`,
+    DE: `In Germany, whooping cough vaccination is advised from week 28, or sooner if an early birth is likely, and flu vaccination from the second trimester, or from the first if you have a long-term illness. For RSV, babies are offered an antibody injection for their first winter.`,
     GB: `In the UK, whooping cough vaccine is usually given at about 20 weeks (from 16, and best before 32), RSV vaccine from 28 weeks, and flu vaccine at any stage during the season.`,
     other: `The recommended weeks for each vaccine differ by country, and your midwife or doctor has the national timetable.`,
   },
@@ -95,16 +95,16 @@ A sore or red arm, a mild headache or feeling achy for a day or two is common af
       url: 'https://www.blackpoolteachinghospitals.nhs.uk/services/maternity/during-pregnancy/vaccinations',
     },
     {
-      title: 'NHS Greater Manchester: Vaccinations during pregnancy',
-      url: 'https://gmintegratedcare.org.uk/vaccinations-during-pregnancy/',
-    },
-    {
       title: 'GNPI: Pertussis-Impfung in der Schwangerschaft',
       url: 'https://gnpi.de/pertussis-impfung-in-der-schwangerschaft',
     },
     {
       title: 'Ärzte Zeitung: Schwangere gegen Influenza impfen',
       url: 'https://www.aerztezeitung.de/Kooperationen/Schwangere-gegen-Influenza-impfen-442104.html',
+    },
+    {
+      title: 'NHS North West London: Vaccines for pregnant women',
+      url: 'https://nwlondonicb.nhs.uk/your-health-services/immunisations-and-vaccinations/vaccines-pregnant-women',
     },
   ],
 };

@@ -97,7 +97,7 @@ Real contractions often begin like strong period pains in the tummy or lower bac
 
 A show is the mucus plug coming away from the cervix, as a clear or pink-brown jelly. It means that your body is preparing, although labour may not be close; anything more than a streak of blood needs a call.
 
-Waters can break as a gush or a slow trickle that you cannot hold back, and are usually clear or straw-coloured. Put on a pad, never a tampon, note the time and colour, and phone your maternity unit.
+Waters can break as a gush or a slow trickle that you cannot hold back, and are usually clear or straw-coloured. Put on a pad, never a tampon, note the time and colour, and phone your maternity unit at once. Be sure to say if the waters are green or brown.
 
 Early labour, the latent phase, opens the cervix to about 4 cm. It can stop and start over hours or days, and tends to be longest with a first baby.
 
@@ -110,7 +110,7 @@ Early labour, the latent phase, opens the cervix to about 4 cm. It can stop and 
 
 ## When to ask for help
 
-**Call an ambulance** if you see or feel the cord, bleed heavily, or the baby is coming. **Phone your maternity unit now** for possible labour before 37 weeks, broken waters, bleeding, fewer movements, constant pain, a contraction lasting over two minutes, or six or more in ten minutes. Ring too once contractions are regular, or whenever you are unsure.
+**Call an ambulance** if you see or feel the cord, bleed heavily, have a fit, have sudden severe tummy pain that does not let up, or the baby is coming. **Phone your maternity unit now** for possible labour before 37 weeks, broken waters, bleeding, fewer movements, constant pain, a contraction lasting over two minutes, or six or more in ten minutes. Ring too once contractions are regular, or whenever you are unsure.
 
 **Mention it soon** to your midwife if a previous labour was very quick.`,
   countryNotes: {
@@ -132,8 +132,8 @@ Early labour, the latent phase, opens the cervix to about 4 cm. It can stop and 
       url: 'https://www.cuh.nhs.uk/rosie-hospital/rosie-birth-centre/latent-early-labour/',
     },
     {
-      title: 'Surrey and Sussex Healthcare: Early labour',
-      url: 'https://surreyandsussex.nhs.uk/our-services/a-z-of-services/welcome-to-our-maternity-services/early-labour/',
+      title: 'Northern Ireland Ambulance Service: Emergencies in pregnancy',
+      url: 'https://nias.hscni.net/calling-999/999-and-pregnancy',
     },
   ],
 };
