@@ -6,11 +6,18 @@ export const createLedger = (shelf) => {
   const changed = createSignal();
   const versions = new Map();
   const watchedQueries = new Set();
+  let hasNews = false;
   let busyTasks = 0;
 
-  const touch = (shardName) => {
-    const { kind } = parseShardName(shardName);
+  const touch = (kind) => {
     versions.set(kind, (versions.get(kind) ?? 0) + 1);
+    hasNews = true;
+  };
+
+  const announce = () => {
+    if (!hasNews) return;
+    hasNews = false;
+    changed.emit();
   };
 
   const isNeeded = (name) =>
@@ -22,55 +29,52 @@ export const createLedger = (shelf) => {
     try {
       const missing = [...new Set(names)].filter((name) => !shelf.get(name));
       await shelf.load(missing);
-      missing.forEach(touch);
+      missing.forEach((name) => touch(parseShardName(name).kind));
       return task();
     } finally {
       busyTasks -= 1;
-      if (names.length > 0) changed.emit();
       shelf.flush();
       shelf.release(isNeeded);
+      announce();
     }
   };
 
-  const isInBaseShard = ({ kind, id }) => Boolean(shelf.get(kind)?.records.has(id));
+  const shardHolding = ({ kind, id }) =>
+    shelf.loadedShards().find((shard) => shard.records.get(id)?.kind === kind);
+
+  const drop = (record) => {
+    const shard = shardHolding(record);
+    if (shard) shelf.drop(shard, record.id);
+    touch(record.kind);
+  };
 
   return {
     withShards,
     subscribe: changed.subscribe,
     versionOf: (kind) => versions.get(kind) ?? 0,
+    shardHolding,
+    drop,
+
+    /** The version of a record that is in memory, deleted or not. */
+    current: (record) => shardHolding(record)?.records.get(record.id),
 
     /**
-     * A record that changed month or child lives in the base shard from then on. There it hides
-     * any older copy, which may lie in a month that is not in memory.
+     * Files a record in place of its last version. One that has changed month or child stays in the
+     * base shard for good, which is how a phone knows to drop a copy that it finds in some month.
      */
-    shardNameOf: (record) =>
-      record.moved || isInBaseShard(record) ? record.kind : homeShardName(record),
+    put: (record, { isPending = false, problem } = {}) => {
+      const base = shelf.get(record.kind);
+      const belongsInBase = record.moved || base?.records.has(record.id);
+      const shard = belongsInBase ? base : shelf.get(homeShardName(record));
+      if (!shard.records.has(record.id)) drop(record);
 
-    /** The records of the loaded shards that may hold a query's, deleted ones included. */
-    recordsFor: (query) =>
-      shelf.namesFor(query).flatMap((name) => {
-        const records = [...(shelf.get(name)?.records.values() ?? [])];
-        return name === query.kind ? records : records.filter((record) => !isInBaseShard(record));
-      }),
-
-    shardHolding: (kind, id) =>
-      isInBaseShard({ kind, id })
-        ? shelf.get(kind)
-        : shelf.loadedShards().find((shard) => shard.records.get(id)?.kind === kind),
-
-    put: (shard, record, { isPending }) => {
       shard.records.set(record.id, record);
-      shard.rejected.delete(record.id);
       if (isPending) shard.pending.add(record.id);
       else shard.pending.delete(record.id);
+      if (problem) shard.rejected.set(record.id, problem);
+      else shard.rejected.delete(record.id);
       shelf.markChanged(shard);
-      touch(shard.name);
-    },
-
-    drop: (shard, id) => {
-      [shard.records, shard.pending, shard.rejected].forEach((part) => part.delete(id));
-      shelf.markChanged(shard);
-      touch(shard.name);
+      touch(record.kind);
     },
 
     /** Keeps a query's shards in memory until `stop` is called. */

@@ -19,8 +19,9 @@ const haveSameItems = (a, b) => a.length === b.length && a.every((item, at) => i
 export const createQueries = ({ shelf, ledger }) => {
   /** The live records in memory. */
   const list = (query) =>
-    ledger
-      .recordsFor(query)
+    shelf
+      .namesFor(query)
+      .flatMap((name) => [...(shelf.get(name)?.records.values() ?? [])])
       .filter((record) => (query.withDeleted || !record.deleted) && matches(record, query))
       .sort(oldestFirst);
 
@@ -46,7 +47,7 @@ export const createQueries = ({ shelf, ledger }) => {
     isLoaded: (query) => shelf.namesFor(query).every(shelf.get),
 
     find: (kind, id) => {
-      const record = ledger.shardHolding(kind, id)?.records.get(id);
+      const record = ledger.current({ kind, id });
       return record && !record.deleted ? record : null;
     },
 
@@ -59,7 +60,7 @@ export const createQueries = ({ shelf, ledger }) => {
 
     /** @returns {'synced' | 'pending' | 'rejected'} */
     uploadStateOf: ({ kind, id }) => {
-      const shard = ledger.shardHolding(kind, id);
+      const shard = ledger.shardHolding({ kind, id });
       if (shard?.rejected.has(id)) return 'rejected';
       return shard?.pending.has(id) ? 'pending' : 'synced';
     },

@@ -2,61 +2,60 @@ import { sum } from 'd3-array';
 
 import { isSameVersion, supersedes } from '../../../rules/records/index.js';
 import { MOST_CHANGES_PER_SYNC } from '../../../rules/sync/limits.js';
+import { possibleShardNames } from './shardNames.js';
+
+// At up to 3 bytes a character, a request stays under the megabyte that proxies commonly allow.
+const MOST_CHARACTERS_PER_SYNC = 300_000;
+
+const firstBatch = (shards) => {
+  const batch = [];
+  let length = 0;
+
+  for (const { records, pending } of shards) {
+    for (const id of pending) {
+      if (batch.length === MOST_CHANGES_PER_SYNC || length > MOST_CHARACTERS_PER_SYNC) return batch;
+      batch.push(records.get(id));
+      length += JSON.stringify(records.get(id)).length;
+    }
+  }
+  return batch;
+};
 
 /** The record store as sync sees it: what to send, and what to do with the reply. */
-export const createReplica = ({ shelf, ledger, onQueued }) => {
-  const queued = () =>
-    shelf
-      .loadedShards()
-      .flatMap((shard) => [...shard.pending].map((id) => ({ shard, id })))
-      .slice(0, MOST_CHANGES_PER_SYNC)
-      .map(({ shard, id }) => ({ shardName: shard.name, record: shard.records.get(id) }));
-
+export const createReplica = ({ shelf, ledger }) => {
   /** A change leaves the queue by id and version, so an edit made during the request stays in. */
-  const settle = ({ shardName, record }, problem) => {
-    const shard = shelf.get(shardName);
-    const current = shard.records.get(record.id);
-    if (!current || !isSameVersion(current, record)) return;
-
-    shard.pending.delete(record.id);
-    if (problem) shard.rejected.set(record.id, problem);
-    shelf.markChanged(shard);
+  const settle = (change, problem) => {
+    const current = ledger.current(change);
+    const isQueued = ledger.shardHolding(change)?.pending.has(change.id);
+    if (isQueued && isSameVersion(current, change)) ledger.put(current, { problem });
   };
 
   const receive = (record) => {
-    const shard = shelf.get(ledger.shardNameOf(record));
-    const current = shard.records.get(record.id);
-    if (!current || supersedes(record, current)) ledger.put(shard, record, { isPending: false });
+    const current = ledger.current(record);
+    if (!current || supersedes(record, current)) ledger.put(record);
+    else settle(record);
   };
 
-  const queueAgain = (name) => {
-    const shard = shelf.get(name);
-    shard.pending = new Set(shard.records.keys());
-    shard.rejected.clear();
-    shelf.markChanged(shard);
-  };
+  const queueAgain = (name) =>
+    shelf.get(name).records.forEach((record) => ledger.put(record, { isPending: true }));
 
   const applyReply = (sent, asked, reply) => {
     // A new epoch means that the server was restored from a backup and may lack what we hold.
-    const isRestored = asked.epoch !== null && asked.epoch !== reply.epoch;
-    const toQueueAgain = isRestored ? shelf.namesFor({}) : [];
+    const toQueueAgain = reply.epoch === asked.epoch ? [] : shelf.namesFor({});
+    const names = [...toQueueAgain, ...reply.records.flatMap(possibleShardNames)];
     const problemWith = ({ kind, id }) =>
       reply.rejected.find((problem) => problem.id === id && problem.kind === kind);
-    const names = [
-      ...sent.map(({ shardName }) => shardName),
-      ...reply.records.map(ledger.shardNameOf),
-      ...toQueueAgain,
-    ];
 
     return ledger.withShards(names, () => {
-      sent.forEach((change) => settle(change, problemWith(change.record)));
-      toQueueAgain.forEach(queueAgain);
-      reply.records.forEach(receive);
+      // After a rewind, this reply's cursor would skip what we need. Asking again does no harm.
+      if (shelf.getPosition() !== asked) return;
 
-      const wasRewound = shelf.getPosition() !== asked;
-      shelf.movePosition({
+      toQueueAgain.forEach(queueAgain);
+      sent.forEach((change) => settle(change, problemWith(change)));
+      reply.records.forEach(receive);
+      shelf.setPosition({
         epoch: reply.epoch,
-        cursor: wasRewound ? 0 : reply.cursor,
+        cursor: reply.cursor,
         hasCaughtUp: asked.hasCaughtUp || !reply.more,
       });
     });
@@ -65,15 +64,11 @@ export const createReplica = ({ shelf, ledger, onQueued }) => {
   return {
     /** The body of the next request, and the function that takes its reply. */
     prepareSync: () => {
-      const sent = queued();
+      const changes = firstBatch(shelf.loadedShards());
       const asked = shelf.getPosition();
       return {
-        request: {
-          epoch: asked.epoch,
-          cursor: asked.cursor,
-          changes: sent.map(({ record }) => record),
-        },
-        applyReply: (reply) => applyReply(sent, asked, reply),
+        request: { epoch: asked.epoch, cursor: asked.cursor, changes },
+        applyReply: (reply) => applyReply(changes, asked, reply),
       };
     },
 
@@ -90,12 +85,11 @@ export const createReplica = ({ shelf, ledger, onQueued }) => {
       ),
 
     /** Gives up a refused change. Pulling from the start brings back the server's version, if any. */
-    discard: async ({ kind, id }) => {
-      await ledger.withShards([kind], () => {
-        ledger.drop(ledger.shardHolding(kind, id), id);
-        shelf.movePosition({ cursor: 0 });
-      });
-      onQueued();
-    },
+    discard: (record) =>
+      ledger.withShards([], () => {
+        if (!ledger.shardHolding(record)?.rejected.has(record.id)) return;
+        ledger.drop(record);
+        shelf.rewind();
+      }),
   };
 };

@@ -1,11 +1,25 @@
 // A shard keeps its part of the upload queue beside its records, so that one write stores both.
+import { z } from 'zod';
 
-export const createShard = (name, { records = [], pending = [], rejected = [] } = {}) => ({
-  name,
-  records: new Map(records.map((record) => [record.id, record])),
-  pending: new Set(pending),
-  rejected: new Map(rejected.map((problem) => [problem.id, problem])),
+const withId = z.custom((value) => typeof value?.id === 'string');
+
+export const storedShard = z.object({
+  records: z.array(withId),
+  pending: z.array(z.string()),
+  rejected: z.array(withId),
 });
+
+const byId = (items) => new Map(items.map((item) => [item.id, item]));
+
+export const createShard = (name, stored = { records: [], pending: [], rejected: [] }) => {
+  const records = byId(stored.records);
+  return {
+    name,
+    records,
+    pending: new Set(stored.pending.filter((id) => records.has(id))),
+    rejected: byId(stored.rejected.filter(({ id }) => records.has(id))),
+  };
+};
 
 export const serialiseShard = ({ records, pending, rejected }) =>
   JSON.stringify({

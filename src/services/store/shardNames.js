@@ -1,5 +1,5 @@
 // Each kind has a base shard, which is always in memory. Kinds that pile up also have one shard per
-// child and month, because Android reads at most 2 MB from a key and start-up must not grow with age.
+// child and month, so that neither start-up nor the cost of a save grows with the child's age.
 import { recordKinds } from '../../../rules/records/index.js';
 
 const NO_CHILD = '-';
@@ -15,6 +15,8 @@ export const homeShardName = (record) => {
   if (!Number.isFinite(time)) return record.kind;
   return [record.kind, record.childId ?? NO_CHILD, monthOf(time)].join('/');
 };
+
+export const possibleShardNames = (record) => [record.kind, homeShardName(record)];
 
 export const parseShardName = (name) => {
   const [kind, childId, month] = name.split('/');

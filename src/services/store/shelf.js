@@ -1,44 +1,55 @@
 import { createObservable } from '../observable.js';
-import { createShard, hasUnsent, serialiseShard } from './shard.js';
-import { mayHold } from './shardNames.js';
+import { createShard, hasUnsent } from './shard.js';
+import { mayHold, parseShardName } from './shardNames.js';
 
-const NEVER_SYNCED = { epoch: null, cursor: 0, hasCaughtUp: false };
-
-/** Moves shards between storage and memory, in an order that survives being killed at any point. */
-export const openShelf = async ({ storage, keys }) => {
+/** Moves shards between disk and memory. None leaves memory with anything unstored or unsent. */
+export const openShelf = async ({ disk, onRewound }) => {
   const health = createObservable({ writeFailed: false, wasDamaged: false });
-  const names = new Set(keys.shardNamesIn(await storage.getAllKeys()));
+  const names = new Set(disk.atStart.shardNames);
   const loaded = new Map();
   const loading = new Map();
   const changed = new Set();
-  const lastWritten = new Map();
-  let position = NEVER_SYNCED;
+  let { position } = disk.atStart;
+  let isRewindUnstored = false;
   let writing = Promise.resolve();
   let isClosed = false;
 
-  const write = async (key, value) => {
-    const text = JSON.stringify(value);
-    if (text === lastWritten.get(key)) return;
-    await storage.setItem(key, text);
-    lastWritten.set(key, text);
+  const markChanged = (shard) => {
+    names.add(shard.name);
+    changed.add(shard);
   };
 
-  /** Gives null for a damaged value, and goes back to the start of the server's history to heal it. */
-  const read = async (key, revive) => {
-    const text = await storage.getItem(key);
-    try {
-      return revive(text === null ? undefined : JSON.parse(text));
-    } catch {
-      position = { ...position, cursor: 0 };
-      health.update({ wasDamaged: true });
-      return null;
+  const drop = (shard, id) => {
+    [shard.records, shard.pending, shard.rejected].forEach((part) => part.delete(id));
+    markChanged(shard);
+  };
+
+  const rewind = () => {
+    position = { ...position, cursor: 0 };
+    isRewindUnstored = true;
+    onRewound();
+  };
+
+  const replaceDamaged = (name) => {
+    const shard = createShard(name);
+    markChanged(shard);
+    rewind();
+    health.update({ wasDamaged: true });
+    return shard;
+  };
+
+  /** A record may have moved to the base shard while its month was not in memory. */
+  const dropMovedRecords = (shard) => {
+    const base = loaded.get(parseShardName(shard.name).kind);
+    for (const id of base?.records.keys() ?? []) {
+      if (shard.records.has(id)) drop(shard, id);
     }
   };
 
   const readShard = async (name) => {
-    const stored = await read(keys.shard(name), (value) => createShard(name, value));
-    loaded.set(name, stored ?? createShard(name));
-    if (!stored) changed.add(name);
+    const shard = (await disk.readShard(name)) ?? replaceDamaged(name);
+    dropMovedRecords(shard);
+    loaded.set(name, shard);
   };
 
   const loadShard = (name) => {
@@ -50,52 +61,34 @@ export const openShelf = async ({ storage, keys }) => {
     return loading.get(name);
   };
 
-  const load = (wanted) => Promise.all([...new Set(wanted)].map(loadShard));
-
-  position = (await read(keys.position, (value) => ({ ...NEVER_SYNCED, ...value }))) ?? position;
-  let storedPosition = position;
-  lastWritten.set(keys.position, JSON.stringify(position));
-
-  // The outbox names the shards with unsent changes, so that start-up need not read the rest.
-  let outbox = (await read(keys.outbox, (value = []) => [...value])) ?? [...names];
-  lastWritten.set(keys.outbox, JSON.stringify(outbox));
-  await load(outbox);
-
-  const writeInOrder = async ({ shards, unsent, reached }) => {
-    if (reached.cursor < storedPosition.cursor) {
-      await write(keys.position, { ...storedPosition, cursor: 0 });
-    }
-    outbox = [...new Set([...outbox, ...unsent])];
-    await write(keys.outbox, outbox);
-    for (const { name, text } of shards) await storage.setItem(keys.shard(name), text);
-    await write(keys.outbox, unsent);
-    outbox = unsent;
-    await write(keys.position, reached);
-    storedPosition = reached;
-  };
+  const load = (wanted) => Promise.all(wanted.map(loadShard));
 
   const writeChanges = async () => {
-    if (isClosed) return;
-    // Sorted, a base shard gains a moved record before its month loses it.
-    const shards = [...changed]
-      .sort()
-      .map((name) => ({ name, text: serialiseShard(loaded.get(name)) }));
+    const shards = [...changed];
     const unsent = [...loaded.values()].filter(hasUnsent).map(({ name }) => name);
+    const wasRewound = isRewindUnstored;
     changed.clear();
+    isRewindUnstored = false;
 
     try {
-      await writeInOrder({ shards, unsent, reached: position });
+      await disk.write({ shards, unsent, reached: position, wasRewound });
       health.update({ writeFailed: false });
     } catch {
-      shards.forEach(({ name }) => changed.add(name));
+      shards.forEach(markChanged);
+      isRewindUnstored ||= wasRewound;
       health.update({ writeFailed: true });
     }
   };
 
   const afterWrites = (task) => {
-    writing = writing.then(task);
+    if (!isClosed) writing = writing.then(task);
     return writing;
   };
+
+  const flush = () => afterWrites(writeChanges);
+
+  await load([...names].filter((name) => !parseShardName(name).month));
+  await load(disk.atStart.unsent);
 
   return {
     health,
@@ -103,26 +96,32 @@ export const openShelf = async ({ storage, keys }) => {
     get: (name) => loaded.get(name),
     loadedShards: () => [...loaded.values()],
     namesFor: (query) => [...names].filter((name) => mayHold(name, query)),
+    markChanged,
+    drop,
+
     getPosition: () => position,
-    movePosition: (changes) => {
-      position = { ...position, ...changes };
+    setPosition: (reached) => {
+      position = reached;
     },
-    markChanged: (shard) => {
-      names.add(shard.name);
-      changed.add(shard.name);
-    },
+    /** Goes back to the start of the server's history, to fetch whatever this phone has lost. */
+    rewind,
+
     /** Never rejects: a failure shows in `health`, and the next flush tries again. */
-    flush: () => afterWrites(writeChanges),
-    /** Frees the memory of shards that are safely stored and that nobody needs. */
+    flush,
+    /** Frees the memory of shards that nobody needs. */
     release: (isNeeded) =>
       afterWrites(() => {
         for (const [name, shard] of loaded) {
-          if (!isNeeded(name) && !changed.has(name) && !hasUnsent(shard)) loaded.delete(name);
+          if (!isNeeded(name) && !changed.has(shard) && !hasUnsent(shard)) loaded.delete(name);
         }
       }),
-    close: () =>
-      afterWrites(() => {
-        isClosed = true;
-      }),
+
+    isClosed: () => isClosed,
+    /** Resolves after the last write that this shelf will ever make. */
+    close: () => {
+      const lastWrite = flush();
+      isClosed = true;
+      return lastWrite;
+    },
   };
 };

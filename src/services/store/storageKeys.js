@@ -27,8 +27,12 @@ export const createStorageKeys = ({ userId, householdId }) => {
   };
 };
 
+const isPosition = (key) => key.endsWith('/position');
+
 const removeKeys = async (storage, isUnwanted) => {
   const keys = (await storage.getAllKeys()).filter(isUnwanted);
+  // Were a wipe cut short, a cursor that outlived its records would keep them from coming back.
+  for (const key of keys.filter(isPosition)) await storage.removeItem(key);
   if (keys.length > 0) await storage.multiRemove(keys);
 };
 
