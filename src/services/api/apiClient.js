@@ -6,18 +6,25 @@ const TIMEOUT = 30 * SECOND;
 
 /** Carries no part of the request, so that it is safe to report. */
 export class ApiError extends Error {
-  constructor({ code, status }) {
+  constructor({ code, status, retryAfter }) {
     super(`The request failed: ${code}`);
     this.name = 'ApiError';
     this.code = code;
     this.status = status;
+    /** For how many milliseconds the server has asked to be left alone, if it has. */
+    this.retryAfter = retryAfter;
   }
 }
 
-const toApiError = ({ response }) =>
-  response
-    ? new ApiError({ code: response.data?.code ?? 'unexpected', status: response.status })
-    : new ApiError({ code: 'unreachable' });
+const toApiError = ({ response }) => {
+  if (!response) return new ApiError({ code: 'unreachable' });
+
+  return new ApiError({
+    code: response.data?.code ?? 'unexpected',
+    status: response.status,
+    retryAfter: Number(response.headers?.['retry-after']) * SECOND || undefined,
+  });
+};
 
 /** An axios instance whose calls resolve to the reply's body, or reject with an ApiError. */
 export const createApiClient = ({ apiUrl, getToken, onUnauthorised }) => {
@@ -34,7 +41,7 @@ export const createApiClient = ({ apiUrl, getToken, onUnauthorised }) => {
     (error) => {
       // A late refusal of an earlier token must not end the session that followed it.
       const usedCurrentToken = error.config?.headers.Authorization === currentHeader();
-      if (error.response?.status === 401 && usedCurrentToken) onUnauthorised();
+      if (error.response?.status === 401 && usedCurrentToken) onUnauthorised(getToken());
       throw toApiError(error);
     },
   );

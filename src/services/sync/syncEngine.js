@@ -1,6 +1,13 @@
 import { POLL_INTERVAL } from '../../../rules/sync/limits.js';
-import { SECOND } from '../../../rules/time/index.js';
+import { MINUTE, SECOND } from '../../../rules/time/index.js';
 import { createObservable } from '../observable.js';
+
+const LONGEST_REST = 5 * MINUTE;
+
+const restAfter = (failures, { retryAfter = 0 }) => {
+  const doubling = Math.min(2 ** (failures - 1) * SECOND, POLL_INTERVAL);
+  return Math.max(doubling, Math.min(retryAfter, LONGEST_REST));
+};
 
 const pause = (duration, signal) =>
   new Promise((resolve) => {
@@ -55,11 +62,11 @@ export const createSyncEngine = ({ store, send }) => {
       const { isIdle } = await exchange(wait ? { wait, signal } : {});
       failures = 0;
       return wait && isIdle ? POLL_INTERVAL - Math.abs(Date.now() - startedAt) : 0;
-    } catch {
+    } catch (error) {
       if (wait && signal.aborted) return 0;
       failures += 1;
       state.update({ isFailing: true });
-      return Math.min(POLL_INTERVAL, 2 ** (failures - 1) * SECOND);
+      return restAfter(failures, error);
     }
   };
 
