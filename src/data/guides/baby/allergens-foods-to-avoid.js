@@ -107,7 +107,7 @@ Offer common allergens such as egg, dairy and peanut once your baby starts solid
 
 ## What is normal
 
-- About 1 baby in 20 develops a food allergy in the first two years. Milk and egg allergies are often outgrown, while nut allergies can last.
+- Most food allergies show themselves in the first three years. Milk and egg allergies are often outgrown, while nut allergies can last.
 - The usual allergens are cow's milk, egg, peanuts, tree nuts, wheat, soya, sesame, fish and shellfish. Foods with gluten, such as bread and pasta, can be offered from about 6 months too.
 - An immediate allergic reaction starts within minutes to two hours, with a sudden itchy rash, swollen lips or face and sometimes vomiting. A delayed one can bring loose poo or worse eczema up to three days later.
 - Babies with eczema are more prone to food allergy, so it matters even more not to put allergens off.
@@ -124,13 +124,17 @@ Offer common allergens such as egg, dairy and peanut once your baby starts solid
 
 ## When to ask for help
 
-**Call an ambulance** if, after eating, your child has trouble breathing, wheezes, has a swollen tongue or hoarse cry, or turns pale or floppy. **Phone a doctor now** for a sudden rash or swollen lips or eyes, and do not give that food again until advised.
+**Call an ambulance** if, after eating, your child has trouble breathing, wheezes, has swollen lips, face or tongue, a hoarse cry or hives all over, or turns pale or floppy. **Phone a doctor now** for a sudden patch of rash or repeated vomiting, and do not give that food again until advised.
 
 **Mention it soon** to your paediatrician if a food seems to cause tummy trouble or eczema. With severe eczema or a known allergy, make a plan together before starting solids.`,
   sources: [
     {
       title: 'HSE: Weaning and food allergies',
       url: 'https://www2.hse.ie/babies-children/weaning-eating/weaning/allergies',
+    },
+    {
+      title: 'North West Allergy Network (NHS): Weaning advice',
+      url: 'https://allergynorthwest.nhs.uk/weaning-advice/',
     },
     {
       title: 'NHS: Foods and drinks to avoid',

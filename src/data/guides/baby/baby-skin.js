@@ -113,11 +113,11 @@ Spots, flakes and peeling are very common in the first months, and most clear wi
 - For dry or itchy skin, keep baths short and lukewarm, skip soap, and smooth on fragrance-free moisturiser at least twice a day. Steroid creams need a doctor's advice.
 - Heat, sweat, wool and perfumed detergent can all irritate a baby's skin, so choose light cotton layers and keep nails short.
 - Dab dribble from the chin and neck through the day to prevent a sore rash there.
-- To check a new rash, press a clear glass firmly against it in good light and see whether the spots fade.
+- To check a new rash, press a clear glass firmly against it in good light and see whether the spots fade. A dangerous rash can fade at first and is harder to see on dark skin, so keep checking, and never wait for one if your baby seems ill.
 
 ## When to ask for help
 
-**Call an ambulance** if a rash does not fade under a glass, or comes with trouble breathing, floppiness or unusual drowsiness. **Phone a doctor now** for a rash with fever or poor feeding, blisters on a newborn, or skin that weeps, crusts over or worsens fast.
+**Call an ambulance** if a rash does not fade under a glass, or comes with trouble breathing, swollen lips, floppiness, unusual drowsiness, or 38 °C or more under 3 months. **Phone a doctor now** for a rash with fever or poor feeding, blisters on a newborn, or skin that weeps, crusts over or worsens fast.
 
 **Mention it soon** to your midwife or paediatrician if itching disturbs sleep, moisturiser is not helping, cradle cap spreads or looks inflamed, or you notice a new or changing birthmark.`,
   sources: [
@@ -132,6 +132,10 @@ Spots, flakes and peeling are very common in the first months, and most clear wi
     {
       title: 'Prevent Allergies: Managing eczema',
       url: 'https://preventallergies.org.au/eczema/managing-eczema',
+    },
+    {
+      title: 'Meningitis Now: The glass test',
+      url: 'https://meningitisnow.org/meningitis-explained/signs-and-symptoms/glass-test/',
     },
   ],
 };

@@ -92,7 +92,7 @@ Routine vaccinations start at 6 to 8 weeks, because illnesses such as whooping c
 - Redness, swelling or a small hard lump where the needle went in is common and needs no treatment. Your baby may be grizzly or off their feeds for up to 48 hours.
 - A fever in the first day or two after vaccination is common, especially with the meningococcal B (MenB) vaccine.
 - The rotavirus vaccine is given by mouth and can cause mild diarrhoea, so wash your hands well after nappy changes.
-- About 6 to 10 days after the MMR vaccine, some children get a fever and a faint measles-like rash, which is not catching.
+- About 6 to 10 days after the MMR vaccine, some children get a fever and a faint measles-like rash, which is not catching. A few spots can follow a chickenpox or MMRV vaccine within a month; until they go, keep your child away from young babies and anyone with weak immunity.
 - Vaccines do not cause autism, and giving several together does not overload or weaken a baby's immune system.
 
 ## What helps
@@ -101,11 +101,12 @@ Routine vaccinations start at 6 to 8 weeks, because illnesses such as whooping c
 - If you miss a dose, the course does not have to start again; just take the next free appointment. Rotavirus is the one with a strict upper age limit.
 - Bring the vaccination record and dress your baby so that the thighs are easy to reach. A cuddle and a feed usually settle the tears.
 - After the injections, offer extra feeds, keep clothes loose and lay a cool, clean cloth on a sore leg for a few minutes.
-- Ask at the appointment whether to give paracetamol, as it is often advised with MenB, and what to do about a fever that night. Tell them about any earlier serious reaction.
+- Ask at the appointment whether to give paracetamol, as it is often advised with MenB, and what to do about a fever that night.
+- Before the first vaccines, say if your baby has an immune or bowel condition, or if medicines that suppress immunity were taken in pregnancy or while breastfeeding, because the live rotavirus vaccine may be unsuitable. Mention any earlier serious reaction too.
 
 ## When to ask for help
 
-**Call an ambulance** for trouble breathing, a swollen face, a fit or floppiness after a vaccine. **Phone a doctor now** for 38 °C or more under 3 months, 39 °C when older, or crying that will not stop. Bouts of tummy pain with vomiting or bloody poo after the rotavirus vaccine are urgent too.
+**Call an ambulance** for trouble breathing, a swollen face, a fit or floppiness after a vaccine. Under 3 months, 38 °C or more still needs a doctor straight away; say when the vaccines were given. **Phone a doctor now** for 39 °C when older, or crying that you cannot soothe. Bouts of tummy pain with vomiting or bloody poo after the rotavirus vaccine are urgent too.
 
 **Mention it soon** to your paediatrician if redness keeps spreading, side effects outlast two days, or you have doubts about a vaccine.`,
   countryNotes: {
@@ -127,6 +128,10 @@ Routine vaccinations start at 6 to 8 weeks, because illnesses such as whooping c
     {
       title: 'NHS Fife: Protect your child against serious diseases',
       url: 'https://www.nhsfife.org/news-updates/latest-news/2023/01/protect-your-child-against-serious-diseases/',
+    },
+    {
+      title: 'Oxford Vaccine Knowledge: Rotavirus vaccine',
+      url: 'https://vk.ovg.ox.ac.uk/node/2504116',
     },
   ],
 };

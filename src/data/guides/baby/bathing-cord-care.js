@@ -99,8 +99,8 @@ Two or three baths a week are enough for a baby, with a daily wash of the face, 
 ## What helps
 
 - Fold the nappy down below the cord stump. If the stump gets dirty, rinse it with water and dry it well; use no powder, cream or antiseptic, and never pull it off.
-- There is no hurry for the first bath. Choose a warm room and a time when your baby is awake, and neither hungry nor just fed.
-- Bath water should be about 37 °C, so that it feels neither hot nor cold to your elbow. Run the cold first, mix well, and fill to just 5 to 10 cm for a young baby.
+- There is no hurry for the first bath, so wait at least a day. Choose a warm room and a time when your baby is awake, and neither hungry nor just fed.
+- Bath water should be about 37 °C, so that it feels neither hot nor cold to your elbow. Run the cold first, mix well, and keep it shallow for a young baby.
 - Have towels and clothes ready, support the head and shoulders, and keep a hand on your baby throughout the bath. A child can drown silently in very little water, even in a bath seat or beside a sibling.
 - Plain water is all that skin and hair need in the first month; after that, a little mild, unperfumed wash is optional. Dry carefully in the neck folds and other creases.
 - Wipe a sticky eye from the inner corner outwards with cotton wool and cooled boiled water, using a fresh piece each time. Clean only the outside of the ears, never with cotton buds.
@@ -108,9 +108,9 @@ Two or three baths a week are enough for a baby, with a daily wash of the face, 
 
 ## When to ask for help
 
-**Call an ambulance** if your child has been under water and is limp or not breathing normally. **Phone your midwife or doctor now** if the skin around the navel is red or swollen, there is pus, a foul smell or steady bleeding, or your newborn has a fever or a red, swollen eye.
+**Call an ambulance** if your child has been under water and is limp or not breathing normally, or has 38 °C or more under 3 months. **Phone your midwife or doctor now** if the skin around the navel is red or swollen, there is pus, a foul smell or steady bleeding, or your newborn has a red, swollen eye.
 
-**Mention it soon** if the stump is still attached after three weeks, the navel stays wet or has a small red lump, or an eye keeps watering.`,
+**Mention it soon** if the stump is still attached after three weeks, the navel stays wet or has a small red lump, or an eye is sticky or keeps watering.`,
   sources: [
     {
       title: 'Frimley Health and Care (NHS): Baby care',
@@ -119,6 +119,14 @@ Two or three baths a week are enough for a baby, with a daily wash of the face, 
     {
       title: 'University Hospitals Sussex (NHS): Newborn care',
       url: 'https://uhsussex.nhs.uk/services/maternity/you-and-baby/newborn-care',
+    },
+    {
+      title: 'Health for Under 5s (NHS): Bathing your baby',
+      url: 'https://healthforunder5s.co.uk/leicestershire/?p=9033',
+    },
+    {
+      title: 'Cambridge University Hospitals (NHS): Baby skin, bathing and cord care',
+      url: 'https://www.cuh.nhs.uk/rosie-hospital/pregnancy-labour-and-birth/going-home/caring-for-your-baby/baby-skin-bathing-and-cord-care',
     },
   ],
 };

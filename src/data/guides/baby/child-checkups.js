@@ -132,5 +132,9 @@ Every baby is offered a full examination, a hearing test and a heel-prick blood 
       title: "FPA: Your baby's health and wellbeing",
       url: 'https://www.fpa.org.uk/patient-information/subjects/your-babys-health-and-wellbeing',
     },
+    {
+      title: 'Techniker Krankenkasse: When each U check-up is due (German)',
+      url: 'https://tk.de/techniker/gesundheit-foerdern/praevention-und-frueherkennung/frueherkennung-fuer-kinder-und-jugendliche/wann-sollten-kinder-und-jugendliche-zu-welcher-untersuchung-2010186',
+    },
   ],
 };

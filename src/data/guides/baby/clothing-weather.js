@@ -120,7 +120,7 @@ Dress your baby in light layers and check by feeling the chest or the back of th
 
 ## When to ask for help
 
-**Call an ambulance** if your baby is floppy, confused or hard to wake after being in the heat or cold. **Phone a doctor now** for sunburn in a baby, far fewer wet nappies on a hot day, or a temperature below 36 °C. Under 3 months, 38 °C or more needs urgent care, whatever the weather.
+**Call an ambulance** if your baby is floppy, confused or hard to wake after being in the heat or cold. Whatever the weather, 38 °C or more under 3 months is an emergency, as is below 36 °C in a newborn. **Phone a doctor now** for sunburn in a baby, far fewer wet nappies on a hot day, or below 36 °C when older.
 
 **Mention it soon** to your midwife or paediatrician if your baby was premature or small and you are unsure how warmly to dress them.`,
   countryNotes: {

@@ -101,7 +101,7 @@ Most colds get better in five to seven days, though small children can take two 
 - Eight or more colds a year is normal for a young child. In winter or after starting nursery they can run into each other, so that your child seems never to be well.
 - Green snot or a rattly chest does not mean that antibiotics are needed. Colds are caused by viruses, which antibiotics cannot treat.
 - Coughing clears mucus and can linger for two or three weeks after a cold. A cough that wakes your child at night does not by itself mean a worse illness.
-- Babies breathe mainly through the nose, so a blocked one makes feeds slower and nights more broken.
+- Babies breathe mainly through the nose, so a blocked one makes feeds slower and nights more broken. Under 2 years a cold can turn into bronchiolitis, with breathing often at its worst on days 3 to 5.
 
 ## What helps
 
@@ -114,21 +114,25 @@ Most colds get better in five to seven days, though small children can take two 
 
 ## When to ask for help
 
-**Get emergency help** for 38 °C or more under 3 months, or if your child breathes very fast, grunts, sucks in under the ribs, has pauses in breathing or blue lips, or is hard to wake. **Phone a doctor now** for wheezing or harsh breathing, less than half the usual feeds, 8 hours without wee, or 39 °C at 3 to 6 months.
+**Get emergency help** for 38 °C or more under 3 months, or if your child breathes very fast, grunts, sucks in under the ribs, rasps on breathing in even when calm, has pauses in breathing or blue lips, or is hard to wake. **Phone a doctor now** for wheezing, a barking cough, less than half the usual feeds, 8 hours without wee, 39 °C at 3 to 6 months, 40 °C when older, or five days of fever.
 
 **Mention it soon** if there is earache, a returning fever or a cough lasting over three weeks.`,
   sources: [
     {
-      title: 'Royal Hospital for Children, Glasgow (NHS): Cough and cold',
-      url: 'https://rhc.nhsggc.org.uk/home/about-your-childs-health-information-resources/concerned-your-child-is-unwell-3-months-and-older/cough-and-cold/',
+      title: 'NHS: Colds, coughs and ear infections in children',
+      url: 'https://www.nhs.uk/conditions/baby/health/colds-coughs-and-ear-infections-in-children/',
     },
     {
       title: 'Healthier Together (NHS): Cough and cold',
       url: 'https://www.what0-18.nhs.uk/parentscarers/worried-your-child-unwell/cough-and-cold',
     },
     {
-      title: 'Westfälische Nachrichten: Paediatricians on essential oils (German)',
-      url: 'https://www.wn.de/freizeit/ratgeber/gesundheit/erkaeltung-aetherische-oele-sind-nichts-fuer-kleinkinder-2522645',
+      title: 'Healthier Together (NHS): Bronchiolitis',
+      url: 'https://www.nenc-healthiertogether.nhs.uk/professionals/parent-advice-sheets/bronchiolitis',
+    },
+    {
+      title: 'Kinder- und Jugendärzte im Netz: Essential oils and children (German)',
+      url: 'https://kinderaerzte-im-netz.de/news-archiv/meldung/bundesinstitut-vorsicht-mit-duft-oelen-bei-kindern',
     },
   ],
 };

@@ -103,7 +103,7 @@ Crying builds from about 2 weeks, peaks at 6 to 8 weeks and eases between the th
 
 ## When to ask for help
 
-**Call an ambulance** if the cry is weak, shrill or never lets up, if your baby is floppy, pale or vomiting green, or if they have been shaken. **Phone a doctor now** for crying with a fever, forceful vomiting or refused feeds, for a sudden change in the crying, or if you fear you could hurt your baby.
+**Call an ambulance** if the cry is weak, shrill or never lets up, if your baby is floppy, pale or vomiting green, has 38 °C or more under 3 months, or has been shaken. **Phone a doctor now** for crying with any other fever, forceful vomiting, bloody poo or refused feeds, for a sudden change in the crying, or if you fear you could hurt your baby.
 
 **Mention it soon** to your midwife or paediatrician if your baby cries for hours on most days or you are running out of strength.`,
   sources: [

@@ -95,7 +95,7 @@ Many babies have spells of being clingier, more tearful and harder to settle, of
 
 ## When to ask for help
 
-**Phone a doctor now**, whatever the calendar says, if your baby has a fever, refuses feeds, has fewer wet nappies, cries in an unfamiliar way or loses a skill. A baby who is limp, hard to wake or struggling to breathe needs an ambulance.
+**Phone a doctor now**, whatever the calendar says, if your baby has a fever, refuses feeds, has fewer wet nappies, cries in an unfamiliar way or loses a skill. **Get emergency help** for 38 °C or more under 3 months, a weak or shrill cry, or a baby who is limp, hard to wake or struggling to breathe.
 
 **Mention it soon** to your midwife or paediatrician if the fussiness goes on for weeks with no good days, or if anything about your baby's development is nagging at you.`,
   sources: [
@@ -106,6 +106,14 @@ Many babies have spells of being clingier, more tearful and harder to settle, of
     {
       title: 'Healthier Together (NHS): My baby is crying excessively',
       url: 'https://www.what0-18.nhs.uk/worried-your-baby-unwell-under-3-months-2/worried-about-your-baby/my-baby-crying-excessively',
+    },
+    {
+      title: 'University of Girona: Regression periods in infancy, a study of 18 babies',
+      url: 'https://dugi-doc.udg.edu/handle/10256/1720',
+    },
+    {
+      title: 'Taylor & Francis: Regressive periods in Swedish infants',
+      url: 'https://www.taylorfrancis.com/books/9781410609144/chapters/10.4324/9781410609144-10',
     },
   ],
 };

@@ -89,26 +89,32 @@ Breast milk or formula is all that a baby needs to drink for about the first 6 m
 
 ## What is normal
 
-- A fully breastfed baby needs no water before starting solids, even in summer, and will simply ask to feed more often.
+- A fully breastfed baby needs no water before starting solids, even in summer, and will simply ask to feed more often. Too much water can make a young baby very ill, so ask your midwife or doctor before giving any alongside formula.
 - Learning to use a cup takes weeks of dribbling and spills. A few sips at a meal is enough while milk feeds continue.
 - Babies want less milk as they eat more food, and may drop a feed by themselves.
 
 ## What helps
 
-- Cow's milk can go into cooking or porridge from about 6 months, but as a drink it lacks the right balance of nutrients until 12 months. The same goes for goat's and sheep's milk.
-- After the first birthday you can swap formula for whole milk, and toddler or growing-up milks are unnecessary. Semi-skimmed can wait until 2 years and skimmed until 5.
-- A toddler who fills up on milk eats less and can run short of iron, so keep it to no more than about 500 ml a day, counting milk in food.
-- Unsweetened, calcium-fortified oat or soya drinks are not a main drink before 1 year, and need some planning after that. Rice drinks are unsuitable under 5 because of their arsenic content.
-- Safe tap water needs no boiling as a drink after 6 months. Bottled mineral water can hold too much sodium or sulphate for a baby.
-- Children do not need juice, squash, sweetened tea or fizzy drinks, which all damage teeth. If you do give juice, dilute it well and keep it to a cup at mealtimes.
+- Pasteurised cow's milk can go into cooking or porridge from about 6 months, but as a drink it lacks the right balance of nutrients until 12 months. The same goes for goat's and sheep's milk.
+- After the first birthday you can swap formula for whole milk, and toddler or growing-up milks are unnecessary. Skimmed milk is unsuitable as a main drink before 5 years, and raw milk can cause food poisoning.
+- A toddler who fills up on milk eats less and can run short of iron, so offer it by the small cup. About 300 to 400 ml a day is enough, counting yoghurt and milk in food.
+- Oat, almond and soya drinks are not a main drink before 1 year, and most plant drinks are too low in nutrients to replace milk after that. Rice drinks are unsuitable under 5 because of their arsenic content.
+- Safe tap water is the best drink with meals; countries differ on boiling it first. Bottled mineral water can hold too much sodium or sulphate for a baby.
+- Children do not need juice, squash, sweetened tea or fizzy drinks, which all damage teeth. If you give juice after the first birthday, dilute it well and keep it to a cup at mealtimes.
 - Choose an open cup or a free-flow beaker without a valve, since it teaches sipping and is kinder to teeth than a non-spill spout.
 - Aim to give up bottles from about 12 months. Swap one daytime bottle for a cup first, and move the bedtime milk to before tooth brushing.
 
 ## When to ask for help
 
-**Phone a doctor now** if your child has drunk nothing for 8 hours, has far fewer wet nappies, a dry mouth or sunken eyes, or is unusually sleepy.
+**Phone a doctor now** if your child has drunk nothing for 8 hours, has far fewer wet nappies, a dry mouth or sunken eyes, or is unusually sleepy. No wee for 12 hours needs emergency help. Sudden great thirst with much heavier nappies needs a doctor the same day.
 
 **Mention it soon** to your paediatrician if your child often struggles to swallow drinks, takes so much milk that meals are refused, or seems to react to cow's milk. Ask for advice too before bringing up a toddler without dairy.`,
+  countryNotes: {
+    DE: `In Germany, paediatricians advise about a third of a litre of milk or dairy foods a day for toddlers, and milk with 1.5% fat is fine from the first birthday.`,
+    GB: `In the UK, tap water for drinking needs no boiling after 6 months, and whole or semi-skimmed milk can be the main drink from 1 year.`,
+    IE: `In Ireland, the advice is to boil and cool drinking water until 12 months, and to give full-fat milk until 2 years.`,
+    other: `Some countries advise boiling a baby's drinking water until 6 months and others until 12. Whole milk is a safe choice until 2 years.`,
+  },
   sources: [
     {
       title: "NHS: Your baby's first drinks and cups",
@@ -119,8 +125,12 @@ Breast milk or formula is all that a baby needs to drink for about the first 6 m
       url: 'https://111.wales.nhs.uk/livewell/pregnancy/Weaningdrinks/',
     },
     {
-      title: 'Childsmile: Healthy drinks',
-      url: 'http://www.child-smile.org.uk/parents-and-carers/healthy-drinks-ideas.aspx',
+      title: 'HSE: Drinks for babies up to 12 months',
+      url: 'https://www2.hse.ie/babies-children/weaning-eating/nutrition-baby/drinks/',
+    },
+    {
+      title: 'HSE: Drinks for children aged 1 to 4',
+      url: 'https://www2.hse.ie/babies-children/weaning-eating/nutrition-child/drinks/',
     },
   ],
 };

@@ -85,9 +85,9 @@ A dummy is optional: it calms many babies, and using one for sleep may lower the
 
 - If you use a dummy for sleep, offer it at every nap and bedtime in the early months. There is no need to put it back when it falls out of a sleeping baby's mouth.
 - If an older baby wakes you for a lost dummy, leave a few in the cot and guide their hand to one, so that they learn to replace it themselves.
-- Choose an orthodontic dummy in the size for your child's age. Clean and sterilise it as the maker directs, and throw it away once the teat is split or sticky.
+- Choose an orthodontic dummy in the size for your child's age. Clean and sterilise it as the maker directs, tug the teat before each use, and throw it away at the first hole, tear or bite mark.
 - Carry a clean spare rather than sucking a dropped dummy yourself, which passes germs to your baby.
-- Never dip a dummy in anything sweet or hang it on a cord around the neck, and take off clips and chains for sleep.
+- Never dip a dummy in anything sweet or put it on a cord, clip or chain, which can strangle or choke a baby.
 - From about 6 months, keep the dummy for sleep only, and take it out whenever your child is babbling or talking.
 - To give up the dummy, pick a settled week, drop it for daytime, then naps, then nights, and offer extra comfort. Agree the plan with everyone who looks after your child.
 - For thumb sucking, skip the scolding. Notice when it happens, such as when your toddler is tired or bored, and offer a cuddle or something to do with both hands.
@@ -99,16 +99,20 @@ A dummy is optional: it calms many babies, and using one for sleep may lower the
 **Mention it soon** to your midwife if your newborn feeds less often or gains weight slowly after starting a dummy. Ask your dentist or paediatrician to take a look if the front teeth no longer meet or you are concerned about speech.`,
   sources: [
     {
+      title: 'The Lullaby Trust: Dummies and SIDS',
+      url: 'https://www.lullabytrust.org.uk/safer-sleep-advice/product-information/dummies-and-sids/',
+    },
+    {
+      title: 'HSE: Reducing the risk of cot death',
+      url: 'https://www2.hse.ie/conditions/cot-death/reduce-risk/',
+    },
+    {
       title: 'Nottinghamshire Healthcare NHS: Limit the use of dummies',
       url: 'https://www.nottinghamshirehealthcare.nhs.uk/lfl-dummies',
     },
     {
       title: 'South Yorkshire Healthier Together (NHS): Dummies and thumb sucking',
       url: 'https://sybhealthiertogether.nhs.uk/parentscarers/keeping-your-child-safe-and-healthy/general-wellbeing/oral-health/oral-health-babies/dummies-and-thumb-sucking',
-    },
-    {
-      title: 'West London Healthier Together (NHS): Dummies and thumb sucking',
-      url: 'https://healthiertogether.westlondon.nhs.uk/parentscarers/oral-health/oral-health-babies/dummies-and-thumb-sucking',
     },
   ],
 };

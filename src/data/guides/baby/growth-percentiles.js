@@ -102,7 +102,7 @@ A percentile compares your child with healthy children of the same age and sex: 
 
 ## What is normal
 
-- Newborns lose some weight in the first three or four days, and most are back at their birth weight by 3 weeks. If your baby drops more than 10% below it, a midwife or doctor should examine them and watch a feed.
+- Newborns lose some weight in the first three or four days, and most are back at their birth weight by 2 to 3 weeks. If your baby drops more than 10% below it, a midwife or doctor should examine them and watch a feed.
 - Weight gain is fastest in the first six months and slows as babies become mobile. Toddlers grow much more slowly than babies do.
 - A small baby on the 9th percentile can be just as healthy as a chubby one on the 91st. Birth size and the parents' build largely decide which line a child follows.
 - Measurements wobble a little above and below the line. An illness can flatten the weight curve, which usually recovers within a few weeks.
@@ -120,15 +120,19 @@ A percentile compares your child with healthy children of the same age and sex: 
 
 **Phone your midwife or doctor now** if your newborn has lost more than a tenth of their birth weight, or any baby is losing weight and is sleepy, feeding poorly or wetting fewer nappies.
 
-**Mention it soon** if birth weight is not regained by 3 weeks, weight is below the 2nd percentile, or it falls through two main lines (one, for a baby born small). Have a head measurement that moves sharply up or down checked too.`,
+**Mention it soon** if birth weight is not regained by 2 weeks, weight is below the 2nd percentile, or it falls through two main lines (one, for a baby born small). Have head size checked too if it crosses two lines either way, and at once with vomiting or a bulging soft spot.`,
   sources: [
     {
       title: 'NICE NG75: Faltering growth',
       url: 'https://www.nice.org.uk/guidance/ng75/chapter/Recommendations',
     },
     {
-      title: 'Healthier Together (NHS Wales): Healthy growth and weight gain',
-      url: 'https://abbhealthiertogether.cymru.nhs.uk/pregnant-women/feeding-your-baby-first-six-month/healthy-growth-and-weight-gain',
+      title: "NHS 111 Wales: Your baby's weight and height",
+      url: 'https://111.wales.nhs.uk/livewell/pregnancy/babyhealthweightheight/',
+    },
+    {
+      title: 'NICE QS198: Head size and shape in children',
+      url: 'https://www.nice.org.uk/guidance/qs198/chapter/Quality-statement-2-Head-size-and-shape-in-children',
     },
     {
       title: "Sydney Children's Hospitals Network: Corrected age",

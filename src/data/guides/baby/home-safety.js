@@ -125,14 +125,20 @@ Make your home safe before your baby can roll or crawl, since new skills arrive 
 - Keep button batteries, magnets, coins and older children's small toys away from your child. Check remote controls and car keys, as even a flat battery can burn through the gullet.
 - Lock medicines, cleaning products and laundry capsules high up in their original packs, and move poisonous plants.
 - Put your child down before you pick up a hot drink. Use the back rings of the hob, guard fires, and keep kettles, hair straighteners, cables and extension sockets out of reach.
+- For a burn or scald, take off hot, wet clothing unless it is stuck, cool a small area with running water, and keep the rest of your child warm. Babies chill fast and countries differ on cooling them, so phone for help at once. Use no ice, butter or creams.
 - Stay within arm's reach near water, empty baths and paddling pools straight after use, and fence off ponds.
 - Fit a smoke alarm on every floor, and a carbon monoxide alarm near anything that burns fuel.
 
 ## When to ask for help
 
-**Call an ambulance** for choking, near-drowning, a serious burn, a fall of over a metre, drowsiness or repeated vomiting after a knock, or a possibly swallowed battery or magnet. **Phone a doctor or poison centre now** about anything harmful swallowed, and do not make your child sick. Any burn or head injury in a baby needs a call too, and the person who answers will guide your first aid.
+**Call an ambulance** for choking, near-drowning, a serious burn, a fall of over a metre, their own height or five stairs, a blackout, fit, drowsiness or repeated vomiting after a knock, or a possibly swallowed battery or magnet. **Phone a doctor or poison centre now** about anything harmful swallowed, and do not make your child sick. Any burn or head injury in a baby needs a call too, and the person who answers will guide your first aid.
 
 **Mention it soon** to your midwife or paediatrician if you would like first-aid training.`,
+  countryNotes: {
+    DE: `In Germany, paediatricians advise lukewarm water for about 10 minutes on a small burn. They advise against cooling a baby under a year or a large area: call an ambulance instead.`,
+    GB: `In the UK, the advice is to cool a burn under running water for 20 minutes, then cover it loosely with cling film.`,
+    other: `Advice on cooling a burn ranges from 10 to 20 minutes. For a newborn or a large burn, call an ambulance first and ask whether to cool it.`,
+  },
   sources: [
     {
       title: 'Healthier Together (NHS): Keeping your child safe in the home',
@@ -145,6 +151,10 @@ Make your home safe before your baby can roll or crawl, since new skills arrive 
     {
       title: 'Cumberland Family Hubs: Household safety',
       url: 'https://cumberlandfamilyhubs.org.uk/advice/start-life-birth-2/child-safety-and-prevention/household-safety',
+    },
+    {
+      title: 'Child Accident Prevention Trust: First aid for burns and scalds',
+      url: 'https://www.capt.org.uk/first-aid-for-burns-and-scalds',
     },
   ],
 };

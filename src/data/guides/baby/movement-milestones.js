@@ -133,8 +133,8 @@ Healthy children reach movement milestones at very different ages. Most roll by 
       url: 'https://pubmed.ncbi.nlm.nih.gov/16817682/',
     },
     {
-      title: 'North East London NHS: Developmental milestones',
-      url: 'https://www.nelft.nhs.uk/developmental-milestones-',
+      title: 'East London NHS: Baby walkers',
+      url: 'https://www.elft.nhs.uk/SCYPS/resources/27/Babywalkers-Guidance',
     },
   ],
 };

@@ -118,7 +118,7 @@ From the end of the first week, expect at least six heavy wet nappies a day and,
 
 ## When to ask for help
 
-**Phone your midwife or doctor now** for chalky, pale or bloody poo, black poo after the first days, dark wee in a newborn, no poo in the first 24 hours, or no wet nappy for 8 hours. Ring too for diarrhoea in a young baby, or with vomiting, fever or drowsiness. Twelve hours without wee is an emergency.
+**Phone your midwife or doctor now** for chalky, pale or bloody poo, black poo after the first days, dark wee in a newborn, no wee or no poo in the first 24 hours, or later no wet nappy for 8 hours. Ring too for diarrhoea in a young baby, or with vomiting, fever or drowsiness. Twelve hours without wee, green vomit, or 38 °C or more under 3 months is an emergency.
 
 **Mention it soon**, the same day, if nappies fall short of the usual numbers or brick-dust stains last beyond day 2.`,
   sources: [
@@ -127,12 +127,12 @@ From the end of the first week, expect at least six heavy wet nappies a day and,
       url: 'https://www.justonenorfolk.nhs.uk/healthylifestyles/infant-feeding/whats-in-the-nappy',
     },
     {
-      title: "Frimley Healthier Together (NHS): What's normal and what's not",
-      url: 'https://frimley-healthiertogether.nhs.uk/parentscarers/worried-your-baby-unwell-under-3-months/worried-about-your-baby-whats-normal-and-whats-not',
+      title: "Cambridge University Hospitals (NHS): What's in a nappy?",
+      url: 'https://www.cuh.nhs.uk/rosie-hospital/pregnancy-labour-and-birth/going-home/caring-for-your-baby/what%E2%80%99s-nappy',
     },
     {
-      title: "NHS Grampian: Your baby's poo",
-      url: 'https://www.birthingrampian.scot.nhs.uk/your-babys-poo/',
+      title: "Frimley Healthier Together (NHS): What's normal and what's not",
+      url: 'https://frimley-healthiertogether.nhs.uk/parentscarers/worried-your-baby-unwell-under-3-months/worried-about-your-baby-whats-normal-and-whats-not',
     },
     {
       title: 'Healthier Together (NHS): Diarrhoea and vomiting',

@@ -109,21 +109,21 @@ Nappy rash is skin irritated by wee, poo and rubbing, and most babies get it at 
 
 ## When to ask for help
 
-**Phone a doctor now** if a nappy rash comes with a fever, has blisters, pus or open sores, spreads quickly, or your baby seems ill or in real pain.
+**Get emergency help** for spots that do not fade when pressed, or 38 °C or more under 3 months. **Phone a doctor now** if a nappy rash comes with a fever, has blisters, pus or open sores, spreads quickly, or your baby seems ill or in real pain.
 
 **Mention it soon** to your midwife, pharmacist or paediatrician if the skin is no better after three days of care, the rash keeps coming back, or spots appear in the folds. Medicated creams should be used only on their advice.`,
   sources: [
     {
-      title: 'Healthify: Nappy rash',
-      url: 'https://healthify.nz/nappy-rash',
+      title: 'West Yorkshire Healthier Together (NHS): Nappy rash',
+      url: 'https://wyhealthiertogether.nhs.uk/parentscarers/my-baby-under-3-months/nappy-rash',
     },
     {
       title: 'Hertfordshire Community NHS Trust: Management of nappy rash',
       url: 'https://www.hct.nhs.uk/children-and-families/minor-illness/management-of-nappy-rash/',
     },
     {
-      title: 'Nursing in Practice: Nappy rash, prevention and cure',
-      url: 'https://www.nursinginpractice.com/article/nappy-rash-prevention-and-cure',
+      title: 'Healthify: Nappy rash',
+      url: 'https://healthify.nz/nappy-rash',
     },
   ],
 };

@@ -80,7 +80,7 @@ export default {
   ],
   body: `## In short
 
-Babies go from about four naps a day at 2 months to two by around 9 months, and to one between 12 and 18 months. Your child's tired signs are a better guide to nap time than any table.
+Babies go from several naps a day in the early months to two by around 9 months, and to one between 12 and 18 months. Your child's tired signs are a better guide to nap time than any table.
 
 ## What is normal
 
@@ -96,21 +96,25 @@ Babies go from about four naps a day at 2 months to two by around 9 months, and 
 - From about 9 months, try to end the last nap by 3.30 p.m. It is fine to wake your child from a late nap to protect bedtime.
 - A child may be ready to drop a nap when they resist it day after day and stay cheerful without it. To go from two naps to one, move the morning nap gradually towards lunchtime.
 - After a missed nap, offer quiet time and an earlier night. Cutting daytime sleep on purpose tends to unsettle nights rather than lengthen them.
-- Naps in a flat pram, in a sling or in the arms of an awake adult all count as sleep, provided the face stays clear and in view.
+- Naps in a flat pram, in a sling or in the arms of an awake adult all count as sleep, but on the back on a firm, flat surface is safest. In a sling, keep the face in view and the chin off the chest, and check breathing often.
 
 ## When to ask for help
 
-**Phone a doctor now** if your child is suddenly far sleepier than usual, especially with a fever or poor feeding, and call an ambulance if you cannot wake them properly.
+**Phone a doctor now** if your child is suddenly far sleepier than usual, especially with a fever or poor feeding. **Get emergency help** if you cannot wake them properly, or for 38 °C or more under 3 months.
 
 **Mention it soon** to your paediatrician or midwife if your child seems worn out on most days despite chances to rest, wakes from naps as if in pain, or regularly sleeps much more or less than is usual for their age.`,
   sources: [
+    {
+      title: 'HSE: Sleep needs at 6 months to 2 years',
+      url: 'https://www2.hse.ie/babies-children/sleep/childs-sleep-needs-6-months-2-years/',
+    },
     {
       title: 'Better Health Channel: Children and naps',
       url: 'https://www.betterhealth.vic.gov.au/health/HealthyLiving/sleep-children-and-naps',
     },
     {
-      title: 'Parent Hub Donegal: Sleep needs at 6 months to 2 years',
-      url: 'https://parenthubdonegal.ie/blog/your-childs-sleep-needs-at-6-months-to-2-years/',
+      title: 'HSE: Baby carrier and sling safety',
+      url: 'https://www2.hse.ie/babies-children/child-safety/choking-strangulation-suffocation/baby-carriers-sling-safety/',
     },
   ],
 };

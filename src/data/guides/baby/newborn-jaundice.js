@@ -89,7 +89,7 @@ About six in ten newborns turn a little yellow, usually from day 2 or 3, and the
 
 ## When to ask for help
 
-**Call an ambulance** if a yellow baby is feeding poorly, unusually sleepy or floppy, or has a high-pitched cry or pauses in breathing. **Phone your midwife or doctor now** if jaundice appears on the first day, is deepening, comes with pale poo or dark wee, or is still there at 2 weeks (3 weeks if premature).
+**Call an ambulance** if a yellow baby is feeding poorly, unusually sleepy or floppy, or has a high-pitched cry, a fit, pauses in breathing, or a temperature of 38 °C or more. **Phone your midwife or doctor now** if jaundice appears on the first day, is deepening, comes with pale poo or dark wee, or is still there at 2 weeks (3 weeks if premature).
 
 **Mention it soon**, that same day, whenever you first see yellow skin or eyes, even if your baby seems well.`,
   sources: [

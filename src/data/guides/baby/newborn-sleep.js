@@ -98,7 +98,7 @@ Newborns usually sleep 14 to 17 hours in every 24, in short stretches spread acr
 
 ## When to ask for help
 
-**Get emergency help** if your baby has a temperature of 38 °C or more, is hard to wake, limp or blue, grunts with each breath, has long pauses in breathing, or has jerks that continue when you hold the limb. **Phone your midwife or doctor now** if your baby is too sleepy to feed or has fewer wet nappies.
+**Get emergency help** if your baby has a temperature of 38 °C or more or below 36 °C, is hard to wake, limp or blue, grunts with each breath, has long pauses in breathing, has jerks that continue when you hold the limb, or is yellow and too sleepy to feed. **Phone your midwife or doctor now** if your baby keeps missing feeds or has fewer wet nappies.
 
 **Mention it soon** if sleep is regularly far outside the usual range, or you are too exhausted to cope.`,
   sources: [
@@ -109,6 +109,10 @@ Newborns usually sleep 14 to 17 hours in every 24, in short stretches spread acr
     {
       title: 'HSE: Helping your child get back to sleep, 0 to 6 months',
       url: 'https://www2.hse.ie/babies-children/sleep/child-back-to-sleep-0-6-months/',
+    },
+    {
+      title: 'West Yorkshire Healthier Together (NHS): Sleep',
+      url: 'https://wyhealthiertogether.nhs.uk/parentscarers/keeping-your-child-safe-and-healthy/sleep',
     },
     {
       title: 'Healthy WA: Sleep at 0 to 3 months',

@@ -96,26 +96,30 @@ Waking at night is normal throughout the first two years, and is not a sign that
 - When a baby over 6 months stirs or grumbles, give it a minute to see whether they resettle. If the crying builds, go in, soothe them quietly and lay them back in their own bed.
 - If your child is wide awake in the middle of the night, keep the room dark and avoid play. When it keeps happening, look at whether naps have grown too long or too late.
 - Children resettle more easily when they wake where they fell asleep, so practise dropping off in the cot at bedtime first.
-- Night weaning can begin, if you want it to, once your baby is over 6 months, eating solids well and growing steadily. Shrink one night feed at a time and offer comfort in its place.
-- For early waking, black out the window, check for morning noise or a cold room, and keep things night-like until getting-up time. Try moving bedtime a little later for a week.
+- Night weaning can begin, if you want it to, once your baby is eating full meals and growing steadily, often at around 9 months. Shrink one night feed at a time and offer comfort in its place.
+- For early waking, black out the window, check for morning noise or a cold room, and keep things night-like until getting-up time.
 
 ## When to ask for help
 
-**Phone a doctor now** if your child wakes with a fever and seems unwell, cannot be comforted at all or has a strange, shrill cry. Struggling for breath or pauses in breathing need an ambulance.
+**Call an ambulance** if your child struggles for breath, has long pauses in breathing, or has a weak, shrill or unending cry. **Phone a doctor now** if they wake with a fever and seem unwell, or seem to be in pain.
 
-**Mention it soon** to your paediatrician if your child snores on most nights, seems woken by pain or itching, or is gaining weight slowly. Tell your own doctor if broken nights are wearing down your mood.`,
+**Mention it soon** to your paediatrician if your child snores loudly or gasps on most nights, seems woken by pain or itching, or is gaining weight slowly. Tell your own doctor if broken nights are wearing down your mood.`,
   sources: [
     {
       title: 'HSE: Helping your child get back to sleep, 6 months and older',
       url: 'https://www2.hse.ie/babies-children/sleep/child-back-to-sleep-0-6-months/child-back-to-sleep-6-months-plus/',
     },
     {
-      title: 'Pediatrics (2018): Uninterrupted infant sleep, development, and maternal mood',
-      url: 'https://publications.aap.org/pediatrics/article/142/6/e20174330/37494/Uninterrupted-Infant-Sleep-Development-and?autologincheck=redirected',
+      title: 'HSE: Sleep needs at 6 months to 2 years',
+      url: 'https://www2.hse.ie/babies-children/sleep/childs-sleep-needs-6-months-2-years/',
     },
     {
-      title: 'Northern Territory Government: When your child wakes at night',
-      url: 'https://nt.gov.au/community/parents-and-families/sleep-and-your-child-zero-to-six-years/when-your-child-wakes-at-night',
+      title: 'Pediatrics (2018): Uninterrupted infant sleep, development, and maternal mood',
+      url: 'https://pubmed.ncbi.nlm.nih.gov/30420470/',
+    },
+    {
+      title: 'Healthier Together (NHS): Snoring and obstructive sleep apnoea',
+      url: 'https://www.nenc-healthiertogether.nhs.uk/parentscarers/conditions/snoringobstructive-sleep-apnoea',
     },
   ],
 };

@@ -115,17 +115,17 @@ Use an approved rear-facing car seat on every drive, and take your baby out of i
 ## What helps
 
 - The back of the car is the safest place for a child seat. Never put a rear-facing seat in front of an active airbag.
-- Take off thick coats and snowsuits before buckling up, and tighten the car seat harness until only one or two fingers fit at the chest.
+- Take off thick coats and snowsuits before buckling up, and tighten the car seat harness until only one or two fingers fit under it at the shoulder.
 - Choose a car seat that suits your child's size and your car, and avoid a second-hand one that could have been in a crash.
 - Keep drives to about 30 minutes for a premature baby or one under 4 weeks. On long trips, have an adult sit alongside, and stop if the head drops forward or your baby needs a feed.
 - In a sling or carrier, your baby should be tight against you, always in view and close enough to kiss, with the chin off the chest and the back supported. Knees sit higher than the bottom, in an M shape.
-- Avoid bag-style slings, and never sleep or cycle while wearing your baby.
+- A baby can suffocate silently in a sling, above all under 4 months, so check their breathing often and take them out for feeds. Avoid bag-style slings, and never sleep or cycle while wearing your baby.
 - For walks, a young baby should lie flat in the pram. Pack nappies, spare clothes and more milk than you expect to need.
 - On a plane, offer the breast, a bottle or a dummy at take-off and on the descent to ease the ears, and never give medicine to make a child sleep. Check the airline's minimum age and the passport rules before booking.
 
 ## When to ask for help
 
-**Call an ambulance** if your baby goes limp, pale or blue or breathes oddly in a seat or sling, and lift them out at once. **Phone a doctor now** after any car accident, even if your child seems unhurt.
+**Call an ambulance** if your baby goes limp, pale or blue or breathes oddly in a seat or sling, and lift them out at once. After a car crash, call one too, and ask before moving your child unless they are in danger. **Phone a doctor now** even after a slight collision.
 
 **Mention it soon** to your midwife or paediatrician if you plan a sling, flight or long trip with a baby who was premature or small, or has heart, lung or recent ear trouble. Ask about vaccinations well before travelling far.`,
   sources: [
@@ -134,12 +134,12 @@ Use an approved rear-facing car seat on every drive, and take your baby out of i
       url: 'http://childcarseats.org.uk/types-of-seat/rearward-facing-baby-seats',
     },
     {
-      title: 'Leeds Teaching Hospitals NHS: Advice on baby seats',
-      url: 'https://www.leedsth.nhs.uk/a-z-of-services/leeds-maternity-care/news/2017/08/18/useful-advice-on-baby-seats',
+      title: 'East Lancashire Hospitals NHS: Keeping your baby safe',
+      url: 'https://elht.nhs.uk/services/maternity-and-newborn-services/keeping-your-baby-safe',
     },
     {
-      title: 'Scottish Cot Death Trust: Sling safety',
-      url: 'https://scottishcotdeathtrust.org/sling-safety/',
+      title: 'HSE: Baby carrier and sling safety',
+      url: 'https://www2.hse.ie/babies-children/child-safety/choking-strangulation-suffocation/baby-carriers-sling-safety/',
     },
     {
       title: 'Mayo Clinic: Air travel with an infant',

@@ -105,7 +105,7 @@ Your face, your voice and a few safe everyday things are all the entertainment t
 ## What is normal
 
 - A newborn sees best at 20 to 30 cm, about the distance to your face during a feed, and likes strong contrasts. By 2 months most babies follow a moving object, and colour and detail sharpen over the first half year.
-- A young baby's eyes may cross for a moment now and then, but should work together by 4 months.
+- A young baby's eyes may cross for a moment now and then, but should work together by 3 months.
 - From around 3 to 6 months, babies reach for things and explore them by putting them in the mouth.
 - Turning away, fussing or crying during play means that your baby has had enough for now. They do not need stimulating all day.
 
@@ -122,19 +122,23 @@ Your face, your voice and a few safe everyday things are all the entertainment t
 
 **Get emergency help** if your child may have swallowed a battery or magnet from a toy. **Phone a doctor now** if a pupil looks white, in real life or in photos.
 
-**Mention it soon** to your paediatrician if your baby does not follow your face by about 3 months, has an eye that turns constantly or after 4 months, does not turn towards sounds, or shows little interest in people or toys.`,
+**Mention it soon** to your paediatrician if your baby does not follow your face by about 3 months, has an eye that turns constantly or after 3 months, does not turn towards sounds, or shows little interest in people or toys.`,
   sources: [
     {
       title: 'Northumberland Family Hubs: Play',
       url: 'https://www.familyhubsnorthumberland.co.uk/education/play',
     },
     {
-      title: "Centre for Eye Research Australia: Your baby's eyes",
-      url: 'https://www.cera.org.au/glint-or-squint/',
+      title: 'Healthier Together (NHS): Vision',
+      url: 'https://www.what0-18.nhs.uk/parentscarers/your-childs-development/vision',
     },
     {
-      title: 'Bloomberg: The WHO guidelines on activity and screens for under-fives',
-      url: 'https://www.bnnbloomberg.ca/who-tells-parents-that-infants-and-toddlers-need-regular-exercise-1.1248676',
+      title: "HSE: Your child's eye health",
+      url: 'https://www2.hse.ie/babies-children/checks-milestones/physical-development/eye-health',
+    },
+    {
+      title: 'Healthy Cornwall: The WHO guidelines on play and screens for under-fives',
+      url: 'https://www.healthycornwall.org.uk/news/items/healthy-children-sit-less-play-more',
     },
   ],
 };

@@ -92,7 +92,7 @@ Most children show that they are ready for the potty between 18 months and 3 yea
 
 ## When to ask for help
 
-**Phone a doctor now** if weeing hurts, there is blood in the wee, or your child has a fever with tummy pain. Ring the same day if they are suddenly very thirsty and weeing far more.
+**Phone a doctor now** if weeing hurts, there is blood in the wee, or your child has a fever with tummy pain. Ring the same day if they are suddenly very thirsty and weeing far more, which can be a sign of diabetes.
 
 **Mention it soon** to your paediatrician if your child holds poo in or is constipated, starts wetting again after months of being dry, or shows no signs of readiness by about 3 years.`,
   sources: [
@@ -107,6 +107,10 @@ Most children show that they are ready for the potty between 18 months and 3 yea
     {
       title: 'Healthy Dudley: Potty training',
       url: 'https://healthydudley.co.uk/12-months-five-years-pre-school/potty-training/',
+    },
+    {
+      title: 'Northampton General Hospital (NHS): Signs of type 1 diabetes',
+      url: 'https://northamptongeneral.nhs.uk/News/Articles/AllNews/Public-urged-to-get-to-know-the-signs-and-symptoms-of-Type1-diabetes.aspx',
     },
   ],
 };

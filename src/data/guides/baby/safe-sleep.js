@@ -107,9 +107,9 @@ Put your baby down on their back for every sleep, on a firm, flat mattress in an
 
 - Keep the cot clear: no pillow, duvet, bumper, soft toy, sheepskin, nest, pod or sleep positioner, since these can cover the face or cause overheating.
 - Use a clean, firm mattress in good condition, lying level, with no raised or cushioned areas.
-- Never share a bed if either adult smokes, has drunk alcohol, has taken drugs or drowsy-making medicine or is extremely tired, or if your baby was born before 37 weeks or weighed under 2.5 kg.
+- Never share a bed if either adult smokes, has drunk alcohol, has taken drugs or drowsy-making medicine or is extremely tired, or if your baby was born before 37 weeks or weighed under 2.5 kg. A separate cot is safest for every baby.
 - If you might doze off while feeding in bed, prepare for it. Move pillows and duvets well away, keep other children and pets out, and check that your baby cannot fall or be trapped against the wall.
-- If you swaddle, use thin cloth, keep it below the shoulders and loose around the hips, and always lay your baby on their back. Stop swaddling at the first sign of rolling.
+- If you swaddle, use thin cloth, keep it below the shoulders and loose around the hips, add no bedding on top, and always lay your baby on their back in their own cot. Stop swaddling at the first sign of rolling.
 - Bouncers, swings and car seats are not beds. Move a baby who has nodded off in one to a flat cot as soon as you can.
 - Breastfeeding and a home where nobody smokes both lower the risk of SIDS, and a dummy at sleep times may too.
 
@@ -121,13 +121,10 @@ Put your baby down on their back for every sleep, on a firm, flat mattress in an
   countryNotes: {
     DE: `German advice is for your baby to sleep in their own bed in your room for the whole first year, in a sleeping bag with no blanket, at 16–18 °C.`,
     GB: `UK advice is to share a room, by day and night, for at least the first 6 months, at 16–20 °C. A separate cot is safest. Use a sleeping bag, or a light blanket tucked in no higher than the shoulders with your baby's feet at the foot of the cot.`,
+    IE: `Irish advice is a cot in your room, with your baby's feet at the foot of it, and no bed sharing at all under 3 months. Share the room for at least 6 months, and keep it at about 18 °C.`,
     other: `Keep your baby's cot in your bedroom for at least 6 months; some countries advise a full year. A room at about 18 °C and a well-fitting sleeping bag suit most babies.`,
   },
   sources: [
-    {
-      title: 'Health for Under 5s (NHS): Safer sleeping',
-      url: 'https://healthforunder5s.co.uk/sections/baby/safer-sleeping/',
-    },
     {
       title: 'West Yorkshire Healthier Together (NHS): Safe sleeping',
       url: 'https://wyhealthiertogether.nhs.uk/parentscarers/keeping-your-child-safe/safe-sleeping',
@@ -135,6 +132,10 @@ Put your baby down on their back for every sleep, on a firm, flat mattress in an
     {
       title: 'Berkshire Healthcare NHS: Safe sleeping and bed sharing',
       url: 'https://cypf.berkshirehealthcare.nhs.uk/health-and-development/child-safety/safe-sleeping',
+    },
+    {
+      title: 'kindergesundheit-info.de: A safe place for a baby to sleep (German)',
+      url: 'https://kindergesundheit-info.de/themen/sicher-aufwachsen/0-12-monate/babys-ausstattung/ein-sicherer-schlafplatz',
     },
     {
       title: 'Little Lullaby: Swaddling and using slings',

@@ -106,7 +106,7 @@ Clinginess and wariness of strangers are a normal stage from about 6 months, and
 - Let your child meet new people from the safety of your arms. Ask relatives to wait, talk softly and offer a toy instead of reaching for a cuddle.
 - Allow a few weeks for settling in at nursery or with a childminder before you return to work. Stay together at first, then lengthen the time apart as your child comes to trust one carer.
 - Always say goodbye rather than sneaking off, which makes children more watchful. Smile, use the same short ritual, say when you will be back and then go.
-- Send a familiar cuddly toy or a scarf that smells of you, and tell the carers how your child likes to eat, nap and be comforted.
+- Send a familiar cuddly toy that smells of you, though not for the cot in the first year, and tell the carers how your child likes to eat, nap and be comforted.
 - Try not to part when your child is hungry or tired, and keep the time after pick-up quiet and close.
 
 ## When to ask for help

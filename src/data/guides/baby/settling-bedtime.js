@@ -101,17 +101,21 @@ From about 3 months, a short, calm routine in the same order every evening tells
 - To move away from feeding to sleep, shift the feed to the start of the routine and finish with a song or cuddle instead.
 - Gradual retreat is a gentle kind of sleep training for babies over 6 months. Sit by the cot until your child sleeps, then move your chair a little further off every few nights; it can take a few weeks.
 - Controlled crying, with checks every few minutes, is not for babies under 6 months or a child who is unwell. No family has to sleep train, so use only what you feel comfortable with.
-- If falling asleep takes ages, start the routine near the time your child really drops off, then bring it forward by 10 to 15 minutes a week.
+- If falling asleep takes ages, start the routine near the time your child really drops off, then bring it forward by 5 to 15 minutes a week.
 
 ## When to ask for help
 
-**Phone a doctor now** if bedtime screaming is sudden and unlike your child, or comes with fever or vomiting. If you fear you might lose your temper, leave them safely in the cot and ring someone straight away.
+**Phone a doctor now** if bedtime screaming is sudden and unlike your child, or comes with fever or vomiting. A shrill or unending cry, or 38 °C or more under 3 months, is an emergency. If you fear you might lose your temper, leave them safely in the cot and ring someone straight away.
 
 **Mention it soon** to your paediatrician or midwife if evenings are still a long struggle after several weeks of a steady routine, or if lying down seems to hurt.`,
   sources: [
     {
       title: 'HSE: Helping your child get back to sleep, 6 months and older',
       url: 'https://www2.hse.ie/babies-children/sleep/child-back-to-sleep-0-6-months/child-back-to-sleep-6-months-plus/',
+    },
+    {
+      title: 'HSE: Sleep needs at 6 months to 2 years',
+      url: 'https://www2.hse.ie/babies-children/sleep/childs-sleep-needs-6-months-2-years/',
     },
     {
       title: 'NHS: Common sleep problems in children',

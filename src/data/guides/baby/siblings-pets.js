@@ -113,12 +113,12 @@ Older children and pets both need time to get used to a baby, and neither should
 - Prepare a dog by playing recordings of baby sounds and setting up the pram early. Make introductions slowly, with an adult holding either the baby or the animal.
 - Keep cats and dogs out of the cot and any room where your baby sleeps. Give them a retreat of their own, and never let a child disturb a pet that is eating or resting.
 - Wash hands after touching pets, keep litter trays and food bowls out of reach, and treat for worms and fleas. Reptiles are not suitable pets for a home with under-fives.
-- Nobody with a cold sore should kiss or cuddle a newborn, because the virus can make a young baby dangerously ill. If you have one yourself, cover it and wash your hands before every contact.
+- Nobody with a cold sore should kiss or cuddle a newborn, because the virus can make a young baby dangerously ill. If you have one yourself, cover it, give no kisses and wash your hands before every contact.
 - It is fine to postpone visits or keep them short, and to ask that nobody smokes in your home.
 
 ## When to ask for help
 
-**Phone a doctor now** if an animal bite or scratch breaks the skin, your baby has been dropped or hit on the head, or a newborn has blisters, a fever or poor feeding after contact with a cold sore. Call an ambulance for a deep bite or a baby who is hard to wake.
+**Phone a doctor now** if an animal bite or scratch breaks the skin, your baby has been dropped or hit on the head, or a newborn has blisters or feeds poorly, even with no known cold sore nearby. **Get emergency help** for a deep bite, 38 °C or more under 3 months, or a baby who is hard to wake.
 
 **Mention it soon** to your paediatrician if an older child keeps trying to hurt the baby. If a pet growls or snaps, separate them and ring your vet.`,
   sources: [

@@ -106,21 +106,21 @@ Most babies are ready for food at about 6 months, when they can sit with a stead
 ## What helps
 
 - Begin with one small meal a day, after or partway through a milk feed, and build gradually towards three meals.
-- Good first foods are soft cooked vegetables and ripe fruit. Add iron-rich foods such as meat, lentils and chickpeas early, then pasta, toast, boneless fish and full-fat yoghurt, all without added salt or sugar.
+- Good first foods are soft cooked vegetables and ripe fruit. Add iron-rich foods such as meat, lentils and chickpeas early, then pasta, toast, boneless fish and full-fat yoghurt, all without added salt, sugar or honey.
 - For baby-led weaning, cut soft food into sticks that your baby can hold in a fist. If you start with purée, move on to lumps soon so that chewing gets practised.
-- To lower the risk of choking, quarter grapes, berries and cherry tomatoes lengthways, cook hard vegetables such as carrot until soft, and remove stones, skins and bones. Leave out whole nuts and popcorn.
+- To lower the risk of choking, quarter grapes, berries and cherry tomatoes lengthways, cook hard foods such as carrot and apple until soft, and remove stones, skins and bones. Leave out whole nuts and popcorn.
 - Sit your baby upright in a high chair, stay for the whole meal and stop when they have had enough.
-- If a baby chokes and cannot cough or cry, shout for help, lay them face down along your thigh with the head supported, and give up to five sharp blows between the shoulder blades, then up to five chest thrusts. Never sweep the mouth blindly. A first-aid course lets you practise this.
+- If a baby chokes and cannot cough or cry, shout for help, lay them face down along your thigh with the head low and supported, and give up to five sharp blows between the shoulder blades. If that fails, turn them face up and push sharply on the breastbone up to five times. Call an ambulance on speakerphone and keep repeating both steps; if your baby stops responding, the call handler will guide you through resuscitation. Never sweep the mouth blindly.
 
 ## When to ask for help
 
-**Call an ambulance** if your baby is choking and cannot breathe, turns blue, or becomes wheezy or floppy after food. **Phone a doctor now** after any choking that needed first aid, or for a sudden rash or swelling.
+**Call an ambulance** if your baby is choking and cannot breathe, turns blue, or has swollen lips or becomes wheezy or floppy after food. **Phone a doctor now** after any choking that needed first aid, or for a sudden rash.
 
-**Mention it soon** to your paediatrician or midwife if your baby keeps refusing food or lumps, struggles to swallow, or is not gaining weight. Ask before starting if your baby has prescribed milk or an allergy.`,
+**Mention it soon** to your paediatrician or midwife if your baby keeps refusing food or lumps, struggles to swallow, or is not gaining weight. Ask before starting if your baby was premature or has prescribed milk or an allergy.`,
   countryNotes: {
     DE: `In Germany, a guideline from February 2026 advises six months of breastfeeding before solids. Many leaflets still give the earlier advice to begin after 4 to 6 completed months, so agree the timing with your paediatrician.`,
     GB: `In the UK, the advice is to start solids at around 6 months, alongside breast milk or first infant formula.`,
-    other: `Most health services advise solids from around 6 months. Talk to your child's doctor before starting any earlier.`,
+    other: `Most health services advise solids from around 6 months. Talk to your child's doctor before starting any earlier, and never start before 17 weeks.`,
   },
   sources: [
     {
@@ -136,8 +136,8 @@ Most babies are ready for food at about 6 months, when they can sit with a stead
       url: 'https://essexfamilywellbeing.co.uk/service/feeding-your-baby-and-breastfeeding/introducing-solid-foods/',
     },
     {
-      title: 'The Chorley Surgery: First aid for a choking baby',
-      url: 'https://www.thechorleysurgery.com/2020/12/28/baby-first-aid-choking-baby/',
+      title: 'Irish Red Cross: First aid for a choking infant',
+      url: 'https://www.redcross.ie/national-news/family-first-aid-a-choking-infant/',
     },
   ],
 };

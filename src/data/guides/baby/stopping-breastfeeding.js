@@ -86,7 +86,7 @@ When to stop breastfeeding is for you and your child to decide. Drop one feed at
 
 ## What helps
 
-- Start with the breastfeed that your child cares least about, and leave at least two or three days before dropping another. Sleepy feeds at bedtime are usually the last to go.
+- Start with the breastfeed that your child cares least about, and leave at least three days before dropping another. Sleepy feeds at bedtime are usually the last to go.
 - If your breasts feel tight after a dropped feed, express only enough to be comfortable. The less milk you remove, the sooner it dries up.
 - Avoid stopping overnight if you can. When illness or treatment leaves little choice, ask your midwife for a plan to reduce by expressing.
 - After the first birthday, a snack with water or a cup of whole milk can take the place of a breastfeed.
@@ -95,9 +95,9 @@ When to stop breastfeeding is for you and your child to decide. Drop one feed at
 
 ## When to ask for help
 
-**Phone your midwife or doctor now** if you have a hot, painful or swollen area on a breast together with fever or flu-like aches, or if your baby refuses other milk and has fewer wet nappies.
+**Phone your midwife or doctor now** if you have a hot, painful or swollen area on a breast together with fever or flu-like aches, if a sore patch is no better after 12 to 24 hours, or if your baby refuses other milk and has fewer wet nappies.
 
-**Mention it soon** if a sore patch is no better within a day, a lump stays after your breasts have softened, or low mood lingers after weaning. If pain is making you stop earlier than you wanted, a breastfeeding counsellor can often help.`,
+**Mention it soon** if a lump stays after your breasts have softened, or low mood lingers after weaning. If pain is making you stop earlier than you wanted, a breastfeeding counsellor can often help.`,
   sources: [
     {
       title: 'NHS Wales: When to stop breastfeeding',

@@ -119,7 +119,7 @@ Babies usually smile back at around 6 to 8 weeks, babble from about 6 months and
 
 **Phone your paediatrician now** if your child stops using words, babble or gestures that they had before.
 
-**Mention it soon** if your baby does not react to loud sounds, is not smiling or meeting your eyes by 3 months, is not babbling by 9 months, or does not point or respond to their name at about a year. Ask too if there are no words by 16 months or no two-word phrases at 2 years, and request a hearing test.`,
+**Mention it soon** if your baby does not react to loud sounds, is not smiling or meeting your eyes by 2 to 3 months, makes no sounds by 6 months or no strings of babble by 9, or does not point or respond to their name at about a year. Ask too if there are no words by 18 months or no two-word phrases at 2 years, and request a hearing test.`,
   sources: [
     {
       title: "Barnardo's: Speech, language and communication stages",

@@ -98,7 +98,7 @@ export default {
   ],
   body: `## In short
 
-Tantrums usually begin between 12 and 18 months, when toddlers want far more than they can say or do. Stay calm, keep your child safe and hold the limit kindly until the storm passes. They ease as talking develops and are much rarer by 4 years.
+Tantrums usually begin at around 18 months, sometimes sooner, when toddlers want far more than they can say or do. Stay calm, keep your child safe and hold the limit kindly until the storm passes. They ease as talking develops and are much rarer by 4 years.
 
 ## What is normal
 
@@ -135,8 +135,8 @@ Tantrums usually begin between 12 and 18 months, when toddlers want far more tha
       url: 'https://wyhealthiertogether.nhs.uk/parentscarers/your-childs-development/tantrums',
     },
     {
-      title: "Bexley 0 to 19: Your toddler's behaviour",
-      url: 'https://bexley0to19.co.uk/0-4-years/toddler/your-toddlers-behaviour',
+      title: 'Swansea Bay University Health Board (NHS): Behaviour',
+      url: 'https://sbuhb.nhs.wales/hospitals/a-z-services/children-young-people/hospital-and-community-services/community-services-for-children/ndd-and-therapies/therapy-services/how-you-can-help-your-child/helping-your-child/behaviour',
     },
   ],
 };

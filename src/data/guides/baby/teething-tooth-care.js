@@ -108,13 +108,14 @@ The first tooth usually comes at around 6 months, often with dribbling, sore gum
 
 ## When to ask for help
 
-**Phone a doctor now** if your baby has a fever and seems unwell, will not drink or cannot be consoled, because something other than teeth may be the cause. Ring a dentist straight away if a fall has broken or loosened a tooth.
+**Phone a doctor now** if your baby has a fever and seems unwell, will not drink or cannot be consoled, because something other than teeth may be the cause. Ring a dentist straight away if a fall has broken, loosened or knocked out a tooth, and never push a milk tooth back in.
 
 **Mention it soon** to your dentist or paediatrician if you see white or brown marks on the teeth, or if none has appeared some months after the first birthday.`,
   countryNotes: {
     DE: `In Germany, choose one source of fluoride from the first tooth: either the combined vitamin D and fluoride tablet with fluoride-free brushing, or plain vitamin D with a rice-grain amount of 1,000 ppm toothpaste up to twice a day. From the first birthday, all children brush twice daily with that amount of fluoride toothpaste instead.`,
     GB: `In the UK, use a smear of toothpaste with at least 1,000 ppm fluoride from the first tooth. Do not rinse afterwards, and keep the tube out of reach.`,
-    other: `A rice-grain amount of toothpaste with 1,000 ppm fluoride is the usual European advice under 2 years. If your child takes fluoride tablets or drops, ask your dentist before using both.`,
+    IE: `In Ireland, where mains water is fluoridated, the advice is to brush with water alone until 2 years, unless your dentist recommends toothpaste.`,
+    other: `A rice-grain amount of toothpaste with 1,000 ppm fluoride is common European advice under 2 years, but countries differ. Ask your dentist first if your child takes fluoride tablets or drops, or your tap water is fluoridated.`,
   },
   sources: [
     {
@@ -122,12 +123,12 @@ The first tooth usually comes at around 6 months, often with dribbling, sore gum
       url: 'https://www.justonenorfolk.nhs.uk/healthylifestyles/teeth-and-toothbrushing/teething',
     },
     {
-      title: 'MSD Manual: Teething',
-      url: 'https://www.msdmanuals.com/en-nz/home/children-s-health-issues/miscellaneous-disorders-in-infants-and-young-children/teething',
-    },
-    {
       title: 'Blackpool Teaching Hospitals NHS: Dental care',
       url: 'https://www.bfwh.nhs.uk/our-services/health-visitors/parents-and-families/dental-care/',
+    },
+    {
+      title: "Dental Health Foundation Ireland: Cleaning your baby's teeth",
+      url: 'https://www.dentalhealth.ie/children-oral-health/infants/cleaning/',
     },
     {
       title: 'Gesund ins Leben: Preventing tooth decay in early childhood (German)',

@@ -95,7 +95,7 @@ Growth slows after the first birthday, so appetite shrinks and many toddlers tur
 
 - Most toddlers eat three small meals and two or three snacks a day, and barely touch at least one of them. Judge the diet over a week rather than a day.
 - Refusing vegetables, rejecting an old favourite or wanting the same few foods is a common phase in the second year, and it usually passes.
-- A child may need to see a food six or seven times before tasting it, and taste it 10 to 15 times before liking it.
+- A child may need to see a food several times before tasting it, and taste it ten times or more before liking it.
 - Squashing, smearing and playing with food help a toddler get used to it.
 - Many children eat better at nursery than at home, because they copy the others at the table.
 

@@ -96,7 +96,7 @@ Tummy time is play on the front while your baby is awake and you are watching. I
 
 ## When to ask for help
 
-**Get emergency help** if the soft spot bulges or your baby suddenly goes floppy, and **phone a doctor now** if it is sunken or there is a swelling after a knock.
+**Get emergency help** if the soft spot bulges or your baby suddenly goes floppy, and **phone a doctor now** if it is sunken, or after any injury to your baby's head.
 
 **Mention it soon** to your midwife or paediatrician if your baby cannot turn the head both ways, holds it tilted, has little head control at 4 months, or has a head shape that is becoming more uneven. Physiotherapy can help a tight neck.`,
   sources: [
@@ -105,8 +105,8 @@ Tummy time is play on the front while your baby is awake and you are watching. I
       url: 'https://www.gov.scot/publications/protect-babys-natural-headshape-tummy-time-play-back-sleep/',
     },
     {
-      title: 'Oxford Health NHS: Child development',
-      url: 'https://www.oxfordhealth.nhs.uk/childrens-community-physiotherapy/about-us/child-development/',
+      title: 'Oxford Health NHS: Gross motor skills in babies and toddlers',
+      url: 'https://www.oxfordhealth.nhs.uk/cit/resources/gross-motor-skills-babies-and-toddlers/',
     },
     {
       title: 'Academy of Medical Royal Colleges: Helmet therapy',
