@@ -108,7 +108,7 @@ A baby's temperature is normally about 36.5 to 37.5 °C, and a digital thermomet
 
 ## When to ask for help
 
-**Get emergency help** for 38 °C or more under 3 months, below 36 °C in a newborn, a fit, stiff neck, bulging soft spot, mottled skin, non-fading rash, laboured breathing or a child who is hard to wake. **Phone a doctor now** for 39 °C at 3 to 6 months, 40 °C or below 36 °C when older, five days of fever, very few wet nappies, too much medicine, or a feeling that something is badly wrong.
+**Get emergency help** for 38 °C or more under 3 months, below 36 °C in a newborn, a fit, stiff neck, bulging soft spot, mottled skin, non-fading rash, laboured breathing or a child who is hard to wake. **Phone a doctor now** for 39 °C at 3 to 6 months, 40 °C when older, any other reading below 36 °C, five days of fever, very few wet nappies, too much medicine, or a feeling that something is badly wrong.
 
 **Mention it soon** if fevers keep returning or painkillers are needed daily.`,
   countryNotes: {
