@@ -9,7 +9,8 @@ export const austria = {
       code: 'first-visit',
       title: 'First examination',
       ...ordinalWeeks(6, 16),
-      detail: 'By the end of the 16th week: your history, the due date and blood tests.',
+      detail:
+        'Go soon after a positive test, and by the end of the 16th week: your history, the due date and blood tests.',
     },
     {
       code: 'first-scan',
@@ -42,6 +43,12 @@ export const austria = {
       detail: 'Includes blood tests for iron, hepatitis B and gestational diabetes.',
     },
     {
+      code: 'whooping-cough',
+      title: 'Whooping cough vaccination',
+      ...ordinalWeeks(27, 36),
+      detail: 'Not part of the pass, but advised in every pregnancy. Ask about flu and RSV too.',
+    },
+    {
       code: 'fourth-examination',
       title: 'Fourth examination and third scan',
       ...ordinalWeeks(30, 34),
@@ -62,6 +69,10 @@ export const austria = {
     {
       title: 'Gyn Krain: Mutter-Kind-Pass-Untersuchung',
       url: 'https://www.gyn-krain.at/geburtshilfe/mutter-kind-pass-untersuchung',
+    },
+    {
+      title: 'Stadt Graz: Impfungen in der Schwangerschaft',
+      url: 'https://graz.at/cms/beitrag/10444075/7746987',
     },
   ],
 };

@@ -13,7 +13,7 @@ const AT_HOSPITAL = 'at the hospital';
 export const ireland = {
   country: 'IE',
   summary:
-    'Under Ireland’s Maternity and Infant Care Scheme, your GP and your hospital take turns to see you. Either may change the plan to suit you.',
+    'Under Ireland’s Maternity and Infant Care Scheme, your GP and your hospital take turns to see you. Either may change the plan to suit you. A flu vaccine is offered from October to April.',
   checks: [
     {
       code: 'first-visit',

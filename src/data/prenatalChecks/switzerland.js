@@ -21,7 +21,8 @@ export const switzerland = {
       code: 'whooping-cough',
       title: 'Whooping cough vaccination',
       ...ordinalWeeks(13, 26),
-      detail: 'Advised in every pregnancy, to protect your baby in the first months.',
+      detail:
+        'Advised in every pregnancy, to protect your baby in the first months. Ask even if you are past these weeks.',
     },
     {
       code: 'mid-scan',

@@ -12,7 +12,7 @@ const FIRST_BABY_ONLY = 'For a first baby only: blood pressure, urine and the si
 export const unitedKingdom = {
   country: 'GB',
   summary:
-    'This is the usual NHS plan in England. It differs a little in Scotland, Wales and Northern Ireland, and you are seen more often if you need it.',
+    'This is the usual NHS plan in England. It differs a little in Scotland, Wales and Northern Ireland, and you are seen more often if you need it. A flu vaccine is offered in season.',
   checks: [
     {
       code: 'first-visit',
@@ -23,8 +23,8 @@ export const unitedKingdom = {
     {
       code: 'first-scan',
       title: 'Dating scan',
-      ...completedWeeks(10, 14),
-      detail: 'Sets your due date, with screening if you choose it.',
+      ...completedWeeks(10, 13),
+      detail: 'Sets your due date. If you choose combined screening, it must be from 11+2 to 14+1.',
     },
     visit(16, 'Your results so far, blood pressure and urine.'),
     {
@@ -36,7 +36,7 @@ export const unitedKingdom = {
     {
       code: 'mid-scan',
       title: '20-week scan',
-      ...completedWeeks(18, 21),
+      ...completedWeeks(18, 20),
       detail: 'A detailed look at your baby’s body and at where the placenta lies.',
     },
     visit(25, FIRST_BABY_ONLY),
@@ -59,6 +59,10 @@ export const unitedKingdom = {
     {
       title: 'Somerset NHS Foundation Trust: Timeline of care',
       url: 'https://somersetft.nhs.uk/maternity-new/maternity/antenatal-care/antenatal-appointment-plan/timeline-of-care',
+    },
+    {
+      title: 'Great Western Hospitals NHS: Fetal anomaly screening',
+      url: 'https://www.gwh.nhs.uk/wards-and-services/maternity-services/antenatal-and-newborn-screening/fetal-anomaly-screening/',
     },
     {
       title: 'NHS North West London: Vaccines for pregnant women',

@@ -79,9 +79,15 @@ const vaccination = {
           proviso: 'Only with the three-dose brand',
         },
       ],
-      { hint: 'By brand, two doses before 24 weeks or three before 32, at least 4 weeks apart.' },
+      {
+        hint: 'By brand, two doses before 24 weeks or three before 32, at least 4 weeks apart. The three-dose brand must start by 12 weeks.',
+      },
     ),
-    series('sixInOne', [FIRST_DOSE, atMonths(4), { ...atMonths(10, 12), gap: months(6) }]),
+    series('sixInOne', [
+      FIRST_DOSE,
+      { ...atMonths(4), gap: weeks(8) },
+      { ...atMonths(10, 12), gap: months(6) },
+    ]),
     series(
       'pcv',
       [

@@ -39,6 +39,7 @@ const checkup = {
 };
 
 const RSV = { bornFrom: '2024-04-01', onlyBefore: next('04-01', days(1)) };
+const SECOND_DOSE = { ...atMonths(4), gap: weeks(8) };
 const FINAL_DOSE = { ...atMonths(11), gap: months(6) };
 const PRETERM_DOSES = [atMonths(2), atMonths(3), atMonths(4), FINAL_DOSE];
 const PRETERM = { forPreterm: true, hint: 'Babies born before 37 weeks have one dose more.' };
@@ -47,7 +48,14 @@ const vaccination = {
   edition: 'STIKO recommendations 2026',
 
   sources: [
-    { title: 'Standing Committee on Vaccination (STIKO)', url: 'https://www.stiko.de' },
+    {
+      title: 'Robert Koch Institute: the 6-in-1 at 2, 4 and 11 months',
+      url: 'https://www.rki.de/DE/Content/Infekt/EpidBull/Archiv/2020/26/Tabelle.html?nn=2371176',
+    },
+    {
+      title: 'Deutsche Apotheker Zeitung: the STIKO calendar, as of 2024',
+      url: 'https://deutsche-apotheker-zeitung.de/news/artikel/2024/05/02/impfen-was-wann-wen',
+    },
     {
       title: 'NaLI: the meningococcal recommendation of October 2025',
       url: 'https://www.nali-impfen.de/infos-service/nachrichten/artikel/stiko-neue-empfehlung-zur-meningokokkenimpfung',
@@ -81,18 +89,16 @@ const vaccination = {
         hint: 'By brand, two doses before 24 weeks or three before 32. The first is given by 12 weeks.',
       },
     ),
-    series('sixInOne', [atMonths(2), atMonths(4), FINAL_DOSE], { forPreterm: false }),
+    series('sixInOne', [atMonths(2), SECOND_DOSE, FINAL_DOSE], { forPreterm: false }),
     series('sixInOne', PRETERM_DOSES, PRETERM),
-    series('pcv', [atMonths(2), { ...atMonths(4), gap: weeks(8) }, FINAL_DOSE], {
+    series('pcv', [atMonths(2), SECOND_DOSE, FINAL_DOSE], {
       forPreterm: false,
       onlyBefore: years(2),
     }),
     series('pcv', PRETERM_DOSES, { ...PRETERM, onlyBefore: years(2) }),
-    series(
-      'menB',
-      [atMonths(2), { ...atMonths(4), gap: weeks(8) }, { ...atMonths(12), gap: months(6) }],
-      { onlyBefore: years(5) },
-    ),
+    series('menB', [atMonths(2), SECOND_DOSE, { ...atMonths(12), gap: months(6) }], {
+      onlyBefore: years(5),
+    }),
     series('mmr', [atMonths(11), atMonths(15)]),
     series('varicella', [atMonths(11), atMonths(15)]),
     series('threeInOne', [atYears(5, 6)]),

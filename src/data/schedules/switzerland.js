@@ -72,7 +72,14 @@ const vaccination = {
     }),
     series('sixInOne', [atMonths(2), atMonths(4), atMonths(12)]),
     series('pcv', [atMonths(2), atMonths(4), atMonths(12)]),
-    series('rotavirus', [atMonths(2), atMonths(4)], { ...SUPPLEMENTARY, onlyBefore: weeks(24) }),
+    series(
+      'rotavirus',
+      [
+        { ...atMonths(2), onlyBefore: weeks(20) },
+        { ...atMonths(4), onlyBefore: weeks(24) },
+      ],
+      { ...SUPPLEMENTARY, hint: 'Both doses come before 24 weeks, at least 4 weeks apart.' },
+    ),
     series('menB', [atMonths(3), atMonths(5), atMonths(12, 18)], {
       ...SUPPLEMENTARY,
       onlyBefore: years(5),

@@ -59,6 +59,7 @@ const untilItsEnd = (window) => ({ ...window, onlyBefore: window.before });
 
 const vaccination = {
   edition: 'NHS routine schedule from January 2026',
+  hint: 'Babies at higher risk are also offered BCG, early hepatitis B doses or an RSV antibody. Ask your midwife, and add them here.',
   sources: [
     {
       title: 'nidirect: the childhood immunisation programme',
