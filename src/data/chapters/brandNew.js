@@ -22,7 +22,7 @@ export const brandNew = {
   },
   tip: 'Watch for the few calm, wide-eyed minutes after a feed. Hold your baby close, say hello, and wait.',
   urgent:
-    'Get help at once if your baby has a fever, is struggling to breathe, or is floppy, hard to wake or too sleepy to feed.',
+    'Call an ambulance if your baby has a temperature of 38 °C or more, is struggling to breathe, or is floppy or hard to wake. Phone now if they will not feed.',
   mention: [
     'Loud sounds never make your baby startle or blink',
     'One arm or leg moves much less than the other',

@@ -22,7 +22,7 @@ export const earlyArrival = {
   },
   tip: 'Choose one song and keep to it. It will come home with you as something that your baby already knows.',
   urgent:
-    'Get help at once for any change in breathing, colour, warmth or alertness, or if your baby becomes too sleepy or weak to feed.',
+    'At home, call an ambulance if your baby struggles or pauses in breathing, changes colour, has a fever, feels cold, or is floppy or hard to wake. Phone now if they become too sleepy or weak to feed.',
   mention: [
     'You are unsure which kinds of touch or holding your baby is ready for',
     'Feeding at home is harder than it was on the unit',

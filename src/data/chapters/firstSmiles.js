@@ -21,6 +21,8 @@ export const firstSmiles = {
       'A smile in reply to yours is your baby’s first way of saying “stay”. They are also starting to calm at your voice before you have picked them up. There will be evenings when nothing works, and holding a crying baby still counts as comfort. If it becomes too much, put them safely in the cot and take a few minutes. Never shake a baby.',
   },
   tip: 'Lay your baby at alternate ends of the changing mat, so that they turn both ways to find you.',
+  urgent:
+    'A cry that is weak, shrill or does not stop is not the usual peak. Call an ambulance for that, or for a temperature of 38 °C or more under 3 months.',
   mention: [
     'No smile in reply to yours by the end of this month',
     'Your baby does not look at your face or follow it',

@@ -22,7 +22,7 @@ export const onTheMove = {
   },
   tip: 'Make one corner of your home completely safe, so that there is somewhere you never have to say no.',
   mention: [
-    'Not sitting without support at around nine months',
+    'Not sitting without support by eight months',
     'No strings of babble',
     'Your baby does not look round at their name',
     'One side of the body does most of the work',

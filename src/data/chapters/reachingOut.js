@@ -24,7 +24,7 @@ export const reachingOut = {
   mention: [
     'Your baby does not swipe at or hold a toy',
     'One hand does everything while the other stays closed',
-    'Your baby’s body feels unusually stiff or floppy',
+    'Your baby often feels stiff or floppy (if this is sudden, call an ambulance)',
   ],
   guideIds: ['night-waking', 'home-safety', 'teething-tooth-care'],
   sources: [sources.firstHalfYear, sources.checklists, sources.earlyTalk],

@@ -14,7 +14,7 @@ export const rollingAlong = {
     movement:
       'By six months most babies push up on straight arms and roll from front to back; the other direction may come before or after. Sitting begins as a tripod, leaning forward on both hands, with you as the safety net. Keep putting your baby down to sleep on their back, even once they have started to turn over.',
     senses:
-      'Toes are caught, studied and tasted. A toy is turned around, shaken and banged to find out what else it can do. Your baby notices much smaller things than before, and may watch every mouthful that you eat. Being ready for food takes more than interest: a steady head, staying upright with support, and getting things to the mouth.',
+      'Toes are caught, studied and tasted. A toy is turned around, shaken and banged to find out what else it can do. Your baby notices much smaller things than before, and may watch every mouthful that you eat. Being ready for food, at around six months, takes more than interest: a steady head, staying upright with support, and getting things to the mouth.',
     language:
       'Blowing raspberries is serious training for lips and tongue. Consonants may begin to attach themselves to the vowels, giving a single “ba” or “ga”. Your baby takes turns with sounds quite deliberately now, and may fake a cough once they find that it makes you look round.',
     relationships:

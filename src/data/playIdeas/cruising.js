@@ -32,7 +32,7 @@ export const cruising = [
     steps: [
       'Make a bridge on your hands and knees.',
       'Look underneath and call your baby through.',
-      'Lower the roof a little for a soft squeeze on the way out.',
+      'Hold still until they are out, then meet them with a hug.',
     ],
     nurtures: 'Fitting through a gap teaches your baby how big their body is.',
   },

@@ -70,6 +70,7 @@ export const exploring = [
       'When it is their turn, look in two wrong places first.',
     ],
     nurtures: 'Hiding and finding rehearses being apart, with a reunion every time.',
+    care: 'Keep your child in sight, and out of cupboards, appliances and curtains with cords.',
   },
   {
     id: 'frog-school',
@@ -114,7 +115,7 @@ export const exploring = [
     area: 'relationships',
     steps: [
       'Sit on the floor with your child on your legs as the driver.',
-      'Lean round corners and rattle over bumps, holding their waist.',
+      'Lean round corners and go gently over bumps, holding their waist.',
       'Stop whenever they beep, and ask who is getting on.',
     ],
     nurtures: 'A shared story with a job in it stretches both pretending and turn-taking.',

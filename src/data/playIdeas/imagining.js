@@ -83,6 +83,7 @@ export const imagining = [
       'Change legs, then try with only one hand held.',
     ],
     nurtures: 'A moment on one leg is what stairs, kicking and trousers all call for.',
+    care: 'If they topple, catch the body and do not pull on an arm.',
   },
   {
     id: 'doctor-my-knee',

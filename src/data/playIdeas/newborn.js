@@ -55,7 +55,7 @@ export const newborn = [
     minutes: 3,
     area: 'senses',
     steps: [
-      'Hold your baby upright with their head on your chest.',
+      'Hold your baby upright on your chest, head supported and face clear.',
       'Hum any slow tune, as low as you can.',
       'Sway a little, and go round the tune again.',
     ],
@@ -106,7 +106,7 @@ export const newborn = [
     minutes: 3,
     area: 'senses',
     steps: [
-      'Carry your baby to a window, out of direct sun.',
+      'Carry your baby to a closed window, out of direct sun.',
       'Stand so that they can see the frame against the sky.',
       'Keep still and quiet for as long as they stare.',
     ],
@@ -172,5 +172,6 @@ export const newborn = [
       'Stand still between verses and see whether they notice.',
     ],
     nurtures: 'Smooth swaying feeds the sense of balance, and tends to settle the dancer too.',
+    care: 'Keep it slow and smooth, and well away from the cooker and hot drinks.',
   },
 ];

@@ -119,7 +119,7 @@ export const sitting = [
       'Try a cool tile, a rough towel and a smooth door.',
       'Stay at each for as long as the fingers are busy.',
     ],
-    nurtures: 'Hands are taking over from the mouth as the way to find out about things.',
+    nurtures: 'Hands are joining the mouth as a way to find out about things.',
   },
   {
     id: 'the-enormous-sneeze',
@@ -153,7 +153,7 @@ export const sitting = [
     area: 'relationships',
     steps: [
       'Hold your baby close and dance to your own singing.',
-      'Stop dead in the middle of a line.',
+      'Come gently to a stop in the middle of a line.',
       'Start again the moment they bounce or make a sound.',
     ],
     nurtures: 'Your baby finds a way to say “more”, and sees that you listen.',

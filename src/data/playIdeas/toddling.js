@@ -67,7 +67,7 @@ export const toddling = [
     steps: [
       'Hold your child on your hip and say “Ready, steady…”',
       'Wait for a look, a kick or a sound.',
-      'Shout “Go!” and trot across the room.',
+      'Say “Go!” and march across a clear floor, holding them firmly.',
     ],
     nurtures: 'Waiting for a signal, and then giving it, builds attention and often an early word.',
   },

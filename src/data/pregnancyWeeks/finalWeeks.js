@@ -61,7 +61,7 @@ export const finalWeeks = [
     lengthMm: 510,
     weightG: 3500,
     baby: 'Your baby is ready to meet you, with the reflexes to root, suck and hold your finger. They already know your voice.',
-    body: 'Only about one baby in twenty comes on the day itself. Your cervix may be softening and thinning without your feeling a thing.',
+    body: 'Few babies come on the day itself. Your cervix may be softening and thinning without your feeling a thing.',
     tip: 'Plan one small, pleasant thing for each day, and feel free to leave “any news?” messages unanswered.',
     guideId: 'overdue-induction',
     todos: [

@@ -11,7 +11,7 @@ export const firstTrimester = [
       { code: 'folic-acid', text: 'Start folic acid, and ask which dose is right for you' },
       {
         code: 'medicines-review',
-        text: 'Ask a doctor about any regular medicines before changing them',
+        text: 'Ask a doctor today about any medicines that you take',
       },
     ],
   },
@@ -35,7 +35,7 @@ export const firstTrimester = [
     lengthMm: 6,
     baby: 'Curled up like a comma, your baby has four small buds where arms and legs will grow, and dimples that will be ears. The heart has started to beat.',
     body: 'Sickness often starts around now, at any time of day. Smells can seem enormous, and some people get a metallic taste.',
-    tip: 'Bleeding, pain low on one side or pain at the tip of your shoulder needs a call to a doctor or maternity unit straight away.',
+    tip: 'Bleeding, pain low on one side or pain at the tip of your shoulder needs a call to a doctor or maternity unit straight away. If the pain is sudden and severe, or you feel faint, call an ambulance.',
     guideId: 'pregnancy-nausea',
     todos: [{ code: 'foods-to-avoid', text: 'Look up which foods to leave out for now' }],
   },

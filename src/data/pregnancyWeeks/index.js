@@ -23,12 +23,20 @@ export const pregnancyWeekSources = [
     url: 'https://www.nhs.uk/start4life/pregnancy/week-by-week/1st-trimester/week-6/',
   },
   {
+    title: 'HSE: 9 to 12 weeks pregnant',
+    url: 'https://www2.hse.ie/wellbeing/child-health/9-to-12-weeks-pregnant.html',
+  },
+  {
     title: 'HSE: 13 to 16 weeks pregnant',
     url: 'https://www2.hse.ie/pregnancy-birth/baby-development-pregnancy-stages/stages/13-16-weeks/',
   },
   {
     title: 'HSE: 21 to 24 weeks pregnant',
     url: 'https://www2.hse.ie/pregnancy-birth/baby-development-pregnancy-stages/stages/21-24-weeks/',
+  },
+  {
+    title: 'HSE: 25 to 28 weeks pregnant',
+    url: 'https://www2.hse.ie/pregnancy-birth/baby-development-pregnancy-stages/stages/25-28-weeks/',
   },
   {
     title: 'HSE: Your baby’s movements',

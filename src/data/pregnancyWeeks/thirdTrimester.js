@@ -82,7 +82,7 @@ export const thirdTrimester = [
     size: 'a cantaloupe melon',
     lengthMm: 450,
     weightG: 2100,
-    baby: 'Your antibodies are crossing the placenta to give protection for the first months. Your baby lies curled up, knees to chest, with a firm little grip.',
+    baby: 'Your antibodies are crossing the placenta to give some protection for the first months. Your baby lies curled up, knees to chest, with a firm little grip.',
     body: 'Your breasts may leak a few drops of thick, golden first milk. Whether they do or not says nothing about how feeding will go.',
     tip: 'Pack the bag together with your birth partner. They are the one who will have to find things in it.',
     guideId: 'hospital-bag-equipment',

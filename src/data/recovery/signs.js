@@ -13,7 +13,7 @@ export const recoverySigns = {
     'Fever or shivering with tummy pain or discharge that smells bad',
     'Confusion, slurred speech, mottled skin or no wee all day',
     COLLAPSE,
-    'Seeing or hearing things that others do not, racing thoughts, or a sudden change in your mind',
+    'Seeing or hearing things that others do not, strange beliefs, or a sudden change in your mind',
     HARM,
   ],
   urgent: [
@@ -21,6 +21,7 @@ export const recoverySigns = {
     'Discharge that smells bad, or tummy pain that does not settle',
     'A wound or stitches that are red, swollen, oozing or more painful',
     'Finding it very hard to wee',
+    'After an epidural or spinal: numb or weak legs, or new, severe back pain',
     'Any feeling that something is seriously wrong',
   ],
 };
@@ -28,6 +29,7 @@ export const recoverySigns = {
 export const pregnancySigns = {
   emergency: [
     'Heavy bleeding',
+    'Sudden, severe tummy pain that does not let up, or tummy pain with faintness',
     CHEST,
     COLLAPSE,
     'Seeing or feeling the cord, or a birth that is already under way',
@@ -39,6 +41,7 @@ export const pregnancySigns = {
     'Regular or painful tightenings before 37 weeks',
     'A severe headache, disturbed sight, pain under the ribs or sudden swelling',
     'Tummy pain that you cannot explain, or pain at the tip of your shoulder',
+    'A fall, or a blow to your tummy',
     CALF,
     'A fever, or strong itching without a rash',
   ],

@@ -6,7 +6,7 @@ export const recoveryTopics = [
       'Bleeding starts like a heavy period, then turns browner and lighter over as long as six weeks. Cramps in the first days are your womb shrinking back.',
     helps:
       'Use pads, not tampons, and change them often. Warmth on your tummy or back eases the cramps.',
-    ask: 'Straight away if it gets heavier, smells bad or comes with clots.',
+    ask: 'Straight away if it gets heavier, smells bad or comes with clots. Call an ambulance if you soak more than a pad an hour, pass large clots or feel faint.',
   },
   {
     id: 'stitches',
@@ -15,7 +15,7 @@ export const recoveryTopics = [
       'Swelling and stinging are worst in the first days. Stitches mostly dissolve by themselves and heal within a month.',
     helps:
       'Rinse daily with plain warm water and pat dry. Try a cold pack wrapped in a towel, and lie down for a while twice a day.',
-    ask: 'Today if the pain grows or there is a smell, and also if it still hurts after two or three weeks.',
+    ask: 'Straight away if the pain grows or there is a smell. Also ask if it still hurts after two or three weeks.',
   },
   {
     id: 'caesarean',
@@ -42,7 +42,7 @@ export const recoveryTopics = [
       'Milk comes in after two to four days, whether or not you breastfeed. Breasts can be hard, warm and leaky for a while.',
     helps:
       'Wear a soft, supportive bra and use cool cloths. Express just enough by hand to take the edge off.',
-    ask: 'Today if there is a hot, painful patch or you feel as if you have flu.',
+    ask: 'Today if there is a hot, painful patch, and now if you have a fever or feel as if you have flu.',
   },
   {
     id: 'tummy',
@@ -51,7 +51,7 @@ export const recoveryTopics = [
       'Your tummy stays round and soft for weeks, because its muscles have stretched. Both feet may be puffy for a week or two.',
     helps:
       'Roll on to your side to get out of bed, and put your feet up when you sit. Keep to low-impact exercise for three months.',
-    ask: 'At once if one calf is sore or swollen. At your postnatal check if your tummy bulges down the middle.',
+    ask: 'At your postnatal check if your tummy bulges down the middle. A painful, swollen or red calf is an emergency: call an ambulance.',
   },
   {
     id: 'feelings',
@@ -59,7 +59,7 @@ export const recoveryTopics = [
     usual:
       'Hormones fall steeply, and tearful, raw days are very common in the first week. That wave usually passes within two weeks.',
     helps: 'Sleep when you can, eat something regularly, and tell one person how it really is.',
-    ask: 'If low mood, worry or numbness lasts longer, starts later or feels too much at any point. It is treatable, and it is not your fault.',
+    ask: 'If low mood, worry or numbness lasts longer, starts later or feels too much at any point. It is treatable, and it is not your fault. If you think of harming yourself or anyone else, call a crisis line or an ambulance now.',
   },
 ];
 
@@ -70,7 +70,7 @@ export const lossTopic = {
     'Your body needs time, however far along you were. There may be bleeding and cramps for days or weeks, and after a later loss your milk may come in. There is no right way to feel.',
   helps:
     'Rest, and let someone look after you. Your doctor can help with pain and with stopping milk, and many hospitals have a bereavement midwife.',
-  ask: 'Straight away for heavy bleeding, strong pain, fever or discharge that smells. And whenever you would like to talk.',
+  ask: 'Straight away for heavier bleeding, strong pain, fever or discharge that smells, and whenever you would like to talk. Call an ambulance for very heavy bleeding, or if you feel faint.',
 };
 
 export const recoverySources = [

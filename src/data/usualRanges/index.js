@@ -90,8 +90,8 @@ const sleepMs = [
 // The day of the birth is day 1, and an age of 0 days.
 const wetNappies = [
   { untilDays: 2, ...WEE, text: 'On days 1 and 2, expect one or two wet nappies a day.' },
-  { untilDays: 4, ...WEE, text: 'On days 3 and 4, expect three wet nappies a day.' },
-  { untilDays: 6, ...WEE, text: 'On days 5 and 6, expect five wet nappies a day.' },
+  { untilDays: 4, ...WEE, text: 'On days 3 and 4, expect at least three wet nappies a day.' },
+  { untilDays: 6, ...WEE, text: 'On days 5 and 6, expect at least five wet nappies a day.' },
   {
     untilDays: 183,
     ...WEE,

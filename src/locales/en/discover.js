@@ -45,7 +45,7 @@ export default {
       reminderOn: 'Reminder on',
       illnessTitle: 'A leap never explains illness',
       illness:
-        'A fever, poor feeding, fewer wet nappies, unusual sleepiness or a cry that sounds different needs a doctor or midwife straight away. Tap for numbers.',
+        'Phone a doctor or midwife now about a fever, poor feeding, fewer wet nappies or unusual sleepiness. Call an ambulance if your baby is hard to wake, has a weak or shrill cry, or has a fever under 3 months. Tap for numbers.',
       evidence:
         'Timing varies a great deal, and some babies show no such phases. The idea of fixed leaps rests on a few small, disputed studies.',
     },

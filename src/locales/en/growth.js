@@ -74,11 +74,11 @@ export default {
   advice: {
     earlyLoss: {
       title: 'Please call your midwife or doctor',
-      text: '{{name}} was more than 10% below birth weight when last weighed. If they don’t know yet, call today.',
+      text: '{{name}} was more than 10% below birth weight when last weighed. If they don’t know yet, call today, and straight away if feeds are poor or wet nappies few.',
     },
     notRegained: {
       title: 'Please talk to your midwife or doctor',
-      text: 'Most babies are back at their birth weight by 3 weeks, and {{name}} wasn’t when last weighed.',
+      text: 'Most babies are back at their birth weight by 3 weeks, and {{name}} wasn’t when last weighed. If they don’t know yet, tell them today.',
     },
     fallen: {
       title: 'Worth showing your midwife or doctor',
