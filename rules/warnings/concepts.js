@@ -3,7 +3,6 @@
 const CLOSE = 3;
 const SAME_THOUGHT = 7;
 const NEAR = 10;
-const AROUND = 16;
 
 const concept = (parts, find) => ({ parts, find });
 
@@ -44,7 +43,7 @@ export const atLeast = (count, ...parts) =>
     return present.length >= count ? present.flatMap(reading.spansOf) : [];
   });
 
-const nearest = (spanAt, { start, end }, distance) => {
+export const nearest = (spanAt, { start, end }, distance) => {
   if (spanAt.length === 0) return null;
 
   for (let position = start; position <= end; position += 1) {
@@ -105,19 +104,25 @@ export const unless = (found, explanation, distance = SAME_THOUGHT) =>
       .filter((span) => !nearest(reading.affirmedAt(explanation), span, distance)),
   );
 
-/**
- * A concept, where the points of the rows `[concept, points]` reach a total. Points count from the
- * words around it, so that a long text does not warn by length alone; minus points from anywhere.
- */
-export const addingUpTo = (total, found, rows) =>
-  concept([found, ...rows.map(([part]) => part)], (reading) => {
-    const present = rows.filter(([part]) => reading.has(part));
-    const sumAround = (span) =>
-      present
-        .filter(([part, points]) => points < 0 || nearest(reading.positionsOf(part), span, AROUND))
-        .reduce((sum, [, points]) => sum + points, 0);
-    return reading.spansOf(found).filter((span) => sumAround(span) >= total);
+/** A concept that is mentioned in two different places. */
+export const twice = (found) =>
+  concept([found], (reading) => {
+    const spans = reading.spansOf(found);
+    return spans.some(({ start }) => start > spans[0].end) ? spans : [];
   });
+
+export const wholeText = concept([], ({ tokens }) => [{ start: 0, end: tokens.length - 1 }]);
+
+/** The whole text, if the concept occurs anywhere in it. */
+export const anywhere = (found) => together(wholeText, found);
+
+/** A concept that is nearly all that the text says, as when someone types in a panic. */
+export const alone = (found) =>
+  concept([found], (reading) =>
+    reading
+      .spansOf(found)
+      .filter(({ start, end }) => reading.tokens.length - (end - start) <= CLOSE),
+  );
 
 /** A concept with none of the harmless explanations anywhere in the text. */
 export const without = (found, ...explanations) =>

@@ -43,6 +43,7 @@ const BABY = [
   ['poisoningWithSymptoms', 'ambulance', 'he ate ivy and vomited', 'Efeu gegessen und erbrochen'],
   ['batteryOrMagnet', 'ambulance', 'a magnet was in her mouth', 'eine Knopfzelle fehlt'],
   ['overdose', 'poison', 'I gave him double the ibuprofen', 'sie hat zu viel Fiebersaft bekommen'],
+  ['cryForHelp', 'ambulance', 'we need an ambulance', 'Notfall'],
   ['seemsSeriouslyIll', 'urgent', 'something is badly wrong with him', 'er wirkt schwer krank'],
 ];
 
@@ -102,7 +103,7 @@ for (const [title, subject, context, rows] of GROUPS) {
 test('every named sign has an example above', () => {
   const covered = new Set(GROUPS.flatMap(([, , , rows]) => rows.map(([sign]) => sign)));
   const others = SIGNS.map(({ sign }) => sign).filter((sign) => !covered.has(sign));
-  assert.deepEqual(others, ['soundsSerious']);
+  assert.deepEqual(others, []);
 });
 
 test('acceptance check 5: a baby who is not breathing properly needs an ambulance at any age', () => {

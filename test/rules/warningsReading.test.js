@@ -6,6 +6,8 @@ import * as fc from 'fast-check';
 import { wordListsIn } from '../../rules/warnings/concepts.js';
 import { findWarning, soundsUnwell } from '../../rules/warnings/index.js';
 import { SIGNS } from '../../rules/warnings/signs/index.js';
+import { OTHER_SENSES } from '../../rules/warnings/words/otherSenses.js';
+import { WORRY_CONCEPTS } from '../../rules/warnings/worry/index.js';
 
 const INFANT = { ageDays: 40 };
 const TODDLER = { ageDays: 500 };
@@ -120,7 +122,11 @@ test('a symptom short of a warning still sounds unwell', () => {
   assert.equal(soundsUnwell('when do they drop to one nap', TODDLER), false);
 });
 
-const tableWords = wordListsIn(SIGNS.flatMap(({ when }) => when))
+const tableWords = wordListsIn([
+  ...SIGNS.flatMap(({ when }) => when),
+  ...WORRY_CONCEPTS,
+  ...OTHER_SENSES,
+])
   .flatMap(({ terms }) => Object.values(terms))
   .flatMap((terms) => terms.split(/[\s,/]+/));
 

@@ -1,4 +1,5 @@
 import { everydayQuestion } from '../words/calm.js';
+import { OTHER_SENSES } from '../words/otherSenses.js';
 import { remembering } from './maps.js';
 import { findMeasures } from './measures.js';
 import { findMentions } from './mentions.js';
@@ -19,15 +20,19 @@ const byPosition = (spans) => {
 };
 
 /** Reads a text once, and answers what the concepts ask about it. */
-export const read = (text, given, lexicon) => {
+export const read = (text, given, lexiconOf) => {
   const tokens = tokenise(text);
-  const mentions = findMentions(tokens, lexicon);
+  const mentionsIn = remembering((lexicon) => findMentions(tokens, lexicon));
+
+  const foundIn = (list) => mentionsIn(lexiconOf(list)).get(list) ?? [];
+  const otherSenseAt = byPosition(OTHER_SENSES.flatMap(foundIn));
+  const isLiteral = ({ start, end }) => !otherSenseAt[start] && !otherSenseAt[end];
 
   const reading = {
     tokens,
     reach: 1,
     measures: findMeasures(tokens),
-    mentionsOf: (list) => mentions.get(list) ?? [],
+    mentionsOf: (list) => foundIn(list).filter(isLiteral),
     spansOf: remembering((concept) => concept.find(reading)),
     positionsOf: remembering((concept) => byPosition(reading.spansOf(concept))),
     affirmedAt: remembering((concept) =>
@@ -50,6 +55,10 @@ export const read = (text, given, lexicon) => {
     situation,
     reach,
     reportOf,
+    reportsOf: remembering((concept) =>
+      reading.spansOf(concept).filter(({ end }) => !isSupposed[end]),
+    ),
+    reportedAt: remembering((concept) => byPosition(reading.reportsOf(concept))),
     personAt: (position) => persons[position],
   });
 };

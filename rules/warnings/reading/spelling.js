@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-import { DIRECTION, ENDINGS, KEY_WORDS, NOT_TYPOS } from '../words/spelling.js';
+import { DIRECTION, ENDINGS, KEY_WORDS, NOT_TYPOS, STRONG_VERBS } from '../words/spelling.js';
 import { addTo } from './maps.js';
 
 const SHORTEST_WORD = 4;
@@ -38,7 +38,14 @@ const partsOf = (word) => {
   return parts.filter((part) => part.length >= SHORTEST_PART);
 };
 
-const RELATIVES = { en: baseFormsOf, de: partsOf };
+// "schluckte" for "schluckt" and "geschluckt", "gestöhnt" for "stöhnt", and "trank" for "getrunken".
+const otherTensesOf = (word) => {
+  if (word.endsWith('te')) return [word.slice(0, -1), `ge${word.slice(0, -1)}`];
+  if (/^ge.{4,}t$/.test(word)) return [word.slice(2)];
+  return STRONG_VERBS.get(word) ?? [];
+};
+
+const RELATIVES = { en: baseFormsOf, de: (word) => [...partsOf(word), ...otherTensesOf(word)] };
 
 // "hemoraging" sounds like "haemorrhaging".
 const soundOf = (word) =>

@@ -3,7 +3,6 @@ import { mayBePregnant } from '../words/stages.js';
 import { babySigns } from './baby/index.js';
 import { motherSigns } from './mother/index.js';
 import { pregnancySigns } from './pregnancy/index.js';
-import { worrySigns } from './worry.js';
 
 const about = (subject) => (sign) => ({ ...sign, subject });
 const inPregnancy = (sign) => ({ ...sign, when: [only(mayBePregnant, ...sign.when)] });
@@ -16,5 +15,4 @@ export const SIGNS = [
   ...pregnancySigns.map(inPregnancy).map(about('pregnancy')),
   ...motherSigns.map(about('mother')),
   ...babySigns.map(about('baby')),
-  ...worrySigns,
 ];

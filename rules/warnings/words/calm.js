@@ -1,18 +1,6 @@
 // Words that hint at an everyday question. None of them can silence a clear sign.
-import { any, state, words } from '../concepts.js';
+import { any, words } from '../concepts.js';
 import { seemsWell } from './states.js';
-
-export const asking = words({
-  en: `how, why, when do/does/will/can/should/is, what, whats, where,
-    can/should/do/could/shall i/we, is/does/will/can it/that/this, does/will/can/should/is he/she,
-    are they/there/these, wonder*, any, will/does/do/could his/her/my/they,
-    would/will/does/is/can a/an, do/does/should/can/will they, are/is these/those, worth, or not,
-    any good, hows`,
-  de: `wie kann/soll/oft/viel/lange/bekomme/kriege/mache, warum, wieso, wann,
-    was kann/ist/sind/brauch*/nehme/ziehe, wo, kann/soll/darf/muss ich/man, ist/geht das, gibt es,
-    ob, wie .. ich/man, ist/sind die/der/diese .. noch/ok/okay/normal/schlimm/gut, hilft ein/eine,
-    bringt ein/eine, oder lieber, oder nicht, was passiert/bedeutet`,
-});
 
 export const askingToLearn = words({
   en: `when can/should/do/does/will/is/to, what age, how many/much/often/long,
@@ -31,19 +19,6 @@ export const askingToLearn = words({
     darf/dürfen ich/wir/man/er/sie, braucht man, brauche/brauchen ich/wir, was hilft, warum,
     genug, phase, schub, bereit, was brauche/brauchen, wollte .. fragen/wissen, reicht das,
     wie mache/macht, nur wissen, nur neugierig, aus interesse`,
-});
-
-export const askingIfNormal = state({
-  en: `is that/this/it .. normal/common/ok/okay/typical, normal for/at,
-    just teething/wind/hormones, normal, typical`,
-  de: 'ist das/es .. normal/üblich/ok/okay, normal in/für/mit, normal',
-});
-
-export const habit = words({
-  en: `always, often, sometimes, whenever, every night/day/evening/morning, lately, recently,
-    these days, for weeks/months, loves, likes, hates, learning, learnt, discovered`,
-  de: `oft, manchmal, meistens, jeden abend/tag/morgen, jede nacht, abends, neuerdings,
-    in letzter zeit, seit wochen/monaten/kurzem, liebt, mag, hasst, gern, gerne, lernt, entdeckt`,
 });
 
 export const dailyLife = words({
@@ -88,16 +63,3 @@ export const generalAdvice = words({
 });
 
 export const everydayQuestion = any(askingToLearn, dailyLife, generalAdvice, seemsWell);
-
-export const minorComplaint = words({
-  en: `flat spot/head, sticky/gunky/goopy/watery .. eye/eyes, red/rosy/flushed cheeks,
-    dry/rough/flaky skin/patches, creases, milk spots, latch on, lump in my breast,
-    spits/spit up after, sprays, night sweats, comfy, in the ribs, elastic,
-    when hes/shes cross/angry/frustrated/tired, on his/her front, feeling sick, no pain, clicking,
-    bald patch, ear wax, tongue tie, mosquito*, grazed, seems to love/like, keep checking,
-    listen* to`,
-  de: `platte*/flache* hinterkopf, verklebt*, rote bäckchen/backen/wangen,
-    trockene/raue haut/stellen, pickelchen, harte stelle, ohrenschmalz, zungenband*, mückenstich*,
-    schürfwunde, lieblingsseite, keine schmerzen, in die rippen,
-    schaue/kontrolliere ständig/dauernd`,
-});

@@ -2,14 +2,14 @@
 import { unless, words } from '../concepts.js';
 
 export const belongings = words({
-  en: `toy, toys, teddy, comforter, rattle, dummy, dummies, pacifier, bottle, bottles, spoon,
-    bowl, cup, plate, bib, vest, sleepsuit, babygrow, clothes, outfit, socks, sock, hat, phone,
-    monitor, remote, book, books, ball, blocks, things, food, thermometer, pump, formula, keys,
-    app, jar, tin, shopping, tray`,
+  en: `toy, toys, teddy, comforter, rattle, dummy, dummies, pacifier, bottle, bottles, spoon, bowl,
+    cup, plate, bib, vest, sleepsuit, babygrow, clothes, outfit, socks, sock, hat, phone, monitor,
+    remote, book, books, ball, blocks, things, food, thermometer, pump, formula, keys, app, jar,
+    tin, shopping, tray, plates, cups, glasses, laptop`,
   de: `*spielzeug*, spielsachen, *kuscheltier*, teddy, rassel, schnuller, nuckel, flasche,
     fläschchen, löffel, becher, teller, lätzchen, body, bodys, strampler, kleidung, klamotten,
     socken, mütze, handy, babyphone, buch, ball, *klötze, sachen, dinge, das/sein/ihr essen,
-    *thermometer, *pumpe, pulver, app`,
+    *thermometer, *pumpe, pulver, app, keks, brot, schuh, schuhe, brille`,
 });
 
 export const colourfulFood = words({

@@ -5,13 +5,14 @@ import {
   followedBy,
   measure,
   near,
+  ofChild,
   only,
   state,
   unless,
   without,
   words,
 } from '../concepts.js';
-import { FEVER_C } from '../temperature.js';
+import { FEVER_C, judgeTemperature } from '../temperature.js';
 import { everydayQuestion } from './calm.js';
 import { childIsBorn } from './stages.js';
 
@@ -55,10 +56,14 @@ const having = words({
 const surroundings = words({
   en: `room, nursery, bedroom, house, flat, outside, weather, heatwave, forecast, holiday, summer,
     car, bath, bathwater, water, pool, tub, sauna, wash, washing, laundry, bottle, formula, milk,
-    kettle, warmer, oven, yoga, shade, abroad, heat, sun, spain, hotel, tent`,
+    kettle, warmer, oven, yoga, shade, abroad, heat, sun, spain, hotel, tent, flask, thermos,
+    thermostat, bra, size, lake, sea, greece, italy, turkey, portugal, dubai, upstairs, setting`,
   de: `*zimmer, zimmertemperatur, raum*, wohnung, draußen, wetter, hitze*, urlaub, sommer, auto,
     bad, baden, bade*, *wanne, *wasser, wassertemperatur, *becken, *schwimm*, therme, sauna,
-    *waschen, wäsche, flasche, fläschchen, *milch, pre, schatten, dachgeschoss*, außentemperatur`,
+    *waschen, wäsche, flasche, fläschchen, *milch, pre, schatten, dachgeschoss*, außentemperatur,
+    *wärmer, thermos*, *kanne, *kocher, thermostat, heizung, bh, größe, meer, see, pool, fliegen,
+    spanien, italien, griechenland, türkei, kroatien, mallorca, sonne, hat/sind/werden/waren es,
+    es hat/sind/werden/waren, *maschine, programm, *brei`,
 });
 
 const otherMeasurement = words({
@@ -95,7 +100,7 @@ export const bodyTemperature = (test) => {
   );
   return any(
     unless(unless(exact, surroundings, 2), otherMeasurement, 3),
-    unless(likely, surroundings, 5),
+    unless(likely, surroundings, 6),
     close(any(exact, likely), ofTheBody),
   );
 };
@@ -104,3 +109,7 @@ export const feverNamed = except(feverWord, feverAsATopic);
 export const feverMeasured = bodyTemperature((celsius) => celsius >= FEVER_C);
 export const normalTemperature = bodyTemperature((celsius) => celsius >= 36 && celsius < FEVER_C);
 export const fever = any(feverNamed, feverMeasured);
+
+export const temperatureWithinLimits = ofChild(
+  bodyTemperature((temperatureC, { ageDays }) => !judgeTemperature({ temperatureC, ageDays })),
+);

@@ -16,17 +16,18 @@ export const supposing = words({
     baby/child proof*, what does .. mean by, stop/keep him/her/them/baby from,
     how/to .. stop him/her/them/baby falling/rolling/climbing/getting, is it true,
     how common/likely, at/what risk of/for, do/can/are babies/newborns/toddlers, birth plan,
-    dont want my, most/many/some babies, what if .. one day, prepare for,
-    learn/learning what to do, protect* against/from, socket cover*, will it/there be a`,
+    dont want my, most/many/some babies, what if .. one day, prepare for, learn/learning what to do,
+    protect* against/from, socket cover*, will it/there be a, what age, i read/heard that babies`,
   de: `falls .. mal/jemals/irgendwann, für den fall/notfall/ernstfall, im ernstfall,
     wenn .. irgendwann/jemals, vorbeug*, vorzubeugen, beuge ich/man, vermeid*, verhinder*,
-    damit .. nicht/kein/keine/nichts, schütze ich, zur vorbereitung, vorbereitet sein,
-    vorsorglich, theoretisch, aus interesse/neugier, interessehalber, woran würde/erkennt,
+    damit .. nicht/kein/keine/nichts, schütze ich, zur vorbereitung, vorbereitet sein, vorsorglich,
+    theoretisch, aus interesse/neugier, interessehalber, woran würde/erkennt,
     woran merke/erkenne ich später/eigentlich, was sind .. anzeichen/symptome/warnzeichen,
     welche anzeichen/symptome/warnzeichen, unterschied zwischen, erste hilfe kurs/set,
     kindersicher*, stimmt es dass, wie häufig ist/sind, sichere ich, wie fühlen/fühlt sich,
     können/machen/haben babys/neugeborene, geburtsplan, viele/manche babys, lerne ich,
-    vorbereiten auf, schutz gegen/vor, schützen vor, steckdosensicherung*, kindersicherung* nötig`,
+    vorbereiten auf, schutz gegen/vor, schützen vor, steckdosensicherung*, kindersicherung* nötig,
+    man sagt, angeblich, in welchem alter, ab welchem alter`,
 });
 
 /** Returns from a supposition to what is happening. */

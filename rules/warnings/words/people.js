@@ -22,17 +22,17 @@ export const child = words({
 });
 
 const herself = words({
-  en: `im,
-    i am/feel/felt/keep/get/woke/went/started/passed/fainted/collapsed/fell/slipped/see/took,
+  en: `im, i am/feel/felt/keep/get/woke/went/started/passed/fainted/collapsed/fell/slipped/see/took,
     i/ive .. coughed/vomited/soaked/bled/blacked/fainted, i have/had/got,
     ive got/had/been/gone/taken,
     i cant/cannot/can .. breathe/breath/stand/walk/see/catch/lie/wee/pee/keep,
     when i breathe/stand/walk, myself, wife, wifes, girlfriend, stitches, lochia, c section,
-    csection, caesarean, postpartum, my .. temp/temperature/fever/head/headache/vision/eyes/face/
-    chest/heart/ribs/belly/tummy/stomach/bump/leg/legs/calf/ankles/feet/hands/fingers/breast/
-    breasts/boob/scar/wound/bleeding/discharge/pad/skin/wee,
-    my jeans/trousers/knickers/pants/underwear, out of me,
-    my sight/womb/uterus/lochia/bp/pressure/throat/lips/tongue, ive thrown, i threw up`,
+    csection, caesarean, postpartum,
+    my .. temp/temperature/fever/head/headache/vision/eyes/face/chest/heart/ribs/belly/tummy/
+    stomach/bump/leg/legs/calf/ankles/feet/hands/fingers/breast/breasts/boob/scar/wound/bleeding/
+    discharge/pad/skin/wee, my jeans/trousers/knickers/pants/underwear, out of me,
+    my sight/womb/uterus/lochia/bp/pressure/throat/lips/tongue, ive thrown, i threw up,
+    pulled a muscle`,
   de: `mir ist/wird/war/tut/geht, ist/wird/war/tut mir,
     ich hab/habe/hatte/bin/fühle/blute/sehe/friere, hab/habe/bin/bekomme/kriege/blute/sehe ich,
     bekomme, kriege, bin, fühle, sehe, blute, friere, hab/habe seit/fieber/schüttelfrost/starke,

@@ -23,7 +23,32 @@ export const KEY_WORDS = {
 export const DIRECTION =
   /^(runter|herunter|hinunter|raus|heraus|rein|hinein|drauf|hin|weg|hoch)(?=ge)/;
 
-export const ENDINGS = { en: ['s'], de: ['e', 'n', 'en', 'm', 's'] };
+/** The simple past of German verbs that change their stem, with the forms that the tables use. */
+export const STRONG_VERBS = new Map(
+  Object.entries({
+    bekam: ['bekommt', 'bekommen'],
+    biss: ['beisst', 'gebissen'],
+    brach: ['bricht', 'gebrochen'],
+    fand: ['gefunden'],
+    griff: ['gegriffen'],
+    hielt: ['haelt', 'gehalten'],
+    hing: ['haengt'],
+    nahm: ['nimmt', 'genommen'],
+    riss: ['gerissen'],
+    schlug: ['schlaegt', 'geschlagen'],
+    schrie: ['schreit', 'geschrien'],
+    schwoll: ['schwillt', 'geschwollen'],
+    stach: ['sticht', 'gestochen'],
+    stiess: ['gestossen'],
+    trank: ['trinkt', 'getrunken'],
+    trat: ['tritt', 'getreten'],
+    uebergab: ['uebergeben'],
+    verlor: ['verloren'],
+    warf: ['wirft', 'geworfen'],
+  }),
+);
+
+export const ENDINGS = { en: ['s', 'es'], de: ['e', 'n', 'en', 'm', 'em', 's', 'es'] };
 
 /** Real words that lie a slip away from a word in the tables. */
 export const NOT_TYPOS = wordSet(`angel angles backed bakterie barley batter beach beds

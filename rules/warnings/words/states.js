@@ -46,7 +46,8 @@ export const hot = state({
 
 export const pale = state({
   en: 'pale, paler, pasty, pallor, washed out, clammy, waxy, no colour/color',
-  de: 'blass, blasse, blasser, bleich, käsig, fahl, kaltschweißig, kalter schweiß',
+  de: `blass, blasse, blasser, bleich, fahl, kaltschweißig, kalter schweiß, käsig im/aus,
+    ist/wirkt .. käsig`,
 });
 
 export const foul = state({
@@ -140,21 +141,22 @@ export const notFeeding = any(
 const wellness = state({
   en: `happy, happily, cheerful, smiley, smiling, smiles, content, thriving, playing, giggling,
     laughing, alert, lively, otherwise fine/well/ok/normal/good, fine otherwise,
-    fine/well in himself/herself,
-    feed*/eat*/drink*/gaining/breastfeeds fine/well/normally/great/loads/lots/ok,
-    as normal/usual/always, plenty/lots/loads of wet, not bother*, doesnt .. bother*, unbothered,
-    back to normal, all fine/good/clear,
+    fine/well in himself/herself, as normal/usual/always, plenty/lots/loads of wet, not bother*,
+    doesnt .. bother*, unbothered, back to normal, all fine/good/clear,
     totally/completely/perfectly/feel/feeling fine/well/great, fully recovered, all better,
     went well/fine, everything is/was/looks/looked fine/normal/good/perfect, loves/loved it,
-    healing well/nicely, says/said .. fine, clean and dry, no tears and, keeping food down,
-    settled, comfortable, so funny/cute, recovering well/nicely, turned out to be,
-    caught him/her in time, no harm done, not a mark/scratch, doing well/great/fine, feeling good,
-    laughed, giggled, i love`,
+    healing well/nicely, says/said .. fine, clean and dry, keeping food down, so funny/cute,
+    recovering well/nicely, turned out to be, caught him/her in time, no harm done,
+    not a mark/scratch, doing well/great/fine, feeling good, laughed, giggled,
+    feed*/eat*/drink*/gaining/breastfeeds fine/well/normally/great/ok, grinning, beaming,
+    bright as a, full of beans, not fussed, perfectly healthy, midwife/doctor/gp .. happy/pleased`,
   de: `fröhlich, zufrieden, munter, *fit, gut drauf/gelaunt, gute/bester laune, lacht, strahlt,
     spielt, vergnügt, quietschfidel, trinkt/isst gut/normal/super/prima,
     trinkt/isst aber/ganz gut/normal, nimmt gut/super zu, wie immer, alles gut/ok/bestens/normal,
     stört .. nicht, wieder gesund, geht .. gut, gehts .. gut, unauffällig, gelacht, heilt gut,
-    entspannt, rosig, gut erholt, nichts passiert, aufgefangen, stellte sich .. heraus/raus`,
+    entspannt, rosig, gut erholt, nichts passiert, aufgefangen, stellte sich .. heraus/raus,
+    quietschvergnügt, putzmunter, grinst, bester dinge, kerngesund,
+    hebamme/arzt/ärztin .. zufrieden/harmlos`,
 });
 
 const onlyBefore = words({

@@ -20,9 +20,10 @@ import { seemsWell } from '../../words/states.js';
 
 const choking = state({
   en: `choking, choked, chokes, wrong way/hole/pipe, back blows/slaps, the heimlich, inhaled,
-    aspirated, breathed in a/some`,
-  de: `erstick*, sich .. verschluckt, verschluckt sich, falschen hals, in die luftröhre,
-    eingeatmet, aspiriert, rückenschläge`,
+    aspirated, breathed in a/some, abdominal/chest thrusts, gone down the wrong`,
+  de: `erstick*, sich .. verschluckt, verschluckt sich, falschen hals, in die luftröhre, eingeatmet,
+    aspiriert, rückenschläge, auf den rücken geklopft/geschlagen .. nicht, heimlich griff/manöver,
+    falsche röhre/kehle`,
 });
 
 const chokingAsATopic = words({
@@ -107,14 +108,19 @@ const umbilical = words({
 
 const lainOn = state({
   en: `rolled/lay/lying/asleep on/onto .. top of him/her/baby, rolled on/onto him/baby,
-    rolled onto the baby`,
-  de: 'auf ihn/sie/ihm/ihr gerollt/gelegen/draufgelegen, stranguliert',
+    rolled onto the baby, sat/stood/knelt/trod/stepped on the/my baby,
+    he/she/baby was .. under/underneath/beneath me,
+    he/she/baby was .. under the duvet/pillow/cushion*`,
+  de: `auf ihn/sie/ihm/ihr gerollt/gelegen/draufgelegen, stranguliert, auf ihr/ihm eingeschlafen,
+    lag .. unter mir, aufs baby gesetzt/getreten/gerollt`,
 });
 
 const blindCord = words({
   en: 'blind/curtain cord*, nappy sack',
   de: '*rolloschnur, jalousie*, gardinenschnur',
 });
+
+const inThroat = words({ en: 'in his/her throat/windpipe', de: 'im hals/rachen' });
 
 export const signs = [
   {
@@ -127,6 +133,7 @@ export const signs = [
       without(near(gagging, mouthful, any(everSince, unending, sudden, not)), seemsWell),
       without(close(mouthful, stuck), everydayQuestion),
       near(mouthful, stuck, any(gagging, makingSound)),
+      close(mouthful, inThroat),
     ],
   },
   {

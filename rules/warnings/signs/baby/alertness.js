@@ -45,17 +45,20 @@ const harmlessSlump = any(
 );
 
 export const floppy = state({
-  en: `floppy, floppier, limp, rag doll, ragdoll, like a doll, dead weight,
-    no muscle/tone/strength, like jelly, flops, slumped, just hang*/dangl*, wet noodle, boneless,
-    lolls, lolling, lolled, just drops/falls/flop, no resistance, like a sack,
-    cant hold .. head up anymore/today/now, all heavy/loose, heavy and loose, loose and heavy,
-    like spaghetti/noodles/rubber, no tone, gone soft, rubbery, wobbly like, wilted,
-    like a puppet/rag/dishcloth, slack, hypotoni*`,
+  en: `floppy, floppier, limp, rag doll, ragdoll, like a doll, dead weight, no muscle/tone/strength,
+    like jelly, flops, slumped, just hang*/dangl*, wet noodle, boneless, lolls, lolling, lolled,
+    just drops/falls/flop, no resistance, like a sack, cant hold .. head up anymore/today/now,
+    all heavy/loose, heavy and loose, loose and heavy, like spaghetti/noodles/rubber, no tone,
+    gone soft, rubbery, wobbly like, wilted, like a puppet/rag/dishcloth, slack, hypotoni*,
+    like a wet rag/flannel/cloth/towel, limply, limpness, floppiness, like a beanbag,
+    flopped back/forward, no grip, cant hold/lift himself/herself up, like dough/lead, slumps`,
   de: `schlaff*, wie eine/ne *puppe, nasser sack/lappen, ohne/keine/kaum/null *spannung, labberig,
     wie gummi, hängt/hängen .. nur/runter/schlapp/durch, keine kraft, schluck wasser,
     waschlappen im arm, fällt/fallen einfach .. runter/herunter, kopf .. nicht mehr halten,
     hält .. kopf nicht mehr, wie pudding/betäubt, wie ein lappen/waschlappen/sack, marionette,
-    aus gummi, schlabberig, spannungslos`,
+    aus gummi, schlabberig, spannungslos, wie ein nasser/nasses, wie aus gummi/watte/blei,
+    wie gelähmt, ohne jede/jeden *spannung/halt/kraft, kopf .. kippt/fällt/sackt weg, baumeln,
+    hypoton*`,
 });
 
 const waking = words({
@@ -120,21 +123,30 @@ export const absent = state({
 });
 
 const lyingStill = words({
-  en: 'hes/shes/is/and not moving at/or/and, he/she/baby isnt moving',
-  de: 'bewegt sich .. nicht mehr',
+  en: `hes/shes/is/was/and/baby/lying/there not moving, he/she/baby isnt/wasnt/stopped moving,
+    he/she/baby doesnt/didnt/wont move, motionless`,
+  de: 'bewegt/bewegte sich .. nicht/kaum, sich nicht .. bewegt',
+});
+
+const gettingAbout = words({
+  en: 'yet, on, to, up, around, about, forward*, much, from, onto, into, house, crawl*, roll*',
+  de: 'noch nicht, vorwärts, fort, krabbel*, robb*, viel',
 });
 
 const rousing = words({
   en: `tickl*, stripp*, undress*, wet/cold cloth/flannel/wipe/wipes, pinch*, flick*, blew on,
-    calling his/her, trying/tried to wake/rouse, shouted, i shout`,
+    calling his/her, trying/tried to wake/rouse, shouted, i shout, rubb* his/her, clap* by/next/in,
+    shook his/her, splash*, lights on, changed him/her, poking, prodd*`,
   de: `*kitzel*, ausgezogen, ausziehen, nasse*/kalte* waschlappen, gekniffen, angepustet, rütteln,
-    versuche/versuch .. wecken, zu wecken versucht`,
+    versuche/versuch .. wecken, zu wecken versucht, angestupst, gestupst, gerubbelt, gezwickt,
+    laut gerufen, licht an, gewickelt`,
 });
 
 const sleepsOn = words({
   en: `still out/asleep/sleeping, stays asleep, straight back, nothing, sleeps through/on,
-    eyes stay`,
-  de: 'schläft .. weiter, sofort wieder, nichts, nix, augen bleiben',
+    eyes stay, still not/wont, barely stir*, no reaction/response, eyes .. shut/closed`,
+  de: `schläft .. weiter, sofort wieder, nichts, nix, augen bleiben, keine reaktion/regung,
+    schläft einfach`,
 });
 
 const drooping = state({
@@ -144,9 +156,12 @@ const drooping = state({
 
 const strokeLike = state({
   en: `paralys*, paralyz*, slurr*, having a stroke, one pupil, pupils .. different/unequal/uneven,
-    cant .. words out, weak*/numb* on/down one side, side .. numb/weak`,
+    cant .. words out, weak*/numb* on/down one side, side .. numb/weak,
+    cant feel/move my legs/leg/arm/face, words .. jumbled/muddled/wrong,
+    speech .. funny/wrong/garbled, cant lift my arm`,
   de: `gelähmt, lähmung*, verwaschen*, lallt, lalle, schlaganfall, eine pupille,
-    pupillen .. unterschiedlich/ungleich, sprachstörung*`,
+    pupillen .. unterschiedlich/ungleich, sprachstörung*, spüre meine/mein beine/bein/arm nicht,
+    finde .. worte nicht, halbseitig*`,
 });
 
 const cannotStand = words({
@@ -169,7 +184,7 @@ export const signs = [
         except(hardToWake, sleepHabits),
         unless(close(responding, any(not, noOrLess)), respondingToOtherThings, 5),
         without(ofChild(absent), seemsWell),
-        lyingStill,
+        unless(lyingStill, gettingAbout, 1),
       ),
       within(12, rousing, sleepsOn),
     ],

@@ -54,11 +54,15 @@ const harmlessBreath = state({
     breathing exercise*/technique*/monitor*/class*/sensor*/space/room, bad/smelly/milky breath,
     breath smell*, breath* through/out .. nose/contractions/labour, breath of fresh,
     hypnobirthing breath*, breathe through it, morning breath,
-    holds/hold .. breath .. poos/pooing/poops/swim*/underwater/wind`,
+    holds/hold .. breath .. poos/pooing/poops/swim*/underwater/wind,
+    not/isnt/never struggling/fighting/gasping .. breath*,
+    no/without .. struggle/effort/change .. breath*,
+    breath* .. is/seems/sounds fine/normal/ok/okay/calm/easy/steady`,
   de: `atmet/atmung normal/ruhig/gut/frei/unauffällig/ok,
     atmet/atmung ist/aber/ganz/sonst/völlig normal/ruhig/gut/frei/ok,
     atmet/atmung ist/aber/sonst ganz normal/ruhig, luft durch die nase,
-    durch die nase .. luft/atmen, atem riecht, frische/frischer luft, luft im bauch`,
+    durch die nase .. luft/atmen, atem riecht, frische/frischer luft, luft im bauch,
+    atmet nicht schwer/schnell*/angestrengt/anders, keine .. beim atmen, bekommt/kriegt gut luft`,
 });
 
 export const breath = except(breathWord, harmlessBreath);

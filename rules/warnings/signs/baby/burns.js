@@ -1,5 +1,5 @@
 // Burns, scalds and electric shocks.
-import { any, near, state, together, unless, words } from '../../concepts.js';
+import { any, near, state, together, unless, within, words } from '../../concepts.js';
 import * as body from '../../words/body.js';
 import { meal } from '../../words/everyday.js';
 import { red } from '../../words/states.js';
@@ -39,10 +39,12 @@ const scaldOrShock = state({
 });
 
 const spilling = state({
-  en: `spil*, pulled, tipped, knocked, splash*, poured, went/all over, grabbed, spat, leaked,
-    burst, came down, fell on, went down/on/over, down his/her, over his/her/him, splashed`,
+  en: `spil*, pulled, tipped, knocked, splash*, poured, went/all over, grabbed, spat, leaked, burst,
+    came down, fell on, went down/on/over, down his/her, over his/her/him, splashed, on him/her,
+    on/onto his/her, landed on, sloshed, slopped, dropped`,
   de: `*schüttet, *gekippt, *gezogen, *gerissen, *gespritzt, *gelaufen, abbekommen, *gegossen,
-    umgestoßen, *geschwappt, ausgelaufen, geplatzt, über .. hand/arm/bein*/brust/bauch/gesicht`,
+    umgestoßen, *geschwappt, ausgelaufen, geplatzt, über .. hand/arm/bein*/brust/bauch/gesicht,
+    über ihn/sie, *gekleckert, drüber`,
 });
 
 const ontoChild = words({
@@ -65,11 +67,15 @@ const touching = state({
 
 const bathTooHot = words({ en: 'bath/water .. too hot', de: '*wasser .. zu heiß' });
 
-const electricity = words({ en: 'socket, live wire, bare wire*', de: 'steckdose, stromkabel' });
+const electricity = words({
+  en: 'socket, live wire, bare wire*, cable, charger, mains, plug',
+  de: 'steckdose, stromkabel, ladekabel, kabel',
+});
 
 const gotShock = state({
-  en: 'stuck, poked, shock*, bit through, zapped',
-  de: 'gesteckt, schlag, durchgebissen, gefasst',
+  en: `stuck, poked, shock*, bit through, zapped, bit a/the/into, chewed through, jolt,
+    thrown back`,
+  de: 'gesteckt, schlag, durchgebissen, gefasst, gebissen, durchgekaut',
 });
 
 export const signs = [
@@ -79,7 +85,7 @@ export const signs = [
     when: [
       unless(near(burn, any(body.anyPart, blistered, hotDrink, hotThing, themselves)), meal, 1),
       scaldOrShock,
-      near(hotDrink, spilling, any(body.anyPart, blistered, ontoChild)),
+      near(within(7, hotDrink, spilling), any(body.anyPart, blistered, ontoChild)),
       near(any(hotThing, hotFood), touching),
       together(blistered, any(hotThing, hotDrink)),
       near(bathTooHot, any(red, blistered)),

@@ -8,12 +8,14 @@ import { pale, seemsWell } from '../../words/states.js';
 const alarmingColour = state({
   en: `cyano*, ashen, white as a, deathly/ghostly/deadly pale/white, colour/color .. drained,
     drained of, like a ghost/corpse, colour/color .. gone/went out/from, lost .. colour/color,
-    white like, sheet/paper/chalk white, no colour/color in his/her face/lips/cheeks,
-    like .. wax/waxwork/death, looks/looked dead, white as, pale as, ghost white`,
+    sheet/paper/chalk white, no colour/color in his/her face/lips/cheeks, like .. wax/waxwork/death,
+    looks/looked dead, white as, pale as, ghost white, white like a/paper/chalk/wax, grey/gray as,
+    see through, translucent and`,
   de: `zyano*, aschfahl, aschgrau, kreidebleich, kreideweiß, leichenblass, totenblass, käseweiß,
     kalkweiß, wachsbleich, weiß wie .. wand/laken/kalk, blau angelaufen, läuft/lief .. blau an,
     farbe .. gesicht gewichen, keine farbe .. gesicht, wie .. leiche/wachs*/toter/tot/gespenst,
-    bleich/blass/weiß wie ein/eine/der`,
+    bleich/blass/weiß wie ein/eine/der, weiß wie ein/eine/die, kalkbleich, schneeweiß im,
+    totenbleich, wächsern`,
 });
 
 const blueOrGrey = state({
@@ -38,23 +40,26 @@ const colouredThings = any(
     en: `eye colour/color, blue/grey/gray eyes, eyes .. blue/grey/gray, hair, vein, veins,
       birthmark*, line, strip, light, sofa, blanket, wall, walls, milk, fluff, out of the blue,
       blue spot/badge/cheese, stump, cord, stretch marks, feel* .. blue, purple crying, grey area,
-      under .. eyes, nipple*, scar, learn* .. colour*, favourite colour`,
-    de: `augenfarbe, blaue/blauen/graue augen, augen .. blau, haare, ader, adern, *linie,
-      *streifen, licht, sofa, decke, milch, fussel*, mongolenfleck, nabel*,
-      blauer/blauen/blaue fleck*, brustwarze*, narbe, farben lern*, lieblingsfarbe,
-      augen .. dunkelblau/blaugrau/grau/graublau`,
+      under .. eyes, nipple*, scar, learn* .. colour*, favourite colour, indicator`,
+    de: `augenfarbe, blaue/blauen/graue augen, augen .. blau, haare, ader, adern, *linie, *streifen,
+      licht, sofa, decke, milch, fussel*, mongolenfleck, nabel*, blauer/blauen/blaue fleck*,
+      brustwarze*, narbe, farben lern*, lieblingsfarbe, augen .. dunkelblau/blaugrau/grau/graublau,
+      indikator`,
   }),
 );
 
 export const turning = words({
-  en: `went, gone, going, goes, turn*, look, looks, looking, looked, hes, shes,
-    he/she/baby is/was, tinge*, coloured`,
-  de: 'wird, wurde, geworden, verfärbt, sieht, wirkt, er/sie/baby ist/war, ist/war er/sie',
+  en: `went, gone, going, goes, turn*, look, looks, looking, looked, hes, shes, he/she/baby is/was,
+    tinge*, coloured, baby`,
+  de: `wird, wurde, geworden, verfärbt, sieht, wirkt, er/sie/baby ist/war, ist/war er/sie, läuft,
+    lief, angelaufen, anläuft`,
 });
 
 const mottled = state({
-  en: 'mottl*, marbl*, lacy, lace pattern, corned beef, web/net/lace like/pattern, patchy and',
-  de: 'marmor*, netzartig*, ganz fleckig, gescheckt, scheckig',
+  en: `mottl*, marbl*, lacy, lace pattern, corned beef, web/net/lace like/pattern, patchy and,
+    purple/blue/grey net/web/lace/pattern/veining, blotchy and cold/pale/grey, like marble/salami`,
+  de: `marmor*, netzartig*, ganz fleckig, gescheckt, scheckig, netzmuster, wie ein netz,
+    wie eine landkarte`,
 });
 
 const very = words({

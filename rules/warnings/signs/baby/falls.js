@@ -65,6 +65,7 @@ export const fall = unless(except(fallWord, otherFalls), longAgo);
 
 const thingFalls = any(
   followedBy(any(belongings, words({ en: 'watch/see/hear it/them' })), fall, 1),
+  followedBy(words({ en: 'dropped a/an/the/my' }), belongings, 1),
   followedBy(words({ en: 'dropped' }), belongings, 1),
   followedBy(belongings, words({ de: 'ist, sind, auf, in, ins' }), 0),
 );
@@ -76,15 +77,17 @@ const highPlace = any(
   words({
     en: `changing table/unit/station, changer, table, counter*, worktop, kitchen side/island,
       highchair, high chair, stairs, staircase, steps, flight, window, windowsill, balcony, bunk,
-      trolley, cart, shoulders, my/his/our/dads arms, climbing frame, slide, wall, ladder,
-      drawers, dresser, cot, crib, sling, carrier, trampoline, bike, dropped him/her/baby,
+      trolley, cart, shoulders, my/his/our/dads arms, climbing frame, slide, wall, ladder, drawers,
+      dresser, cot, crib, sling, carrier, trampoline, bike, dropped him/her/baby,
       dropped the/my baby, picked .. up, car roof, bonnet, off the washing, porch, deck, patio,
-      monkey bars, stool, horse`,
+      monkey bars, stool, horse, landing, banister*, bar stool, sideboard, sink, top of the, swing,
+      playhouse, tree, escalator, cabin bed, loft`,
     de: `wickel*, *tisch, *kommode, arbeitsplatte, *theke, küchenzeile, hochstuhl, *treppe,
       *treppen, *stufen, *fenster, fensterbank, balkon, hochbett, einkaufswagen, schultern,
       vom/dem arm, klettergerüst, rutsche, mauer, leiter, gitterbett, trage, tragetuch, trampolin,
       *fahrrad*, lernturm, ihn/sie/baby fallen, autodach, von der waschmaschine, stiege, stiegen,
-      terrasse, hocker`,
+      terrasse, hocker, geländer, barhocker, waschbecken, sideboard, rolltreppe, spielturm, baum,
+      etagenbett, anrichte, küchenplatte, stock`,
   }),
 );
 
@@ -114,11 +117,12 @@ const headKnock = except(
 
 const furniture = words({
   en: `bed, sofa, couch, settee, chair, pram, buggy, pushchair, stroller, bouncer, seat, basket,
-    lap, swing, floor, ground, tiles, concrete, pavement, laminate, floorboards, picked .. up`,
-  de: `*bett, sofa, couch, stuhl, sessel, kinderwagen, buggy, *wippe, babyschale, maxi cosi,
-    schoß, schaukel, *boden, fliesen, beton, asphalt, parkett, laminat,
+    lap, swing, floor, ground, tiles, concrete, pavement, laminate, floorboards, picked .. up,
+    baby/newborn fell, rug, carpet, footstool, ottoman, bench, changing mat, bumbo, moses`,
+  de: `*bett, sofa, couch, stuhl, sessel, kinderwagen, buggy, *wippe, babyschale, maxi cosi, schoß,
+    schaukel, *boden, fliesen, beton, asphalt, parkett, laminat,
     er/sie/baby/kleine/kleiner/sohn/tochter ist .. runtergefallen/heruntergefallen,
-    ist er/sie .. runtergefallen/heruntergefallen`,
+    ist er/sie .. runtergefallen/heruntergefallen, teppich, bank, stubenwagen, wiege, nestchen`,
 });
 
 const bigLump = state({

@@ -23,9 +23,11 @@ import { absent, floppy } from './alertness.js';
 const fit = state({
   en: `convuls*, epileptic, is/hes/shes/was/started/still/keeps fitting,
     had/having/has/have/was/like a/another fit, kind/sort of fit, febrile fit, infantile spasms,
-    foam*/froth* at/from .. mouth, seiz*, siez*, sezur*, seezur*, ceizur*`,
+    foam*/froth* at/from .. mouth, seiz*, siez*, sezur*, seezur*, ceizur*, he/she/baby fitted,
+    been fitting, fitting again/now, blue/funny/absence spell/episode, febrile`,
   de: `*krampfanf*, fieberkr*, krampft, krampfte, gekrampft, epileptisch*, einen/ein/art anfall,
-    affektkrampf, schaum vor/vorm/am/aus, bns, blitz nick`,
+    affektkrampf, schaum vor/vorm/am/aus, bns, blitz nick, krampfen nicht, am krampfen, epilep*,
+    absence`,
 });
 
 const otherFits = words({
@@ -76,7 +78,10 @@ const drifting = words({
   de: 'einschlafen, einschläft, im schlaf, träum*, moro*, ablegen, weckt sich, erschreck*',
 });
 
-const goes = words({ en: 'went, gone, suddenly', de: 'wurde, geworden, plötzlich' });
+const goes = words({
+  en: 'went, gone, suddenly, keeps going',
+  de: 'wurde, geworden, plötzlich, wird immer wieder',
+});
 
 export const signs = [
   {

@@ -1,5 +1,6 @@
 // Too little urine, other signs of drying out, and feeds refused.
 import {
+  alone,
   any,
   close,
   followedBy,
@@ -170,6 +171,7 @@ export const signs = [
     sign: 'notFeeding',
     help: 'urgent',
     when: [
+      only(underThreeMonths, alone(notFeeding)),
       only(
         underOneMonth,
         without(

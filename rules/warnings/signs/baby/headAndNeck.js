@@ -6,10 +6,12 @@ import { fever } from '../../words/fever.js';
 import { stiff } from './fits.js';
 
 export const softSpot = words({
-  en: `fontanel*, soft spot/bit/part/patch, softspot, top of .. head,
-    dip/dent/hollow in/on .. head, gap in .. skull, gap/hole/diamond .. skull/head`,
+  en: `fontanel*, soft spot/bit/part/patch, softspot, top of .. head, dip/dent/hollow in/on .. head,
+    gap in .. skull, gap/hole/diamond .. skull/head, soft area/place/triangle/diamond,
+    squishy bit/part/spot, where .. skull/bones .. closed/joined/meet, crown of .. head`,
   de: `*fontanelle*, weiche/weichen stelle, oben am/auf .. kopf, delle/kuhle am/im/auf .. kopf,
-    lücke am/im .. schädel/kopf`,
+    lücke am/im .. schädel/kopf, weiche*/offene* lücke/punkt/teil/fleck, schädellücke, knochenlücke,
+    schädeldecke, offene stelle am/auf .. kopf`,
 });
 
 const bulging = state({
@@ -26,10 +28,11 @@ const sunken = state({
 });
 
 const meningitisNamed = state({
-  en: `cant/wont .. bend/move/turn .. neck, think*/could/might/is .. meningitis/sepsis,
-    photophobi*`,
+  en: `cant/wont .. bend/move/turn .. neck, think*/could/might/is .. meningitis/sepsis, photophobi*,
+    has/got/like .. meningitis/sepsis, chin to/on .. chest`,
   de: `nackensteif*, genickstarre, lichtscheu, kopf .. nicht .. beugen,
-    verdacht auf meningitis/sepsis, hirnhautentzündung, blutvergiftung`,
+    verdacht auf meningitis/sepsis, hirnhautentzündung, blutvergiftung,
+    hat/ist .. meningitis/sepsis, kinn .. nicht .. brust`,
 });
 
 const light = words({ en: 'light, lights', de: 'licht, helligkeit' });

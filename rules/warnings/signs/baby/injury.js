@@ -18,8 +18,8 @@ import { childIsBorn, underSixMonths } from '../../words/stages.js';
 import { blood } from '../../words/states.js';
 
 const shook = state({
-  en: `shook, shaken, shaked, shaking, jolted, threw, thrown, slammed, rattled, shakes him,
-    tossed, flung, hurled`,
+  en: `shook, shaken, shaked, shaking, jolted, threw, thrown, slammed, rattled, shakes him, tossed,
+    flung, hurled, rattling, jolting`,
   de: '*geschüttelt, schüttelte ihn/sie/das, *gerüttelt, gebeutelt, durchgebeutelt, *geschleudert',
 });
 
@@ -68,7 +68,11 @@ const bitten = state({
   de: 'gebissen, angefallen',
 });
 
-const woundNamed = state({ de: 'platzwunde, hundebiss, katzenbiss' });
+const woundNamed = state({
+  en: 'dog/cat/snake/adder/rat bite, severed, degloved, bone .. sticking/showing, dislocated',
+  de: `platzwunde, hundebiss, katzenbiss, schlangenbiss, abgetrennt, ausgekugelt,
+    knochen .. sehen/raus`,
+});
 
 const limbUnusedOrBent = words({
   en: `wont/not/cant/isnt/stopped/doesnt move/moving/use/using, broken, deformed,
@@ -87,6 +91,23 @@ const explainedBruise = words({
   de: '*impf*, saugglocke, mongolenfleck, seit .. geburt',
 });
 
+const sharpThing = words({
+  en: 'pencil, pen, stick, fork, scissors, knife, glass, branch, twig, skewer, needle',
+  de: '*stift, stock, gabel, schere, messer, *scherbe, *splitter, ast, zweig, nadel',
+});
+
+const intoEyeOrThroat = words({
+  en: 'in/into his/her/the eye/throat',
+  de: 'ins/im auge, in den rachen/gaumen',
+});
+
+const woundTight = words({
+  en: 'hair/thread .. wrapped/wound/tight',
+  de: 'haar/faden .. um, abgeschnürt',
+});
+
+const ear = words({ en: 'from/of his/her/the ear', de: 'aus dem ohr' });
+
 export const signs = [
   {
     sign: 'shaken',
@@ -102,6 +123,9 @@ export const signs = [
       woundNamed,
       only(childIsBorn, ofChild(within(4, body.limbs, limbUnusedOrBent))),
       only(underSixMonths, without(ofChild(bruise), explainedBruise)),
+      close(sharpThing, intoEyeOrThroat),
+      close(woundTight, body.handsOrFeet),
+      close(blood, ear),
     ],
   },
 ];

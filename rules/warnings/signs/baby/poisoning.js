@@ -1,6 +1,7 @@
 // Poisons, medicines, batteries, magnets and objects, even if only suspected.
 import {
   any,
+  except,
   followedBy,
   near,
   state,
@@ -19,17 +20,17 @@ export const poison = words({
   en: `bleach, detergent,
     laundry/washing/dishwasher/detergent pod*/capsule*/tab*/liquid/powder/gel/salt, pod, pods,
     liquitab*, cleaner, cleaning, descaler, disinfectant, dettol, zoflora, sanitiser, sanitizer,
-    hand gel, washing up liquid, softener, rinse aid, toilet block/gel/duck, unblocker,
-    antifreeze, screenwash, petrol, paraffin, white spirit, turps, lighter fluid, firelighter*,
+    hand gel, washing up liquid, softener, rinse aid, toilet block/gel/duck, unblocker, antifreeze,
+    screenwash, petrol, paraffin, white spirit, turps, lighter fluid, firelighter*,
     lamp/essential/eucalyptus/olbas/tree/clove/baby oil, diffuser, air freshener,
-    nail varnish/polish, remover, acetone, perfume, aftershave, mouthwash, glue, superglue,
-    poison*, pellets, weedkiller, weed/ant/rat killer, bait, pesticide, fertiliser, mothball*,
-    chemical*, cigarette*, tobacco, nicotine, vape*, e liquid, snus, cannabis, edible, edibles,
-    hash, cocaine, vodka, gin, whisky, rum, toadstool*, wild mushroom*, yew, foxglove*, laburnum,
-    nightshade, ivy, oleander, lily, daffodil*, mistletoe, holly, houseplant*, plant, vicks,
-    hair dye, under the sink, from the shed/garage, dishwasher, glow stick*, pain gel, voltarol,
-    deep heat, fentanyl, pouch of tobacco, silica, polish, varnish, solvent, thinner, ammonia,
-    caustic, repellent, insecticide, stain remover, toilet/oven/kitchen/bathroom spray, milton,
+    nail varnish/polish, remover, acetone, perfume, aftershave, mouthwash, glue, superglue, poison*,
+    pellets, weedkiller, weed/ant/rat killer, bait, pesticide, fertiliser, mothball*, chemical*,
+    cigarette*, tobacco, nicotine, vape*, e liquid, snus, cannabis, edible, edibles, hash, cocaine,
+    vodka, gin, whisky, rum, toadstool*, wild mushroom*, yew, foxglove*, laburnum, nightshade, ivy,
+    oleander, lily, daffodil*, mistletoe, holly, houseplant*, plant, vicks, hair dye,
+    under the sink, from the shed/garage, dishwasher, glow stick*, pain gel, voltarol, deep heat,
+    fentanyl, pouch of tobacco, silica, polish, varnish, solvent, thinner, ammonia, caustic,
+    repellent, insecticide, stain remover, toilet/oven/kitchen/bathroom spray, milton,
     sterilising tablet*/fluid, shampoo, deodorant, ash tray, ashtray, fag, butts, plug in,
     freshener, screen wash, plant food, worm*/flea tablet*/treatment, wd 40, coolant, brake fluid,
     diesel, citronella, wax melt*, bath bomb, oven cleaner, limescale, viakal, domestos,
@@ -37,23 +38,30 @@ export const poison = words({
     ant/roach/mouse trap*/gel/powder, birth control, tide, clorox, lysol, windex, rubbing alcohol,
     gasoline, kerosene, camphor, wintergreen, fluoride tablet*, matches, ice pack, gel pack,
     mercury, lead paint, chlorine, pool chemical*, thc, cbd, ecstasy, ketamine, heroin,
-    amphetamine*`,
+    amphetamine*, weedol, roundup, slug pellet*, de icer, deicer, meths, nicorette,
+    nicotine pouch*/gum, zyn, velo, hydrangea, rhododendron, wisteria, azalea, hemlock,
+    lords and ladies, arum, bluebell*, hyacinth, tulip bulb*, drain fluid, scent booster*,
+    unstoppables, rim block, reed oil, minoxidil, iodine, peroxide, tcp, surgical spirit, brandy,
+    liqueur, tequila, baileys`,
   de: `*reiniger*, *putzmittel*, reinigungsmittel, *waschmittel*, *spülmittel, *tab, *tabs, *pod,
     *pods, waschkapsel, gelkapsel, entkalker*, bleiche, chlor*, desinfektion*, weichspüler,
-    klarspüler, wc stein, klostein, rohrfrei, frostschutz*, benzin, terpentin, spiritus,
-    *anzünder, lampenöl, duftöl, ätherische*, eukalyptusöl, teebaumöl, raumduft, nagellack*,
-    parfüm, parfum, mundwasser, *kleber, *gift, giftig*, schneckenkorn, *köder, *dünger,
-    unkrautvernichter, chemikalie*, *zigarette*, kippe, tabak, nikotin*, liquid, snus, cannabis,
-    hasch*, kokain, schnaps, wodka, likör, eierlikör, eibe*, fingerhut, goldregen, tollkirsche*,
-    efeu*, oleander*, maiglöckchen*, kirschlorbeer*, vogelbeere*, engelstrompete, *pflanze,
-    essigessenz, lauge, unter der spüle, putzschrank, herzpflaster, schmerzpflaster, schmerzgel,
-    voltaren, knicklicht, silica*, politur, lack, verdünner, lösungsmittel, ammoniak,
-    insektenspray, shampoo, deo, aschenbecher, kippen, erkältungsbalsam, franzbranntwein, spüli,
-    blaukorn, duftstäbchen, duftstein, schnapsglas, dieffenbachie, monstera, philodendron,
-    weihnachtsstern, thuja, stechpalme, mistel*, herbstzeitlose, eisenhut, scheibenklar, diesel,
-    kühlmittel, ameisenfalle, ameisenköder, kampfer, streichhölzer, kühlpack, quecksilber, thc,
-    cbd, ecstasy, joint, wc ente, ceranfeldreiniger, fleckensalz, natronlauge, pfefferminzöl,
-    minzöl`,
+    klarspüler, wc stein, klostein, rohrfrei, frostschutz*, benzin, terpentin, spiritus, *anzünder,
+    lampenöl, duftöl, ätherische*, eukalyptusöl, teebaumöl, raumduft, nagellack*, parfüm, parfum,
+    mundwasser, *kleber, *gift, giftig*, schneckenkorn, *köder, *dünger, unkrautvernichter,
+    chemikalie*, *zigarette*, kippe, tabak, nikotin*, liquid, snus, cannabis, hasch*, kokain,
+    schnaps, wodka, likör, eierlikör, eibe*, fingerhut, goldregen, tollkirsche*, efeu*, oleander*,
+    maiglöckchen*, kirschlorbeer*, vogelbeere*, engelstrompete, *pflanze, essigessenz, lauge,
+    unter der spüle, putzschrank, herzpflaster, schmerzpflaster, schmerzgel, voltaren, knicklicht,
+    silica*, politur, lack, verdünner, lösungsmittel, ammoniak, insektenspray, shampoo, deo,
+    aschenbecher, kippen, erkältungsbalsam, franzbranntwein, spüli, blaukorn, duftstäbchen,
+    duftstein, schnapsglas, dieffenbachie, monstera, philodendron, weihnachtsstern, thuja,
+    stechpalme, mistel*, herbstzeitlose, eisenhut, scheibenklar, diesel, kühlmittel, ameisenfalle,
+    ameisenköder, kampfer, streichhölzer, kühlpack, quecksilber, thc, cbd, ecstasy, joint, wc ente,
+    ceranfeldreiniger, fleckensalz, natronlauge, pfefferminzöl, minzöl, abflussfrei, enteiser,
+    brennspiritus, bioethanol, petroleum, kalkentferner, *entferner, *löser, rattenköder,
+    duftperlen, wäscheparfüm, nikotinbeutel, e liquid, hortensie, rhododendron, aronstab,
+    schierling, buchsbaum, liguster, pfaffenhütchen, wasserstoffperoxid, whisky, sagrotan, klorix,
+    regeneriersalz, spülmaschinensalz`,
 });
 
 export const medicine = words({
@@ -61,13 +69,18 @@ export const medicine = words({
     blister pack/strip, paracetamol, calpol, ibuprofen, nurofen, tylenol, aspirin, codeine,
     cocodamol, codamol, antidepressant*, sertraline, antihistamine*, piriton, antibiotic*,
     amoxicillin, painkiller*, syrup, suppositor*, methadone, morphine, tramadol, diazepam,
-    melatonin, gummies, vitamins, drops, dose, doses, pillbox, insulin, vitamin d, omeprazole,
-    propranolol, cetirizine, sleeping aid, nasal spray, inhaler, # mg, ointment`,
-  de: `*tablette, *tabletten, tabletten*, *pille, *pillen, pillen*, *kapsel, *kapseln,
-    *medikament*, medizin, blister, paracetamol*, ibuprofen*, ibu, ibusaft, nurofen*, benuron,
-    ben u ron, aspirin, antidepressiv*, antibiotik*, schmerzmittel, schlafmittel, fiebersaft,
-    hustensaft, schmerzsaft, *zäpfchen, *tropfen, vomex, dosis, betablocker, blutverdünner,
-    vitamin d, vigantol*, *saft statt, nasenspray, # mg`,
+    melatonin, gummies, vitamins, dose, doses, pillbox, insulin, vitamin d, omeprazole, propranolol,
+    cetirizine, sleeping aid, nasal spray, inhaler, # mg, ointment, warfarin, metformin, statin*,
+    beta blocker*, amlodipine, ramipril, citalopram, fluoxetine, zopiclone, oxycodone, naproxen,
+    diclofenac, thyroxine, levothyroxine, benadryl, phenergan, lemsip, night nurse, dosette,
+    pill organiser, laxative*, eye/nose/the/of drops`,
+  de: `*tablette, *tabletten, tabletten*, *pille, *pillen, pillen*, *kapsel, *kapseln, *medikament*,
+    medizin, blister, paracetamol*, ibuprofen*, ibu, ibusaft, nurofen*, benuron, ben u ron, aspirin,
+    antidepressiv*, antibiotik*, schmerzmittel, schlafmittel, fiebersaft, hustensaft, schmerzsaft,
+    *zäpfchen, *tropfen, vomex, dosis, betablocker, blutverdünner, vitamin d, vigantol*,
+    *saft statt, nasenspray, # mg, medizinschrank, hausapotheke, *arznei*, marcumar, metformin,
+    ramipril, thyroxin, tavor, tilidin, novalgin, diclofenac, codein, methadon, fenistil, otriven,
+    *sirup, dragee*, blutdrucksenker`,
 });
 
 const foraged = near(
@@ -97,11 +110,14 @@ const mouthed = any(
       in mouth, got into/hold/at, found him/her, caught him/her, was/been eating/drinking,
       helped himself/herself, breath smells, inhaled, on .. tongue/lips, bit a,
       had a coin/battery/magnet/go, in his/her cheek, had .. of my/his/her/grandmas/nans/dads,
-      stuffed, scoffed, gnaw*, dipped, stinks/smells/reeks of, got the top/lid/cap off`,
+      stuffed, scoffed, gnaw*, dipped, stinks/smells/reeks of, got the top/lid/cap off,
+      had some/one/two/half of, took/taken one/some/two/# of, been at, put .. in his/her,
+      popped one/it, spat out a/some/half/bits, squirted/sprayed .. mouth/face/eyes`,
     de: `*gekaut, *kaut, *gelutscht, lutscht, *geleckt, *gebissen, zerbissen, *geknabbert,
-      genuckelt, genascht, genippt, schluck, probiert, im/am mund, in/um/aus den/dem mund,
-      erwischt, eingeatmet, in die finger, *rangekommen, auf der zunge, *genagt, vertilgt,
-      verputzt, gemampft, hatte .. euro/münze, riecht nach, aufbekommen`,
+      genuckelt, genascht, genippt, schluck, probiert, im/am mund, in/um/aus den/dem mund, erwischt,
+      eingeatmet, in die finger, *rangekommen, auf der zunge, *genagt, vertilgt, verputzt, gemampft,
+      hatte .. euro/münze, riecht nach, aufbekommen, aß, war am/an, genommen und, ausgespuckt,
+      *gesaugt, *geschleckt, gekostet, ins gesicht/auge gesprüht/gespritzt`,
   }),
 );
 
@@ -110,7 +126,7 @@ const takenOnPurpose = words({
     his/her medicine/antibiotic*/calpol/dose/drops, plant based/milk, sleep pod, is it safe,
     can i give/take/use, should i give`,
   de: `ich hab/habe .. gegessen/getrunken/probiert, vitamin d, fluorid*, zahnt, zahnen,
-    verschrieben, darf/kann/soll ich .. geben/nehmen`,
+    verschrieben, darf/kann/soll ich .. geben/nehmen, keinen/paar tropfen getrunken/milch`,
 });
 
 const poisoned = unless(
@@ -155,12 +171,15 @@ const childDid = words({
 });
 
 const object = words({
-  en: `coin, coins, penny, # p, marble, bead, beads, screw, nail, pin, needle, earring, ring,
-    lego, button, staple, glass, shard, clip, hairclip, toothpick, bottle top/cap, stone, pebble,
-    something, plastic, metal, foil, balloon, tack`,
+  en: `coin, coins, penny, # p, marble, bead, beads, screw, nail, pin, needle, earring, ring, lego,
+    button, staple, glass, shard, clip, hairclip, toothpick, bottle top/cap, stone, pebble,
+    something, plastic, metal, foil, balloon, tack, paperclip, safety pin, drawing pin, bolt,
+    washer, hair grip, ring pull, thumbtack, splinter, wire, bristle, dice, token, gem, sequin,
+    charm, key`,
   de: `*münze*, geldstück, *cent, centstück, murmel, *perle, *perlen, *schraube, nagel, *nadel,
     ohrring, ring, lego*, knopf, *klammer, *scherbe*, *splitter, *spange, zahnstocher, *deckel,
-    stein, kiesel*, irgendwas, irgendetwas, plastik*, reißzwecke, kleinteil*, euro`,
+    stein, kiesel*, irgendwas, irgendetwas, plastik*, reißzwecke, kleinteil*, euro, büroklammer,
+    stecknadel, dübel, draht, würfel, *chip, anhänger, schlüssel, *kugel, gräte, *zwecke`,
 });
 
 const wentDown = state({ en: 'swallowed, ingested', de: 'verschluckt, *geschluckt' });
@@ -173,7 +192,7 @@ const upNoseOrEar = words({
 const gone = words({ en: 'gone, missing, cant find, disappeared', de: 'weg, fehlt, verschwunden' });
 
 const poisoningNamed = state({
-  en: 'been poisoned, poisoned himself/herself',
+  en: 'poisoned himself/herself, hes/shes been poisoned, he/she/baby has been poisoned',
   de: 'sich vergiftet, vergiftung',
 });
 
@@ -210,11 +229,19 @@ export const batteryOrMagnet = words({
 
 const smallRoundThing = words({
   en: `silver/shiny/flat/metal .. disc/thing, hearing aid, key fob, tea light, tealight,
-    from the remote, round/silver/shiny thing/things, of the remote, musical .. card,
-    birthday card, airtag, bike light, flat round, kitchen/bathroom scales`,
+    from the remote, round/silver/shiny thing/things, of the remote, musical .. card, birthday card,
+    airtag, bike light, flat round, kitchen/bathroom scales,
+    from/of/off the/my/a watch/calculator/thermometer/torch/fob, led candle, car key,
+    singing/musical book/card, silver button/circle/coin`,
   de: `silberne*/flache*/runde* .. ding/teil/scheibe, hörgerät*, autoschlüssel,
     aus der fernbedienung, grußkarte, musikkarte, armbanduhr, airtag, teelicht, fahrradlicht,
-    küchenwaage`,
+    küchenwaage, aus der/dem uhr/waage/thermometer/taschenlampe, led kerze, soundbuch,
+    silberne* knopf/plättchen`,
+});
+
+const runDown = words({
+  de: `*batterie/*batterien ist/sind/war .. leer, *batterie/*batterien vom/von/im .. leer,
+    leere* *batterie*`,
 });
 
 export const signs = [
@@ -243,7 +270,7 @@ export const signs = [
     sign: 'batteryOrMagnet',
     help: 'ambulance',
     when: [
-      together(batteryOrMagnet, any(mouthed, missing)),
+      together(batteryOrMagnet, any(mouthed, except(missing, runDown))),
       near(batteryOrMagnet, any(body.earOrNose, body.lips)),
       together(smallRoundThing, any(swallowed, missing)),
     ],

@@ -25,7 +25,8 @@ const nonFadingNamed = state({
 
 const fading = words({
   en: `fade*, fading, didnt/doesnt/dont go, blanch*, disappear*, vanish*,
-    go/going/goes away/white/pale, change*, lighten`,
+    go/going/goes away/white/pale, change*, lighten, dissapear*, dissappear*, disapear*, budge,
+    shift`,
   de: '*blass*, verschwind*, weg, wegdrück*, weggeh*, heller',
 });
 

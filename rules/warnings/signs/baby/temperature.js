@@ -82,8 +82,10 @@ const fiveDays = any(
 );
 
 const overheated = state({
-  en: 'hot car, left .. in the car/sun, heatstroke, sunstroke, overheated',
-  de: 'heißen auto, im auto vergessen/gelassen, prallen sonne, hitzschlag, sonnenstich, überhitzt',
+  en: `hot car, left .. in the car/sun, heatstroke, sunstroke, overheated,
+    forgot/locked .. in the car`,
+  de: `heißen auto, im auto vergessen/gelassen, prallen sonne, hitzschlag, sonnenstich, überhitzt,
+    im auto eingeschlossen/eingesperrt`,
 });
 
 const hypothermiaNamed = state({
@@ -98,6 +100,12 @@ const cold = state({
 });
 
 const trunk = any(body.chest, body.belly, body.skin, body.neck, words({ de: 'brust' }));
+
+const leftInCar = state({
+  en: `left/forgot/locked him/her/baby/himself/herself in the/a .. car,
+    left/forgot/locked the/my baby in .. car`,
+  de: 'ihn/sie/baby/kind .. im .. auto vergessen/eingeschlossen/eingesperrt',
+});
 
 export const signs = [
   {
@@ -128,6 +136,7 @@ export const signs = [
       near(any(fever, without(temperatureWord, otherTemperatures)), fiveDays),
       ofChild(together(fever, shivering)),
       together(overheated, any(sleepy, vomit, red, fever)),
+      leftInCar,
     ],
   },
   {

@@ -1,8 +1,21 @@
 // A parent who feels that something is seriously wrong, and milder symptoms that come together.
-import { any, atLeast, close, measure, near, only, state, without, words } from '../../concepts.js';
+import {
+  alone,
+  any,
+  atLeast,
+  close,
+  measure,
+  near,
+  only,
+  state,
+  unless,
+  without,
+  words,
+} from '../../concepts.js';
 import * as body from '../../words/body.js';
 import { askingToLearn } from '../../words/calm.js';
 import { worsening } from '../../words/degree.js';
+import { longAgo } from '../../words/everyday.js';
 import { fever } from '../../words/fever.js';
 import { childIsBorn } from '../../words/stages.js';
 import {
@@ -19,16 +32,17 @@ import { rash } from './skin.js';
 const seriouslyWrong = state({
   en: `something/somethings .. seriously/really/very/badly/terribly wrong,
     something is/feels/seems wrong/off, somethings wrong/off,
-    something/somethings .. not/isnt right,
-    seriously/really/very/so/desperately ill/unwell/poorly, never seen him/her .. this/so,
-    hes/shes/is dying, going to die, gut/instinct* .. says/telling/screaming,
-    horrible/awful/bad/terrible/sinking feeling about/that,
+    something/somethings .. not/isnt right, seriously/really/very/so/desperately ill/unwell/poorly,
+    never seen him/her .. this/so, hes/shes/is dying, going to die,
+    gut/instinct* .. says/telling/screaming, horrible/awful/bad/terrible/sinking feeling about/that,
     never .. this/so ill/sick/poorly/unwell/bad, looks/seems .. awful/dreadful/terrible/deathly,
     sickest, know something/somethings .. wrong, losing him/her, going downhill, fading away,
     know hes/shes not right, never been this/so worried/scared/frightened, its something serious,
     think/feel its serious, instinct* .. wrong/serious, worst .. ever seen, never been like this,
     like a different baby/child today, frightened for him/her, scared .. lose him/her,
-    scared hes/shes going`,
+    scared hes/shes going, never seen .. so/this ill/sick/poorly/unwell/bad,
+    getting worse .. fast/quickly/hour/minute, deteriorating, gravely/critically/dangerously ill,
+    like/think im dying, impending doom, not the same baby/child, scared by how`,
   de: `stimmt .. was/etwas/irgendwas .. nicht, etwas/irgendwas/irgendetwas/was stimmt .. nicht,
     schwer/ernsthaft/richtig/sehr krank, schwerkrank, todkrank, noch nie so gesehen/erlebt,
     so .. noch nie gesehen/erlebt, er/sie stirbt, so kenne/kenn ich, bauchgefühl sagt,
@@ -38,7 +52,10 @@ const seriouslyWrong = state({
     verfällt, gefühl sagt, was ernstes/schlimmes ist, noch nie solche/so angst/sorgen,
     ernsthaft/gar/überhaupt nicht in ordnung, etwas/irgendwas/was .. nicht in ordnung,
     er/sie gefällt mir gar/überhaupt nicht, sorgen wie noch nie, so schlecht ging es,
-    angst um sein/ihr leben, angst dass er/sie stirbt`,
+    angst um sein/ihr leben, angst dass er/sie stirbt,
+    wird .. stündlich/zusehends/rapide schlechter/schwächer, sterbenskrank, lebensgefahr,
+    als würde ich sterben, mache/mach mir .. ernsthaft* sorgen, stimmt ganz und gar nicht,
+    stimmt .. mit ihm/ihr nicht, ganz und gar nicht in ordnung`,
 });
 
 const notThemselves = words({
@@ -60,8 +77,8 @@ const sweaty = state({
 });
 
 const racing = state({
-  en: 'racing, pounding, so/very/really fast',
-  de: 'rast, sehr/ganz/so schnell',
+  en: 'racing, pounding, so/very/really fast, too fast, hammering, going mad/crazy',
+  de: 'rast, sehr/ganz/so schnell, zu schnell, hämmert, galoppiert',
 });
 
 const amiss = state({
@@ -79,7 +96,48 @@ const gutFeeling = words({
     ich spüre/spür/weiß dass, übertreibe, gefühl, nicht erklären, hysterisch`,
 });
 
+const needsAmbulance = state({
+  en: `i/we need an/the ambulance, need/get/send an ambulance, waiting for .. ambulance,
+    ambulance .. coming/way, called/rang 999/112/911, no heartbeat/pulse, heart .. stopped,
+    baby/he/she/son/daughter is dead/dying, think hes/shes dead/dying`,
+  de: `brauche/brauchen .. krankenwagen/notarzt/rettung*,
+    warte/warten auf .. krankenwagen/notarzt/rettung*, krankenwagen/notarzt .. gerufen/unterwegs,
+    kein/keinen herzschlag/puls, herz .. schlägt nicht, herzstillstand,
+    baby/er/sie/sohn/tochter stirbt, baby/er/sie/sohn/tochter ist tot`,
+});
+
+const wondering = words({
+  en: 'when do/would/should/to, dying for/to/of, dead tired/cute/set/keen/easy/happy',
+  de: 'wann',
+});
+
+const alarm = words({
+  en: `emergency, ambulance, sos, 999, 112, help my baby, please help, help me please, cpr,
+    resuscitat*, sepsis, meningitis`,
+  de: `notfall, notarzt, notruf, krankenwagen, rettung*, 112, hilfe mein baby/kind,
+    bitte helfen/helft, sepsis, meningitis`,
+});
+
+const reviving = words({
+  en: 'cpr, resuscitat*, compressions',
+  de: 'herzdruckmassage, herzmassage',
+});
+
+const rightAway = words({ en: 'now, quick, quickly, hurry, please', de: 'jetzt, schnell, sofort' });
+
+const lessons = words({ en: 'class, classes, course, learn*', de: '*kurs, lernen' });
+
 export const signs = [
+  {
+    sign: 'cryForHelp',
+    help: 'ambulance',
+    anyone: true,
+    when: [
+      unless(needsAmbulance, any(wondering, longAgo), 3),
+      alone(alarm),
+      without(near(reviving, rightAway), lessons),
+    ],
+  },
   {
     sign: 'seemsSeriouslyIll',
     help: 'urgent',

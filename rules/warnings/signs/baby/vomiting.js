@@ -25,9 +25,8 @@ import { comparedWith, soreBottom } from './stool.js';
 export const broughtUp = any(
   vomit,
   words({
-    en: 'sick, spit*, spat, posset*, came up, muslin, burped, out of his/her mouth',
-    de: `*spuckt, spucken, spucke, spucktuch, kam .. hoch/raus, *spuckte*, bäuerchen,
-      aus dem mund, aus mund`,
+    en: 'sick, spit*, spat, posset*, came up, muslin, out of his/her mouth',
+    de: '*spuckt, spucken, spucke, spucktuch, kam .. hoch/raus, *spuckte*, aus dem mund, aus mund',
   }),
 );
 
@@ -119,7 +118,10 @@ export const signs = [
         ),
       ),
       without(
-        ofChild(close(vomit, any(unending, hoursOrMore(8), orMore(5, 'times'), allOfIt))),
+        any(
+          close(vomit, unending),
+          ofChild(close(vomit, any(repeated, hoursOrMore(8), orMore(5, 'times'), allOfIt))),
+        ),
         seemsWell,
       ),
       without(close(broughtUp, comparedWith), usualSpit, meal, seemsWell),

@@ -61,8 +61,9 @@ const calf = words({
 });
 
 const oneLeg = words({
-  en: 'one/left/right leg/thigh/ankle, my leg, than the other, one foot/knee/calf',
-  de: 'ein/linke*/rechte*/mein/einem/das bein/oberschenkel, als das/die andere, ein knöchel',
+  en: 'one/left/right leg/thigh/ankle, my leg, than the other, one foot/knee/calf, swollen leg',
+  de: `ein/linke*/rechte*/mein/einem/das bein/oberschenkel, als das/die andere, ein knöchel,
+    geschwollenes/dickes bein`,
 });
 
 const warm = state({

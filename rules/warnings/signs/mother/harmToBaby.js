@@ -32,21 +32,23 @@ const everydayCare = any(
 );
 
 const didHarm = words({
-  en: `i/ive .. hit/slapped/smacked/punched/pinched/squeezed/kicked/bit/hurt/smothered him/her/
-    baby,
+  en: `i/ive .. hit/slapped/smacked/punched/pinched/squeezed/kicked/bit/hurt/smothered him/her/baby,
     i/ive .. hit/slapped/smacked/punched/pinched/hurt my/the baby/son/daughter/toddler/child,
     too rough with, lose/losing/lost control, what i might/could/ill do, what ill do,
     dont trust myself, not/isnt safe with/around me, going/about to snap, nearly/almost did it,
     hate my/the/this baby, wish .. baby/he/she .. dead/die/born, before i realised/knew what i,
     what have i done, what i nearly/almost did, scared of myself, what im capable of,
-    take him/her away from me before, saw red and`,
+    take him/her away from me before, saw red and, im/am a danger/risk to, not safe to be .. with,
+    shouldnt be left alone with, scared to be alone with .. in case, keep me away from him/her,
+    left a mark on him/her`,
   de: `hab/habe ihn/sie .. geschlagen/gehauen/gekniffen/geworfen/gepackt/geohrfeigt,
     hab/habe mein/meine/meinen/das .. geschlagen/geworfen,
     hab/habe ihm/ihr .. wehgetan/geknallt/gescheuert, kontrolle .. verlier*/verloren,
     verliere .. kontrolle/beherrschung, hand ausgerutscht, traue/trau mir .. nicht mehr,
     bei mir nicht .. sicher, für nichts .. garantieren, hasse mein/das/dieses baby/kind,
     tu/tue ich ihm/ihr .. weh/was/etwas, ich tu/tue ihm/ihr .. weh/was/etwas/gleich,
-    was hab/habe ich .. getan, angst vor mir, wozu ich fähig, rot gesehen, sicherung durchgebrannt`,
+    was hab/habe ich .. getan, angst vor mir, wozu ich fähig, rot gesehen, sicherung durchgebrannt,
+    bin eine gefahr, gefahr für mein baby/kind, nicht .. allein sein mit .. sonst, klaps gegeben`,
 });
 
 const smothering = any(

@@ -19,12 +19,15 @@ const hallucinating = state({
     see/sees/seeing .. people/things/figures/shadows/faces .. arent/isnt/not/nobody/one,
     seeing things/people/figures/shadows, talk* to people who, talk* nonsense/gibberish,
     not/isnt making .. sense, doesnt know where/who/what .. is, no one else can,
-    nobody else can/hears/sees, only i can, people/someone/man in the loft/attic/walls`,
+    nobody else can/hears/sees, only i can, people/someone/man in the loft/attic/walls,
+    walls are breathing/moving/melting/talking, see/seeing dead people, someone is in my head,
+    things that arent/werent there, hear*/see* things no, smell* things that, putting thoughts in`,
   de: `halluzin*, *psychose, psychotisch, wahnvorstellung*, verfolgungswahn, manisch,
     höre/hört/hör .. stimmen, stimme/stimmen .. sagt/sagen/befiehlt/befehlen/flüster*,
     stimme/stimmen im/in .. kopf, sieht/sehe .. leute/gestalten/schatten/dinge/menschen,
-    redet/spricht/rede .. wirr*/zusammenhanglos*/unsinn, wirres zeug,
-    weiß nicht .. wo/wer sie ist, niemand/keiner sonst .. sieht/hört, nur ich .. sehe/höre`,
+    redet/spricht/rede .. wirr*/zusammenhanglos*/unsinn, wirres zeug, weiß nicht .. wo/wer sie ist,
+    niemand/keiner sonst .. sieht/hört, nur ich .. sehe/höre, wände bewegen/atmen/sprechen/reden,
+    sehe tote, jemand ist in meinem kopf, die nicht da sind, gedanken eingepflanzt/eingegeben`,
 });
 
 const falseBelief = state({
@@ -82,7 +85,8 @@ const sleepless = near(
 );
 
 const noNeedOfSleep = words({
-  en: 'i/she dont/doesnt .. need .. sleep, no need .. sleep, not .. tired',
+  en: `i/she dont/doesnt .. need .. sleep, no need .. sleep, not .. tired,
+    and dont/doesnt need .. sleep`,
   de: 'brauche/brauch/braucht keinen schlaf, nicht/kein .. müde',
 });
 

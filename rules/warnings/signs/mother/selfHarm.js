@@ -1,5 +1,6 @@
 // Thoughts of suicide or self-harm, said outright or hinted at.
 import {
+  alone,
   close,
   except,
   near,
@@ -21,8 +22,9 @@ const actTaken = words({
 
 const selfHarm = state({
   en: `suicid*, self harm*, selfharm*, unalive, off myself, top myself, do myself in, sewerslide,
-    not be alive, kms, kill/killing/harm/harming/hurting/cutting/hang/hanging/drown/burning/
-    hitting/punching myself/herself, to/might/will/could/ill/gonna hurt/cut myself,
+    not be alive, kms,
+    kill/killing/harm/harming/hurting/cutting/hang/hanging/drown/burning/hitting/punching myself/
+    herself, to/might/will/could/ill/gonna hurt/cut myself,
     hurt/cut/burnt/burned myself again/on/deliberately, end/ending/take/taking my/her .. life,
     end/ending it/things/everything all, to/just/about/of end/ending it/things/everything,
     want*/wanna/ready/deserve .. die, wish* .. dead, rather be dead, better off dead,
@@ -30,7 +32,9 @@ const selfHarm = state({
     written/wrote letters/notes for/to,
     i scratch/cut/burn/hit/bite my arms/legs/thighs/wrists/head till/until/when/to,
     burning/cutting/scratching/hurting/hitting my .. on purpose,
-    my arm/arms/leg/legs/thighs/wrists on purpose, deliberately hurt/cut/burn* my/myself`,
+    my arm/arms/leg/legs/thighs/wrists on purpose, deliberately hurt/cut/burn* my/myself,
+    bought/got/tied a/the rope/noose, how many .. would/does it take, lethal/fatal dose/amount,
+    painless way to die/go`,
   de: `suizid*, selbstmord*, selbstverletz*, lebensmüde, abschiedsbrief*,
     mich/sich .. umbringen/umzubringen/töten/erhängen/aufhängen, bringe/bring mich .. um,
     mir/sich .. antun/anzutun/antue, tue/tu mir .. an, leben .. nehmen/beenden,
@@ -39,7 +43,8 @@ const selfHarm = state({
     allem ein ende, alles .. beenden, ich schlage/kratze/schneide mich wenn/bis/selbst,
     mir/mich selber .. weh*/verletz*, absichtlich .. verbrannt/geschnitten/verletzt,
     verbrenne/schneide/verletze mich, ritze mich, mich .. ritze/ritzen, dem/mit ritzen,
-    ein ende setzen/machen, ein ende zu setzen/machen`,
+    ein ende setzen/machen, ein ende zu setzen/machen, tödliche dosis/menge, strick gekauft/besorgt,
+    schmerzlos sterben`,
 });
 
 const notWantingToLive = words({
@@ -59,17 +64,22 @@ const notWantingToLive = words({
     dont see myself .. here/alive/around, stay asleep forever, wish* .. go to sleep and,
     wont be here/around for/when/to, cant see a/any future, point of me,
     i wont be here/around after/soon/much, hope/wish .. lorry/bus/car/truck hits/would/hit,
-    get hit by a, hate being alive, sick of living, rather not exist/wake,
-    rather not be here/alive, shouldnt be here/alive, not be here anymore, be with my dead,
-    think*/thought* about/of dying/death .. time/lot/constantly,
-    giving/given my things/stuff away, made/recorded videos for .. birthdays, if i died,
-    had the guts/courage i, wanna/want b here, be here no more, decided how and,
-    my last night/day alive, wasnt/werent around anymore, end the pain, join my baby,
-    im done with everything, want it to end, want it all over, cant keep/go on living,
-    dont want to do life, want out of life, cant keep living, want to go to sleep forever,
-    not to exist, cease to exist, want to be gone, wish i was/were gone, nothing to live for,
-    any/only way out, not existing, dont deserve to live/be, world .. without me, worth more dead,
-    nobody/one needs me`,
+    get hit by a, hate being alive, sick of living, rather not exist/wake, rather not be here/alive,
+    shouldnt be here/alive, not be here anymore, be with my dead,
+    think*/thought* about/of dying/death .. time/lot/constantly, giving/given my things/stuff away,
+    made/recorded videos for .. birthdays, if i died, had the guts/courage i, wanna/want b here,
+    be here no more, decided how and, my last night/day alive, wasnt/werent around anymore,
+    end the pain, join my baby, im done with everything, want it to end, want it all over,
+    cant keep/go on living, dont want to do life, want out of life, cant keep living,
+    want to go to sleep forever, not to exist, cease to exist, want to be gone,
+    wish i was/were gone, nothing to live for, any/only way out, not existing,
+    dont deserve to live/be, world .. without me, worth more dead, nobody/one needs me,
+    point of/in anything/life, i cant do this anymore, i cant do this any more,
+    i feel/am .. hopeless, hate my life, regret being alive, wouldnt mind .. dying/dead,
+    dont want to see .. tomorrow/morning, relieved if i died, wont have to .. with me,
+    not be a problem .. longer, said .. goodbye to him/her/them for, putting my affairs,
+    dont intend to be, wont see him/her grow, never have been born, grow up without me,
+    deserve* .. without me, after/once im gone, look/care after/for .. when im gone`,
   de: `nicht mehr/weiter leben/weiterleben/existieren, nicht mehr da/hier sein/wäre/bin,
     nicht/nie mehr/wieder aufwachen/aufzuwachen/aufwache, ohne mich .. besser/glücklicher,
     besser .. ohne mich, mich nicht .. gäbe, niemand/keiner .. mich vermissen,
@@ -84,7 +94,10 @@ const notWantingToLive = words({
     schluss machen mit allem/mir, leben nicht mehr aus, schluss .. mit meinem leben,
     aus dem leben scheiden/gehen, nichts wofür .. leben, will/möchte .. weg sein,
     lebe .. nicht mehr lange, einzige* ausweg, verdiene .. nicht zu leben, welt .. ohne mich,
-    niemand/keiner braucht mich`,
+    niemand/keiner braucht mich, bin .. hoffnungslos, wozu .. noch leben,
+    nicht mehr aufwachen will/möchte, aufwachsen sehen werde, ohne mich aufwachsen,
+    wäre .. erleichtert .. tot, will nicht mehr da/hier, nie geboren worden, mich aus dem weg,
+    bald nicht mehr da/hier, werde .. nicht mehr erleben`,
 });
 
 export const figureOfSpeech = words({
@@ -204,6 +217,12 @@ const killing = words({ de: 'umbringen, umzubringen, töten' });
 
 const iMyself = words({ de: 'ich mich' });
 
+const atTheEnd = words({
+  en: 'i cant cope, i give up, ive had enough, i cant take it/this/any, im done, whats the point',
+  de: `halte/halt .. nicht mehr aus, schaffe/schaff .. nicht mehr, bin am ende, gebe auf,
+    ich kann/will/mag nicht mehr, ich kann/will einfach nicht mehr`,
+});
+
 export const signs = [
   {
     sign: 'selfHarmUnderWay',
@@ -223,6 +242,7 @@ export const signs = [
       close(unless(death, deathInAnotherSense, 2), dwellingOn),
       within(2, life, worthless),
       unless(close(killing, iMyself), figureOfSpeech),
+      alone(atTheEnd),
     ],
   },
 ];

@@ -2,6 +2,7 @@
 import {
   any,
   close,
+  except,
   followedBy,
   near,
   only,
@@ -18,8 +19,10 @@ import { mayBePregnant } from '../../words/stages.js';
 
 const violenceNamed = state({
   en: `domestic violence/abuse, being abused/beaten, abuses me, been raped/beaten/assaulted,
-    womens refuge/shelter`,
-  de: 'häusliche* gewalt, misshandel*, frauenhaus, vergewaltigt, werde/wurde .. geschlagen/bedroht',
+    womens refuge/shelter, abused/abusing/molested my/our/the/him/her, sexually abused/assaulted,
+    coercive control, abusive relationship/partner/husband`,
+  de: `häusliche* gewalt, misshandel*, frauenhaus, vergewaltigt, werde/wurde .. geschlagen/bedroht,
+    missbrauch*, kindeswohlgefährdung, gewaltschutz*`,
 });
 
 const assault = state({
@@ -30,10 +33,12 @@ const assault = state({
     put/laid/lays .. hand/hands on me, raised his hand/fist, lashed out, backhand*,
     threw .. plate/glass/chair/mug/knife at, if i tell anyone, if i leave him hell, ill be sorry,
     makes/made me have sex, sex .. said/say no,
-    broke/broken my nose/arm/wrist/rib/ribs/jaw/finger/tooth, snap/break my neck/legs,
-    split my lip, black eye, knocked me out/down, stamped/stomped on, spat at/on,
-    twisted my arm/wrist, held me down, burnt me with, went for me, to scare/frighten me, im next,
-    cushion/pillow over my`,
+    broke/broken my nose/arm/wrist/rib/ribs/jaw/finger/tooth, snap/break my neck/legs, split my lip,
+    black eye, knocked me out/down, stamped/stomped on, spat at/on, twisted my arm/wrist,
+    held me down, burnt me with, went for me, to scare/frighten me, im next, cushion/pillow over my,
+    stabbed, smothered, spits at/on/in, elbowed, kneed, whipped, gagged me, tied me, bent my,
+    ripped my, pulled me .. by, threw .. at me/my/her/him, drove .. at me, poured .. over me,
+    holds me down, forces himself, forced himself, got me by`,
   de: `geschlagen, zusammengeschlagen, zugeschlagen, *prügel*, gewürgt, würgt mich, gestoßen,
     geschubst, gepackt, gezerrt, geohrfeigt, ohrfeige, geboxt, angegriffen, vergewaltig*, droht,
     *gedroht, bedroht, zwingt, gezwungen, eingesperrt, eingeschlossen, sperrt, gegen die wand,
@@ -42,7 +47,10 @@ const assault = state({
     wenn ich gehe macht/bringt/nimmt, wenn ich .. verlasse/erzähle, gegen meinen willen,
     nase/arm/rippe gebrochen, blaues auge, in den bauch getreten/geboxt, arm verdreht,
     auf mich losgegangen, kehle/hals zugedrückt, mit der faust, an die wand gedrückt,
-    was/etwas antut/antun, kissen aufs gesicht`,
+    was/etwas antut/antun, kissen aufs gesicht, niedergeschlagen, verdroschen, gedroschen,
+    gefesselt, angespuckt, bespuckt, kopfnuss, zu boden, an den haaren,
+    die treppe runter gestoßen/geschubst, luft abgedrückt, festgehalten bis/und, nach mir geworfen,
+    über mich hergefallen`,
 });
 
 const victim = words({
@@ -66,13 +74,19 @@ const harmless = words({
 });
 
 // A toddler or an unborn baby may do these too, so they need an adult to be named.
-const striking = state({
+const strikingWord = state({
   en: `hit, hits, hitting, kicked, kicks, kicking, slap*, smack*, pushed, pushes, grabbed, grabs,
     bit me, hurt, hurts, hurting, threw/throws .. at, spat, pulled/pulls my hair, punches,
     headbutted`,
   de: `schlägt, haut, gehauen, tritt, getreten, schubst, packt, wirft .. nach, wehgetan,
     tut .. weh, angespuckt, an den haaren`,
 });
+
+const herOwnDoing = words({
+  en: 'i/ive/ill hit/hurt/slap*/smack*/pushed/grabbed, im going to hurt/hit',
+});
+
+const striking = except(strikingWord, herOwnDoing);
 
 const rage = words({
   en: `drunk, drinking, drinks, argu*, row, fight, lost it, bruis*, black eye, police, sorry,
@@ -101,12 +115,15 @@ const controlling = words({
   en: `wont/doesnt let me leave/out/see/go/have, not allowed to leave/see/go,
     taken/took/takes/hides/checks/smashed my phone/keys/passport/money/card/cards/bank, controls,
     tracks my/me, smash*, punch* .. wall/door, a knife/gun, violent, abusive, aggressive,
-    break/breaking in, kick* .. door, stalk*, following me, outside .. house, banging on`,
+    break/breaking in, kick* .. door, stalk*, following me, outside .. house, banging on,
+    took/takes/keeps all my money/wages, gives me no money, locks the door/doors, cut me off from,
+    reads/checks my messages/texts, says hell take, wont let me call/phone/ring`,
   de: `lässt mich nicht .. raus/gehen/weg/haus, darf .. nicht .. raus/haus,
     handy/schlüssel/pass/geld/karte .. weggenommen/abgenommen/weg, kontrolliert, verbietet,
-    randaliert, rastet .. aus, ausgerastet, zertrümmert, messer, waffe, gewalttätig,
-    handgreiflich, aggressiv, tür ein/eintreten/eingetreten, lauert, stalkt, hämmert gegen,
-    verfolgt mich`,
+    randaliert, rastet .. aus, ausgerastet, zertrümmert, messer, waffe, gewalttätig, handgreiflich,
+    aggressiv, tür ein/eintreten/eingetreten, lauert, stalkt, hämmert gegen, verfolgt mich,
+    nimmt mir .. geld/handy, gibt mir kein geld, liest meine nachrichten, schließt .. ab wenn,
+    isoliert mich, ortet, lässt mich nicht zum/zur arzt/hebamme`,
 });
 
 const gripped = words({ en: 'grabbed, squeezed', de: 'zugedrückt' });

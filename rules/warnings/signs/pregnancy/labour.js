@@ -31,10 +31,12 @@ const comingOut = state({
 const pushingOrCrowning = state({
   en: `need/urge/have/want/got to push, im pushing, body is pushing, something between my legs,
     started pushing, crowning, see/feel the/his/her/babys head, baby/babys/head is coming,
-    babys/baby coming now, something .. hanging/sticking out, giving birth now`,
+    babys/baby coming now, something .. hanging/sticking out, giving birth now,
+    something is coming out, head is out/there, baby is out, just gave birth at/in/on,
+    cant stop pushing, need to poo .. contraction*`,
   de: `pressdrang, presswehen, muss .. pressen, köpfchen/kopf .. sehen/kommt/fühlen/sichtbar,
     baby/kind kommt jetzt, sehe/fühle .. kopf/köpfchen, nabelschnurvorfall,
-    hängt .. aus der scheide`,
+    hängt .. aus der scheide, das baby kommt, kopf ist .. da/draußen, es drückt .. raus`,
 });
 
 export const contractions = any(
