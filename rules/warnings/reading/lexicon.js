@@ -2,30 +2,42 @@
 //   lip/lips   either word        blut*    a word that begins so     *schmerz*  part of a compound
 //   ..         up to three words  *windel  a word that ends so       #          any number
 
-import { addTo } from './maps.js';
+import { addTo, remembering } from './maps.js';
 import { createSpeller } from './spelling.js';
-import { fold } from './tokens.js';
+import { spellOutUmlauts } from './tokens.js';
 
 export const GAP = '..';
 const ANY_NUMBER = '#';
 const SHORTEST_STEM = 3;
 
-const WITHOUT_DOTS = { ä: 'a', ö: 'o', ü: 'u' };
+const UMLAUTS = /[äöüß]/g;
+const WITHOUT_DOTS = { ä: 'a', ö: 'o', ü: 'u', ß: 'ss' };
 
 // People without umlauts on their keyboard write "hoert" or "hort".
-const spellingsOf = (word) => {
-  if (!/[äöüß]/.test(word)) return [word];
-  return [fold(word), fold(word.replace(/[äöü]/g, (letter) => WITHOUT_DOTS[letter]))];
+const toSlot = (text) => {
+  const spelledOut = spellOutUmlauts(text);
+  if (spelledOut === text) return new Set(text.split('/'));
+  return new Set(
+    `${spelledOut}/${text.replace(UMLAUTS, (letter) => WITHOUT_DOTS[letter])}`.split('/'),
+  );
 };
 
-const toSlot = (text) => (text === GAP ? GAP : new Set(text.split('/').flatMap(spellingsOf)));
+/** Makes a function that turns a word of a term into a slot, and notes its patterns once. */
+const slotsInto = (patterns) =>
+  remembering((text) => {
+    if (text === GAP) return GAP;
+    const slot = toSlot(text);
+    slot.forEach((pattern) => patterns.add(pattern));
+    return slot;
+  });
 
-const phrasesOf = (list) =>
+const phrasesOf = (list, slotIn) =>
   Object.entries(list.terms).flatMap(([language, terms]) =>
     terms
       .replace(/\/\s+/g, '/')
-      .split(',')
-      .map((term) => ({ list, language, slots: term.trim().split(/\s+/).map(toSlot) })),
+      .replace(/\s+/g, ' ')
+      .split(', ')
+      .map((term) => ({ list, language, slots: term.split(' ').map(slotIn[language]) })),
   );
 
 const indexStems = (patterns) => {
@@ -50,12 +62,10 @@ const fitsAt = (word, offset, { stem, mayFollow, mayGoOn }) =>
 
 export const compileLexicon = (lists) => {
   const patternsIn = { en: new Set(), de: new Set() };
+  const slotIn = { en: slotsInto(patternsIn.en), de: slotsInto(patternsIn.de) };
   const phrasesByOpening = new Map();
-  for (const phrase of lists.flatMap(phrasesOf)) {
+  for (const phrase of lists.flatMap((list) => phrasesOf(list, slotIn))) {
     phrase.slots[0].forEach((pattern) => addTo(phrasesByOpening, pattern, phrase));
-    for (const slot of phrase.slots) {
-      if (slot !== GAP) slot.forEach((pattern) => patternsIn[phrase.language].add(pattern));
-    }
   }
   const patterns = new Set([...patternsIn.en, ...patternsIn.de]);
   const stemsByOpening = indexStems(patterns);

@@ -6,15 +6,14 @@ const COMMA = ',';
 const SPELLED_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
 const TOKEN = /\d+(?:[.,]\d{1,3})?|[a-z]+|[.!?\n]+|[,;:()°/+%£€$]/g;
 
+export const spellOutUmlauts = (text) => text.replace(/[äöüß]/g, (letter) => SPELLED_OUT[letter]);
+
+const withoutApostrophes = (text) =>
+  text.replace(/(\d)['’·](?=\d)/g, '$1.').replace(/['’‘`´ʼ\u00ad\u200b-\u200d]/g, '');
+
 /** Lower case without accents or apostrophes, so that "Hört" is "hoert" and "can’t" is "cant". */
-export const fold = (text) =>
-  text
-    .replace(/(\d)['’·](?=\d)/g, '$1.')
-    .replace(/['’‘`´ʼ\u00ad\u200b-\u200d]/g, '')
-    .replace(/º/g, '°')
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[äöüß]/g, (letter) => SPELLED_OUT[letter])
+const fold = (text) =>
+  spellOutUmlauts(withoutApostrophes(text).replace(/º/g, '°').normalize('NFKC').toLowerCase())
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
 

@@ -1,4 +1,4 @@
-import { any, anywhere, except, only, wholeText } from '../concepts.js';
+import { any, anywhere, except, only, twice, wholeText } from '../concepts.js';
 import { breath } from '../signs/baby/breathing.js';
 import { noUrine } from '../signs/baby/fluids.js';
 import { softSpot } from '../signs/baby/headAndNeck.js';
@@ -31,7 +31,7 @@ import * as mind from './hints/mind.js';
 import * as symptom from './hints/symptoms.js';
 import * as telling from './hints/telling.js';
 
-export const POINTS_TO_MENTION = 3;
+export const POINTS_TO_MENTION = 2;
 export const POINTS_TO_WARN = 6;
 export const POINTS_FOR_AN_EMERGENCY = 12;
 
@@ -211,5 +211,6 @@ export const CALMING = [
   [tone.rulingOut, -3],
   [usualComplaint, -4],
   [anywhere(seemsWell), -6],
-  [anywhere(generalAdvice), -6],
+  [anywhere(generalAdvice), -4],
+  [anywhere(twice(tone.advising)), -8],
 ];

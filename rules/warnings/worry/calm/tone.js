@@ -79,6 +79,12 @@ export const rulingOut = words({
     durchfall/atemnot, tut nicht weh`,
 });
 
+export const advising = words({
+  en: `you, your, youre, babies, newborns, toddlers, children, women, parents, may, such as, tend,
+    tends`,
+  de: 'du, dein*, babys, säuglinge, kleinkinder, frauen, eltern, in der regel',
+});
+
 export const planning = words({
   en: `want to, would/id like, planning, thinking of, going to be, tomorrow, next, start, starting,
     begin, switch*, try, trying, use, using, choose, decid*, prepar*, in advance, before, one day,
