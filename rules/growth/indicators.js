@@ -1,3 +1,5 @@
+import { ascending } from 'd3-array';
+
 /** WHO's month: a twelfth of 365.25 days. */
 export const DAYS_PER_MONTH = 30.4375;
 
@@ -22,6 +24,6 @@ export const readingsOf = (measurements, indicator) => {
 
   return measurements
     .filter((measurement) => measurement[field] != null)
-    .sort((a, b) => a.date.localeCompare(b.date) || a.updatedAt - b.updatedAt)
+    .sort((a, b) => ascending(a.date, b.date) || a.updatedAt - b.updatedAt)
     .map(({ id, date, [field]: value }) => ({ id, date, value }));
 };

@@ -1,3 +1,5 @@
+import { ascending } from 'd3-array';
+
 import { derivedId } from '../records/ids.js';
 import { DATE_FIELDS } from '../records/kinds/schedules.js';
 import { addDays, daysBetween } from '../time/index.js';
@@ -88,7 +90,7 @@ export const planFor = ({ kind, child, items, records, today }) => {
     .filter((record) => !scheduled.some(({ id }) => id === record.id))
     .map((record) => toAppointment({ record, dates: NO_DATES }));
 
-  return [...scheduled, ...others].sort((a, b) => sortDateOf(a).localeCompare(sortDateOf(b)));
+  return [...scheduled, ...others].sort((a, b) => ascending(sortDateOf(a), sortDateOf(b)));
 };
 
 /** The plan that a baby who arrives on the due date will have. */

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { descending } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -41,7 +42,7 @@ const MeasurementList = ({ child, measurements, trends }) => {
   const format = useFormat();
   const navigation = useNavigation();
   const [shownCount, setShownCount] = useState(SHOWN_AT_FIRST);
-  const newestFirst = [...measurements].sort((a, b) => b.date.localeCompare(a.date));
+  const newestFirst = [...measurements].sort((a, b) => descending(a.date, b.date));
   const ageOn = (date) =>
     date === child.birthDate ? t('growth.atBirth') : format.age(child, date);
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { descending } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
 import { gestationOn } from '../../../../rules/children/index.js';
@@ -44,7 +45,7 @@ const VisitRow = ({ child, visit }) => {
 const MaternityVisits = ({ child }) => {
   const { t } = useTranslation();
   const visits = [...useRecords('maternityVisit', { childId: child.id })].sort((a, b) =>
-    b.date.localeCompare(a.date),
+    descending(a.date, b.date),
   );
 
   return (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { descending } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
 import { moodTrend } from '../../../../rules/recovery/index.js';
@@ -22,7 +23,7 @@ const MoodView = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const entries = [...useRecords('moodEntry')].sort((a, b) => b.date.localeCompare(a.date));
+  const entries = [...useRecords('moodEntry')].sort((a, b) => descending(a.date, b.date));
   const { days, checkIns, direction, hasSeveralLowDays } = moodTrend(entries, useToday());
 
   const renderEntry = (entry) => (
