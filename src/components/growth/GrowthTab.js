@@ -67,7 +67,7 @@ const GrowthTab = ({ child }) => {
       <AppButton
         variant="soft"
         label={t('growth.expected.action')}
-        onPress={() => navigation.navigate('MaternityRecord')}
+        onPress={() => navigation.navigate('MaternityRecord', { childId: child.id })}
       />
     </EmptyState>
   );
