@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { RADIUS, SPACE } from '../constants/theme.js';
@@ -8,10 +8,14 @@ import { usePalette } from '../context/usePalette.js';
 import Header from './frame/Header.js';
 import RoundButton from './RoundButton.js';
 
+const MOST_OF_WINDOW = 0.8;
+
 /** Picks one value over a screen or a sheet, low enough for a thumb. */
 const PickerDialog = ({ title, onClose, children }) => {
   const { t } = useTranslation();
   const palette = usePalette();
+  // Not a percentage, which on iOS would be taken of a shadow layer that Paper puts in between.
+  const maxHeight = MOST_OF_WINDOW * useWindowDimensions().height;
 
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -21,7 +25,7 @@ const PickerDialog = ({ title, onClose, children }) => {
         <View
           role="dialog"
           aria-label={title}
-          style={[styles.card, { backgroundColor: palette.card }]}
+          style={[styles.card, { maxHeight, backgroundColor: palette.card }]}
         >
           <Header title={title}>
             <RoundButton soft icon="close" label={t('common.cancel')} onPress={onClose} />
@@ -35,7 +39,7 @@ const PickerDialog = ({ title, onClose, children }) => {
 
 const styles = StyleSheet.create({
   place: { justifyContent: 'flex-end', padding: SPACE.sm },
-  frame: { maxHeight: '85%', borderRadius: RADIUS.sheet },
+  frame: { borderRadius: RADIUS.sheet },
   card: { flexShrink: 1, paddingTop: SPACE.xs, borderRadius: RADIUS.sheet, overflow: 'hidden' },
 });
 

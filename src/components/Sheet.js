@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { usePalette } from '../context/usePalette.js';
 import EmergencyButton from './frame/EmergencyButton.js';
 import Footer from './frame/Footer.js';
 import Header from './frame/Header.js';
+import SheetBody from './frame/SheetBody.js';
 import RoundButton from './RoundButton.js';
 
 /** The frame of a bottom sheet. Sheets are routes, so the phone's back button closes them. */
@@ -25,7 +26,11 @@ const Sheet = ({ title, footer, children }) => {
   useEffect(() => dismissToast(), [dismissToast]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.fill}
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -37,14 +42,13 @@ const Sheet = ({ title, footer, children }) => {
         aria-modal
         aria-label={title}
         style={[styles.sheet, { backgroundColor: palette.card, paddingBottom: insets.bottom }]}
+        onAccessibilityEscape={handleClose}
       >
         <Header title={title}>
           <EmergencyButton soft />
           <RoundButton soft icon="close" label={t('common.close')} onPress={handleClose} />
         </Header>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <SheetBody>{children}</SheetBody>
         {footer && <Footer>{footer}</Footer>}
       </View>
     </KeyboardAvoidingView>
@@ -59,7 +63,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  content: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.sm },
 });
 
 export default Sheet;

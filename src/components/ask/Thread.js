@@ -2,7 +2,7 @@ import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
+import { KeyboardChatScrollView, KeyboardController } from 'react-native-keyboard-controller';
 
 import { SPACE } from '../../constants/theme.js';
 import AppButton from '../AppButton.js';
@@ -36,7 +36,13 @@ const Thread = ({ thread, waiting, onAsk }) => {
     const step = `${latestKey} ${latest === waiting}`;
     if (scrolledTo.current === step) return;
     scrolledTo.current = step;
-    scroller.current.scrollTo({ y: nativeEvent.layout.y - SPACE.sm, animated: false });
+
+    const place = { y: nativeEvent.layout.y - SPACE.sm, animated: false };
+    // Android can scroll to new content only once it has drawn it.
+    const showLatest = () => requestAnimationFrame(() => scroller.current?.scrollTo(place));
+    showLatest();
+    // A closing keyboard pulls the thread back to where it was, away from the Help card.
+    if (!latest.answer) KeyboardController.dismiss().then(showLatest);
   };
 
   return (

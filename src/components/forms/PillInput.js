@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { SPACE, TOUCH_TARGET, TYPE } from '../../constants/theme.js';
@@ -7,8 +7,21 @@ import AppText from '../AppText.js';
 import Icon from '../Icon.js';
 import Row from '../Row.js';
 
+// On a phone, `rows` would set the greatest height, and a long note could never grow.
+const leastHeightOf = (rows = 1) => TOUCH_TARGET + (rows - 1) * TYPE.detail.lineHeight;
+
 /** The app's text input, without a form around it. */
-const PillInput = ({ label, icon, unit, trailing, hasError, onBlur, style, ...inputProps }) => {
+const PillInput = ({
+  label,
+  icon,
+  unit,
+  trailing,
+  rows,
+  hasError,
+  onBlur,
+  style,
+  ...inputProps
+}) => {
   const { palette, dark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const restingColour = hasError ? palette.tones.danger.ink : palette.line;
@@ -27,7 +40,10 @@ const PillInput = ({ label, icon, unit, trailing, hasError, onBlur, style, ...in
         placeholderTextColor={palette.muted}
         keyboardAppearance={dark ? 'dark' : 'light'}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-        style={[styles.input, { color: palette.text }]}
+        // This also gives the number pads of iOS, which have no return key, a way to close.
+        enterKeyHint={inputProps.multiline ? undefined : 'done'}
+        rows={Platform.OS === 'web' ? rows : undefined}
+        style={[styles.input, { minHeight: leastHeightOf(rows), color: palette.text }]}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         {...inputProps}
@@ -47,7 +63,6 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: TOUCH_TARGET,
     maxHeight: 160,
     paddingVertical: 13,
     paddingLeft: 0,

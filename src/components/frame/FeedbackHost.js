@@ -1,36 +1,20 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Dialog, Snackbar } from 'react-native-paper';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
 
-import { RADIUS, SPACE, TAB_BAR_HEIGHT } from '../../constants/theme.js';
+import { SPACE, TAB_BAR_HEIGHT } from '../../constants/theme.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
-import { useAction } from '../../context/useAction.js';
 import { useObservable } from '../../context/useObservable.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
-
-const TOAST_DURATION = 6000;
-
-const Toast = ({ toast, bottom, onDismiss }) => {
-  const { t } = useTranslation();
-  const [handleUndo] = useAction(() => toast.onUndo());
-
-  return (
-    <Snackbar
-      visible
-      duration={TOAST_DURATION}
-      onDismiss={onDismiss}
-      action={toast.onUndo && { label: t('common.undo'), onPress: handleUndo }}
-      wrapperStyle={{ bottom }}
-      style={styles.toast}
-    >
-      {toast.text}
-    </Snackbar>
-  );
-};
+import Toast from './Toast.js';
 
 const Question = ({ title, message, confirmLabel, cancelLabel, isDestructive, answer }) => {
   const { t } = useTranslation();
+
+  // It would cover the answers.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Dialog visible onDismiss={() => answer(false)}>
@@ -77,7 +61,6 @@ const FeedbackHost = () => {
 };
 
 const styles = StyleSheet.create({
-  toast: { marginHorizontal: SPACE.lg, borderRadius: RADIUS.row },
   question: { gap: SPACE.md, padding: SPACE.xl, paddingTop: 0 },
 });
 
