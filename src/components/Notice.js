@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE, TOUCH_TARGET } from '../constants/theme.js';
+import { useAnnouncement } from '../context/useAnnouncement.js';
 import { useTone } from '../context/usePalette.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -10,9 +11,16 @@ import Tappable from './Tappable.js';
 const Notice = ({ icon = 'info-outline', tone = 'primary', title, text, children, ...props }) => {
   const { soft } = useTone(tone);
   const Surface = props.onPress ? Tappable : View;
+  const isAlert = props.role === 'alert';
+
+  useAnnouncement(isAlert && (title ?? text));
 
   return (
-    <Surface aria-live="polite" style={[styles.notice, { backgroundColor: soft }]} {...props}>
+    <Surface
+      aria-live={isAlert ? undefined : 'polite'}
+      style={[styles.notice, { backgroundColor: soft }]}
+      {...props}
+    >
       <Icon name={icon} tone={tone} size={20} style={styles.icon} />
       <View style={styles.text}>
         {Boolean(title) && (

@@ -1,9 +1,12 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
+
+// VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** A Pressable that is a button to screen readers and shows when it is pressed. */
-const Tappable = ({ style, disabled, ...pressableProps }) => (
+const Tappable = ({ role = 'button', style, disabled, ...pressableProps }) => (
   <Pressable
-    role="button"
+    role={role === 'tab' ? TAB_ROLE : role}
     disabled={disabled}
     style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     {...pressableProps}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useEmergencyCountry, useOwnNumbers } from '../../context/EmergencyContext.js';
+import { useAnnouncement } from '../../context/useAnnouncement.js';
 import { useTone } from '../../context/usePalette.js';
 import { phoneLinesIn } from '../../data/phoneNumbers/index.js';
 import AppButton from '../AppButton.js';
@@ -31,13 +32,16 @@ const HelpCard = ({ help, subject = 'baby', title, text }) => {
   const carers = useOwnNumbers().filter(({ role }) => role !== 'other');
   const { ownCarers, lines, emergency, ifWorse } = ROUTES_TO_HELP[help];
   const numberFor = (purpose) => phoneLinesIn(country)[purpose][0].number;
+  const heading = title ?? t(`help.${help}.title`);
+
+  useAnnouncement(heading);
 
   return (
     <Card role="alert" testID="help-card" style={[styles.card, { borderColor: ink }]}>
       <Row>
         <IconCircle icon="health-and-safety" tone="danger" />
         <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
-          {title ?? t(`help.${help}.title`)}
+          {heading}
         </AppText>
       </Row>
       <AppText>{text ?? t(`help.${help}.text`, { context: subject })}</AppText>

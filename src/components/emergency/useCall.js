@@ -8,5 +8,6 @@ export const useCall = (number) => {
   const { links } = useServices();
   const { toast } = useFeedback();
 
-  return () => links.call(number).catch(() => toast(t('emergency.cannotCall', { number })));
+  // iOS also reports a failure when its own prompt is cancelled.
+  return () => links.call(number).catch(() => toast(t('emergency.notCalled', { number })));
 };

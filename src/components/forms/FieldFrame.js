@@ -1,12 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
+import { useAnnouncement } from '../../context/useAnnouncement.js';
 import { useProblemText } from '../../context/useProblemText.js';
 import AppText from '../AppText.js';
 
 /** A field's label above it, and its error or hint below. */
 const FieldFrame = ({ label, hint, error, style, children }) => {
   const problemText = useProblemText();
+  const errorText = error && problemText(error.message);
+
+  useAnnouncement(errorText);
 
   return (
     <View style={[styles.field, style]}>
@@ -18,7 +22,7 @@ const FieldFrame = ({ label, hint, error, style, children }) => {
       {children}
       {error && (
         <AppText role="alert" variant="detail" tone="danger" style={styles.text}>
-          {problemText(error.message)}
+          {errorText}
         </AppText>
       )}
       {Boolean(hint) && !error && (

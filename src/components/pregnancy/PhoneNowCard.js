@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
+import { useAnnouncement } from '../../context/useAnnouncement.js';
 import { useTone } from '../../context/usePalette.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
@@ -9,6 +10,8 @@ import MaternityCall from './MaternityCall.js';
 /** A reason to phone, with the maternity unit's number. Short, so that a timer still fits below. */
 const PhoneNowCard = ({ title, text, ...cardProps }) => {
   const { ink } = useTone('danger');
+
+  useAnnouncement(cardProps.role === 'alert' && title);
 
   return (
     <Card style={[styles.card, { borderColor: ink }]} {...cardProps}>

@@ -9,7 +9,7 @@ export default {
     alsoWorks: '{{number}} works too.',
     outsideEu: '112 works throughout the EU. Elsewhere, use the local emergency number.',
     callLabel: 'Call {{label}}, {{number}}',
-    cannotCall: 'This device cannot make calls. Dial {{number}} on a phone.',
+    notCalled: 'The call did not start. The number is {{number}}.',
     call: {
       ambulance: 'Call an ambulance: {{number}}',
       police: 'Call the police: {{number}}',
