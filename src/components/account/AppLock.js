@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { MINUTE } from '../../../rules/time/index.js';
@@ -10,6 +10,7 @@ import { usePreference } from '../../context/PreferencesContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAccount } from '../../context/SessionContext.js';
 import { useAction } from '../../context/useAction.js';
+import Backdrop from '../frame/Backdrop.js';
 import Interruption from '../frame/Interruption.js';
 
 const LOCKS_AFTER = MINUTE;
@@ -57,17 +58,27 @@ const AppLock = ({ children }) => {
 
   return (
     <>
-      <View style={isLocked ? styles.hidden : styles.shown}>
+      <View
+        aria-hidden={isLocked}
+        collapsable={false}
+        style={isLocked ? styles.hidden : styles.shown}
+      >
         <Portal.Host>{children}</Portal.Host>
       </View>
       {isLocked && <LockScreen onUnlocked={() => setIsLocked(false)} />}
+      {/* A phone draws the app again before it says that it is back. */}
+      {isOn && !isForeground && <Backdrop style={StyleSheet.absoluteFill} />}
     </>
   );
 };
 
 const styles = StyleSheet.create({
   shown: { flex: 1 },
-  hidden: { display: 'none' },
+  hidden: Platform.select({
+    // iOS throws away views that are not displayed, with their scroll positions and gestures.
+    ios: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+    default: { display: 'none' },
+  }),
 });
 
 export default AppLock;

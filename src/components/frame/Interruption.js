@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '../../constants/theme.js';
 import { useOwnNumbers } from '../../context/EmergencyContext.js';
+import { takeBackButton } from '../../context/useBackButton.js';
 import AppButton from '../AppButton.js';
 import CallRow from '../emergency/CallRow.js';
 import EmergencyNumbers from '../emergency/EmergencyNumbers.js';
@@ -42,6 +43,12 @@ const Interruption = ({ reason, onContinue }) => {
   const insets = useSafeAreaInsets();
   const [showsEmergency, setShowsEmergency] = useState(false);
   const words = (part) => t(`interruptions.${reason}.${part}`);
+
+  // Left alone, Android's back button would close the screens that are hidden behind this one.
+  useEffect(
+    () => takeBackButton(() => (showsEmergency ? setShowsEmergency(false) : BackHandler.exitApp())),
+    [showsEmergency],
+  );
 
   return (
     <Backdrop style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -53,6 +54,15 @@ test('a secret is stored for this phone only', async () => {
 
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'token', options);
   expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith('session', options);
+});
+
+test('a secret that the keychain kept through a reinstall is not used', async () => {
+  SecureStore.getItemAsync.mockResolvedValue('token');
+  await secrets.set('session', 'token');
+
+  await AsyncStorage.clear();
+
+  expect(await secrets.get('session')).toBeNull();
 });
 
 test('a phone that cannot vibrate raises no error', () => {
