@@ -46,7 +46,9 @@ module.exports = {
 
   plugins: [
     'expo-font',
-    'expo-localization',
+    // The text is English, so a phone set to Arabic must not swap Left and Right.
+    ['expo-localization', { supportsRTL: false }],
+    ['expo-navigation-bar', { enforceContrast: false }],
     'expo-web-browser',
     ['expo-secure-store', { faceIDPermission: FACE_ID_TEXT }],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_TEXT }],

@@ -1,6 +1,7 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { PaperProvider, Portal } from 'react-native-paper';
 
 import { THEMES } from '../../constants/theme.js';
@@ -20,10 +21,18 @@ const Look = ({ children }) => {
   const systemScheme = useColorScheme();
   const [chosenScheme] = usePreference('theme');
   const theme = THEMES[chosenScheme] ?? THEMES[systemScheme] ?? THEMES.light;
+  const barStyle = theme.dark ? 'light' : 'dark';
+
+  // The phone's own sheets, pickers and prompts follow the choice too.
+  useEffect(() => {
+    if (Platform.OS === 'web') return;
+    Appearance.setColorScheme(chosenScheme in THEMES ? chosenScheme : 'unspecified');
+  }, [chosenScheme]);
 
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <StatusBar style={barStyle} />
+      <NavigationBar style={barStyle} />
       <PhoneColumn>
         <Portal.Host>{children}</Portal.Host>
         <FeedbackHost />
