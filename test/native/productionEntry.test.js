@@ -1,66 +1,173 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen, userEvent } from '@testing-library/react-native';
-import { getItemAsync } from 'expo-secure-store';
+import { screen } from '@testing-library/react-native';
+import { authenticateAsync } from 'expo-local-authentication';
+import { getLastNotificationResponse } from 'expo-notifications';
 import { hide } from 'expo-splash-screen';
-import { AppRegistry } from 'react-native';
+import {
+  AccessibilityInfo,
+  Appearance,
+  AppState,
+  BackHandler,
+  DeviceEventEmitter,
+  Platform,
+} from 'react-native';
 
-import { demoBaby, demoPregnancy, demoRecords } from '../../dev/demo/index.js';
-import { dateAt, SECOND } from '../../rules/time/index.js';
-import { answerRequests } from './support/answerRequests.js';
+import { MINUTE } from '../../rules/time/index.js';
+import { baby, launch, openRoutes, press, settle, type, withoutHistory } from './support/app.js';
+import { findNativeFaults } from './support/nativeFaults.js';
 
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
-  getAllScheduledNotificationsAsync: async () => [],
-  getLastNotificationResponse: () => null,
-  getPermissionsAsync: async () => ({ status: 'granted' }),
-}));
-jest.mock('expo-secure-store');
-jest.mock('expo-splash-screen');
+jest.mock('expo-local-authentication');
+jest.mock('expo-screen-capture');
 
-const START_UP = { timeout: 60 * SECOND };
+const newborn = withoutHistory(baby);
 
-const loadEntry = () => {
-  const register = jest.spyOn(AppRegistry, 'registerComponent');
-  require('../../index.js');
-  const [, getComponent] = register.mock.lastCall;
-  return getComponent();
+const announced = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+
+const moveAppTo = (state) =>
+  settle(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+
+const stayAway = async (state, duration) => {
+  await moveAppTo(state);
+  jest.setSystemTime(Date.now() + duration);
+  await moveAppTo('active');
 };
 
-const Lullwren = loadEntry();
-const consoleError = jest.spyOn(console, 'error').mockImplementation();
-
-// A whole app syncs and keeps time by itself, outside any `act`.
-const loggedErrors = () =>
-  consoleError.mock.calls.filter(([message]) => !/not wrapped in act/.test(message));
-
-beforeEach(() => AsyncStorage.clear());
+const launchWithLock = async () => {
+  authenticateAsync.mockResolvedValue({ success: false }).mockResolvedValueOnce({ success: true });
+  await launch(newborn, { biometricLock: true });
+};
 
 test('a new install starts signed out and hides the splash', async () => {
-  getItemAsync.mockResolvedValue(null);
-  answerRequests([]);
+  await launch();
 
-  render(<Lullwren />);
-
-  expect(await screen.findByText('Lullwren', {}, START_UP)).toBeOnTheScreen();
-  expect(screen.queryByRole('tab')).toBeNull();
+  expect(screen.getByText('Lullwren')).toBeOnTheScreen();
+  expect(screen.queryByText('Today')).toBeNull();
   expect(hide).toHaveBeenCalled();
-  expect(loggedErrors()).toEqual([]);
+  expect(await findNativeFaults()).toEqual([]);
+});
+
+test('a nappy, a bottle and a breastfeed are logged and reach the server', async () => {
+  const server = await launch(newborn);
+
+  await press('Nappy');
+  await press('Wet');
+
+  await press('Bottle');
+  await type('Amount (ml)', '120');
+  await press('Formula');
+  await press('Save');
+
+  await press('Breast');
+  await press('Start left');
+  expect(await findNativeFaults()).toEqual([]);
+  jest.setSystemTime(Date.now() + 12 * MINUTE);
+  await press('Stop');
+
+  expect(server.uploaded()).toMatchObject([
+    { type: 'nappy', nappy: 'wet' },
+    { type: 'bottle', amountMl: 120, milkType: 'formula' },
+    { type: 'breast', side: 'left', endAt: expect.any(Number) },
+  ]);
+  expect(screen.getByText('Fed for 12 min')).toBeOnTheScreen();
+  expect(await findNativeFaults()).toEqual([]);
+});
+
+test('a screen reader hears of the Help card and of a field’s error', async () => {
+  await launch(newborn);
+
+  await press('Ask');
+  await type('Your question', 'baby not breathing properly');
+  await press('Send');
+  await press('Today');
+  await press('Bottle');
+  await type('Amount (ml)', '900');
+  await press('Save');
+
+  expect(announced()).toContain('Please call for help now');
+  expect(announced()).toContain('Enter an amount from 1 to 400 ml.');
+});
+
+test('a reminder that launches the app opens its screen', async () => {
+  const target = { screen: 'Leap', params: { leapNo: 2 }, childId: baby.id };
+  getLastNotificationResponse.mockReturnValueOnce({
+    notification: { request: { content: { data: { target } } } },
+  });
+
+  await launch(newborn);
+
+  expect(openRoutes()).toEqual(['Main', 'Leap']);
 });
 
 test.each([
-  ['baby', demoBaby, ['History', 'Ask', 'Discover', 'Family', 'Today']],
-  ['pregnancy', demoPregnancy, ['Pregnancy', 'Ask', 'Discover', 'Family', 'Today']],
-])('with a %s, every tab opens without an error', async (mode, createChild, tabNames) => {
-  const family = { parentIds: ['anna'], now: Date.now(), timeZone: 'Europe/Berlin' };
-  const child = createChild(dateAt(family.now, family.timeZone));
-  getItemAsync.mockImplementation(async (key) => (key === 'session' ? 'token' : null));
-  answerRequests(demoRecords({ ...family, child }));
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('the %s theme is passed on to the phone', async (theme, scheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
 
-  render(<Lullwren />);
+  await launch(null, { theme });
 
-  for (const name of tabNames) {
-    await userEvent.press(await screen.findByRole('tab', { name }, START_UP));
-    expect(screen.getByRole('tab', { name })).toBeSelected();
-  }
-  expect(loggedErrors()).toEqual([]);
+  expect(setColorScheme).toHaveBeenLastCalledWith(scheme);
 });
+
+test('the lock ignores a system prompt, closes after a minute away and keeps what was typed', async () => {
+  await launchWithLock();
+  await press('Bottle');
+  await type('Amount (ml)', '90');
+
+  await stayAway('inactive', 2 * MINUTE);
+  expect(screen.queryByText('Lullwren is locked')).toBeNull();
+
+  await stayAway('background', 2 * MINUTE);
+  expect(screen.queryByDisplayValue('90')).toBeNull();
+
+  authenticateAsync.mockResolvedValue({ success: true });
+  await press('Unlock');
+  expect(screen.getByDisplayValue('90')).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'ios') {
+  test('VoiceOver hears a toast', async () => {
+    await launch(newborn);
+
+    await press('Sleep');
+
+    expect(announced()).toEqual(['Sleep started']);
+  });
+}
+
+if (Platform.OS === 'android') {
+  const pressBack = () => settle(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  test('the back button closes a picker, then its sheet, and asks before losing input', async () => {
+    await launch(newborn);
+    await press('Bottle');
+    await press(/change the day/);
+
+    await pressBack();
+    expect(openRoutes()).toEqual(['Main', 'Log']);
+    await pressBack();
+    expect(openRoutes()).toEqual(['Main']);
+
+    await press('Bottle');
+    await type('Amount (ml)', '90');
+    await pressBack();
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+    await pressBack();
+    expect(screen.queryByText('Leave without saving?')).toBeNull();
+    expect(openRoutes()).toEqual(['Main', 'Log']);
+  });
+
+  test('behind the lock, the back button closes Emergency and then leaves the app', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp');
+    await launchWithLock();
+    await press('Bottle');
+    await stayAway('background', 2 * MINUTE);
+    await press('Emergency');
+
+    await pressBack();
+    expect(screen.getByText('Lullwren is locked')).toBeOnTheScreen();
+    await pressBack();
+
+    expect(exitApp).toHaveBeenCalledTimes(1);
+    expect(openRoutes()).toEqual(['Main', 'Log']);
+  });
+}

@@ -18,18 +18,28 @@ const ACCOUNT = {
 
 const PAGE = { epoch: 'first', cursor: 1, rejected: [], more: false, remaining: 0, revision: 1 };
 
-const NEVER = new Promise(() => {});
+const stayOpen = ({ signal }) =>
+  new Promise((resolve, reject) => signal?.addEventListener('abort', reject));
 
 /** Answers the app as the server of Anna's household would. Any other request stays open. */
 export const answerRequests = (records) => {
+  const uploaded = new Map();
+
+  const sync = ({ cursor, changes, wait }) => {
+    changes.forEach((change) => uploaded.set(change.id, change));
+    return wait ? null : { ...PAGE, records: cursor === 0 ? records : [] };
+  };
+
   const replies = {
     '/account': () => ACCOUNT,
     '/auth/providers': () => ({ providers: [] }),
-    '/sync': ({ cursor }) => (cursor === 0 ? { ...PAGE, records } : NEVER),
+    '/sync': sync,
   };
 
   axios.defaults.adapter = async (config) => {
-    const data = await (replies[config.url]?.(JSON.parse(config.data ?? '{}')) ?? NEVER);
+    const data = await (replies[config.url]?.(JSON.parse(config.data ?? '{}')) ?? stayOpen(config));
     return { status: 200, headers: {}, config, data };
   };
+
+  return { uploaded: () => [...uploaded.values()] };
 };

@@ -24,6 +24,16 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getAllScheduledNotificationsAsync: async () => [],
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: async () => ({ status: 'granted' }),
+  clearLastNotificationResponse: () => {},
+}));
+jest.mock('expo-secure-store');
+jest.mock('expo-splash-screen');
+
 // A store build, which carries the app's configuration.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-constants', () => ({
@@ -38,8 +48,9 @@ jest.mock('expo-constants', () => ({
   },
 }));
 
-// jest-expo takes its list of native modules from iOS, which has no notification channels.
+// jest-expo takes its list of native modules from iOS, which has none of these.
 Object.assign(globalThis.expo.modules, {
+  ExpoNavigationBar: { setStyle: jest.fn(), setHidden: jest.fn() },
   ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
   ExpoNotificationChannelGroupManager: {},
 });
