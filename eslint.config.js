@@ -12,6 +12,25 @@ const layerZones = APP_LAYERS.slice(1).map((layer, index) => ({
   from: APP_LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
 }));
 
+// What React Native adds to the language. Expo's config allows every browser global, so a forgotten
+// import of Text, Image or StyleSheet would pass.
+const ON_PHONES = [
+  'AbortController',
+  'cancelAnimationFrame',
+  'clearInterval',
+  'clearTimeout',
+  'console',
+  'FormData',
+  'requestAnimationFrame',
+  'setInterval',
+  'setTimeout',
+  'TextDecoder',
+  'TextEncoder',
+  'URL',
+  'URLSearchParams',
+];
+const BROWSER_ONLY = Object.keys(globals.browser).filter((name) => !ON_PHONES.includes(name));
+
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'playwright-report/'] },
   expo,
@@ -42,7 +61,7 @@ module.exports = defineConfig([
     files: ['App.js', 'index.js', 'src/**', 'rules/**', 'device/**'],
     rules: {
       'no-console': 'error',
-      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator'],
+      'no-restricted-globals': ['error', ...BROWSER_ONLY],
     },
   },
   {

@@ -1,32 +1,54 @@
 // A breastfeed's start, end and minutes per side describe the same thing, so editing one moves the rest.
 import { LONGEST_ENTRY } from '../records/kinds/care.js';
-import { sideFromTimes, sideInUse } from './timers.js';
+import { isPaused, otherSide, sideFromTimes, sideInUse, sideTimesOf } from './timers.js';
 
 const totalOf = ({ leftMs, rightMs }) => (leftMs || 0) + (rightMs || 0);
 
+/** Reaches `total` by changing `side`, and the other only if that is used up or was never used. */
+const withTotal = (times, total, side) => {
+  const changing = sideFromTimes(times) === otherSide(side) ? otherSide(side) : side;
+  const keptField = `${otherSide(changing)}Ms`;
+  const kept = Math.min(times[keptField] || 0, total);
+  return { [`${changing}Ms`]: total - kept, [keptField]: kept };
+};
+
 /** Minutes typed for a feed that has only just "started" mean that it has just ended. */
-const afterMinutesChange = (feed, now) => {
+const afterMinutesChange = (feed, before, now) => {
   const total = totalOf(feed);
-  if (total === 0 || total > LONGEST_ENTRY || !Number.isFinite(feed.startAt)) return {};
-  const endAt = Math.min(feed.startAt + total, now);
+  if (total === 0 || total > LONGEST_ENTRY || !Number.isFinite(before.startAt)) {
+    return { startAt: before.startAt, endAt: before.endAt };
+  }
+
+  const endAt = Math.min(before.startAt + total, now);
   return { startAt: endAt - total, endAt };
 };
 
-const afterEndChange = (feed) => {
+/** A timer that was stopped too early or too late was wrong about its last side. */
+const afterEndChange = (feed, before) => {
   const length = feed.endAt - feed.startAt;
-  if (!(length > 0 && length <= LONGEST_ENTRY)) return {};
+  const timed = sideTimesOf(before, feed.endAt);
+  if (!(length > 0 && length <= LONGEST_ENTRY) || totalOf(timed) === 0) {
+    return { leftMs: before.leftMs, rightMs: before.rightMs, sideSince: before.sideSince ?? null };
+  }
 
-  const total = totalOf(feed);
-  if (total === 0) return feed.lastSide ? { [`${sideInUse(feed)}Ms`]: length } : {};
-  const leftMs = Math.round((length * (feed.leftMs || 0)) / total);
-  return { leftMs, rightMs: length - leftMs };
+  const added = before.endAt ? Math.max(0, feed.endAt - before.endAt) : 0;
+  const total = Math.min(totalOf(timed) + added, length);
+  return { ...withTotal(timed, total, sideInUse(feed)), sideSince: null };
 };
 
-const afterStartChange = (feed) => {
+/** A finished feed moves as a whole. A running one began sooner or later, on its first side. */
+const afterStartChange = (feed, before) => {
   if (!Number.isFinite(feed.startAt)) return {};
-  const total = totalOf(feed);
+  const total = totalOf(before);
   if (feed.endAt != null) return total > 0 ? { endAt: feed.startAt + total } : {};
-  return total === 0 && feed.sideSince != null ? { sideSince: feed.startAt } : {};
+  if (total === 0) return isPaused(before) ? {} : { sideSince: feed.startAt };
+
+  const gained = before.startAt - feed.startAt || 0;
+  const firstSide = isPaused(before) ? otherSide(sideInUse(before)) : sideInUse(before);
+  return {
+    ...withTotal(before, Math.max(0, total + gained), firstSide),
+    sideSince: isPaused(before) ? null : Math.max(before.sideSince, feed.startAt),
+  };
 };
 
 const FOLLOWERS = {
@@ -36,7 +58,11 @@ const FOLLOWERS = {
   endAt: afterEndChange,
 };
 
-/** The other fields to change after `field` was edited. */
-export const followFeedEdit = (feed, field, now) => FOLLOWERS[field]?.(feed, now) ?? {};
+/**
+ * The other fields to change after `field` was edited. `before` is the feed as it was until typing
+ * in that field began, so that a half-typed time leaves no trace.
+ */
+export const followFeedEdit = (feed, { field, before, now }) =>
+  FOLLOWERS[field]?.(feed, before, now) ?? {};
 
 export const withSettledSide = (feed) => ({ ...feed, side: sideFromTimes(feed) ?? feed.side });

@@ -1,3 +1,5 @@
+export * from './doubles.js';
+export * from './entryProblems.js';
 export * from './episodes.js';
 export * from './feedTimes.js';
 export * from './foods.js';

@@ -1,7 +1,10 @@
 // A running timer is a breastfeed or a sleep with no end. These functions give the fields to save.
-import { HOUR, SECOND } from '../time/index.js';
+import { HOUR, MINUTE, SECOND } from '../time/index.js';
 
 export const TIMER_LIMITS = { breast: 3 * HOUR, sleep: 16 * HOUR };
+
+const LONGEST_WRONG_TAP = 30 * SECOND;
+const SHORTEST_REAL_FEED = 2 * MINUTE;
 
 export const otherSide = (side) => (side === 'left' ? 'right' : 'left');
 
@@ -42,6 +45,10 @@ export const breastTimeOf = (feed, now) => {
   return isOpen(feed) ? leftMs + rightMs : leftMs + rightMs || endOf(feed, now) - feed.startAt;
 };
 
+/** What a timer's stopwatch shows. */
+export const timedLengthOf = (event, now) =>
+  event.type === 'breast' ? breastTimeOf(event, now) : endOf(event, now) - event.startAt;
+
 export const sideFromTimes = ({ leftMs, rightMs }) => {
   if (leftMs > 0) return rightMs > 0 ? 'both' : 'left';
   return rightMs > 0 ? 'right' : null;
@@ -58,14 +65,41 @@ export const switchSide = (feed, now) => ({
   lastSide: otherSide(sideInUse(feed)),
 });
 
+/** A few seconds on one side of a real feed were a wrong tap, and belong to the other. */
+const withoutWrongTap = ({ leftMs, rightMs }) => {
+  const total = leftMs + rightMs;
+  if (Math.min(leftMs, rightMs) >= LONGEST_WRONG_TAP || total < SHORTEST_REAL_FEED)
+    return { leftMs, rightMs };
+  return leftMs > rightMs ? { leftMs: total, rightMs: 0 } : { leftMs: 0, rightMs: total };
+};
+
 export const stopTimer = (event, now) => {
   // The parent who started it may have a clock that runs ahead of this one.
   const endAt = Math.max(endOf(event, now), event.startAt + SECOND);
   if (event.type === 'sleep') return { endAt };
 
-  const paused = pauseFeed(event, now);
-  return { ...paused, endAt, side: sideFromTimes(paused) ?? sideInUse(event) };
+  const times = withoutWrongTap(sideTimesOf(event, now));
+  return { ...times, sideSince: null, endAt, side: sideFromTimes(times) ?? sideInUse(event) };
 };
+
+const isSameSleep = (a, b) => a.type === 'sleep' && b.type === 'sleep' && a.childId === b.childId;
+
+/** The timers to show, oldest first. A sleep that both parents started shows once. */
+export const runningTimers = (events, now) =>
+  events
+    .filter((event) => isRunning(event, now))
+    .filter(
+      (timer, index, timers) =>
+        !timers.slice(0, index).some((earlier) => isSameSleep(earlier, timer)),
+    );
+
+/** A child who is awake is awake on every timer. */
+export const timersEndingWith = (timer, events, now) => [
+  timer,
+  ...events.filter(
+    (other) => other.id !== timer.id && isSameSleep(other, timer) && isRunning(other, now),
+  ),
+];
 
 /** The entry as it counts at `now`: a forgotten timer has its end. */
 export const asCounted = (event, now) =>

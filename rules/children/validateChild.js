@@ -14,10 +14,11 @@ export const withDueDate = (values, previous) => {
   };
 };
 
-const dueDateProblems = ({ mode, dueDate }, { now, timeZone }) => {
+/** A due date left as it was is not judged again, however long ago it passed. */
+export const dueDateProblems = ({ mode, dueDate }, { now, timeZone, previous }) => {
   const daysToGo = daysBetween(dateAt(now, timeZone), dueDate);
   const isUnlikely = daysToGo > PREGNANCY_DAYS || daysToGo < -MOST_DAYS_OVERDUE;
-  return mode === 'pregnancy' && isUnlikely
+  return mode === 'pregnancy' && isUnlikely && dueDate !== previous?.dueDate
     ? [{ field: 'dueDate', message: 'validation.dueDateUnlikely' }]
     : [];
 };

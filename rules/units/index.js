@@ -39,8 +39,17 @@ export const parseDecimal = (typed) => {
   return /^(\d+\.?\d*|\.\d+)$/.test(text) ? Number(text) : NaN;
 };
 
+// Nobody is this warm in Celsius, so it can only have been read off a Fahrenheit thermometer.
+const LOWEST_FAHRENHEIT = 80;
+
+const parseCelsius = (typed) => {
+  const degrees = parseDecimal(typed.replace(/°? ?[cf]?$/, ''));
+  return degrees >= LOWEST_FAHRENHEIT ? ((degrees - 32) * 5) / 9 : degrees;
+};
+
 /** As `parseDecimal`, to the stored unit. The unit itself may have been typed too. */
 export const parseAmount = (typed, unit) => {
-  const amount = parseDecimal(typed.toLowerCase().replace(unit.toLowerCase(), ''));
+  const text = typed.trim().toLowerCase();
+  const amount = unit === '°C' ? parseCelsius(text) : parseDecimal(text.replace(unit, ''));
   return amount === null ? null : toStored(amount, unit);
 };

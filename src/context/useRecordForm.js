@@ -24,6 +24,7 @@ const changedFields = (fields, record) =>
  * @param {object} form.defaults A new record's values, with its `id` if that is derived.
  * @param {object} [form.proposed] Changes to the record that the form opens with.
  * @param {(values: object) => object} [form.toFields] From the form's values to the record's fields.
+ * @param {(fields: object, context: object) => object[]} [form.findProblems] Those beyond the schema.
  * @param {(fields: object) => Promise<boolean>} [form.beforeSave] False keeps the form open.
  * @param {(record: object) => void} [form.onSaved]
  * @param {string | ((fields: object) => string)} [form.savedText]
@@ -34,6 +35,7 @@ export const useRecordForm = ({
   defaults,
   proposed,
   toFields = (values) => values,
+  findProblems = () => [],
   beforeSave,
   onSaved,
   savedText,
@@ -46,12 +48,16 @@ export const useRecordForm = ({
   // Chosen once, so that tapping Save again cannot make a second record.
   const [id] = useState(() => record?.id ?? defaults.id ?? edits.createId());
 
+  const validate = (values) => {
+    const context = { now: Date.now(), timeZone, previous: original };
+    const result = validateFields(kind, toFields(values), context);
+    const problems = result.problems ?? findProblems(result.value, context);
+    return problems.length > 0 ? { problems } : result;
+  };
+
   const form = useForm({
     defaultValues: { ...defaults, ...original, ...proposed },
-    resolver: (values) =>
-      toFormResult(
-        validateFields(kind, toFields(values), { now: Date.now(), timeZone, previous: original }),
-      ),
+    resolver: (values) => toFormResult(validate(values)),
   });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
 

@@ -10,26 +10,27 @@ export const useUndoableEdits = () => {
   const { toast } = useFeedback();
   const { haptics } = useServices();
 
-  return useMemo(
-    () => ({
-      createId: store.createId,
+  return useMemo(() => {
+    const saveMany = async (kind, fieldsList, toastText) => {
+      const previous = fieldsList.map(({ id }) => store.find(kind, id));
+      const records = await store.saveMany(kind, fieldsList);
+      const undo = (record, at) =>
+        previous[at] ? store.restore(previous[at]) : store.remove(record);
+      haptics.success();
+      toast(toastText, { onUndo: () => Promise.all(records.map(undo)) });
+      return records;
+    };
 
-      save: async (kind, fields, toastText) => {
-        const previous = store.find(kind, fields.id);
-        const record = await store.save(kind, fields);
-        haptics.success();
-        toast(toastText, {
-          onUndo: () => (previous ? store.restore(previous) : store.remove(record)),
-        });
-        return record;
-      },
+    return {
+      createId: store.createId,
+      saveMany,
+      save: async (kind, fields, toastText) => (await saveMany(kind, [fields], toastText))[0],
 
       remove: async (record, toastText) => {
         const removed = await store.remove(record);
         haptics.tap();
         toast(toastText, { onUndo: () => store.restore({ ...removed, deleted: false }) });
       },
-    }),
-    [store, toast, haptics],
-  );
+    };
+  }, [store, toast, haptics]);
 };

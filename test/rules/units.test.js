@@ -12,6 +12,11 @@ test('amounts read with a comma, a point, spaces or their unit', () => {
   assert.equal(parseAmount('38,5', '°C'), 38.5);
 });
 
+test('a temperature can be typed in Fahrenheit', () => {
+  for (const typed of ['100.4', '100,4 °F', '100.4f', '38', '38 C', '38°'])
+    assert.equal(parseAmount(typed, '°C'), 38);
+});
+
 test('nothing typed is no amount, and anything else is unreadable', () => {
   assert.equal(parseAmount(' ', 'ml'), null);
   for (const typed of ['-5', '1e3', '1.2.3', '4 oz']) assert.equal(parseAmount(typed, 'ml'), NaN);

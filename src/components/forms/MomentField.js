@@ -32,11 +32,12 @@ const MomentField = ({ control, name, label, hint, placeholder, after, withShort
   const { t } = useTranslation();
   const format = useFormat();
   const timeZone = useTimeZone();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   const { ref, value, onChange } = field;
-  const [opening] = useState(() => value ?? Date.now());
+  const [mountedAt] = useState(Date.now);
   const [pickedDate, setPickedDate] = useState(null);
   const [isPicking, setIsPicking] = useState(false);
+  const opening = formState.defaultValues[name] ?? mountedAt;
   const near = Number.isFinite(after) ? after + MIDDLE_OF_A_LONG_ENTRY : opening;
   const shown = [value, after, opening].find(Number.isFinite);
   const date = pickedDate ?? dateAt(shown, timeZone);

@@ -26,7 +26,9 @@ const StartTiles = ({ form }) => {
   const suggested = sideToStartOn(useRecentRecords('careEvent', form.child.id), useNow());
 
   const handleStart = (side) => {
-    form.setValues(startFeed(side, form.getValues('startAt')));
+    const chosen = form.getValues('startAt');
+    const isBackdated = chosen !== form.formState.defaultValues.startAt;
+    form.setValues(startFeed(side, isBackdated ? chosen : Date.now()));
     form.save();
   };
 
@@ -47,6 +49,22 @@ const StartTiles = ({ form }) => {
   );
 };
 
+/** Keeps the start, the end and the minutes in step while one of them is typed. */
+const useLinkedTimes = ({ subscribe, getValues, setValues }) =>
+  useEffect(() => {
+    let latest = { ...getValues() };
+    let edit = {};
+
+    const callback = ({ values, name, type }) => {
+      if (type === 'change') {
+        if (name !== edit.field) edit = { field: name, before: latest };
+        setValues(followFeedEdit(values, { ...edit, now: Date.now() }));
+      }
+      latest = { ...getValues() };
+    };
+    return subscribe({ formState: { values: true }, callback });
+  }, [subscribe, getValues, setValues]);
+
 const BreastSheet = (entry) => {
   const { t } = useTranslation();
   const form = useEntryForm({
@@ -54,20 +72,11 @@ const BreastSheet = (entry) => {
     defaults: { endAt: null, leftMs: null, rightMs: null },
     toFields: withSettledSide,
   });
-  const { control, subscribe, setValues } = form;
+  const { control, isTiming } = form;
   const endAt = useWatch({ control, name: 'endAt' });
   const startsTimer = !form.isEditing && endAt === null;
 
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values, name, type }) => {
-          if (type === 'change') setValues(followFeedEdit(values, name, Date.now()));
-        },
-      }),
-    [subscribe, setValues],
-  );
+  useLinkedTimes(form);
 
   return (
     <EntrySheet
@@ -76,21 +85,23 @@ const BreastSheet = (entry) => {
       footer={startsTimer ? <StartTiles form={form} /> : null}
       afterTime={
         <>
-          <FieldFrame hint={startsTimer && t('log.alreadyFinished')}>
-            <Row gap="sm" style={styles.sides}>
-              {SIDES.map((side) => (
-                <AmountField
-                  key={side}
-                  control={control}
-                  name={`${side}Ms`}
-                  label={t(`log.side.${side}`)}
-                  unit="min"
-                  style={styles.side}
-                />
-              ))}
-            </Row>
-          </FieldFrame>
-          {!startsTimer && <EndField control={control} />}
+          {!isTiming && (
+            <FieldFrame hint={startsTimer && t('log.alreadyFinished')}>
+              <Row gap="sm" style={styles.sides}>
+                {SIDES.map((side) => (
+                  <AmountField
+                    key={side}
+                    control={control}
+                    name={`${side}Ms`}
+                    label={t(`log.side.${side}`)}
+                    unit="min"
+                    style={styles.side}
+                  />
+                ))}
+              </Row>
+            </FieldFrame>
+          )}
+          {!startsTimer && <EndField control={control} withShortcuts={isTiming} />}
         </>
       }
     />

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ageDaysOn } from '../../../rules/children/index.js';
+import { TEMPERATURE_C } from '../../../rules/records/kinds/care.js';
 import { dateAt } from '../../../rules/time/index.js';
 import { judgeTemperature } from '../../../rules/warnings/index.js';
 import { useFormat } from '../../context/FormatContext.js';
@@ -14,7 +16,7 @@ const TemperatureSheet = (entry) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const timeZone = useTimeZone();
-  const { units } = useFormat();
+  const format = useFormat();
 
   const pointToHelp = ({ temperatureC, startAt }) => {
     const ageDays = ageDaysOn(entry.child, dateAt(startAt, timeZone));
@@ -24,14 +26,20 @@ const TemperatureSheet = (entry) => {
 
   const form = useEntryForm({ ...entry, defaults: { temperatureC: null }, onSaved: pointToHelp });
 
+  const temperatureC = useWatch({ control: form.control, name: 'temperatureC' });
+  const reading =
+    temperatureC >= TEMPERATURE_C.min
+      ? t('log.temperatureRead', { temperature: format.temperature(temperatureC) })
+      : t('log.temperatureUnits');
+
   return (
     <EntrySheet form={form}>
       <AmountField
         control={form.control}
         name="temperatureC"
         label={t('log.types.temperature')}
-        hint={t('log.temperatureHint')}
-        unit={units.temperature}
+        hint={t('log.temperatureHint', { reading })}
+        unit={format.units.temperature}
       />
     </EntrySheet>
   );

@@ -8,7 +8,6 @@ import Section from '../Section.js';
 import BirthRow from './BirthRow.js';
 import NextCheckRow from './checks/NextCheckRow.js';
 import { usePrenatalChecks } from './checks/usePrenatalChecks.js';
-import LabourCards from './contractions/LabourCards.js';
 import CurrentTodos from './todos/CurrentTodos.js';
 import ToolTiles from './ToolTiles.js';
 import ProgressCard from './weeks/ProgressCard.js';
@@ -23,7 +22,6 @@ const PregnancyToday = ({ child }) => {
 
   return (
     <>
-      <LabourCards />
       <ProgressCard child={child} progress={progress} />
       <ToolTiles child={child} />
       {progress.weeks >= BIRTH_ON_TODAY_FROM_WEEK && (

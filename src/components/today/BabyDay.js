@@ -5,7 +5,6 @@ import { useRecentRecords, useStoreValue } from '../../context/useRecords.js';
 import EmptyState from '../EmptyState.js';
 import CorridorCard from './CorridorCard.js';
 import ForecastCard from './ForecastCard.js';
-import ForgottenTimers from './ForgottenTimers.js';
 import LatestEntries from './LatestEntries.js';
 
 const NothingRecent = ({ child }) => {
@@ -26,7 +25,6 @@ const BabyDay = ({ child, children }) => {
 
   return (
     <>
-      <ForgottenTimers {...day} />
       {hasEntries ? <LatestEntries {...day} /> : <NothingRecent child={child} />}
       <ForecastCard {...day} />
       {children}

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isRunning } from '../../../rules/care/index.js';
+import { runningTimers } from '../../../rules/care/index.js';
+import { isBorn } from '../../../rules/children/index.js';
 import { CARE_LOOK } from '../../constants/careTypes.js';
 import { useChildren } from '../../context/ChildContext.js';
 import { useNow } from '../../context/useClock.js';
@@ -48,7 +49,7 @@ const SteadyQuickTiles = memo(QuickTiles);
 const QuickLog = () => {
   const { child, children } = useChildren();
   const now = useNow();
-  const running = useRecentRecords('careEvent').filter((event) => isRunning(event, now));
+  const running = runningTimers(useRecentRecords('careEvent'), now);
   const timersOf = ({ id }) => running.filter((event) => event.childId === id);
   const ownTimer = (type) => timersOf(child).find((event) => event.type === type);
 
@@ -59,12 +60,14 @@ const QuickLog = () => {
           <TimerCard
             key={event.id}
             event={event}
-            childName={children.length > 1 && owner.name}
+
             withControls={owner === child}
           />
         )),
       )}
-      <SteadyQuickTiles childId={child.id} feed={ownTimer('breast')} sleep={ownTimer('sleep')} />
+      {isBorn(child) && (
+        <SteadyQuickTiles childId={child.id} feed={ownTimer('breast')} sleep={ownTimer('sleep')} />
+      )}
     </>
   );
 };

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { breastTimeOf, endOf, isPaused } from '../../../rules/care/index.js';
+import { isPaused, timedLengthOf } from '../../../rules/care/index.js';
 import { CARE_LOOK } from '../../constants/careTypes.js';
 import { SPACE } from '../../constants/theme.js';
-import { joinDetails } from '../../utils/format.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import IconCircle from '../IconCircle.js';
+import { useNameAmongSiblings } from '../log/useNameAmongSiblings.js';
 import Row from '../Row.js';
 import Stopwatch from '../Stopwatch.js';
 import Tappable from '../Tappable.js';
@@ -21,15 +21,13 @@ const stateOf = (event) => {
   return isPaused(event) ? 'paused' : 'feeding';
 };
 
-const elapsedOf = (event, now) =>
-  event.type === 'breast' ? breastTimeOf(event, now) : endOf(event, now) - event.startAt;
-
-const TimerCard = ({ event, childName, withControls }) => {
+const TimerCard = ({ event, withControls }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { stop } = useTimerActions();
   const { icon, tone } = CARE_LOOK[event.type];
-  const title = joinDetails(childName, t(`log.timer.${stateOf(event)}`));
+  const withName = useNameAmongSiblings();
+  const title = withName(event.childId, t(`log.timer.${stateOf(event)}`));
 
   return (
     <Card role="group" aria-label={title} style={styles.card}>
@@ -44,7 +42,7 @@ const TimerCard = ({ event, childName, withControls }) => {
             <AppText variant="detail" tone="muted" numberOfLines={1}>
               {title}
             </AppText>
-            <Stopwatch variant="title" elapsedAt={(now) => elapsedOf(event, now)} />
+            <Stopwatch variant="title" elapsedAt={(now) => timedLengthOf(event, now)} />
           </View>
         </Tappable>
         <AppButton

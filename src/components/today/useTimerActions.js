@@ -1,34 +1,40 @@
 import { useTranslation } from 'react-i18next';
 
-import { breastTimeOf, stopTimer } from '../../../rules/care/index.js';
+import { stopTimer, timedLengthOf, timersEndingWith } from '../../../rules/care/index.js';
+import { DAY } from '../../../rules/time/index.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAction } from '../../context/useAction.js';
 import { useStore } from '../../context/useRecords.js';
 import { useUndoableEdits } from '../../context/useUndoableEdits.js';
+import { useNameAmongSiblings } from '../log/useNameAmongSiblings.js';
 
 export const useTimerActions = () => {
   const { t } = useTranslation();
   const format = useFormat();
   const store = useStore();
   const edits = useUndoableEdits();
+  const withName = useNameAmongSiblings();
   const { haptics } = useServices();
 
   const [startSleep] = useAction((childId) =>
     edits.save(
       'careEvent',
       { childId, type: 'sleep', startAt: Date.now() },
-      t('log.timer.started.sleep'),
+      withName(childId, t('log.timer.started.sleep')),
     ),
   );
 
   const [stop] = useAction((event) => {
     const now = Date.now();
-    const stopped = stopTimer(event, now);
-    const length =
-      event.type === 'breast' ? breastTimeOf(event, now) : stopped.endAt - event.startAt;
-    const text = t(`log.timer.stopped.${event.type}`, { duration: format.duration(length) });
-    return edits.save('careEvent', { id: event.id, ...stopped }, text);
+    const recent = store.list({ kind: 'careEvent', childId: event.childId, from: now - DAY });
+    const stopped = timersEndingWith(event, recent, now).map((timer) => ({
+      id: timer.id,
+      ...stopTimer(timer, now),
+    }));
+    const duration = format.duration(timedLengthOf(event, now));
+    const text = t(`log.timer.stopped.${event.type}`, { duration });
+    return edits.saveMany('careEvent', stopped, withName(event.childId, text));
   });
 
   /** `change` is one of the timer rules, such as `switchSide`. */

@@ -24,6 +24,7 @@ export default {
     moreTitle: 'Log something else',
     earlierSleep: 'An earlier sleep',
     earlierSleepDetail: 'Enter when it started and ended',
+    whose: 'Child',
     time: 'Time',
     started: 'Started',
     ended: 'Ended',
@@ -41,7 +42,10 @@ export default {
     foodsHint: 'Put commas between them.',
     firstTry: 'First try: {{foods}}',
     notePlaceholder: 'Anything worth remembering',
-    temperatureHint: 'How your child seems matters more than the number. If you’re worried, phone.',
+    temperatureUnits: 'Fahrenheit works too.',
+    temperatureRead: 'That’s {{temperature}}.',
+    temperatureHint:
+      '{{reading}} How your child seems matters more than the number. If you’re worried, phone.',
     temperatureWarning:
       'At this age, that temperature needs a doctor’s advice straight away, even if your child seems well. The entry has been saved.',
 
@@ -51,6 +55,18 @@ export default {
       since: 'Since {{time}}',
       running: 'Running',
       onThisDay: '{{duration}} on this day',
+    },
+
+    double: {
+      title: {
+        breast: 'Did you both log the same feed for {{name}}?',
+        bottle: 'Did you both log the same bottle for {{name}}?',
+        nappy: 'Did you both log the same nappy for {{name}}?',
+        sleep: 'Did you both log the same sleep for {{name}}?',
+      },
+      keepOne: 'Keep one',
+      keepBoth: 'Keep both',
+      merged: 'One entry kept',
     },
 
     timer: {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isBorn } from '../../../rules/children/index.js';
-import { withDueDate } from '../../../rules/children/validateChild.js';
+import { dueDateProblems, withDueDate } from '../../../rules/children/validateChild.js';
 import { birthMeasurementId } from '../../../rules/records/kinds/growth.js';
 import AppButton from '../../components/AppButton.js';
 import Card from '../../components/Card.js';
@@ -33,6 +33,7 @@ const EditChildScreen = ({ navigation, route }) => {
     record: child,
     defaults: {},
     toFields: (values) => withDueDate(values, child),
+    findProblems: dueDateProblems,
     onSaved: moveBirthMeasurement,
   });
 

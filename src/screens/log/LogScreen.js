@@ -29,13 +29,16 @@ const LogScreen = ({ route }) => {
   const selectedChild = useChild();
 
   // Fixed when the sheet opens, so that nothing arriving from the other phone changes its subject.
-  const [entry] = useState(() => {
+  const [entry, setEntry] = useState(() => {
     const event = store.find('careEvent', id);
     return { type, event, child: store.find('child', event?.childId) ?? selectedChild };
   });
   const TypeSheet = SHEETS[type];
 
-  return <TypeSheet {...entry} />;
+  const handleChildChange = (childId) =>
+    setEntry({ ...entry, child: store.find('child', childId) });
+
+  return <TypeSheet {...entry} onChildChange={handleChildChange} />;
 };
 
 export default LogScreen;
