@@ -48,6 +48,7 @@ export const frameAnswer = (facts, paragraphs) => ({
     isForOlderChildren(facts) && WORDING.forOlderChildren,
     ...paragraphs,
     countryNoteFor(facts),
+    facts.lead?.guide.id === 'growth-percentiles' && WORDING.curveIsInGrowth,
   ]
     .filter(Boolean)
     .join('\n\n'),

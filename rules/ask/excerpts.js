@@ -1,4 +1,5 @@
 import { sectionsOf } from '../guides/passages.js';
+import { readText } from '../guides/terms.js';
 
 const MOST_GUIDES_WITH_A_RARE_WORD = 6;
 
@@ -33,15 +34,17 @@ export const excerptWith = ({ guideId, phrase }, guides) => {
 };
 
 /** The passage that names the very thing asked about, such as brie, where the short answer does not. */
-export const pointedPassage = ({ passages, inShort }, question, guides) => {
-  const [asked, answered] = [question, inShort].map(longerWordsIn);
+export const pointedPassage = ({ guide, passages, inShort }, question, guides) => {
+  const [typed, answered] = [question, `${guide.id} ${inShort}`].map(longerWordsIn);
+  const { terms } = readText(question);
+  const isAsked = (word) => typed.has(word) && terms.includes(readText(word).terms[0]);
   const isRare = (word) =>
     guides.filter(({ body }) => new RegExp(`\\b${word}\\b`, 'i').test(body)).length <=
     MOST_GUIDES_WITH_A_RARE_WORD;
 
   return passages.find((passage) =>
     [...longerWordsIn(passage)].some(
-      (word) => asked.has(word) && !answered.has(word) && isRare(word),
+      (word) => isAsked(word) && !answered.has(word) && isRare(word),
     ),
   );
 };

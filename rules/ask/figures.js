@@ -2,6 +2,7 @@
 import { anyOf } from './terms.js';
 
 const MOST_FIGURES = 3;
+const OVERVIEW = ['feeds', 'sleepMs', 'nappies'];
 
 // `guides` are those beside which the figure makes sense. `unless` names sharper figures.
 const FIGURES = [
@@ -69,11 +70,16 @@ const asksForAFigure = anyOf(`how (much|many|long|often|well) .. (did|has|have|w
   (average|total) .. (today|yesterday|week), (her|his|babys|our|my) (daily |weekly )?(average|total),
   sleep* (enough|too much|too little), (enough|how much|how many hours of) sleep,
   how (much|many hours) (should|does|do) .. sleep, how much formula,
+  how much should (she|he|my baby|the baby|baby) (be )?drink*,
   (the|my|our|her|his) (log|logs|figures|numbers|stats), logged,
   ^(sleep|naps|feeds|bottles|nappies) (today|yesterday|this week|last night)`);
 
 const asksForAnOverview = anyOf(`summary, summarise, summarize, overview, sum up, recap,
   how (was|has|did|is) (her|his|our|the|this|my babys) (week|day)`);
+
+const asksHowBabyIs = anyOf(
+  '(how is|hows) (she|he|(my |our |the )?baby) (doing|getting on)[?.! ]{0,5}$',
+);
 
 /** Times of day are never sent, so the answer has to point to Today. */
 export const asksForATime = anyOf(`(when|what time) (was|did) .. last,
@@ -107,8 +113,9 @@ export const figuresAskedFor = (question, week) => {
   if (!week || isAboutAnAdult(question) || isAboutSomethingElse(question)) return [];
 
   const named = namedIn(question, week).map(({ name }) => name);
+  if (asksHowBabyIs(question) && named.length === 0) return OVERVIEW;
   if (asksForAnOverview(question) && named.length === 0) {
-    return /day|week/i.test(question) ? ['feeds', 'sleepMs', 'nappies'] : [];
+    return /day|week/i.test(question) ? OVERVIEW : [];
   }
   const isAsked = [asksForAFigure, asksForATime, asksForAnOverview].some((asks) => asks(question));
   return isAsked ? named.slice(0, MOST_FIGURES) : [];

@@ -2,21 +2,14 @@ import { isBorn, stageOn } from '../children/index.js';
 import { bestPassages } from '../guides/passages.js';
 import { summariseWeek } from '../summaries/index.js';
 import { dateAt } from '../time/index.js';
-import { findWarning } from '../warnings/index.js';
 import { FIGURE_NAMES } from './describeLog.js';
+import { figuresAskedFor } from './figures.js';
 import { MOST_EXCERPTS, PASSAGES_PER_EXCERPT } from './limits.js';
 import { replaceNames } from './names.js';
 import { questionSchema } from './schemas.js';
+import { childOrPregnancy, findFamilyWarning } from './subject.js';
 
 const NO_AGE = { ageDays: null, pregnancyWeek: null };
-
-/** The selected child, unless the question names only a brother or sister. */
-const childAskedAbout = (names, selected, children) => {
-  const named = children.filter(
-    ({ id, archived }) => !archived && names.some(({ person }) => person.id === id),
-  );
-  return named.find(({ id }) => id === selected?.id) ?? named[0] ?? selected;
-};
 
 // Picked by name, so that nothing added to the summary leaves the phone unasked.
 const figuresOf = (summary) =>
@@ -41,20 +34,31 @@ const weekToSend = ({ volumeUnit, ...log }) => {
  */
 export const prepareQuestion = (typed, { findNames, searchGuides, ...household }) => {
   const { people, selectedChild, userId, country, events, volumeUnit, now, timeZone } = household;
-  const ageOf = (child) => (child ? stageOn(child, dateAt(now, timeZone)) : NO_AGE);
+  const date = dateAt(now, timeZone);
+  const children = people.children.filter(({ archived }) => !archived);
 
   const names = findNames(typed, people);
-  const child = childAskedAbout(names, selectedChild, people.children);
-  const question = replaceNames(typed, names, { childId: child?.id, userId });
-  const age = ageOf(child);
+  const named = children.filter(({ id }) => names.some(({ person }) => person.id === id));
+  const presumed = named.find(({ id }) => id === selectedChild?.id) ?? named[0] ?? selectedChild;
+  const question = replaceNames(typed, names, { childId: presumed?.id, userId });
 
   // "Ben hit me" is plainer as "my partner hit me", and a wrongly replaced word must hide nothing.
   const warning =
-    findWarning(question, age) ?? (names.length > 0 && findWarning(typed, ageOf(selectedChild)));
+    findFamilyWarning(question, { children, named, date }) ??
+    (names.length > 0 &&
+      findFamilyWarning(typed, { children, named: [selectedChild].filter(Boolean), date }));
   if (warning) return { warning };
 
   const error = questionSchema.safeParse(typed).error ?? questionSchema.safeParse(question).error;
   if (error) return { problem: error.issues[0].message };
+
+  const weekOf = (child) =>
+    child && isBorn(child) ? weekToSend({ child, events, volumeUnit, now, timeZone }) : null;
+  const isSettled = named.length > 0 || figuresAskedFor(question, weekOf(presumed)).length > 0;
+  const child = isSettled
+    ? presumed
+    : childOrPregnancy(question, { selected: presumed, children, searchGuides, date });
+  const age = child ? stageOn(child, date) : NO_AGE;
 
   const excerpts = searchGuides(question, age)
     .slice(0, MOST_EXCERPTS)
@@ -62,8 +66,6 @@ export const prepareQuestion = (typed, { findNames, searchGuides, ...household }
       guideId: guide.id,
       passages: bestPassages(guide, question, { country }).slice(0, PASSAGES_PER_EXCERPT),
     }));
-  const hasLog = child && isBorn(child);
-  const week = hasLog ? weekToSend({ child, events, volumeUnit, now, timeZone }) : null;
 
-  return { request: { question, age, week, excerpts }, child };
+  return { request: { question, age, week: weekOf(child), excerpts }, child };
 };

@@ -7,6 +7,8 @@ export const WORDING = {
   forOlderChildren: 'This guide is for children older than yours, so it may not apply yet.',
   timesAreOnToday:
     'I only see daily figures. The Today tab shows the last feed, nappy and sleep, and when the next is likely.',
+  curveIsInGrowth:
+    'I don’t see measurements. Your child’s own curve is in the Health record, under Family.',
   onlyWhatWasLogged: 'Your figures count only what was logged.',
   noGuide:
     'I couldn’t find a guide that answers this, and I’d rather not guess. I answer in English, about pregnancy, the first two years and recovery after birth. Try other words, or browse the guides.',

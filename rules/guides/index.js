@@ -19,7 +19,11 @@ export const createGuideSearch = (guides) => {
     const priorOf = priorFor(question, stage);
     const ranked = library.index
       .score(question.query)
-      .map((fit, at) => ({ guide: guides[at], fit, score: fit * priorOf(guides[at]) }))
+      .map((fit, at) => ({
+        guide: guides[at],
+        fit,
+        score: fit * priorOf(guides[at], library.topics[at]),
+      }))
       .sort((a, b) => b.score - a.score);
 
     const [best] = ranked;

@@ -1,6 +1,6 @@
 import { createSpeller } from './spelling.js';
 import { createTermIndex } from './termIndex.js';
-import { pairsOf, readText } from './terms.js';
+import { isWeak, pairsOf, readText } from './terms.js';
 
 const FIELD_WEIGHTS = {
   title: 0.2,
@@ -12,6 +12,7 @@ const FIELD_WEIGHTS = {
   text: 0.7,
 };
 const PHRASE_REACH = 2;
+const TERMS_PER_TOPIC = 2;
 
 const sentencesOf = ({ body, countryNotes = {} }) =>
   [body.replace(/^## .*$/gm, ''), ...Object.values(countryNotes)].join('\n').split(/[.;\n]+/);
@@ -38,8 +39,16 @@ const fieldsOf = (guide) => {
   };
 };
 
+/** "Tantrums, biting and limits" has three topics, each known by its  first terms. */
+const topicsOf = ({ title }) =>
+  title
+    .split(/,|:| and /)
+    .map((topic) => readText(topic).terms.slice(0, TERMS_PER_TOPIC))
+    .filter((terms) => !terms.every(isWeak));
+
 /** Everything that a search needs to know about the guides. It takes a moment, so do it once. */
 export const indexLibrary = (guides) => ({
   index: createTermIndex(guides.map(fieldsOf), FIELD_WEIGHTS),
+  topics: guides.map(topicsOf),
   speller: createSpeller([...guides.flatMap(keywordsOf), ...guides.flatMap(sentencesOf)]),
 });

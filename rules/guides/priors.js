@@ -2,6 +2,8 @@ import { PREGNANCY_DAYS } from '../children/index.js';
 
 const OTHER_SIDE_OF_BIRTH = { pregnancy: 0.25, baby: 0.35, mother: 0.3 };
 const FAR_OUTSIDE_AGES = 0.3;
+// For a guide to a later age whose title the question names: asking ahead is common.
+const NAMED_AHEAD = 0.8;
 const DAYS_TO_HALFWAY = 21;
 
 const SUBJECT_FIT = {
@@ -40,5 +42,11 @@ export const priorFor = (question, { ageDays, pregnancyWeek }) => {
   const subjectFit = SUBJECT_FIT[subjectOf(question)];
   const stage = { ageDays, pregnancyWeek, namesPregnancy: question.namesPregnancy };
 
-  return (guide) => subjectFit[guide.stage] * stageFit(guide, stage);
+  const isAsked = (topic) => topic.every((term) => question.terms.includes(term));
+
+  return (guide, topics) => {
+    const readsAhead =
+      guide.stage === 'baby' && (ageDays ?? 0) < guide.ageFromDays && topics.some(isAsked);
+    return subjectFit[guide.stage] * Math.max(stageFit(guide, stage), readsAhead ? NAMED_AHEAD : 0);
+  };
 };

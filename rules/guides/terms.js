@@ -1,6 +1,6 @@
 import { stemmer } from 'stemmer';
 
-import { STOP_WORDS, WEAK_WORDS } from './words/stopWords.js';
+import { PORTION_WORDS, STOP_WORDS, WEAK_WORDS } from './words/stopWords.js';
 import { SYNONYMS } from './words/synonyms.js';
 
 const LONGEST_SYNONYM = 3;
@@ -44,6 +44,10 @@ const synonyms = new Map(
 );
 const synonymStarts = new Set([...synonyms.keys()].map((variant) => variant.split(' ')[0]));
 
+// "A glass of wine" asks about the wine.
+const portions = new Set(PORTION_WORDS);
+const isPortion = (words, at) => portions.has(words[at]) && words[at + 1] === 'of';
+
 const synonymAt = (stems, start) => {
   if (!synonymStarts.has(stems[start])) return null;
 
@@ -67,7 +71,8 @@ export const readWords = (words) => {
   for (let at = 0; at < words.length;) {
     const { meaning, length } = synonymAt(stems, at) ?? { meaning: [stems[at]], length: 1 };
     sequence.push(...meaning);
-    if (length > 1 || !stopWords.has(words[at])) terms.push(...meaning);
+    const isFiller = stopWords.has(words[at]) || isPortion(words, at);
+    if (length > 1 || !isFiller) terms.push(...meaning);
     at += length;
   }
   return { terms, wordings: sequence.slice(1).map((stem, at) => `${sequence[at]}_${stem}`) };

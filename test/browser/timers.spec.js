@@ -1,21 +1,18 @@
 import { MINUTE } from '../../rules/time/index.js';
 import { at } from '../support/careEvents.js';
 import { expect, test } from './support/fixtures.js';
-import { button, entries, field, openTab, tapTile } from './support/steps.js';
+import {
+  button,
+  entries,
+  field,
+  openTab,
+  startFeed,
+  switchChild,
+  tapTile,
+  timer,
+} from './support/steps.js';
 
 const now = at('2026-06-10 03:00');
-
-const timer = (phone, name) => phone.getByRole('group', { name, exact: true });
-
-const startFeed = async (phone, side) => {
-  await tapTile(phone, 'Breast');
-  await phone.getByRole('button', { name: `Start ${side}` }).click();
-};
-
-const switchTo = async (phone, name) => {
-  await phone.getByRole('button', { name: 'Switch child' }).click();
-  await phone.getByRole('radio', { name }).click();
-};
 
 test('a breastfeed keeps its minutes per side through a switch, a pause and a restart', async ({
   seedFamily,
@@ -78,7 +75,7 @@ test('twins have a timer each', async ({ seedFamily, openPhone }) => {
   const phone = await openPhone(family.owner);
   await startFeed(phone, 'left');
   await phone.clock.fastForward(2 * MINUTE);
-  await switchTo(phone, 'Bo');
+  await switchChild(phone, 'Bo');
   await startFeed(phone, 'right');
   await phone.clock.fastForward(13 * MINUTE);
 
@@ -86,6 +83,6 @@ test('twins have a timer each', async ({ seedFamily, openPhone }) => {
 
   await expect(timer(phone, 'Ada · Feeding')).toBeHidden();
   await expect(timer(phone, 'Bo · Feeding')).toContainText(/13:\d\d/);
-  await switchTo(phone, 'Ada');
+  await switchChild(phone, 'Ada');
   await expect(phone.getByRole('button', { name: /^Last feed/ })).toContainText(/Left 1[56]\smin/);
 });

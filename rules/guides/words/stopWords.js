@@ -29,3 +29,5 @@ export const WEAK_WORDS = listOf(`
 
   aunt cousin doctor friend grandparent health midwife neighbour uncle
 `);
+
+export const PORTION_WORDS = listOf('cup cups glass glasses mug mugs piece slice');

@@ -83,7 +83,7 @@ export const SYNONYMS = {
     havent, shouldnt`,
 
   // Irregular and clipped forms
-  bite: 'bitten',
+  bite: 'bitten, he bit, she bit, baby bit, bit me, bit another',
   bleed: 'bled, bleeding',
   come: 'came',
   drink: 'drank, drunk',

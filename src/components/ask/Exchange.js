@@ -6,6 +6,7 @@ import { useFormat } from '../../context/FormatContext.js';
 import { useTone } from '../../context/usePalette.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
+import { useNameAmongSiblings } from '../children/useNameAmongSiblings.js';
 import HelpCard from '../emergency/HelpCard.js';
 import RoundButton from '../RoundButton.js';
 import Row from '../Row.js';
@@ -18,12 +19,13 @@ const LINES_ABOVE_HELP = 3;
 const Exchange = ({ exchange: { askedAt, question, answer, warning }, onRemove }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const withName = useNameAmongSiblings();
   const { ink, fill, onFill } = useTone('primary');
 
   return (
     <View style={styles.exchange}>
       <AppText variant="caption" tone="muted" centred>
-        {format.dayAndTime(askedAt)}
+        {withName(answer?.childId, format.dayAndTime(askedAt))}
       </AppText>
       <View style={[styles.question, { backgroundColor: fill }]}>
         <AppText

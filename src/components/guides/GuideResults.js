@@ -1,9 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { stageOn } from '../../../rules/children/index.js';
-import { findWarning } from '../../../rules/warnings/index.js';
-import { useChild } from '../../context/ChildContext.js';
+import { findFamilyWarning } from '../../../rules/ask/subject.js';
+import { useChildren } from '../../context/ChildContext.js';
 import { useToday } from '../../context/useClock.js';
 import HelpCard from '../emergency/HelpCard.js';
 import EmptyState from '../EmptyState.js';
@@ -12,12 +11,12 @@ import { searchGuides } from './library.js';
 
 const GuideResults = ({ query }) => {
   const { t } = useTranslation();
-  const child = useChild();
+  const { children } = useChildren();
   const today = useToday();
 
   const found = searchGuides(query);
   // A frightened parent types into whichever box is nearest.
-  const warning = findWarning(query, child ? stageOn(child, today) : {});
+  const warning = findFamilyWarning(query, { children, date: today });
 
   return (
     <>

@@ -9,6 +9,7 @@ import {
   startFeed,
   withSettledSide,
 } from '../../../rules/care/index.js';
+import { useAction } from '../../context/useAction.js';
 import { useNow } from '../../context/useClock.js';
 import { useRecentRecords } from '../../context/useRecords.js';
 import AmountField from '../forms/AmountField.js';
@@ -25,12 +26,12 @@ const StartTiles = ({ form }) => {
   const { t } = useTranslation();
   const suggested = sideToStartOn(useRecentRecords('careEvent', form.child.id), useNow());
 
-  const handleStart = (side) => {
+  const [handleStart] = useAction((side) => {
     const chosen = form.getValues('startAt');
     const isBackdated = chosen !== form.formState.defaultValues.startAt;
     form.setValues(startFeed(side, isBackdated ? chosen : Date.now()));
-    form.save();
-  };
+    return form.save();
+  });
 
   return (
     <Row>

@@ -6,7 +6,7 @@ import { DAY } from '../../../rules/time/index.js';
 import { useNow } from '../../context/useClock.js';
 import { useRecordForm } from '../../context/useRecordForm.js';
 import { useStore } from '../../context/useRecords.js';
-import { useNameAmongSiblings } from './useNameAmongSiblings.js';
+import { useNameAmongSiblings } from '../children/useNameAmongSiblings.js';
 
 /** Until it is changed, a new entry's time is the present, however long its sheet is left open. */
 const useStartFollowingClock = ({ isEditing, formState, getValues, resetField }) => {

@@ -7,7 +7,7 @@ import { useServices } from '../../context/ServicesContext.js';
 import { useAction } from '../../context/useAction.js';
 import { useStore } from '../../context/useRecords.js';
 import { useUndoableEdits } from '../../context/useUndoableEdits.js';
-import { useNameAmongSiblings } from '../log/useNameAmongSiblings.js';
+import { useNameAmongSiblings } from '../children/useNameAmongSiblings.js';
 
 export const useTimerActions = () => {
   const { t } = useTranslation();

@@ -37,3 +37,22 @@ export const openFamilyTile = async (phone, title) => {
   await openTab(phone, 'Family');
   await row(phone, title).click();
 };
+
+export const timer = (phone, name) => phone.getByRole('group', { name, exact: true });
+
+export const startFeed = async (phone, side) => {
+  await tapTile(phone, 'Breast');
+  await row(phone, `Start ${side}`).click();
+  await expect(sheet(phone)).toBeHidden();
+};
+
+export const saveSheet = async (phone) => {
+  await button(phone, 'Save').click();
+  await expect(sheet(phone)).toBeHidden();
+};
+
+export const switchChild = async (phone, name) => {
+  await phone.getByRole('button', { name: 'Switch child' }).click();
+  await phone.getByRole('radio', { name }).click();
+  await expect(sheet(phone)).toBeHidden();
+};
