@@ -1,28 +1,16 @@
 // Builds the production bundles for iOS and Android, and fails if one holds development code.
-import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 
-import { EXPO_CLI, ROOT } from './paths.js';
+import { bundleFiles, exportForPhones, PHONE_PLATFORMS } from './expoExport.js';
 
-const PLATFORMS = ['ios', 'android'];
 const NOT_SHIPPED = /^\/?(dev|test|bench|scripts)\//;
 
-const sourcesOf = (platform) => {
-  const folder = path.join(ROOT, 'dist/_expo/static/js', platform);
-  return readdirSync(folder)
-    .filter((name) => name.endsWith('.map'))
-    .flatMap((name) => JSON.parse(readFileSync(path.join(folder, name), 'utf8')).sources);
-};
+const sourcesOf = (platform) =>
+  bundleFiles(platform, '.map').flatMap((file) => JSON.parse(readFileSync(file, 'utf8')).sources);
 
-const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-execFileSync(
-  process.execPath,
-  [EXPO_CLI, 'export', ...platformOptions, '--source-maps', '--no-bytecode'],
-  { cwd: ROOT, stdio: 'inherit' },
-);
+exportForPhones('--source-maps');
 
-for (const platform of PLATFORMS) {
+for (const platform of PHONE_PLATFORMS) {
   const sources = sourcesOf(platform);
   const strays = sources.filter((source) => NOT_SHIPPED.test(source));
 

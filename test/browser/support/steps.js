@@ -7,10 +7,14 @@ export const field = (scope, name) => scope.getByRole('textbox', { name, exact: 
 
 export const sheet = (phone) => phone.getByRole('dialog');
 
-export const openTab = (phone, name) => phone.getByRole('tab', { name, exact: true }).click();
+export const tab = (phone, name) => phone.getByRole('tab', { name, exact: true });
 
-export const tapTile = (phone, name) =>
-  button(phone.getByRole('toolbar', { name: 'Quick log' }), name).click();
+export const openTab = (phone, name) => tab(phone, name).click();
+
+export const tile = (phone, name) =>
+  button(phone.getByRole('toolbar', { name: 'Quick log' }), name);
+
+export const tapTile = (phone, name) => tile(phone, name).click();
 
 export const logNappy = async (phone, contents = 'Wet') => {
   await tapTile(phone, 'Nappy');
