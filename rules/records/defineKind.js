@@ -8,6 +8,8 @@ const envelope = {
   deviceId: recordId,
   deleted: z.boolean(),
   authorId: recordId.nullish(),
+  // The import that brought it, by which Undo finds it.
+  importId: recordId.nullish(),
   // Set once a history record has changed month or child, so that phones can find its older copy.
   moved: z.literal(true).optional(),
 };

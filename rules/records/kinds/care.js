@@ -57,6 +57,7 @@ const careEvent = defineKind({
       .max(TEMPERATURE_C.max, 'validation.temperatureRange')
       .nullish(),
 
+    // Also in the envelope. Forms need it here, since an imported entry never runs.
     importId: recordId.nullish(),
   },
   checks: [
