@@ -1,5 +1,7 @@
 import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
 
+import { routeLayout } from './routeLayout.js';
+
 const Stack = createStackNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
@@ -12,7 +14,7 @@ const SHEET_OPTIONS = {
 
 /** `routes` are `{ name, component, isSheet? }`, and the first is where the stack starts. */
 const RouteStack = ({ routes }) => (
-  <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+  <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={routeLayout}>
     {routes.map(({ name, component, isSheet }) => (
       <Stack.Screen
         key={name}

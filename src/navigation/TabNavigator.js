@@ -8,6 +8,7 @@ import FamilyScreen from '../screens/family/FamilyScreen.js';
 import HistoryScreen from '../screens/history/HistoryScreen.js';
 import PregnancyScreen from '../screens/pregnancy/PregnancyScreen.js';
 import TodayScreen from '../screens/today/TodayScreen.js';
+import { routeLayout } from './routeLayout.js';
 import TabBar from './TabBar.js';
 
 const Tabs = createBottomTabNavigator();
@@ -20,7 +21,7 @@ const TabNavigator = () => {
   const child = useChild();
 
   return (
-    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={routeLayout} tabBar={renderTabBar}>
       <Tabs.Screen name="Today" component={TodayScreen} />
       {child && !isBorn(child) ? (
         <Tabs.Screen name="Pregnancy" component={PregnancyScreen} />
