@@ -118,7 +118,7 @@ Healthy children reach movement milestones at very different ages. Most roll by 
 
 **Phone a doctor now** if your child loses a movement that they had mastered, stops using an arm or leg, or suddenly will not stand. Sudden floppiness or stiffness is an emergency.
 
-**Mention it soon** to your paediatrician if your child is not trying to roll at 6 months, not sitting at 9 months or not walking at 18 months. Say so too if one side does much more than the other, or they clearly favour one hand before 18 months.`,
+**Mention it soon** to your paediatrician if your child is not trying to roll at 6 months, not sitting at 8 months or not walking at 18 months. Say so too if one side does much more than the other, or they clearly favour one hand before 18 months.`,
   sources: [
     {
       title: 'Whittington Health NHS: Early development',
