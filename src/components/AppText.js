@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { TYPE } from '../constants/theme.js';
@@ -15,4 +16,4 @@ const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
 });
 
-export default AppText;
+export default memo(AppText);

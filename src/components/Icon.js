@@ -1,5 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { memo } from 'react';
 
 import { useInk } from '../context/usePalette.js';
 
@@ -11,4 +12,4 @@ const Icon = ({ name, size = 22, tone = 'text', color, style }) => {
   return <IconSet aria-hidden name={name} size={size} color={color ?? ink} style={style} />;
 };
 
-export default Icon;
+export default memo(Icon);

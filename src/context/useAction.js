@@ -15,29 +15,40 @@ export const useShowError = () => {
   return useCallback((error) => toast(errorText(error)), [toast, errorText]);
 };
 
-/**
- * Wraps what a button does: taps while it runs are ignored, and a failure is shown.
- *
- * @returns {[Function, boolean]} The handler, and whether it is running.
- */
-export const useAction = (action) => {
+/** Wraps what a button does: taps while it runs are ignored, and a failure is shown. */
+export const useQuickAction = (action) => {
   const showError = useShowError();
-  const [isBusy, setIsBusy] = useState(false);
   const isRunning = useRef(false);
 
-  const run = async (...args) => {
+  return async (...args) => {
     if (isRunning.current) return;
     isRunning.current = true;
-    setIsBusy(true);
     try {
       await action(...args);
     } catch (error) {
       showError(error);
     } finally {
       isRunning.current = false;
-      setIsBusy(false);
     }
   };
+};
+
+/**
+ * As `useQuickAction`, for work that may take long enough to show. It costs two renders a tap.
+ *
+ * @returns {[Function, boolean]} The handler, and whether it is running.
+ */
+export const useAction = (action) => {
+  const [isBusy, setIsBusy] = useState(false);
+
+  const run = useQuickAction(async (...args) => {
+    setIsBusy(true);
+    try {
+      await action(...args);
+    } finally {
+      setIsBusy(false);
+    }
+  });
 
   return [run, isBusy];
 };

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { validateFields } from '../../rules/records/index.js';
 import { toFormResult } from '../utils/formResult.js';
 import { useTimeZone } from './PhoneContext.js';
-import { useAction } from './useAction.js';
+import { useQuickAction } from './useAction.js';
 import { useCloseScreen, useLeaveGuard } from './useLeaveGuard.js';
 import { useUndoableEdits } from './useUndoableEdits.js';
 
@@ -76,9 +76,9 @@ export const useRecordForm = ({
     await onSaved?.(saved);
   };
 
-  const [save] = useAction(() => form.handleSubmit(saveFields)());
+  const save = useQuickAction(() => form.handleSubmit(saveFields)());
 
-  const [remove] = useAction(async () => {
+  const remove = useQuickAction(async () => {
     close();
     await edits.remove(original, t('common.deleted'));
   });

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { addDays, startOfDate } from '../../rules/time/index.js';
 import { RECENT_DAYS } from '../services/store/index.js';
@@ -15,15 +15,11 @@ export const useStoreValue = (read) => {
   return useSyncExternalStore(store.subscribe, () => read(store));
 };
 
-/**
- * A kind's live records, as the same array until one of them changes. Kinds with a history come
- * oldest first, and the months from `from` to `to` are read from storage as needed.
- */
-export const useRecords = (kind, { childId, from, to } = {}) => {
+/** Keeps the months of a range in memory, and gives the getter of their records. */
+const useSelection = (kind, { childId, from, to } = {}) => {
   const store = useStore();
   const showError = useShowError();
   const query = useMemo(() => ({ kind, childId, from, to }), [kind, childId, from, to]);
-  const getRecords = useMemo(() => store.select(query), [store, query]);
 
   useEffect(() => {
     const { loaded, stop } = store.watch(query);
@@ -31,13 +27,39 @@ export const useRecords = (kind, { childId, from, to } = {}) => {
     return stop;
   }, [store, query, showError]);
 
-  return useSyncExternalStore(store.subscribe, getRecords);
+  return useMemo(() => store.select(query), [store, query]);
 };
 
-/** The last `days` of a kind with a history. The default of two weeks or so is always in memory. */
-export const useRecentRecords = (kind, childId, days = RECENT_DAYS) => {
-  const from = startOfDate(addDays(useToday(), -days), useTimeZone());
-  return useRecords(kind, { childId, from });
+/**
+ * A kind's live records, as the same array until one of them changes. Kinds with a history come
+ * oldest first, and the months from `from` to `to` are read from storage as needed.
+ *
+ * @param {{childId?: string, from?: number, to?: number}} [range]
+ */
+export const useRecords = (kind, range) =>
+  useSyncExternalStore(useStore().subscribe, useSelection(kind, range));
+
+// Long enough for an entry to be drawn and stored, and too short to look like waiting.
+const DEFERRAL_MS = 200;
+
+/** As `useRecords`, a moment later, so that a tap never waits for what follows from its entry. */
+export const useDeferredRecords = (kind, range) => {
+  const store = useStore();
+  const subscribe = useCallback(
+    (onChange) => store.subscribe(() => setTimeout(onChange, DEFERRAL_MS)),
+    [store],
+  );
+  return useSyncExternalStore(subscribe, useSelection(kind, range));
 };
+
+const useDaysAgo = (days) => startOfDate(addDays(useToday(), -days), useTimeZone());
+
+/** The last `days` of a kind with a history. The default of two weeks or so is always in memory. */
+export const useRecentRecords = (kind, childId, days = RECENT_DAYS) =>
+  useRecords(kind, { childId, from: useDaysAgo(days) });
+
+/** The recent entries, a moment later, for forecasts and totals. */
+export const useDeferredEntries = (childId, days = RECENT_DAYS) =>
+  useDeferredRecords('careEvent', { childId, from: useDaysAgo(days) });
 
 export const useRecord = (kind, id) => useStoreValue((store) => store.find(kind, id));

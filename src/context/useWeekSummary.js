@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import { summariseWeek } from '../../rules/summaries/index.js';
 import { useTimeZone } from './PhoneContext.js';
 import { useNow } from './useClock.js';
-import { useRecentRecords } from './useRecords.js';
+import { useDeferredEntries } from './useRecords.js';
 
 export const useWeekSummary = (child) => {
-  const events = useRecentRecords('careEvent', child.id);
+  const events = useDeferredEntries(child.id);
   const now = useNow();
   const timeZone = useTimeZone();
 

@@ -6,7 +6,7 @@ import { useChildren } from '../../context/ChildContext.js';
 import { useTimeZone } from '../../context/PhoneContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useNow } from '../../context/useClock.js';
-import { useRecentRecords } from '../../context/useRecords.js';
+import { useDeferredEntries } from '../../context/useRecords.js';
 
 /** Tells a service of a list whenever that changes, and clears it when the household is left. */
 const useFeed = (service, list) => {
@@ -26,7 +26,7 @@ const useFeed = (service, list) => {
 
 const Glances = ({ widgets, liveActivity }) => {
   const { children } = useChildren();
-  const events = useRecentRecords('careEvent');
+  const events = useDeferredEntries();
   const now = useNow();
   const timeZone = useTimeZone();
   const days = children.filter(isBorn).map((child) => ({ child, events, now, timeZone }));

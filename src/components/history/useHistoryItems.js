@@ -5,7 +5,7 @@ import { summarise, WEEK_DAYS } from '../../../rules/summaries/index.js';
 import { addDays, dateAt, startOfDate } from '../../../rules/time/index.js';
 import { useTimeZone } from '../../context/PhoneContext.js';
 import { useNow, useToday } from '../../context/useClock.js';
-import { useRecords, useStoreValue } from '../../context/useRecords.js';
+import { useDeferredRecords, useStoreValue } from '../../context/useRecords.js';
 
 export const SCREENFUL = 8;
 
@@ -39,7 +39,7 @@ export const useHistoryItems = (child, until) => {
     from: startOfDate(addDays(from, -1), timeZone),
     to: startOfDate(addDays(to, 1), timeZone),
   };
-  const events = useRecords('careEvent', range);
+  const events = useDeferredRecords('careEvent', range);
   const isLoaded = useStoreValue((store) => store.isLoaded({ kind: 'careEvent', ...range }));
   const oldest = useStoreValue((store) =>
     store.oldestTime({ kind: 'careEvent', childId: child.id }),

@@ -6,7 +6,7 @@ import { useFormat } from '../../context/FormatContext.js';
 import { useIsForeground } from '../../context/PhoneContext.js';
 import { usePreference } from '../../context/PreferencesContext.js';
 import { useAccount, useAuthorName } from '../../context/SessionContext.js';
-import { useRecentRecords, useStore } from '../../context/useRecords.js';
+import { useDeferredEntries, useRecentRecords, useStore } from '../../context/useRecords.js';
 import { describeEntry, describeTotals } from '../../utils/describeEntry.js';
 import { joinDetails } from '../../utils/format.js';
 import AppText from '../AppText.js';
@@ -62,7 +62,7 @@ const Summary = ({ news, now, onDismiss }) => {
 const Visit = ({ child, lookedAt, onDismiss }) => {
   const { user } = useAccount();
   const [returnedAt] = useState(Date.now);
-  const events = useRecentRecords('careEvent', child.id, 2);
+  const events = useDeferredEntries(child.id, 2);
   const doses = useRecentRecords('medDose', child.id, 2);
   const news = handover({ events, doses, userId: user.id, lookedAt, returnedAt });
 

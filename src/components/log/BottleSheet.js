@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { lastOfType } from '../../../rules/care/index.js';
-import { useRecentRecords } from '../../context/useRecords.js';
+import { useDeferredEntries } from '../../context/useRecords.js';
 import ChoiceField from '../forms/ChoiceField.js';
 import EntrySheet from './EntrySheet.js';
 import { useEntryForm } from './useEntryForm.js';
@@ -11,7 +11,7 @@ const MILK_TYPES = ['breast', 'formula'];
 
 const BottleSheet = (entry) => {
   const { t } = useTranslation();
-  const last = lastOfType(useRecentRecords('careEvent', entry.child.id), 'bottle');
+  const last = lastOfType(useDeferredEntries(entry.child.id), 'bottle');
   const likeTheLast = { amountMl: last?.amountMl ?? null, milkType: last?.milkType ?? null };
   const form = useEntryForm({ ...entry, defaults: entry.event ? { milkType: null } : likeTheLast });
 

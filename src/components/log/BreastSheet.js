@@ -9,9 +9,9 @@ import {
   startFeed,
   withSettledSide,
 } from '../../../rules/care/index.js';
-import { useAction } from '../../context/useAction.js';
+import { useQuickAction } from '../../context/useAction.js';
 import { useNow } from '../../context/useClock.js';
-import { useRecentRecords } from '../../context/useRecords.js';
+import { useDeferredEntries } from '../../context/useRecords.js';
 import AmountField from '../forms/AmountField.js';
 import FieldFrame from '../forms/FieldFrame.js';
 import Row from '../Row.js';
@@ -24,9 +24,9 @@ const SIDES = ['left', 'right'];
 
 const StartTiles = ({ form }) => {
   const { t } = useTranslation();
-  const suggested = sideToStartOn(useRecentRecords('careEvent', form.child.id), useNow());
+  const suggested = sideToStartOn(useDeferredEntries(form.child.id), useNow());
 
-  const [handleStart] = useAction((side) => {
+  const handleStart = useQuickAction((side) => {
     const chosen = form.getValues('startAt');
     const isBackdated = chosen !== form.formState.defaultValues.startAt;
     form.setValues(startFeed(side, isBackdated ? chosen : Date.now()));

@@ -20,15 +20,14 @@ const NothingRecent = ({ child }) => {
 const BabyDay = ({ child, children }) => {
   const events = useRecentRecords('careEvent', child.id);
   const now = useNow();
-  const day = { child, events, now };
   const hasEntries = events.length > 0;
 
   return (
     <>
-      {hasEntries ? <LatestEntries {...day} /> : <NothingRecent child={child} />}
-      <ForecastCard {...day} />
+      {hasEntries ? <LatestEntries events={events} now={now} /> : <NothingRecent child={child} />}
+      <ForecastCard child={child} now={now} />
       {children}
-      {hasEntries && <CorridorCard {...day} />}
+      {hasEntries && <CorridorCard child={child} now={now} />}
     </>
   );
 };

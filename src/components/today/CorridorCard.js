@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { RADIUS } from '../../constants/theme.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useTimeZone } from '../../context/PhoneContext.js';
 import { usePalette } from '../../context/usePalette.js';
-import { useRecentRecords } from '../../context/useRecords.js';
+import { useDeferredEntries } from '../../context/useRecords.js';
 import { describeFigure } from '../../utils/describeEntry.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
@@ -55,11 +55,8 @@ const CorridorCard = ({ child, now }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const timeZone = useTimeZone();
-  const events = useRecentRecords('careEvent', child.id, CORRIDOR_LOOKBACK_DAYS + 1);
-  const { today, corridors } = useMemo(
-    () => needCorridor({ child, events, now, timeZone }),
-    [child, events, now, timeZone],
-  );
+  const events = useDeferredEntries(child.id, CORRIDOR_LOOKBACK_DAYS + 1);
+  const { today, corridors } = needCorridor({ child, events, now, timeZone });
 
   return (
     <Card role="group" aria-label={t('today.corridor.title')}>
@@ -98,4 +95,4 @@ const styles = StyleSheet.create({
   progress: { height: 6, borderRadius: RADIUS.pill },
 });
 
-export default CorridorCard;
+export default memo(CorridorCard);

@@ -1,12 +1,12 @@
 import { isBorn } from '../../../rules/children/index.js';
 import { useChildren } from '../../context/ChildContext.js';
 import { useNow } from '../../context/useClock.js';
-import { useRecentRecords } from '../../context/useRecords.js';
+import { useDeferredEntries } from '../../context/useRecords.js';
 import DoubleEntryNotice from './DoubleEntryNotice.js';
 import ForgottenTimers from './ForgottenTimers.js';
 
 const QuestionsAbout = ({ child }) => {
-  const day = { child, events: useRecentRecords('careEvent', child.id), now: useNow() };
+  const day = { child, events: useDeferredEntries(child.id), now: useNow() };
   return (
     <>
       <DoubleEntryNotice {...day} />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -35,7 +36,7 @@ const wordsFor = (event, wording) => {
   };
 };
 
-const Latest = ({ name, emptyType, event, now, children }) => {
+const Latest = ({ name, emptyType, event, now, nextSide }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -57,25 +58,24 @@ const Latest = ({ name, emptyType, event, now, children }) => {
           {what}
         </AppText>
       )}
-      {children}
+      {nextSide && <Badge tone="breast" label={t(`today.latest.next.${nextSide}`)} />}
       {event && <UploadBadge record={event} />}
     </Card>
   );
 };
 
+const SteadyLatest = memo(Latest);
+
 /** The last feed, nappy and sleep, side by side. */
 const LatestEntries = ({ events, now }) => {
-  const { t } = useTranslation();
   const feed = lastFeed(events);
   const nextSide = feed && !isRunning(feed, now) && sideToStartOn(events, now);
 
   return (
     <Row gap="sm" style={styles.row}>
-      <Latest name="feed" emptyType="breast" event={feed} now={now}>
-        {nextSide && <Badge tone="breast" label={t(`today.latest.next.${nextSide}`)} />}
-      </Latest>
-      <Latest name="nappy" emptyType="nappy" event={lastOfType(events, 'nappy')} now={now} />
-      <Latest name="sleep" emptyType="sleep" event={lastSleep(events, now)} now={now} />
+      <SteadyLatest name="feed" emptyType="breast" event={feed} now={now} nextSide={nextSide} />
+      <SteadyLatest name="nappy" emptyType="nappy" event={lastOfType(events, 'nappy')} now={now} />
+      <SteadyLatest name="sleep" emptyType="sleep" event={lastSleep(events, now)} now={now} />
     </Row>
   );
 };
