@@ -85,13 +85,13 @@ test('the lock closes after a minute away and at launch, and leaves Emergency op
 test('a crash offers Emergency and a way back', async ({ seedFamily, openPhone, errors }) => {
   const phone = await openPhone((await seedFamily()).owner);
   await button(phone, 'Emergency').click();
-  // Sorting the countries will throw, once.
-  await phone.evaluate(() => {
+  // Sorting the countries must keep failing, since React tries a failed render again.
+  const mendSorting = await phone.evaluateHandle(() => {
     const { localeCompare } = String.prototype;
     Reflect.set(String.prototype, 'localeCompare', () => {
-      Reflect.set(String.prototype, 'localeCompare', localeCompare);
       throw new Error('Sorting failed');
     });
+    return () => Reflect.set(String.prototype, 'localeCompare', localeCompare);
   });
 
   await row(phone, 'Germany').click();
@@ -99,6 +99,7 @@ test('a crash offers Emergency and a way back', async ({ seedFamily, openPhone, 
   await expect(button(phone, 'Emergency')).toBeVisible();
   expect(errors.splice(0).join()).toContain('Sorting failed');
 
+  await mendSorting.evaluate((mend) => mend());
   await button(phone, 'Back to the start').click();
   await expect(phone.getByText('Log your first feed')).toBeVisible();
 });
