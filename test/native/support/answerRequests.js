@@ -16,6 +16,8 @@ const ACCOUNT = {
   },
 };
 
+const NEWCOMER = { user: { ...ACCOUNT.user, householdId: null, role: null }, household: null };
+
 const PAGE = { epoch: 'first', cursor: 1, rejected: [], more: false, remaining: 0, revision: 1 };
 
 const stayOpen = ({ signal }) =>
@@ -31,8 +33,11 @@ export const answerRequests = (records) => {
   };
 
   const replies = {
-    '/account': () => ACCOUNT,
+    '/account': ({ displayName }) => (displayName ? NEWCOMER : ACCOUNT),
+    '/auth/code': () => ({}),
     '/auth/providers': () => ({ providers: [] }),
+    '/auth/session': () => ({ ...NEWCOMER, token: 'token' }),
+    '/households': () => ACCOUNT,
     '/sync': sync,
   };
 

@@ -1,5 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  addNotificationResponseReceivedListener,
+  getAllScheduledNotificationsAsync,
+  getPermissionsAsync,
+} from 'expo-notifications';
 import { getItemAsync } from 'expo-secure-store';
 import { AppRegistry } from 'react-native';
 
@@ -33,6 +38,9 @@ const consoleError = jest.spyOn(console, 'error').mockImplementation();
 
 beforeEach(async () => {
   await AsyncStorage.clear();
+  getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  getAllScheduledNotificationsAsync.mockResolvedValue([]);
+  addNotificationResponseReceivedListener.mockReturnValue({ remove: () => {} });
   jest.useFakeTimers({ now });
 });
 
@@ -49,7 +57,7 @@ export const launch = async (records, preferences = {}) => {
   if (records) await secrets.set(TOKEN_KEY, 'token');
   getItemAsync.mockResolvedValue(records ? 'token' : null);
   await createPreferences(AsyncStorage).change(preferences);
-  const server = answerRequests(records);
+  const server = answerRequests(records ?? []);
 
   render(<Lullwren />);
   await settle();

@@ -24,13 +24,7 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
-  getAllScheduledNotificationsAsync: async () => [],
-  getLastNotificationResponse: jest.fn(),
-  getPermissionsAsync: async () => ({ status: 'granted' }),
-  clearLastNotificationResponse: () => {},
-}));
+jest.mock('expo-notifications');
 jest.mock('expo-secure-store');
 jest.mock('expo-splash-screen');
 
