@@ -36,7 +36,7 @@ export const rangeIn = ({ min, max }, unit) => {
 export const parseDecimal = (typed) => {
   const text = typed.trim().replace(',', '.');
   if (text === '') return null;
-  return /^(\d+\.?\d*|\.\d+)$/.test(text) ? Number(text) : NaN;
+  return /^(\d+(\.\d*)?|\.\d+)$/.test(text) ? Number(text) : NaN;
 };
 
 // Nobody is this warm in Celsius, so it can only have been read off a Fahrenheit thermometer.
