@@ -1,12 +1,12 @@
 import { otherSide, parseFoods, sideFromTimes } from '../care/index.js';
 import { validateFields } from '../records/index.js';
+import { parseAmount } from '../units/index.js';
 import {
   isDryNappy,
   readDuration,
   readMilkType,
   readNappy,
   readSide,
-  readTemperature,
   readVolume,
   totalOf,
 } from './values.js';
@@ -47,7 +47,7 @@ const DETAILS = {
     foods: parseFoods(foods),
     firstTries: parseFoods(firstTries),
   }),
-  temperature: (draft) => ({ temperatureC: readTemperature(draft.temperature) }),
+  temperature: ({ temperature = '' }) => ({ temperatureC: parseAmount(temperature, '°C') }),
   note: () => ({}),
 };
 

@@ -40,7 +40,8 @@ const isNamesake = (source, child) =>
 export const matchChoices = (source, children) => {
   const isPregnancy = source.record && !isBorn(source.record);
   const suits = (child) =>
-    (isPregnancy || isBorn(child)) && (!child.archived || isNamesake(source, child));
+    (isPregnancy ? !isBorn(child) || child.dueDate === source.record.dueDate : isBorn(child)) &&
+    (!child.archived || isNamesake(source, child));
   return children.filter((child) => !child.deleted && (child.id === source.id || suits(child)));
 };
 

@@ -7,13 +7,9 @@ import { parseDecimal, toStored } from '../units/index.js';
 export const VOLUME_UNITS = ['ml', 'oz'];
 
 const VOLUME = /^([\d.,]+)\s*(?:(ml)|(?:fl\.?\s*)?(oz))?\.?$/i;
-const TEMPERATURE = /^([\d.,]+)[\s°º]*[cf℃℉]?$/i;
 const CLOCK_DURATION = /^(\d+):(\d\d)(?::(\d\d)(?:\.\d+)?)?$/;
 const DURATION_PART = /([\d.,]{1,20})\s?(h|m|s)[a-z]*\.?,?\s*/gi;
 const DURATION_UNITS = { h: HOUR, m: MINUTE, s: SECOND };
-
-// No body is this warm in Celsius or this cold in Fahrenheit, so the number tells its own unit.
-const LOWEST_FAHRENHEIT = 60;
 
 export const lacksUnit = (text) => parseDecimal(text) > 0;
 
@@ -36,13 +32,6 @@ export const readDuration = (text) => {
     ([, amount, unit]) => parseDecimal(amount) * DURATION_UNITS[unit.toLowerCase()],
   );
   return Math.round(totalOf(parts));
-};
-
-/** "37.6°C" or "99,7 F" in °C. */
-export const readTemperature = (text) => {
-  const [, written] = TEMPERATURE.exec(text) ?? [];
-  const degrees = written ? parseDecimal(written) : NaN;
-  return toStored(degrees < LOWEST_FAHRENHEIT ? degrees : ((degrees - 32) * 5) / 9, '°C');
 };
 
 /** A sum that stays unreadable if a part is. */

@@ -54,6 +54,14 @@ test('a deleted child does not come back unasked, and an archived one is not off
   assert.deepEqual(matchChoices(named('Bo'), [baby('Ida', { archived: true })]), []);
 });
 
+test('an exported pregnancy may be the baby born of it, but not an older sibling', () => {
+  const pregnancy = exported(baby('', { mode: 'pregnancy', birthDate: null }));
+
+  assert.deepEqual(matchChoices(pregnancy, [baby('Ida'), baby('Bo', { dueDate: '2023-05-01' })]), [
+    baby('Ida'),
+  ]);
+});
+
 test('the preview counts entries from before the birth', () => {
   const child = baby('Ida');
   const entryAt = (time) => ({

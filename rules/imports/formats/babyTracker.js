@@ -32,22 +32,19 @@ const fileWith = (column, read) => ({
     OTHER_FILE_NAME.test(fileName) ? {} : { ...entryOf(cell), ...read(cell, fileName) },
 });
 
-const pumpingWith = (totalColumn) => ({
-  columns: ['Time', 'Left duration', totalColumn],
-  read: (cell) => ({
-    ...entryOf(cell),
-    ...sidesOf(cell),
-    type: 'pump',
-    volumes: cell(totalColumn) ? [cell(totalColumn)] : [cell('Left amount'), cell('Right amount')],
-  }),
-});
+const readPumping = (cell) => {
+  const total = cell('Total amount') || cell('Amount');
+  const volumes = total ? [total] : [cell('Left amount'), cell('Right amount')];
+  return { ...entryOf(cell), ...sidesOf(cell), type: 'pump', volumes };
+};
 
 const skip = () => ({});
 
 export const babyTracker = [
   ...OTHER_COLUMNS.map((column) => fileWith(column, skip)),
-  pumpingWith('Total amount'),
-  pumpingWith('Amount'),
+  { columns: ['Time', 'Left amount'], read: readPumping },
+  { columns: ['Time', 'Total amount'], read: readPumping },
+  { columns: ['Time', 'Left duration', 'Amount'], read: readPumping },
   fileWith('Left duration', (cell) => ({ type: 'breast', ...sidesOf(cell) })),
   fileWith('Status', (cell) => ({ type: 'nappy', nappy: cell('Status') })),
   fileWith('Temperature', (cell) => ({ type: 'temperature', temperature: cell('Temperature') })),

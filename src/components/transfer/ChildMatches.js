@@ -14,7 +14,8 @@ const ChildMatches = ({ sourceChildren, onMatch }) => {
   const format = useFormat();
 
   const labelOf = ({ id, name, record, fileName }) => {
-    if (name || record) return t('transfer.match.named', { name: format.childName({ name }) });
+    if (name) return t('transfer.match.named', { name });
+    if (record) return t('transfer.match.expected', { date: format.fullDate(record.dueDate) });
     return id ? t('transfer.match.numbered', { id }) : t('transfer.match.unnamed', { fileName });
   };
 

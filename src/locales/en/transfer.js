@@ -27,6 +27,7 @@ export default {
     },
     match: {
       named: 'Who is “{{name}}”?',
+      expected: 'Who is the baby due on {{date}}?',
       numbered: 'Who is child {{id}}?',
       unnamed: 'Who is {{fileName}} about?',
       new: 'Add as new',
@@ -87,7 +88,7 @@ export default {
       more: 'Show more',
     },
     reasons: {
-      unsupported: 'A type of entry that isn’t imported',
+      unsupported: 'A type that isn’t imported, like growth or medicine',
       dryNappy: 'A dry nappy',
       duplicate: 'The same as an earlier row',
       noLength: 'A sleep with no length',
