@@ -42,7 +42,8 @@ export const createSyncEngine = ({ store, send }) => {
     const { request, applyReply } = store.prepareSync();
     const reply = await send({ ...request, wait }, { signal });
     await applyReply(reply);
-    if (!reply.more) await store.flush();
+    // Stored months leave memory, so a long download holds only a page at a time.
+    await store.flush();
 
     received = reply.more ? received + reply.records.length : 0;
     state.update({
