@@ -54,9 +54,11 @@ export const newFamily = async (api) => {
   return { owner, partner, householdId: household.id };
 };
 
-export const createPhone = async (api, { createId = randomUUID, now } = {}) => {
+/** Without an `api`, the phone is offline. */
+export const createPhone = async (api, options = {}) => {
+  const { createId = randomUUID, now } = options;
   const phone = {
-    storage: createMemoryStorage(),
+    storage: options.storage ?? createMemoryStorage(),
     get state() {
       return phone.session.state.get();
     },
@@ -64,8 +66,8 @@ export const createPhone = async (api, { createId = randomUUID, now } = {}) => {
       return phone.state.workspace.store;
     },
 
-    /** Starts the app from what is stored by now. */
-    restart: async ({ isOffline = false, apiUrl = api.url } = {}) => {
+    /** Starts the app from what is stored. It starts offline, so that only the test makes requests. */
+    restart: async ({ isOffline = false, apiUrl = api?.url ?? NO_NETWORK } = {}) => {
       const storage = phone.storage.afterRestart();
       const parts = { storage, secrets: storage.secrets, createId, now };
       phone.storage = storage;
