@@ -16,7 +16,7 @@ export const useRequestForm = ({ name, schema, initial = '', send }) => {
       try {
         await send(values[name], choice);
       } catch (error) {
-        if (error.status !== 400) throw error;
+        if (error.status !== 400 && error.code !== 'mailUnavailable') throw error;
         form.setError(name, { message: `errors.${error.code}` });
       }
     })(),

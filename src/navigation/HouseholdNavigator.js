@@ -4,7 +4,8 @@ import HealthStoreKeeper from '../components/growth/HealthStoreKeeper.js';
 import ReminderKeeper from '../components/reminders/ReminderKeeper.js';
 import { usePreference } from '../context/PreferencesContext.js';
 import { useAccount, useSyncState } from '../context/SessionContext.js';
-import { useStoreValue } from '../context/useRecords.js';
+import { useObservable } from '../context/useObservable.js';
+import { useStore, useStoreValue } from '../context/useRecords.js';
 import { mainRoutes } from './routes/index.js';
 import { downloadRoutes, firstChildRoutes } from './routes/start.js';
 import RouteStack from './RouteStack.js';
@@ -15,7 +16,9 @@ const hasEverHadChild = (store) => store.list({ kind: 'child', withDeleted: true
 const useRoutes = () => {
   const { user, household } = useAccount();
   const hasCaughtUp = useSyncState('hasCaughtUp');
-  const hasHadChild = useStoreValue(hasEverHadChild);
+  const { wasDamaged } = useObservable(useStore().health);
+  // Damage may have taken the children, and the server brings them back.
+  const hasHadChild = useStoreValue(hasEverHadChild) || wasDamaged;
   const [skippedIn] = usePreference('firstChildSkippedIn');
 
   if (!hasCaughtUp) return downloadRoutes;

@@ -92,13 +92,16 @@ export default {
     writeFailed:
       'Its storage may be full. Keep Lullwren open, free some space, then tap to try again.',
     damagedTitle: 'Some records on this phone could not be read',
-    damaged: 'Everything that was uploaded comes back from the server. Tap to dismiss.',
+    damaged:
+      'Whatever was uploaded comes back once you’re online. Then check your latest entries. Tap to dismiss.',
     refused_one: '1 change was not accepted. Tap to mend it.',
     refused_other: '{{count}} changes were not accepted. Tap to mend them.',
     refusedScreen: {
       title: 'Not uploaded',
       text: 'These are safe on this phone, but the server did not accept them. If the phone’s date or time was wrong, correct it and try again.',
       change: 'A change to your records',
+      wrongClock: 'The phone’s date was wrong when this was saved.',
+      retryAll: 'Try all again',
       discardTitle: 'Discard this change?',
       discardMessage: 'It exists only on this phone.',
       emptyTitle: 'Nothing to mend',

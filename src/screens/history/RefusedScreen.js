@@ -24,6 +24,10 @@ const Refusal = ({ record, problem }) => {
   const { confirm } = useFeedback();
   const isEntry = record.kind === 'careEvent' && !record.deleted;
   const name = isEntry ? t(`log.types.${record.type}`) : (record.name ?? record.title);
+  const reason =
+    problem.field === 'updatedAt'
+      ? t('sync.refusedScreen.wrongClock')
+      : problemText(problem.message);
 
   const [handleRetry] = useAction(() => store.restore(record));
 
@@ -47,7 +51,7 @@ const Refusal = ({ record, problem }) => {
           format.dayAndTime(record.startAt ?? record.updatedAt),
         )}
       </AppText>
-      <Notice icon="error-outline" tone="danger" text={problemText(problem.message)} />
+      <Notice icon="error-outline" tone="danger" text={reason} />
       <Row gap="sm" wrap>
         {isEntry && <AppButton compact label={t('common.edit')} onPress={handleEdit} />}
         <AppButton compact variant="soft" label={t('common.tryAgain')} onPress={handleRetry} />
@@ -69,8 +73,17 @@ const RefusedScreen = () => {
   const store = useStore();
   const count = useStoreValue(() => store.rejectedCount());
 
+  const [handleRetryAll] = useAction(() =>
+    Promise.all(store.rejections().map(({ record }) => store.restore(record))),
+  );
+
   return (
-    <Screen title={t('sync.refusedScreen.title')}>
+    <Screen
+      title={t('sync.refusedScreen.title')}
+      footer={
+        count > 1 && <AppButton label={t('sync.refusedScreen.retryAll')} onPress={handleRetryAll} />
+      }
+    >
       {count === 0 ? (
         <EmptyState
           icon="cloud-done"
