@@ -3,7 +3,7 @@ const EXPIRING_TABLES = ['sessions', 'email_codes', 'social_tickets', 'revocatio
 /** How long a deleted child can still be brought back. */
 const UNDO_DAYS = 30;
 
-// Phones that were away still need to hear of the deletion, so a valid but blank record stays.
+// Phones must hear that they are to erase their copies too, so a valid but blank record stays.
 const BLANK_CHILD = { name: '', mode: 'pregnancy', dueDate: '2000-01-01', sex: 'unknown' };
 
 export const deleteExpiredRows = async (database) => {
@@ -12,28 +12,44 @@ export const deleteExpiredRows = async (database) => {
   }
 };
 
-/**
- * Erases all that the household shared about long-deleted children. Their wait then starts again,
- * which catches entries that an offline phone uploads later.
- */
-export const eraseDeletedChildren = (database) =>
+/** The blank record is a new version under the household's next cursor, so every phone gets it. */
+const eraseChild = (database, { householdId, id }) =>
   database.query(
-    `WITH children AS (
-       UPDATE records SET deleted_at = now(), body = ($2 || jsonb_build_object(
-         'kind', kind, 'id', id, 'updatedAt', updated_at, 'deviceId', device_id, 'deleted', true
-       ))::json
-       WHERE kind = 'child' AND deleted_at <= now() - make_interval(days => $1)
-       RETURNING holder_id, id
+    `WITH household AS (
+       UPDATE households SET sync_cursor = sync_cursor + 1 WHERE id = $1 RETURNING sync_cursor
+     ), child AS (
+       UPDATE records
+       SET seq = sync_cursor, updated_at = updated_at + 1, deleted_at = now(),
+         body = ($4 || jsonb_build_object(
+           'kind', kind, 'id', id, 'updatedAt', updated_at + 1, 'deviceId', device_id
+         ))::json
+       FROM household
+       WHERE (holder_id, kind, id) = ($1, 'child', $2)
+         AND deleted_at <= now() - make_interval(days => $3)
+       RETURNING id
      ), erased AS (
-       DELETE FROM records USING children
-       WHERE records.holder_id = children.holder_id AND records.body ->> 'childId' = children.id
-       RETURNING records.holder_id, records.kind, records.id
+       DELETE FROM records USING child
+       WHERE holder_id = ANY ($1 || ARRAY(SELECT id FROM users WHERE household_id = $1))
+         AND body ->> 'childId' = child.id
+       RETURNING kind, records.id
      )
      DELETE FROM documents USING erased
-     WHERE erased.kind = 'document'
-       AND (documents.household_id, documents.id) = (erased.holder_id, erased.id)`,
-    [UNDO_DAYS, BLANK_CHILD],
+     WHERE erased.kind = 'document' AND (documents.household_id, documents.id) = ($1, erased.id)`,
+    [householdId, id, UNDO_DAYS, { ...BLANK_CHILD, deleted: true, erased: true }],
   );
+
+/**
+ * Erases every record and file about long-deleted children. Their wait then starts again, which
+ * catches entries that an offline phone uploads later.
+ */
+export const eraseDeletedChildren = async (database) => {
+  const children = await database.rows(
+    `SELECT holder_id AS "householdId", id FROM records
+     WHERE kind = 'child' AND deleted_at <= now() - make_interval(days => $1)`,
+    [UNDO_DAYS],
+  );
+  for (const child of children) await eraseChild(database, child);
+};
 
 /** Files whose upload landed after their deletion, or whose record never came. */
 export const deleteStrayDocuments = (database) =>

@@ -117,7 +117,7 @@ export default {
     },
     yours: {
       title: 'Some things are yours alone',
-      text: 'Mood, body notes, recovery exercises and your questions never reach a partner. A question that brings the Help card does not leave your phone at all.',
+      text: 'Mood, body notes, recovery exercises and your questions are stored for you, and never reach a partner. If your phone spots a warning sign in a question, that question is neither sent nor stored.',
     },
     tracking: {
       title: 'No ads, no tracking',
@@ -125,15 +125,19 @@ export default {
     },
     questions: {
       title: 'When you ask a question',
-      text: 'The answer is made on our EU servers from your question, your child’s age, a 7-day summary and three guide passages. The names that Lullwren knows are taken out first. No notes or documents are used.',
+      text: 'The answer is made on our EU servers from your question, your child’s age, a 7-day summary and three guide passages. The names that Lullwren knows are taken out first. No notes or documents are used. Your conversation keeps the question as you typed it, until you clear it.',
     },
     others: {
       title: 'Who else is involved',
-      text: 'Sign-in codes pass through our email service. Google or Apple knows that you signed in, if you choose them. If the app crashes, Bugsnag is told where in the code and on which kind of phone, but nothing that you entered.',
+      text: 'Sign-in codes pass through our email service. Google or Apple knows that you signed in, if you choose them, and your app store knows of a subscription. If the app crashes, Bugsnag is told where in the code and on which kind of phone, but nothing that you entered.',
+    },
+    onPhone: {
+      title: 'What shows outside the app',
+      text: 'Reminders and widgets can show a child’s name, feeds and medicines on your lock screen. Measurements go to your phone’s health app only if you switch that on.',
     },
     control: {
       title: 'Take it or erase it',
-      text: 'You can export everything, or delete your account, in Settings. A deleted entry is hidden at once and erased with its household. A deleted child is erased after 30 days. Server backups hold erased data until they are replaced.',
+      text: 'You can export everything, or delete your account, in Settings. A deleted entry is hidden at once and erased with its household. A deleted child is erased after 30 days, and from each phone when it next connects. Server backups hold erased data until they are replaced.',
     },
   },
 

@@ -10,6 +10,7 @@ const TOPICS = {
   tracking: 'visibility-off',
   questions: 'chat-bubble-outline',
   others: 'swap-horiz',
+  onPhone: 'smartphone',
   control: 'delete-outline',
 };
 

@@ -6,6 +6,8 @@ const THUMBNAIL_SIDE = 480;
 /** The files and thumbnails of a household's documents on this phone, fetched and made on demand. */
 export const createLocalCopies = ({ owner, store, api, files, images, isOpen }) => {
   const underWay = new Map();
+  // An erased child's records vanish, and only these still tell which files were theirs.
+  const seen = new Map();
   let lastThumbnail = Promise.resolve();
 
   // Deleting a child can be undone, so a file that the server does not have yet stays.
@@ -67,8 +69,8 @@ export const createLocalCopies = ({ owner, store, api, files, images, isOpen }) 
 
     /** Removes what belongs to deleted documents and deleted children. */
     sweep: async () => {
-      const unwanted = store
-        .list({ kind: 'document', withDeleted: true })
+      store.list({ kind: 'document', withDeleted: true }).forEach((one) => seen.set(one.id, one));
+      const unwanted = [...seen.values()]
         .filter((record) => !isWanted(record))
         .flatMap((record) => [fileName(owner, record), thumbnailName(owner, record)]);
       const kept = new Set(await files.list());

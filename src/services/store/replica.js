@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 
 import { isSameVersion, supersedes } from '../../../rules/records/index.js';
 import { MOST_CHANGES_PER_SYNC } from '../../../rules/sync/limits.js';
+import { planErasure } from './erasure.js';
 import { possibleShardNames } from './shardNames.js';
 
 // At up to 3 bytes a character, a request stays under the megabyte that proxies commonly allow.
@@ -42,7 +43,12 @@ export const createReplica = ({ shelf, ledger }) => {
   const applyReply = (sent, asked, reply) => {
     // A new epoch means that the server was restored from a backup and may lack what we hold.
     const toQueueAgain = reply.epoch === asked.epoch ? [] : shelf.namesFor({});
-    const names = [...toQueueAgain, ...reply.records.flatMap(possibleShardNames)];
+    const erasure = planErasure(reply.records, { shelf, ledger });
+    const names = [
+      ...toQueueAgain,
+      ...erasure.shardNames,
+      ...reply.records.flatMap(possibleShardNames),
+    ];
     const problemWith = ({ kind, id }) =>
       reply.rejected.find((problem) => problem.id === id && problem.kind === kind);
 
@@ -53,6 +59,7 @@ export const createReplica = ({ shelf, ledger }) => {
       toQueueAgain.forEach(queueAgain);
       sent.forEach((change) => settle(change, problemWith(change)));
       reply.records.forEach(receive);
+      erasure.run();
       shelf.setPosition({
         epoch: reply.epoch,
         cursor: reply.cursor,
