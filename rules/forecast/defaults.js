@@ -13,5 +13,17 @@ const BY_AGE = [
   { untilDays: Infinity, feed: [180, 300], nappy: [180, 270], tired: [240, 360], wake: [60, 150] },
 ];
 
-export const defaultInterval = (kind, ageDays) =>
-  BY_AGE.find(({ untilDays }) => ageDays < untilDays)[kind].map((minutes) => minutes * MINUTE);
+// A toddler who is put to bed in the evening is not having a nap.
+const NIGHT = { fromDays: 365, fromClock: 18 * 60, untilClock: 22 * 60, wake: [570, 690] };
+
+const isBedtime = ({ ageDays, clock }) =>
+  ageDays >= NIGHT.fromDays && clock >= NIGHT.fromClock && clock < NIGHT.untilClock;
+
+/** `clock` is when the interval began, in minutes after 00:00. */
+export const defaultInterval = (kind, { ageDays, clock }) => {
+  const guesses =
+    kind === 'wake' && isBedtime({ ageDays, clock })
+      ? NIGHT
+      : BY_AGE.find(({ untilDays }) => ageDays < untilDays);
+  return guesses[kind].map((minutes) => minutes * MINUTE);
+};

@@ -34,7 +34,9 @@ const forecast = (rhythm, { ageDays, now, timeZone }) => {
     }),
   );
   const usual =
-    samples.length < FEWEST_INTERVALS ? defaultInterval(rhythm.kind, ageDays) : middleHalf(samples);
+    samples.length < FEWEST_INTERVALS
+      ? defaultInterval(rhythm.kind, { ageDays, clock })
+      : middleHalf(samples);
 
   return {
     kind: rhythm.kind,

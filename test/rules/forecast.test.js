@@ -32,6 +32,15 @@ test('fewer than five intervals give the default for the age', () => {
   assert.deepEqual(minutesAfter(LAST, window), [180, 240]);
 });
 
+test('a toddler’s first logged bedtime is taken for a night, and midday for a nap', () => {
+  const hoursAsleep = (time) => {
+    const [{ windowStart }] = forecastsOf([sleep(time)], at(time));
+    return (windowStart - at(time)) / HOUR;
+  };
+  assert.ok(hoursAsleep('2027-06-01 19:30') > 9);
+  assert.ok(hoursAsleep('2027-06-01 12:30') < 2);
+});
+
 test('a steady rhythm gives a window of twenty minutes around it', () => {
   assert.deepEqual(minutesAfter(LAST, feedWindow(bottles(everyThreeHours(25)))), [170, 190]);
 });
