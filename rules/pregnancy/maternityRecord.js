@@ -68,3 +68,8 @@ export const validateMaternityChanges = ({ childId, before, after }) => {
   });
   return problems.length > 0 ? { problems } : { value: { changes } };
 };
+
+const RAISED_PRESSURE = { systolic: 140, diastolic: 90 };
+
+export const isPressureRaised = ({ systolic, diastolic }) =>
+  systolic >= RAISED_PRESSURE.systolic || diastolic >= RAISED_PRESSURE.diastolic;

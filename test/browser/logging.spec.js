@@ -177,6 +177,16 @@ test('a newborn’s fever is saved, and brings the Help card', async ({ seedFami
   await storedEntries(family).toMatchObject([{ temperatureC: 38.2 }]);
 });
 
+test('a note with a warning sign brings the Help card', async ({ seedFamily, openPhone }) => {
+  const phone = await openPhone((await seedFamily()).owner);
+  await tapTile(phone, 'More');
+  await button(phone, 'Note').click();
+  await field(phone, 'Note').fill('Her lips look blue');
+  await button(phone, 'Save').click();
+
+  await expect(sheet(phone).getByText('112').first()).toBeVisible();
+});
+
 test('pumping and a note are kept, and are no feed', async ({ seedFamily, openPhone }) => {
   const phone = await openPhone((await seedFamily({ now })).owner);
 

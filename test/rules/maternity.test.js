@@ -5,6 +5,7 @@ import {
   contactToPhone,
   finishKickSession,
   isKickSessionRunning,
+  isPressureRaised,
   kickSessionLength,
   listMaternityContacts,
   readMaternityFields,
@@ -100,4 +101,17 @@ describe('whom to phone', () => {
   it('is never a practice that closes at night, or the child’s doctor', () => {
     assert.equal(contactToPhone([obstetrician, { id: 'paediatrician', role: 'doctor' }]), null);
   });
+});
+
+it('a blood pressure counts as raised from 140 or 90, as it does in the warning check', () => {
+  const readings = [
+    [139, 89],
+    [140, 80],
+    [120, 90],
+    [null, null],
+  ];
+  assert.deepEqual(
+    readings.map(([systolic, diastolic]) => isPressureRaised({ systolic, diastolic })),
+    [false, true, true, false],
+  );
 });

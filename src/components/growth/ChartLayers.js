@@ -11,7 +11,7 @@ const CORRIDOR_OPACITY = 0.22;
 // With more points than this, full-sized dots would hide the curve.
 const MANY_POINTS = 20;
 
-export const Axes = ({ chart, unit }) => {
+export const Axes = ({ chart, unit, isCorrected }) => {
   const { t } = useTranslation();
   const { line } = usePalette();
   const { plot, valueTicks, ageTicks, ageUnit } = chart;
@@ -39,7 +39,9 @@ export const Axes = ({ chart, unit }) => {
         </G>
       ))}
       <ChartLabel x={(plot.left + plot.right) / 2} y={plot.bottom + 33} fontSize={11}>
-        {t('growth.ageAxis', { unit: t(`growth.ageUnits.${ageUnit}`) })}
+        {t(isCorrected ? 'growth.correctedAgeAxis' : 'growth.ageAxis', {
+          unit: t(`growth.ageUnits.${ageUnit}`),
+        })}
       </ChartLabel>
     </G>
   );

@@ -24,7 +24,7 @@ const GrowthChart = ({ trend, span, unit, summary, selectedId, onSelect }) => {
     const chart = layOut(width);
     return (
       <>
-        <Axes chart={chart} unit={unit} />
+        <Axes chart={chart} unit={unit} isCorrected={trend.latest?.isCorrected} />
         <WhoCurves chart={chart} />
         <ChildCurve chart={chart} selectedId={selectedId} />
       </>

@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { endOf, hasAutoStopped, TIMER_LIMITS } from '../../../rules/care/index.js';
+import { endOf, hasAutoStopped, stopTimer, TIMER_LIMITS } from '../../../rules/care/index.js';
 import { useFormat } from '../../context/FormatContext.js';
+import { useAction } from '../../context/useAction.js';
+import { useStore } from '../../context/useRecords.js';
 import AppButton from '../AppButton.js';
 import Notice from '../Notice.js';
 import Row from '../Row.js';
-import { useTimerActions } from './useTimerActions.js';
 
 const Prompt = ({ child, event, now }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const { stop } = useTimerActions();
+  const store = useStore();
   const { id, type, startAt } = event;
+
+  // Annotated, so that a true end which this phone has not heard of yet still wins.
+  const [handleKeep] = useAction(() => store.annotate(event, stopTimer(event, now)));
 
   return (
     <Notice
@@ -40,7 +44,7 @@ const Prompt = ({ child, event, now }) => {
           variant="text"
           tone="amber"
           label={t('log.timer.keep')}
-          onPress={() => stop(event)}
+          onPress={handleKeep}
         />
       </Row>
     </Notice>

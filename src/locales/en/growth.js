@@ -19,6 +19,7 @@ export default {
 
   ageUnits: { weeks: 'weeks', months: 'months', years: 'years' },
   ageAxis: 'Age in {{unit}}',
+  correctedAgeAxis: 'Corrected age in {{unit}}',
   zoomIn: 'Show a shorter time',
   zoomOut: 'Show a longer time',
   legend: { corridor: 'Own corridor so far', f: 'WHO curves for girls', m: 'WHO curves for boys' },

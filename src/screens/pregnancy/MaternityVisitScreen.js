@@ -1,12 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { isPressureRaised } from '../../../rules/pregnancy/index.js';
 import { BABY_POSITIONS, URINE_RESULTS } from '../../../rules/records/kinds/pregnancy.js';
 import Card from '../../components/Card.js';
 import AmountField from '../../components/forms/AmountField.js';
 import DateField from '../../components/forms/DateField.js';
 import FormActions from '../../components/forms/FormActions.js';
 import TextField from '../../components/forms/TextField.js';
+import Notice from '../../components/Notice.js';
 import NumberField from '../../components/pregnancy/NumberField.js';
 import ResultField from '../../components/pregnancy/record/ResultField.js';
 import Row from '../../components/Row.js';
@@ -28,6 +32,22 @@ const NO_READINGS = {
   heartRate: null,
   position: null,
   note: '',
+};
+
+const PressureNotice = ({ control }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [systolic, diastolic] = useWatch({ control, name: ['systolic', 'diastolic'] });
+  if (!isPressureRaised({ systolic, diastolic })) return null;
+
+  return (
+    <Notice
+      icon="call"
+      tone="danger"
+      text={t('maternity.visit.pressureRaised')}
+      onPress={() => navigation.navigate('Help', { help: 'urgent', subject: 'pregnancy' })}
+    />
+  );
 };
 
 const MaternityVisitScreen = ({ route }) => {
@@ -72,6 +92,7 @@ const MaternityVisitScreen = ({ route }) => {
             />
             <NumberField {...fieldFor('diastolic')} unit="mmHg" style={styles.half} />
           </Row>
+          <PressureNotice control={form.control} />
           <ResultField {...fieldFor('urineProtein')} choices={URINE_RESULTS} />
           <ResultField {...fieldFor('urineSugar')} choices={URINE_RESULTS} />
           <TextField

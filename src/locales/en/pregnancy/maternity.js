@@ -34,6 +34,7 @@ export default {
       notePlaceholder: 'Movements, swelling, what was said',
       haemoglobinPlaceholder: 'As written, with its unit',
       pressureReading: 'BP {{systolic}}/{{diastolic}}',
+      pressureRaised: 'If your midwife or doctor hasn’t seen this reading, phone them now.',
       bumpReading: 'Bump {{height}}',
     },
     fields: {
