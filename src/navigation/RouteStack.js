@@ -12,14 +12,17 @@ const SHEET_OPTIONS = {
   cardOverlayEnabled: true,
 };
 
-/** `routes` are `{ name, component, isSheet? }`, and the first is where the stack starts. */
+/**
+ * `routes` are `{ name, load, isSheet? }`, and the first is where the stack starts. A screen's code
+ * is loaded when it is first opened, unless it must open at once and is given as `component`.
+ */
 const RouteStack = ({ routes }) => (
   <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={routeLayout}>
-    {routes.map(({ name, component, isSheet }) => (
+    {routes.map(({ name, component, load, isSheet }) => (
       <Stack.Screen
         key={name}
         name={name}
-        component={component}
+        getComponent={() => component ?? load().default}
         options={isSheet ? SHEET_OPTIONS : undefined}
       />
     ))}

@@ -2,11 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { isBorn } from '../../rules/children/index.js';
 import { useChild } from '../context/ChildContext.js';
-import AskScreen from '../screens/ask/AskScreen.js';
-import DiscoverScreen from '../screens/discover/DiscoverScreen.js';
-import FamilyScreen from '../screens/family/FamilyScreen.js';
 import HistoryScreen from '../screens/history/HistoryScreen.js';
-import PregnancyScreen from '../screens/pregnancy/PregnancyScreen.js';
 import TodayScreen from '../screens/today/TodayScreen.js';
 import { routeLayout } from './routeLayout.js';
 import TabBar from './TabBar.js';
@@ -14,6 +10,11 @@ import TabBar from './TabBar.js';
 const Tabs = createBottomTabNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false };
+
+const loadPregnancy = () => require('../screens/pregnancy/PregnancyScreen.js').default;
+const loadAsk = () => require('../screens/ask/AskScreen.js').default;
+const loadDiscover = () => require('../screens/discover/DiscoverScreen.js').default;
+const loadFamily = () => require('../screens/family/FamilyScreen.js').default;
 
 const renderTabBar = (tabBarProps) => <TabBar {...tabBarProps} />;
 
@@ -24,13 +25,13 @@ const TabNavigator = () => {
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={routeLayout} tabBar={renderTabBar}>
       <Tabs.Screen name="Today" component={TodayScreen} />
       {child && !isBorn(child) ? (
-        <Tabs.Screen name="Pregnancy" component={PregnancyScreen} />
+        <Tabs.Screen name="Pregnancy" getComponent={loadPregnancy} />
       ) : (
         <Tabs.Screen name="History" component={HistoryScreen} />
       )}
-      <Tabs.Screen name="Ask" component={AskScreen} />
-      <Tabs.Screen name="Discover" component={DiscoverScreen} />
-      <Tabs.Screen name="Family" component={FamilyScreen} />
+      <Tabs.Screen name="Ask" getComponent={loadAsk} />
+      <Tabs.Screen name="Discover" getComponent={loadDiscover} />
+      <Tabs.Screen name="Family" getComponent={loadFamily} />
     </Tabs.Navigator>
   );
 };

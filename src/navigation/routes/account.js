@@ -1,24 +1,23 @@
-import AboutScreen from '../../screens/account/AboutScreen.js';
-import HouseholdScreen from '../../screens/account/HouseholdScreen.js';
-import MemberScreen from '../../screens/account/MemberScreen.js';
-import PartingScreen from '../../screens/account/PartingScreen.js';
-import PrivacyScreen from '../../screens/account/PrivacyScreen.js';
-import SettingsScreen from '../../screens/account/SettingsScreen.js';
-import YourNameScreen from '../../screens/account/YourNameScreen.js';
-
-export const privacyRoute = { name: 'Privacy', component: PrivacyScreen };
+export const privacyRoute = {
+  name: 'Privacy',
+  load: () => require('../../screens/account/PrivacyScreen.js'),
+};
 
 /** These need no household. */
 export const settingsRoutes = [
-  { name: 'Settings', component: SettingsScreen },
-  { name: 'YourName', component: YourNameScreen, isSheet: true },
-  { name: 'Parting', component: PartingScreen, isSheet: true },
-  { name: 'About', component: AboutScreen },
+  { name: 'Settings', load: () => require('../../screens/account/SettingsScreen.js') },
+  {
+    name: 'YourName',
+    load: () => require('../../screens/account/YourNameScreen.js'),
+    isSheet: true,
+  },
+  { name: 'Parting', load: () => require('../../screens/account/PartingScreen.js'), isSheet: true },
+  { name: 'About', load: () => require('../../screens/account/AboutScreen.js') },
   privacyRoute,
 ];
 
 export const accountRoutes = [
   ...settingsRoutes,
-  { name: 'Household', component: HouseholdScreen },
-  { name: 'Member', component: MemberScreen, isSheet: true },
+  { name: 'Household', load: () => require('../../screens/account/HouseholdScreen.js') },
+  { name: 'Member', load: () => require('../../screens/account/MemberScreen.js'), isSheet: true },
 ];

@@ -1,9 +1,5 @@
-import GuideScreen from '../../screens/guides/GuideScreen.js';
-import GuidesScreen from '../../screens/guides/GuidesScreen.js';
-import PaywallScreen from '../../screens/paywall/PaywallScreen.js';
-
 export const askRoutes = [
-  { name: 'Guides', component: GuidesScreen },
-  { name: 'Guide', component: GuideScreen },
-  { name: 'Paywall', component: PaywallScreen },
+  { name: 'Guides', load: () => require('../../screens/guides/GuidesScreen.js') },
+  { name: 'Guide', load: () => require('../../screens/guides/GuideScreen.js') },
+  { name: 'Paywall', load: () => require('../../screens/paywall/PaywallScreen.js') },
 ];

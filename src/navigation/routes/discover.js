@@ -1,17 +1,13 @@
-import ChapterScreen from '../../screens/discover/ChapterScreen.js';
-import JourneyScreen from '../../screens/discover/JourneyScreen.js';
-import LeapScreen from '../../screens/discover/LeapScreen.js';
-import LeapsScreen from '../../screens/discover/LeapsScreen.js';
-import MilestoneScreen from '../../screens/discover/MilestoneScreen.js';
-import MilestonesScreen from '../../screens/discover/MilestonesScreen.js';
-import PlayScreen from '../../screens/discover/PlayScreen.js';
-
 export const discoverRoutes = [
-  { name: 'Leaps', component: LeapsScreen },
-  { name: 'Leap', component: LeapScreen },
-  { name: 'Journey', component: JourneyScreen },
-  { name: 'Chapter', component: ChapterScreen },
-  { name: 'Milestones', component: MilestonesScreen },
-  { name: 'Milestone', component: MilestoneScreen, isSheet: true },
-  { name: 'Play', component: PlayScreen, isSheet: true },
+  { name: 'Leaps', load: () => require('../../screens/discover/LeapsScreen.js') },
+  { name: 'Leap', load: () => require('../../screens/discover/LeapScreen.js') },
+  { name: 'Journey', load: () => require('../../screens/discover/JourneyScreen.js') },
+  { name: 'Chapter', load: () => require('../../screens/discover/ChapterScreen.js') },
+  { name: 'Milestones', load: () => require('../../screens/discover/MilestonesScreen.js') },
+  {
+    name: 'Milestone',
+    load: () => require('../../screens/discover/MilestoneScreen.js'),
+    isSheet: true,
+  },
+  { name: 'Play', load: () => require('../../screens/discover/PlayScreen.js'), isSheet: true },
 ];

@@ -1,7 +1,4 @@
-import PatternsScreen from '../../screens/insights/PatternsScreen.js';
-import ReportScreen from '../../screens/insights/ReportScreen.js';
-
 export const insightsRoutes = [
-  { name: 'Patterns', component: PatternsScreen },
-  { name: 'Report', component: ReportScreen },
+  { name: 'Patterns', load: () => require('../../screens/insights/PatternsScreen.js') },
+  { name: 'Report', load: () => require('../../screens/insights/ReportScreen.js') },
 ];

@@ -1,9 +1,5 @@
-import ExportScreen from '../../screens/transfer/ExportScreen.js';
-import ImportChildScreen from '../../screens/transfer/ImportChildScreen.js';
-import ImportScreen from '../../screens/transfer/ImportScreen.js';
-
 export const transferRoutes = [
-  { name: 'Import', component: ImportScreen },
-  { name: 'ImportChild', component: ImportChildScreen },
-  { name: 'Export', component: ExportScreen, isSheet: true },
+  { name: 'Import', load: () => require('../../screens/transfer/ImportScreen.js') },
+  { name: 'ImportChild', load: () => require('../../screens/transfer/ImportChildScreen.js') },
+  { name: 'Export', load: () => require('../../screens/transfer/ExportScreen.js'), isSheet: true },
 ];
