@@ -46,9 +46,34 @@ const topicsOf = ({ title }) =>
     .map((topic) => readText(topic).terms.slice(0, TERMS_PER_TOPIC))
     .filter((terms) => !terms.every(isWeak));
 
-/** Everything that a search needs to know about the guides. It takes a moment, so do it once. */
-export const indexLibrary = (guides) => ({
-  index: createTermIndex(guides.map(fieldsOf), FIELD_WEIGHTS),
-  topics: guides.map(topicsOf),
-  speller: createSpeller([...guides.flatMap(keywordsOf), ...guides.flatMap(sentencesOf)]),
-});
+/**
+ * Everything that a search needs to know about the guides. Reading them takes a moment, so it is
+ * done in short steps: `prepareStep` takes one, and `open` takes all that are left.
+ */
+export const createLibrary = (guides) => {
+  const library = {
+    index: createTermIndex([], FIELD_WEIGHTS),
+    topics: guides.map(topicsOf),
+    speller: null,
+  };
+
+  const learnSpelling = () => {
+    library.speller = createSpeller([
+      ...guides.flatMap(keywordsOf),
+      ...guides.flatMap(sentencesOf),
+    ]);
+  };
+  const steps = [...guides.map((guide) => () => library.index.add(fieldsOf(guide))), learnSpelling];
+
+  const prepareStep = () => {
+    steps.shift()?.();
+    return { isDone: steps.length === 0 };
+  };
+
+  const open = () => {
+    while (steps.length > 0) prepareStep();
+    return library;
+  };
+
+  return { prepareStep, open };
+};

@@ -8,6 +8,7 @@ const DAMPING = 0.75;
 /**
  * A BM25 index of documents whose fields are lists of terms. `boost` names and weighs the fields.
  * A query is a Map from term to weight, and its scores come in the order of the documents.
+ * More documents can be added, up to the first query.
  */
 export const createTermIndex = (documents, boost) => {
   const fields = Object.keys(boost);
@@ -18,12 +19,15 @@ export const createTermIndex = (documents, boost) => {
     processTerm: (term) => term,
     searchOptions: { boost, bm25: BM25 },
   });
-  index.addAll(documents.map((document, id) => ({ ...document, id })));
 
-  const known = new Set(
-    documents.flatMap((document) => fields.flatMap((field) => document[field])),
-  );
+  const known = new Set();
   const has = (term) => known.has(term);
+
+  const add = (document) => {
+    index.add({ ...document, id: index.documentCount });
+    fields.forEach((field) => document[field].forEach((term) => known.add(term)));
+  };
+  documents.forEach(add);
 
   const lookUp = (term) => {
     const matches = index.search(term);
@@ -41,7 +45,7 @@ export const createTermIndex = (documents, boost) => {
   // MiniSearch multiplies a score by the number of terms matched, which would let several common
   // words beat the one that matters. So terms are looked up one by one and added.
   const score = (query) => {
-    const scores = documents.map(() => 0);
+    const scores = Array(index.documentCount).fill(0);
     query.forEach((weight, term) => {
       if (!has(term)) return;
       for (const { id, fit } of matchesOf(term)) scores[id] += weight * fit;
@@ -49,5 +53,5 @@ export const createTermIndex = (documents, boost) => {
     return scores;
   };
 
-  return { has, score };
+  return { add, has, score };
 };

@@ -225,3 +225,15 @@ describe('the best passages', () => {
     }
   });
 });
+
+test('a search finds the same guides however far its index was prepared beforehand', () => {
+  const question = 'she keeps waking at nigth';
+
+  for (const stepCount of [10, 2 * guides.length]) {
+    const prepared = createGuideSearch(guides);
+    for (let step = 0; step < stepCount; step += 1) prepared.prepareStep();
+
+    assert.notEqual(prepared(question).length, 0);
+    assert.deepEqual(prepared(question), search(question));
+  }
+});

@@ -11,7 +11,7 @@ import { useTimeZone } from '../../context/PhoneContext.js';
 import { useAccount } from '../../context/SessionContext.js';
 import { useStore } from '../../context/useRecords.js';
 import { guides } from '../../data/guides/index.js';
-import { searchGuides } from '../guides/library.js';
+import { searchGuides, usePreparedSearch } from '../guides/library.js';
 
 const findNames = createNameFinder(guides);
 
@@ -22,6 +22,8 @@ export const usePrepareQuestion = () => {
   const selectedChild = useChild();
   const timeZone = useTimeZone();
   const { units } = useFormat();
+
+  usePreparedSearch();
 
   // The first check compiles its tables, which an urgent question should not have to wait for.
   useEffect(() => {

@@ -5,6 +5,7 @@ import { QUESTION_LENGTH } from '../../../rules/ask/limits.js';
 import PillInput from '../../components/forms/PillInput.js';
 import GuideResults from '../../components/guides/GuideResults.js';
 import GuideShelves from '../../components/guides/GuideShelves.js';
+import { usePreparedSearch } from '../../components/guides/library.js';
 import RoundButton from '../../components/RoundButton.js';
 import Screen from '../../components/Screen.js';
 
@@ -12,6 +13,8 @@ const GuidesScreen = () => {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
+
+  usePreparedSearch();
 
   const clearButton = (
     <RoundButton soft icon="close" label={t('guides.clearSearch')} onPress={() => setTyped('')} />
