@@ -7,6 +7,9 @@ const now = Date.parse('2026-06-10T12:00:00Z');
 const earlierNappy = { type: 'nappy', nappy: 'wet', startAt: now - HOUR };
 const earlierBottle = { type: 'bottle', amountMl: 60, startAt: now - HOUR };
 
+// A leap of the clock would fire reminders, whose banners cover the header.
+const withoutBanners = { permissions: { notifications: 'denied' } };
+
 const notice = (phone, text) => phone.getByText(text).filter({ visible: true }).last();
 
 const storedAmounts = (family) =>
@@ -114,7 +117,7 @@ test('a change made on a wrong clock is refused, kept, and mended once the clock
   openPhone,
 }) => {
   const family = await seedFamily({ now, records: [earlierBottle] });
-  const phone = await openPhone(family.owner);
+  const phone = await openPhone(family.owner, withoutBanners);
   await correctOnWrongClock(phone);
 
   await phone.restart();
@@ -130,7 +133,7 @@ test('a change made on a wrong clock is refused, kept, and mended once the clock
 test('several refused changes are tried again at once', async ({ seedFamily, openPhone }) => {
   const records = [earlierBottle, { ...earlierBottle, startAt: now - 3 * HOUR }];
   const family = await seedFamily({ now, records });
-  const phone = await openPhone(family.owner);
+  const phone = await openPhone(family.owner, withoutBanners);
   await correctOnWrongClock(phone);
   await correctOnWrongClock(phone);
 
@@ -145,7 +148,7 @@ test('discarding a refused change brings back the entry as it was', async ({
   openPhone,
 }) => {
   const family = await seedFamily({ now, records: [earlierBottle] });
-  const phone = await openPhone(family.owner);
+  const phone = await openPhone(family.owner, withoutBanners);
   await correctOnWrongClock(phone);
 
   await notice(phone, '1 change was not accepted').click();
