@@ -10,7 +10,7 @@ import { timeZone, trackerFiles } from '../support/trackerFiles.js';
 import { expect, test } from './support/fixtures.js';
 import { openHealthRecord } from './support/healthSteps.js';
 import { pdfFile } from './support/papers.js';
-import { button, logNappy, openFamilyTile, row } from './support/steps.js';
+import { button, field, logNappy, openFamilyTile, row } from './support/steps.js';
 
 const NOW = '2025-03-05T10:00+01:00';
 const baby = (name) => ({ name, birthDate: '2025-01-10' });
@@ -124,6 +124,26 @@ test('ambiguous dates, units and children are asked about before anything is imp
         amountMl: 118,
       }),
     );
+});
+
+test('a child who is in the file but not in the household can be added on the way', async ({
+  seedFamily,
+  openPhone,
+}) => {
+  const family = await seedFamily({ now: NOW, children: [baby('Ida')] });
+  const phone = await openPhone(family.owner);
+  await openFamilyTile(phone, 'Import your history');
+  await chooseFiles(phone, csvFile('baby-connect-twins.csv'));
+
+  await button(phone, 'Add another child').click();
+  await row(phone, 'Baby is here').click();
+  await field(phone, 'Name').fill('Bo');
+  await field(phone, 'Date of birth').fill('10/01/2025');
+  await button(phone, 'Continue').click();
+  await button(phone, 'Continue').click();
+  await button(phone, 'Finish').click();
+
+  await importAll(phone, 5);
 });
 
 test('forecasts work straight after an import', async ({ seedFamily, openPhone }) => {
