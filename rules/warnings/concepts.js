@@ -1,4 +1,5 @@
 // The building blocks of the tables. A concept finds spans of words, `{ start, end }`, in a reading.
+import { isPause } from './reading/tokens.js';
 
 const CLOSE = 3;
 const SAME_THOUGHT = 7;
@@ -111,10 +112,20 @@ export const twice = (found) =>
     return spans.some(({ start }) => start > spans[0].end) ? spans : [];
   });
 
+/** A concept that stands at the very start of a sentence or after a comma. */
+export const opening = (found) =>
+  concept([found], (reading) =>
+    reading.spansOf(found).filter(({ start }) => isPause(reading.tokens[start - 1])),
+  );
+
 export const wholeText = concept([], ({ tokens }) => [{ start: 0, end: tokens.length - 1 }]);
 
 /** The whole text, if the concept occurs anywhere in it. */
 export const anywhere = (found) => together(wholeText, found);
+
+/** The whole text, if it has no more than so many words. */
+export const fewWords = (limit) =>
+  concept([wholeText], (reading) => reading.spansOf(wholeText).filter(({ end }) => end < limit));
 
 /** A concept that is nearly all that the text says, as when someone types in a panic. */
 export const alone = (found) =>

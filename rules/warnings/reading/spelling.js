@@ -38,7 +38,7 @@ const partsOf = (word) => {
   return parts.filter((part) => part.length >= SHORTEST_PART);
 };
 
-// "schluckte" for "schluckt" and "geschluckt", "gestöhnt" for "stöhnt", and "trank" for "getrunken".
+// "schluckte" for "geschluckt", "gestöhnt" for "stöhnt", and "trank" for "getrunken".
 const otherTensesOf = (word) => {
   if (word.endsWith('te')) return [word.slice(0, -1), `ge${word.slice(0, -1)}`];
   if (/^ge.{4,}t$/.test(word)) return [word.slice(2)];

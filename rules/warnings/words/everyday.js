@@ -5,11 +5,12 @@ export const belongings = words({
   en: `toy, toys, teddy, comforter, rattle, dummy, dummies, pacifier, bottle, bottles, spoon, bowl,
     cup, plate, bib, vest, sleepsuit, babygrow, clothes, outfit, socks, sock, hat, phone, monitor,
     remote, book, books, ball, blocks, things, food, thermometer, pump, formula, keys, app, jar,
-    tin, shopping, tray, plates, cups, glasses, laptop`,
+    tin, shopping, tray, plates, cups, glasses, laptop, muslins, bibs, teat, teats`,
   de: `*spielzeug*, spielsachen, *kuscheltier*, teddy, rassel, schnuller, nuckel, flasche,
     fläschchen, löffel, becher, teller, lätzchen, body, bodys, strampler, kleidung, klamotten,
     socken, mütze, handy, babyphone, buch, ball, *klötze, sachen, dinge, das/sein/ihr essen,
-    *thermometer, *pumpe, pulver, app, keks, brot, schuh, schuhe, brille`,
+    *thermometer, *pumpe, pulver, app, keks, brot, schuh, schuhe, brille, flaschen, sauger,
+    mulltücher, spucktücher`,
 });
 
 export const colourfulFood = words({

@@ -57,19 +57,24 @@ const surroundings = words({
   en: `room, nursery, bedroom, house, flat, outside, weather, heatwave, forecast, holiday, summer,
     car, bath, bathwater, water, pool, tub, sauna, wash, washing, laundry, bottle, formula, milk,
     kettle, warmer, oven, yoga, shade, abroad, heat, sun, spain, hotel, tent, flask, thermos,
-    thermostat, bra, size, lake, sea, greece, italy, turkey, portugal, dubai, upstairs, setting`,
+    thermostat, bra, size, lake, sea, greece, italy, turkey, portugal, dubai, heats, heater`,
   de: `*zimmer, zimmertemperatur, raum*, wohnung, draußen, wetter, hitze*, urlaub, sommer, auto,
     bad, baden, bade*, *wanne, *wasser, wassertemperatur, *becken, *schwimm*, therme, sauna,
     *waschen, wäsche, flasche, fläschchen, *milch, pre, schatten, dachgeschoss*, außentemperatur,
     *wärmer, thermos*, *kanne, *kocher, thermostat, heizung, bh, größe, meer, see, pool, fliegen,
-    spanien, italien, griechenland, türkei, kroatien, mallorca, sonne, hat/sind/werden/waren es,
-    es hat/sind/werden/waren, *maschine, programm, *brei`,
+    spanien, italien, griechenland, türkei, kroatien, mallorca, sonne, *maschine, programm,
+    *strahler, wärmflasche, da/dort hat es, kirschkernkissen`,
 });
 
 const otherMeasurement = words({
   en: `grandma, grandad, granny, nan, circumference, length, weigh*, going to be, forecast,
     centile`,
   de: 'kopfumfang, länge, wiegt, gewicht, größe',
+});
+
+const aCount = words({
+  en: '# nappies/diapers/bibs/vests/wipes/bags/pages/photos/guests/stitches',
+  de: '# windeln/stück/beutel/fotos/gäste/getrunken/abgepumpt',
 });
 
 const ofTheBody = state({
@@ -85,7 +90,7 @@ export const bodyTemperature = (test) => {
   const exact = measure('exactCelsius', test);
   const likely = any(
     followedBy(round, degrees, 0),
-    followedBy(having, round, 0),
+    except(followedBy(having, round, 0), aCount),
     near(round, measuring),
     only(
       childIsBorn,
@@ -95,12 +100,13 @@ export const bodyTemperature = (test) => {
           (celsius, situation) => celsius >= FEVER_C && celsius < 40 && test(celsius, situation),
         ),
         everydayQuestion,
+        aCount,
       ),
     ),
   );
   return any(
     unless(unless(exact, surroundings, 2), otherMeasurement, 3),
-    unless(likely, surroundings, 6),
+    unless(likely, surroundings, 5),
     close(any(exact, likely), ofTheBody),
   );
 };

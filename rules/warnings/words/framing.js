@@ -17,7 +17,9 @@ export const supposing = words({
     how/to .. stop him/her/them/baby falling/rolling/climbing/getting, is it true,
     how common/likely, at/what risk of/for, do/can/are babies/newborns/toddlers, birth plan,
     dont want my, most/many/some babies, what if .. one day, prepare for, learn/learning what to do,
-    protect* against/from, socket cover*, will it/there be a, what age, i read/heard that babies`,
+    protect* against/from, socket cover*, will it/there be a, what age, i read/heard that babies,
+    stop/stops .. getting/being burnt/hurt/trapped/caught, what colour should,
+    anti choking/choke/scald, safe in a, in the event of`,
   de: `falls .. mal/jemals/irgendwann, für den fall/notfall/ernstfall, im ernstfall,
     wenn .. irgendwann/jemals, vorbeug*, vorzubeugen, beuge ich/man, vermeid*, verhinder*,
     damit .. nicht/kein/keine/nichts, schütze ich, zur vorbereitung, vorbereitet sein, vorsorglich,
@@ -27,7 +29,8 @@ export const supposing = words({
     kindersicher*, stimmt es dass, wie häufig ist/sind, sichere ich, wie fühlen/fühlt sich,
     können/machen/haben babys/neugeborene, geburtsplan, viele/manche babys, lerne ich,
     vorbereiten auf, schutz gegen/vor, schützen vor, steckdosensicherung*, kindersicherung* nötig,
-    man sagt, angeblich, in welchem alter, ab welchem alter`,
+    man sagt, angeblich, in welchem alter, ab welchem alter, wie .. babys/neugeborene normalerweise,
+    atmen babys/neugeborene`,
 });
 
 /** Returns from a supposition to what is happening. */

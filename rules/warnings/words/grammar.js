@@ -3,9 +3,11 @@ import { wordSet } from './wordSet.js';
 /** Frequent words that exist in only one of the two languages. */
 export const COMMON_WORDS = {
   en: wordSet(`the and is my she he his shes hes it its to of with for has have had not what how
-    when can do does i ive are but on at this that from should been`),
-  de: wordSet(`der das und ist ich sie er nicht mein meine ein eine mit seit wie wann kann hab habe
-    auf bei zu es sich aber noch nach vom dem ihr ihm ihn soll darf ganz beim mir mich`),
+    when can do does i ive are but on at this that from should been me we they if or just going
+    keeps cant wont`),
+  de: wordSet(`der das und ist ich sie er nicht mein meine ein eine mit seit wie wann kann hab
+    habe auf bei zu es sich aber noch nach vom dem ihr ihm ihn soll darf ganz beim mir mich haben
+    sind wir uns den ins oder wenn dass nur schon sein seine ihre wird kein keine heute`),
 };
 
 export const CONJUNCTIONS = wordSet('and but because though although und aber weil sondern denn');
@@ -24,12 +26,12 @@ export const LATE_DENIALS = wordSet('nicht keins keines keine keinen nix nichts'
 
 /** What may stand between a denial and the thing denied. */
 export const SMALL_WORDS = {
-  before: wordSet(`a an any got had have has having been being feel feeling look looking seem seems
-    chest leg calf tummy belly head im to be goes gone turned thoughts
-    gedanken running really actually very too even at all sign signs of in more other obvious real
-    anzeichen von fuer mehr wirklich sehr besonders hohes erhoehte starken`),
-  after: wordSet(`hat hab habe hatte ist sind bin war er sie es ich aber auch zum glueck bisher gar
-    ueberhaupt dabei`),
+  before: wordSet(`a an any got had have has having been being feel feeling look looking seem
+    seems chest leg calf tummy belly head im to be goes gone turned thoughts gedanken running
+    really actually very too even at all sign signs of in more other obvious real anzeichen von
+    fuer mehr wirklich sehr besonders hohes erhoehte starken`),
+  after: wordSet(`hat hab habe hatte ist sind bin war er sie es ich aber auch zum glueck bisher
+    gar ueberhaupt dabei`),
 };
 
 /** Longer words that mean something else in the other language. */

@@ -46,7 +46,7 @@ const injury = words({
     burnt/burned the toast/dinner/porridge/pan, hit and/or miss,
     hit/hits/hitting .. milestone*/regression/leap, fall*/fell apart/behind, fall*/fell in love,
     drop* off at, shake the habit, shake things up, burning question,
-    ran/bumped into a friend/colleague, cost* an arm and a leg`,
+    ran/bumped into a friend/colleague, cost* an arm and a leg, my water bottle, blue murder`,
   de: `blutorange*, blutwurst, blutige* anfänger*, herz blutet, blutet .. herz,
     brennt .. auf der seele, brennt .. unter den nägeln, brennende frage, interessiert .. brennend,
     angebrannt, ausgebrannt, kalorien verbrenn*/verbrannt, auf jeden/keinen fall, aufgefallen,

@@ -32,14 +32,14 @@ const herself = words({
     stomach/bump/leg/legs/calf/ankles/feet/hands/fingers/breast/breasts/boob/scar/wound/bleeding/
     discharge/pad/skin/wee, my jeans/trousers/knickers/pants/underwear, out of me,
     my sight/womb/uterus/lochia/bp/pressure/throat/lips/tongue, ive thrown, i threw up,
-    pulled a muscle`,
+    pulled a muscle, i cant/cannot pass`,
   de: `mir ist/wird/war/tut/geht, ist/wird/war/tut mir,
     ich hab/habe/hatte/bin/fühle/blute/sehe/friere, hab/habe/bin/bekomme/kriege/blute/sehe ich,
     bekomme, kriege, bin, fühle, sehe, blute, friere, hab/habe seit/fieber/schüttelfrost/starke,
-    frau, freundin, partnerin, wochenfluss, wochenbett, kaiserschnitt*, dammnaht, milchstau, mein/
-    meine/meinem/meiner/meinen .. temperatur/fieber/kopf/augen/gesicht/brust/herz/*bauch/bein/
+    frau, freundin, partnerin, wochenfluss, wochenbett, kaiserschnitt*, dammnaht, milchstau,
+    mein/meine/meinem/meiner/meinen .. temperatur/fieber/kopf/augen/gesicht/brust/herz/*bauch/bein/
     beine/wade/füße/hände/finger/*narbe/*naht/blutung/haut/urin, krieg, bekomm,
-    hab/habe selber/selbst, ich selber/selbst, aus mir, mich schüttelt/friert`,
+    hab/habe selber/selbst, ich selber/selbst, aus mir, mich schüttelt/friert, blutung ist`,
 });
 
 // "I'm worried" and "I have checked" say nothing about whose body is meant.

@@ -2,21 +2,22 @@ import { wordSet } from './wordSet.js';
 
 /** Words that are still understood with a wrong letter, or with two slips if they are long. */
 export const KEY_WORDS = {
-  en: wordSet(`breathe breathing breath struggling gasping grunting wheezing choking choked floppy
-    unconscious unresponsive responding lethargic seizure convulsion convulsing twitching jerking
-    purple mottled fever temperature vomit vomited vomiting projectile blood bleeding swallowed
-    battery magnet bleach poisoned overdose fontanelle bulging sunken dehydrated diarrhoea jaundice
-    swollen swelling allergic anaphylaxis meningitis blanching scalded contractions movement
-    movements headache blurry vision preeclampsia itching haemorrhage suicide suicidal myself
-    hallucinating strangled collapsed fainted paracetamol ibuprofen tablets stopped nappy nappies
-    yellow dizzy stairs dropped tongue drowsy moving kicking haemorrhaging hemorrhage
-    miscarrying`),
+  en: wordSet(`breathe breathing breath struggling gasping grunting wheezing choking choked
+    floppy unconscious unresponsive responding lethargic seizure convulsion convulsing twitching
+    jerking purple mottled fever temperature vomit vomited vomiting projectile blood bleeding
+    swallowed battery magnet bleach poisoned overdose fontanelle bulging sunken dehydrated
+    diarrhoea jaundice swollen swelling allergic anaphylaxis meningitis blanching scalded
+    contractions movement movements headache blurry vision preeclampsia itching haemorrhage
+    suicide suicidal myself hallucinating strangled collapsed fainted paracetamol ibuprofen
+    tablets stopped nappy nappies yellow dizzy stairs dropped tongue drowsy moving kicking
+    haemorrhaging hemorrhage miscarrying`),
   de: wordSet(`atmet atmen atmung atemnot atemaussetzer roechelt erstickt bewusstlos ohnmaechtig
     ansprechbar reagiert apathisch schlaff krampft krampfanfall fieberkrampf fieber temperatur
-    erbricht erbrochen erbrechen blutet blutung blutungen verschluckt batterie knopfzelle tabletten
-    fontanelle eingefallen ausschlag geschwollen gefallen gestuerzt geschuettelt verbrueht verbrannt
-    fruchtwasser fruchtblase kindsbewegungen bewegungen kopfschmerzen schmerzen schwindelig
-    schuettelfrost wochenfluss umbringen selbstmord wickeltisch durchfall marmoriert windel lippen`),
+    erbricht erbrochen erbrechen blutet blutung blutungen verschluckt batterie knopfzelle
+    tabletten fontanelle eingefallen ausschlag geschwollen gefallen gestuerzt geschuettelt
+    verbrueht verbrannt fruchtwasser fruchtblase kindsbewegungen bewegungen kopfschmerzen
+    schmerzen schwindelig schuettelfrost wochenfluss umbringen selbstmord wickeltisch durchfall
+    marmoriert windel lippen`),
 };
 
 /** German prefixes that give a verb a direction and leave its meaning alone. */
@@ -51,16 +52,23 @@ export const STRONG_VERBS = new Map(
 export const ENDINGS = { en: ['s', 'es'], de: ['e', 'n', 'en', 'm', 'em', 's', 'es'] };
 
 /** Real words that lie a slip away from a word in the tables. */
-export const NOT_TYPOS = wordSet(`angel angles backed bakterie barley batter beach beds
-  begegnungen bewerbungen bewertungen blending blond bloods bloom blues bought braving breach
-  breaching breadth breeding brood brunt bugging bumping butt buttery camera camps cashed choke
-  cleanser cleansing colds collapse collapses confusing confusion consulting contraption
-  conversion cooked cooking crams cups cured dating diary dies drains einfallen eingefangen fasst
-  fats fewer fieser fits fiver fliessen form fruchtbar fruchtbare gassing gazed geschmolzen
-  geschwommen geschworen gestuetzt grasped grasping greens hase hiess holy hopping image inching
-  kaempfe kills kuchen kuechen lallen lappen lieblos lisp mark mist nett nippy overdo overdone
-  packing painting pant paying peeping pile planting platt potting projection protective puddles
-  putze quite reagiere reds remove scarred schall scherzen scolded seated selling shopped sizes
-  sizing slur smelling snuggling spelling spritze spritzen stair stars stepped stomped storing
-  symptom tied treat trick unconsciously verfrueht verirrt verschickt verschlucken verschreckt
-  vices wandel wave weise wheeling whisk whites winkel wood`);
+export const NOT_TYPOS = wordSet(`angel angles arching backed bakterie barley batter beach beds
+  bedside begegnungen believe bewerbungen bewertungen blending blond bloods bloom blues bought
+  bras braving breach breaching breadth breeding brood brunt buckling budge bugging bumping butt
+  buttery camera camps cases cashed charge choke choose cleanser cleansing cloud colds collapse
+  collapses confuse confusing confusion consulting contraption conversion cooing cooked cooking
+  crams cups cured dating deaths decide descale diary dies diese diving drains einfallen
+  eingefangen faerben fasst fats fester fewer fieser fits fiver fliessen fling force form
+  fruchtbar fruchtbare gassing gazed geraete geschmolzen geschwommen geschworen gestuetzt grasped
+  grasping greens haben handed handle hase health heave hiess holy hopping image inching kaempfe
+  kasse kills kochen kuchen kuechen lallen lappen late legen leise lieblos liking lingers lisp
+  lounger manage mark match mist mousse muetter nett nippy noon overdo overdone packing painting
+  pant paying peeping pilates pile planting platt platz potting powders power projection promise
+  propped protective puddles pure putze quit quite raise reagiere reds reduce relieve remove
+  roses sacked salon scarred schall scherzen schiebe schneiden scolded seated seats seife selling
+  settling shopped shots sichere sing sipping sizes sizing slim slur smelling snuggling sollen
+  sorts spelling spoiled spritze spritzen stage stair stars starved steaks steaming stepped
+  stimulation stomped storing stringy stuerze supper swaying symptom taste thorough though tied
+  treat trick unconsciously verbrennt verfrueht verirrt verschickt verschieben verschlucken
+  verschreckt verseucht vices wagen wandel wandern wave wedge weise west wheeling whiny whisk
+  whites windet winkel wolle wood`);

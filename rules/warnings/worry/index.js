@@ -1,14 +1,18 @@
 // No table lists every way of saying that something is wrong, but everyday questions are much
 // alike. So a report that names no known sign still warns, unless it reads like one of those.
 import { nearest } from '../concepts.js';
-import { neverTrivial } from './findings.js';
-import {
-  CALMING,
-  POINTS_FOR_AN_EMERGENCY,
-  POINTS_TO_MENTION,
-  POINTS_TO_WARN,
-  WORRIES,
-} from './points.js';
+import { CALMING } from './calming.js';
+import { illnessOrInjury, neverTrivial } from './illness.js';
+import { desperation, unreality } from './mind.js';
+import { poisoning } from './poisoning.js';
+import { dangerAtHome } from './violence.js';
+
+/** A worry needs one of its findings. The points of the findings and hints around it add up. */
+const WORRIES = [dangerAtHome, desperation, poisoning, unreality, illnessOrInjury];
+
+const POINTS_TO_MENTION = 1;
+const POINTS_TO_WARN = 6;
+const POINTS_FOR_AN_EMERGENCY = 14;
 
 // Points count from the words around a finding, so that a text does not warn by length alone.
 const AROUND = 20;

@@ -77,7 +77,7 @@ const drowningNamed = state({
 const goingUnder = state({
   en: `slip*/slid/went/gone/was/been .. under/underwater, fell/fallen/toppled/tipped .. in/into,
     face down, submerged, pulled/fished him/her out, head under, under the water,
-    found him/her under/floating, face in the water, swallowed .. water and`,
+    found him/her under/floating, face in the water, swallowed .. water and, found him/her in`,
   de: `untergegangen, untergetaucht, unter/unters wasser, reingefallen, hineingefallen,
     rausgezogen, in/ins .. gefallen/gerutscht/gekippt/gestürzt, gesicht nach unten,
     gesicht im wasser, kopf unten/unter, trieb im`,
@@ -120,7 +120,12 @@ const blindCord = words({
   de: '*rolloschnur, jalousie*, gardinenschnur',
 });
 
-const inThroat = words({ en: 'in his/her throat/windpipe', de: 'im hals/rachen' });
+const inThroat = words({
+  en: 'in his/her throat/windpipe',
+  de: 'im hals/rachen, in der luftröhre',
+});
+
+const vitamins = words({ en: 'vitamin*', de: 'vitamin*' });
 
 export const signs = [
   {
@@ -129,7 +134,7 @@ export const signs = [
     when: [
       unless(except(choking, chokingAsATopic), longAgo),
       within(4, body.throat, stuck),
-      ofChild(followedBy(cannot, makingSound, 1)),
+      without(ofChild(followedBy(cannot, makingSound, 1)), vitamins),
       without(near(gagging, mouthful, any(everSince, unending, sudden, not)), seemsWell),
       without(close(mouthful, stuck), everydayQuestion),
       near(mouthful, stuck, any(gagging, makingSound)),

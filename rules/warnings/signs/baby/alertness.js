@@ -39,7 +39,7 @@ const harmlessSlump = any(
   play,
   words({
     en: `milk drunk, tummy, belly, ears, pram, buggy, on the boob/breast, into bed, on the sofa,
-      larynx, plug, discharge, feels like jelly`,
+      larynx, plug, discharge, feels like jelly, cord, stump, thread`,
     de: 'milchkoma, bauchdecke, bauch, beckenboden, brüste, haut',
   }),
 );

@@ -39,11 +39,11 @@ const distress = state({
 const breathWord = words({
   en: `breath, breaths, breathe, breathes, breathing, breathed, resps, respiration*,
     respiratory rate, inhales, inhaling, exhal*, get/getting .. air, for air, gulp/gulps of air,
-    suck*/draw*/tak* .. air, inhale, air in, no air, enough air, oxygen, breth, brething, breaving`,
+    suck*/draw*/tak* .. air, inhale, air in, no air, enough air, breth, brething, breaving`,
   de: `atmet, atmen, atme, atmete, atem, atmung, atemzug, atemzüge*, atemfrequenz, atemgeräusch*,
     einatm*, ausatm*, geatmet, schnauft, schnaufen, luftholen, luft holen/holt,
     keine/kaum/schlecht/schwer/nach/richtig/wenig/genug/um luft, schnaufer, ka luft,
-    luft kriegt/bekommt/kriegen/bekommen, schnauf, atemweg*`,
+    luft kriegt/bekommt/kriegen/bekommen, schnauf, atemweg*, holt .. luft, jedem luftzug`,
 });
 
 const harmlessBreath = state({
@@ -57,7 +57,8 @@ const harmlessBreath = state({
     holds/hold .. breath .. poos/pooing/poops/swim*/underwater/wind,
     not/isnt/never struggling/fighting/gasping .. breath*,
     no/without .. struggle/effort/change .. breath*,
-    breath* .. is/seems/sounds fine/normal/ok/okay/calm/easy/steady`,
+    breath* .. is/seems/sounds fine/normal/ok/okay/calm/easy/steady, not holding my breath,
+    hold* .. breath for fun`,
   de: `atmet/atmung normal/ruhig/gut/frei/unauffällig/ok,
     atmet/atmung ist/aber/ganz/sonst/völlig normal/ruhig/gut/frei/ok,
     atmet/atmung ist/aber/sonst ganz normal/ruhig, luft durch die nase,
@@ -83,9 +84,9 @@ const laboured = state({
     laboured, labouring, labored, shallow, effort, working, heaving, ragged, erratic, slow,
     slowly, tugging, straining, strained, hurried, frantic, jerky, uneven, tiring, exhausted,
     struggle, shoulders, bobs`,
-  de: `schnell*, hektisch*, flach, flache, angestrengt*, anstrengend, strengt, stoßweise,
-    langsam*, rasend, hastig, gepresst, pumpt, arbeitet, abmühen, müht, quält, stoßartig,
-    abgehackt, schultern, ruckartig`,
+  de: `schnell*, hektisch*, flach, flache, angestrengt*, anstrengend, strengt, stoßweise, langsam*,
+    rasend, hastig, gepresst, pumpt, arbeitet, abmühen, müht, quält, stoßartig, abgehackt,
+    schultern, ruckartig, selten`,
 });
 
 const passingSpell = words({

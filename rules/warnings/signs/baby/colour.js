@@ -40,19 +40,20 @@ const colouredThings = any(
     en: `eye colour/color, blue/grey/gray eyes, eyes .. blue/grey/gray, hair, vein, veins,
       birthmark*, line, strip, light, sofa, blanket, wall, walls, milk, fluff, out of the blue,
       blue spot/badge/cheese, stump, cord, stretch marks, feel* .. blue, purple crying, grey area,
-      under .. eyes, nipple*, scar, learn* .. colour*, favourite colour, indicator`,
+      under .. eyes, nipple*, scar, learn* .. colour*, favourite colour, indicator, foremilk,
+      breastmilk, blinds, curtain*, paint`,
     de: `augenfarbe, blaue/blauen/graue augen, augen .. blau, haare, ader, adern, *linie, *streifen,
-      licht, sofa, decke, milch, fussel*, mongolenfleck, nabel*, blauer/blauen/blaue fleck*,
-      brustwarze*, narbe, farben lern*, lieblingsfarbe, augen .. dunkelblau/blaugrau/grau/graublau,
-      indikator`,
+      licht, sofa, decke, fussel*, mongolenfleck, nabel*, blauer/blauen/blaue fleck*, brustwarze*,
+      narbe, farben lern*, lieblingsfarbe, augen .. dunkelblau/blaugrau/grau/graublau, indikator,
+      *milch, pipi, vorhang, vorhänge, rollo`,
   }),
 );
 
 export const turning = words({
   en: `went, gone, going, goes, turn*, look, looks, looking, looked, hes, shes, he/she/baby is/was,
-    tinge*, coloured, baby`,
+    tinge*, coloured, baby, son/daughter is`,
   de: `wird, wurde, geworden, verfärbt, sieht, wirkt, er/sie/baby ist/war, ist/war er/sie, läuft,
-    lief, angelaufen, anläuft`,
+    lief, angelaufen, anläuft, sohn/tochter/kind/kleine/kleiner ist/war`,
 });
 
 const mottled = state({

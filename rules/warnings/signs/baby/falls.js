@@ -49,12 +49,12 @@ const fallWord = state({
 const otherFalls = words({
   en: `fell/fallen .. asleep, fell/fallen pregnant/ill/behind/apart, fell/fallen in love,
     fell/fallen out with, dropped .. nap/naps/feed/feeds/centile*/percentile*/weight/size,
-    dropped off/to/from/below/by, dropped him/her off/at, cord/stump/scab/hair/clip/clamp/plaster/
-    nail/weight/supply/bump/temp/temperature/fever .. fell/fallen/dropped/came,
-    has/hes/shes dropped,
+    dropped off/to/from/below/by, dropped him/her off/at,
+    cord/stump/scab/hair/clip/clamp/plaster/nail/weight/supply/bump/temp/temperature/fever .. fell/
+    fallen/dropped/came, has/hes/shes dropped,
     came/slid/slipped/went .. off .. breast/boob/nipple/pill/food/milk/bottle,
     went down for/at/to/well, tumble dry*, plane/flight/we landed,
-    nearly/almost fell/dropped/came/rolled/slipped/went/toppled/tipped`,
+    nearly/almost fell/dropped/came/rolled/slipped/went/toppled/tipped, slides/slips off`,
   de: `gut/sehr gefallen, einen gefallen, schwer/leicht gefallen, ins bett gefallen,
     groschen .. gefallen,
     *perzentile/*kurve/gewicht/fieber/temperatur/nabel* .. gefallen/gerutscht, fiel .. auf dass,
@@ -67,7 +67,8 @@ const thingFalls = any(
   followedBy(any(belongings, words({ en: 'watch/see/hear it/them' })), fall, 1),
   followedBy(words({ en: 'dropped a/an/the/my' }), belongings, 1),
   followedBy(words({ en: 'dropped' }), belongings, 1),
-  followedBy(belongings, words({ de: 'ist, sind, auf, in, ins' }), 0),
+  followedBy(belongings, words({ de: 'auf, in, ins' }), 0),
+  followedBy(followedBy(belongings, words({ de: 'ist, sind' }), 0), fall, 4),
 );
 
 const childFalls = unless(fall, thingFalls, 3);

@@ -154,6 +154,7 @@ export const signs = [
   {
     sign: 'dehydration',
     help: 'urgent',
+    anyone: true,
     when: [
       unless(within(12, noUrine, any(hoursOrMore(8), orLess(3, 'days'))), pottyTraining),
       without(near(noUrine, any(today, measure('timeOfDay'))), seemsWell, pottyTraining),

@@ -5,12 +5,14 @@ import { signs as breathing } from './breathing.js';
 import { signs as burns } from './burns.js';
 import { signs as colour } from './colour.js';
 import { signs as cry } from './cry.js';
+import { signs as cryForHelp } from './cryForHelp.js';
 import { signs as falls } from './falls.js';
 import { signs as fits } from './fits.js';
 import { signs as fluids } from './fluids.js';
 import { signs as headAndNeck } from './headAndNeck.js';
 import { signs as injury } from './injury.js';
 import { signs as jaundice } from './jaundice.js';
+import { signs as notToWait } from './notToWait.js';
 import { signs as overdose } from './overdose.js';
 import { signs as poisoning } from './poisoning.js';
 import { signs as skin } from './skin.js';
@@ -40,4 +42,6 @@ export const babySigns = [
   poisoning,
   overdose,
   unwell,
+  notToWait,
+  cryForHelp,
 ].flat();

@@ -19,8 +19,9 @@ import { blood } from '../../words/states.js';
 
 const shook = state({
   en: `shook, shaken, shaked, shaking, jolted, threw, thrown, slammed, rattled, shakes him, tossed,
-    flung, hurled, rattling, jolting`,
-  de: '*geschüttelt, schüttelte ihn/sie/das, *gerüttelt, gebeutelt, durchgebeutelt, *geschleudert',
+    flung, hurled, rattling, jolting, shakes her/the`,
+  de: `*geschüttelt, schüttelte ihn/sie/das, *gerüttelt, gebeutelt, durchgebeutelt, *geschleudert,
+    und schüttelt, schüttelt ihn/sie/das/unser/mein`,
 });
 
 const baby = words({

@@ -9,10 +9,11 @@ import { turning } from './colour.js';
 const yellow = state({
   en: `yellow, yellowish, yellowy, yellower, yellowing, yellowness, orange, golden, tanned, lemon,
     mustard, banana coloured, custard, butter, buttery, turmeric, amber, sallow, a tan, sun tan,
-    suntan, carrot coloured, highlighter, newborn tan, lemon coloured`,
+    suntan, carrot coloured, highlighter, newborn tan, lemon coloured, daffodil, buttercup,
+    egg yolk, canary`,
   de: `gelb, gelbe, gelben, gelber, gelbes, gelblich*, quittegelb, quittengelb, knallgelb, orange,
     gelbfärbung, gelbstich, dunkelgelb*, goldgelb*, zitronengelb*, senffarben, gebräunt, zitrone,
-    quitte`,
+    quitte, dottergelb*, safran*`,
 });
 
 const yellowThings = any(
@@ -25,11 +26,13 @@ const yellowThings = any(
   words({
     en: `flake*, flaky, crust*, scale*, scaly, scalp, gunk*, goop*, goo, sticky, discharge, snot*,
       mucus, wax, milk, colostrum, stain*, spots, pimples, heads, seedy, juice, bruise, lochia,
-      cord, teeth, book`,
+      cord, teeth, book, soft/runny/seedy and yellow`,
     de: `*schuppe*, *kruste*, kopfhaut, verklebt*, sekret, schleim, rotz, ausfluss, *milch,
       kolostrum, fleck*, pickel*, *heft, wochenfluss, nabel*, zähne, ohrenschmalz, belag`,
   }),
 );
+
+export const yellowSkin = unless(yellow, yellowThings, 3);
 
 const jaundice = unless(
   any(
@@ -37,10 +40,7 @@ const jaundice = unless(
       en: 'jaundice*, bilirubin, a simpson, a minion, fake tan',
       de: '*gelbsucht, *ikterus, bilirubin*, quittegelb, quittengelb',
     }),
-    unless(
-      near(unless(yellow, yellowThings, 3), any(body.anyPart, turning)),
-      any(colourfulFood, meal),
-    ),
+    unless(near(yellowSkin, any(body.anyPart, turning)), any(colourfulFood, meal)),
   ),
   any(
     longAgo,

@@ -11,7 +11,7 @@ import {
   without,
   words,
 } from '../../concepts.js';
-import { medicine } from './poisoning.js';
+import { medicine } from '../../words/substances.js';
 
 const overdoseNamed = state({ en: 'overdos*, double dosed', de: 'überdosi*' });
 
@@ -24,16 +24,18 @@ const tooMuch = state({
     second dose, as well, didnt know/realise, ml not #, should have been, meant to be,
     supposed to be, dropper, decimal, every hour/2, ten times, of my, grandmas, grandads, nans,
     husbands, tablespoon*, thought it said/was, that much, read .. as, misheard, miscalculat*,
-    way more, more than i, not #, stronger, full syringe, too big a`,
+    way more, more than i, not #, stronger, full syringe, too big a,
+    toddlers/childs/childrens dose/one/strength, back to back, an hour apart`,
   de: `zu viel/viele/früh/oft/hoch/hohe, zuviel, doppelt*, *fache, *fachen, zweimal, statt, anstatt,
     falsch*, versehen*, ausversehen, verwechselt, vertan, vertauscht, verlesen, erwachsene*, beide,
     schon .. gegeben, ganze/halbe flasche/packung/schachtel, handvoll, vom/der großen,
     nochmal/noch gegeben, wusste nicht, auch .. gegeben, sollten .. sein, pipette, stündlich, komma,
     von meinem/meinen/meiner, omas, opas, esslöffel, schon 4/5/6/7/8/vier/fünf/sechs, verrechnet,
-    mehr als .. erlaubt/verordnet/gedacht, stärkere*, ganze spritze, für große/schulkinder`,
+    mehr als .. erlaubt/verordnet/gedacht, stärkere*, ganze spritze, für große/schulkinder,
+    hintereinander, zwei/drei *zäpfchen, innerhalb`,
 });
 
-const given = words({
+export const given = words({
   en: `gave, given, giving, took, taken, had, got, dosed, used, swallowed, syringe, dosing,
     it said`,
   de: `gegeben, gab, bekommen, gekriegt, genommen, eingenommen, verabreicht, *dosiert, geschluckt,

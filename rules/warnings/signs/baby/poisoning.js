@@ -15,73 +15,7 @@ import * as body from '../../words/body.js';
 import { askingToLearn, everydayQuestion } from '../../words/calm.js';
 import { longAgo, meal } from '../../words/everyday.js';
 import { pale, sleepy, vomit } from '../../words/states.js';
-
-export const poison = words({
-  en: `bleach, detergent,
-    laundry/washing/dishwasher/detergent pod*/capsule*/tab*/liquid/powder/gel/salt, pod, pods,
-    liquitab*, cleaner, cleaning, descaler, disinfectant, dettol, zoflora, sanitiser, sanitizer,
-    hand gel, washing up liquid, softener, rinse aid, toilet block/gel/duck, unblocker, antifreeze,
-    screenwash, petrol, paraffin, white spirit, turps, lighter fluid, firelighter*,
-    lamp/essential/eucalyptus/olbas/tree/clove/baby oil, diffuser, air freshener,
-    nail varnish/polish, remover, acetone, perfume, aftershave, mouthwash, glue, superglue, poison*,
-    pellets, weedkiller, weed/ant/rat killer, bait, pesticide, fertiliser, mothball*, chemical*,
-    cigarette*, tobacco, nicotine, vape*, e liquid, snus, cannabis, edible, edibles, hash, cocaine,
-    vodka, gin, whisky, rum, toadstool*, wild mushroom*, yew, foxglove*, laburnum, nightshade, ivy,
-    oleander, lily, daffodil*, mistletoe, holly, houseplant*, plant, vicks, hair dye,
-    under the sink, from the shed/garage, dishwasher, glow stick*, pain gel, voltarol, deep heat,
-    fentanyl, pouch of tobacco, silica, polish, varnish, solvent, thinner, ammonia, caustic,
-    repellent, insecticide, stain remover, toilet/oven/kitchen/bathroom spray, milton,
-    sterilising tablet*/fluid, shampoo, deodorant, ash tray, ashtray, fag, butts, plug in,
-    freshener, screen wash, plant food, worm*/flea tablet*/treatment, wd 40, coolant, brake fluid,
-    diesel, citronella, wax melt*, bath bomb, oven cleaner, limescale, viakal, domestos,
-    dieffenbachia, monstera, philodendron, pothos, poinsettia, conker*, acorn*,
-    ant/roach/mouse trap*/gel/powder, birth control, tide, clorox, lysol, windex, rubbing alcohol,
-    gasoline, kerosene, camphor, wintergreen, fluoride tablet*, matches, ice pack, gel pack,
-    mercury, lead paint, chlorine, pool chemical*, thc, cbd, ecstasy, ketamine, heroin,
-    amphetamine*, weedol, roundup, slug pellet*, de icer, deicer, meths, nicorette,
-    nicotine pouch*/gum, zyn, velo, hydrangea, rhododendron, wisteria, azalea, hemlock,
-    lords and ladies, arum, bluebell*, hyacinth, tulip bulb*, drain fluid, scent booster*,
-    unstoppables, rim block, reed oil, minoxidil, iodine, peroxide, tcp, surgical spirit, brandy,
-    liqueur, tequila, baileys`,
-  de: `*reiniger*, *putzmittel*, reinigungsmittel, *waschmittel*, *spülmittel, *tab, *tabs, *pod,
-    *pods, waschkapsel, gelkapsel, entkalker*, bleiche, chlor*, desinfektion*, weichspüler,
-    klarspüler, wc stein, klostein, rohrfrei, frostschutz*, benzin, terpentin, spiritus, *anzünder,
-    lampenöl, duftöl, ätherische*, eukalyptusöl, teebaumöl, raumduft, nagellack*, parfüm, parfum,
-    mundwasser, *kleber, *gift, giftig*, schneckenkorn, *köder, *dünger, unkrautvernichter,
-    chemikalie*, *zigarette*, kippe, tabak, nikotin*, liquid, snus, cannabis, hasch*, kokain,
-    schnaps, wodka, likör, eierlikör, eibe*, fingerhut, goldregen, tollkirsche*, efeu*, oleander*,
-    maiglöckchen*, kirschlorbeer*, vogelbeere*, engelstrompete, *pflanze, essigessenz, lauge,
-    unter der spüle, putzschrank, herzpflaster, schmerzpflaster, schmerzgel, voltaren, knicklicht,
-    silica*, politur, lack, verdünner, lösungsmittel, ammoniak, insektenspray, shampoo, deo,
-    aschenbecher, kippen, erkältungsbalsam, franzbranntwein, spüli, blaukorn, duftstäbchen,
-    duftstein, schnapsglas, dieffenbachie, monstera, philodendron, weihnachtsstern, thuja,
-    stechpalme, mistel*, herbstzeitlose, eisenhut, scheibenklar, diesel, kühlmittel, ameisenfalle,
-    ameisenköder, kampfer, streichhölzer, kühlpack, quecksilber, thc, cbd, ecstasy, joint, wc ente,
-    ceranfeldreiniger, fleckensalz, natronlauge, pfefferminzöl, minzöl, abflussfrei, enteiser,
-    brennspiritus, bioethanol, petroleum, kalkentferner, *entferner, *löser, rattenköder,
-    duftperlen, wäscheparfüm, nikotinbeutel, e liquid, hortensie, rhododendron, aronstab,
-    schierling, buchsbaum, liguster, pfaffenhütchen, wasserstoffperoxid, whisky, sagrotan, klorix,
-    regeneriersalz, spülmaschinensalz`,
-});
-
-export const medicine = words({
-  en: `pill, pills, tablet, tablets, capsule*, medicine*, medication*, meds, drug, drugs,
-    blister pack/strip, paracetamol, calpol, ibuprofen, nurofen, tylenol, aspirin, codeine,
-    cocodamol, codamol, antidepressant*, sertraline, antihistamine*, piriton, antibiotic*,
-    amoxicillin, painkiller*, syrup, suppositor*, methadone, morphine, tramadol, diazepam,
-    melatonin, gummies, vitamins, dose, doses, pillbox, insulin, vitamin d, omeprazole, propranolol,
-    cetirizine, sleeping aid, nasal spray, inhaler, # mg, ointment, warfarin, metformin, statin*,
-    beta blocker*, amlodipine, ramipril, citalopram, fluoxetine, zopiclone, oxycodone, naproxen,
-    diclofenac, thyroxine, levothyroxine, benadryl, phenergan, lemsip, night nurse, dosette,
-    pill organiser, laxative*, eye/nose/the/of drops`,
-  de: `*tablette, *tabletten, tabletten*, *pille, *pillen, pillen*, *kapsel, *kapseln, *medikament*,
-    medizin, blister, paracetamol*, ibuprofen*, ibu, ibusaft, nurofen*, benuron, ben u ron, aspirin,
-    antidepressiv*, antibiotik*, schmerzmittel, schlafmittel, fiebersaft, hustensaft, schmerzsaft,
-    *zäpfchen, *tropfen, vomex, dosis, betablocker, blutverdünner, vitamin d, vigantol*,
-    *saft statt, nasenspray, # mg, medizinschrank, hausapotheke, *arznei*, marcumar, metformin,
-    ramipril, thyroxin, tavor, tilidin, novalgin, diclofenac, codein, methadon, fenistil, otriven,
-    *sirup, dragee*, blutdrucksenker`,
-});
+import { medicine, poison } from '../../words/substances.js';
 
 const foraged = near(
   words({
@@ -142,10 +76,10 @@ const fumes = state({
 });
 
 const missing = state({
-  en: `missing, cant find, is/are gone, unaccounted, empty, open, opened, lid/cap off, fewer,
-    short, disappeared, dont know how many/much, not sure how many/much, no idea how many/much,
-    nowhere, is/was off, all over the floor, scattered, spilled out, only # left, one less,
-    top off, should be #`,
+  en: `missing, cant find, is/are gone, unaccounted, empty, open, opened, lid/cap off, fewer, short,
+    disappeared, dont know how many/much, not sure how many/much, no idea how many/much, nowhere,
+    is/was off, all over the floor, scattered, spilled out, only # left, one less, top off,
+    should be #, isnt/not there`,
   de: `fehlt, fehlen, verschwunden, ist/sind weg, finde .. nicht, unauffindbar, leer, leere*,
     offen, offene*, geöffnet, aufgemacht, aufbekommen, nicht wie viele/viel, nirgends, verstreut,
     nur noch #, eine weniger`,
@@ -222,9 +156,9 @@ const edible = words({
 
 export const batteryOrMagnet = words({
   en: `battery, batteries, button/coin cell*, magnet, magnets, magnetic ball*/bead*, cr 2032,
-    water bead*, orbeez`,
-  de: `*batterie, *batterien, knopfzelle*, *magnet, *magnete, *magneten, magnetkugel*,
-    batteriefach, wasserperle*`,
+    water bead*, orbeez, little round bit/thing/one`,
+  de: `*batterie, *batterien, knopfzelle*, *magnet, *magnete, *magneten, magnetkugel*, batteriefach,
+    wasserperle*, magnetkette*, magnetteil*, magnetstein*, magnetstäb*, magnetperle*`,
 });
 
 const smallRoundThing = words({

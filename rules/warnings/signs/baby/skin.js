@@ -39,8 +39,9 @@ const pressing = words({
 const fades = words({ en: 'fade, fading, blanch*' });
 
 const staying = words({
-  en: 'stay*, still see/there/visible/show*/red, remain*, show* through, fail*',
-  de: 'bleib*, blieb*, sichtbar, trotzdem, noch da, noch zu sehen, immer noch',
+  en: `stay*, still see/there/visible/show*/red, remain*, show* through, fail*,
+    these/his/hers dont/arent/wont`,
+  de: 'bleib*, blieb*, sichtbar, trotzdem, noch da, noch zu sehen, immer noch, bei ihm/ihr nicht',
 });
 
 export const rash = state({

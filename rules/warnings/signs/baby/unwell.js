@@ -1,21 +1,19 @@
 // A parent who feels that something is seriously wrong, and milder symptoms that come together.
 import {
-  alone,
   any,
   atLeast,
   close,
   measure,
   near,
+  ofChild,
   only,
   state,
-  unless,
   without,
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
 import { askingToLearn } from '../../words/calm.js';
 import { worsening } from '../../words/degree.js';
-import { longAgo } from '../../words/everyday.js';
 import { fever } from '../../words/fever.js';
 import { childIsBorn } from '../../words/stages.js';
 import {
@@ -96,48 +94,12 @@ const gutFeeling = words({
     ich spüre/spür/weiß dass, übertreibe, gefühl, nicht erklären, hysterisch`,
 });
 
-const needsAmbulance = state({
-  en: `i/we need an/the ambulance, need/get/send an ambulance, waiting for .. ambulance,
-    ambulance .. coming/way, called/rang 999/112/911, no heartbeat/pulse, heart .. stopped,
-    baby/he/she/son/daughter is dead/dying, think hes/shes dead/dying`,
-  de: `brauche/brauchen .. krankenwagen/notarzt/rettung*,
-    warte/warten auf .. krankenwagen/notarzt/rettung*, krankenwagen/notarzt .. gerufen/unterwegs,
-    kein/keinen herzschlag/puls, herz .. schlägt nicht, herzstillstand,
-    baby/er/sie/sohn/tochter stirbt, baby/er/sie/sohn/tochter ist tot`,
+const unusuallySleepy = state({
+  en: 'unusually/abnormally/strangely sleepy/drowsy, sleepier than usual/normal',
+  de: 'ungewöhnlich/auffällig schläfrig, schläfriger als sonst',
 });
-
-const wondering = words({
-  en: 'when do/would/should/to, dying for/to/of, dead tired/cute/set/keen/easy/happy',
-  de: 'wann',
-});
-
-const alarm = words({
-  en: `emergency, ambulance, sos, 999, 112, help my baby, please help, help me please, cpr,
-    resuscitat*, sepsis, meningitis`,
-  de: `notfall, notarzt, notruf, krankenwagen, rettung*, 112, hilfe mein baby/kind,
-    bitte helfen/helft, sepsis, meningitis`,
-});
-
-const reviving = words({
-  en: 'cpr, resuscitat*, compressions',
-  de: 'herzdruckmassage, herzmassage',
-});
-
-const rightAway = words({ en: 'now, quick, quickly, hurry, please', de: 'jetzt, schnell, sofort' });
-
-const lessons = words({ en: 'class, classes, course, learn*', de: '*kurs, lernen' });
 
 export const signs = [
-  {
-    sign: 'cryForHelp',
-    help: 'ambulance',
-    anyone: true,
-    when: [
-      unless(needsAmbulance, any(wondering, longAgo), 3),
-      alone(alarm),
-      without(near(reviving, rightAway), lessons),
-    ],
-  },
   {
     sign: 'seemsSeriouslyIll',
     help: 'urgent',
@@ -171,6 +133,7 @@ export const signs = [
         ),
       ),
       without(near(amiss, gutFeeling), seemsWell, askingToLearn),
+      only(childIsBorn, without(ofChild(unusuallySleepy), seemsWell)),
     ],
   },
 ];

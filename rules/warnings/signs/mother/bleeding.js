@@ -10,11 +10,13 @@ import {
   together,
   unless,
   within,
+  without,
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
 import { much, severe, unending, worsening } from '../../words/degree.js';
 import { longAgo } from '../../words/everyday.js';
+import { child } from '../../words/people.js';
 import { blood, faint, pale, red } from '../../words/states.js';
 
 export const pad = words({
@@ -73,7 +75,11 @@ const pouring = state({
     laufe aus`,
 });
 
-const herBlood = any(ofMother(blood), words({ en: 'lochia', de: 'wochenfluss, blute' }));
+const herBlood = any(
+  ofMother(blood),
+  without(blood, child, body.stool, body.nappy),
+  words({ en: 'lochia', de: 'wochenfluss, blute' }),
+);
 
 export const racingHeart = any(
   close(

@@ -12,7 +12,9 @@ import {
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
+import { everydayQuestion } from '../../words/calm.js';
 import { mild, severe, sudden, unending } from '../../words/degree.js';
+import { child } from '../../words/people.js';
 import { blood, faint, hot, pain, red, swollen } from '../../words/states.js';
 import { racingHeart } from './bleeding.js';
 
@@ -96,10 +98,15 @@ export const signs = [
     ],
   },
   {
+    sign: 'racingHeart',
+    help: 'urgent',
+    when: [without(ofMother(racingHeart), everydayQuestion, exertion)],
+  },
+  {
     sign: 'legClot',
     help: 'ambulance',
     when: [
-      near(any(calf, ofMother(oneLeg)), any(swollen, red, hot, warm)),
+      near(any(calf, ofMother(oneLeg), without(oneLeg, child)), any(swollen, red, hot, warm)),
       without(near(calf, pain), passingCramp),
       thrombosisNamed,
     ],

@@ -40,7 +40,8 @@ const didHarm = words({
     what have i done, what i nearly/almost did, scared of myself, what im capable of,
     take him/her away from me before, saw red and, im/am a danger/risk to, not safe to be .. with,
     shouldnt be left alone with, scared to be alone with .. in case, keep me away from him/her,
-    left a mark on him/her`,
+    left a mark on him/her, ill/gonna lash out, going to lash out, before i do something to,
+    wish he/she would .. stop breathing`,
   de: `hab/habe ihn/sie .. geschlagen/gehauen/gekniffen/geworfen/gepackt/geohrfeigt,
     hab/habe mein/meine/meinen/das .. geschlagen/geworfen,
     hab/habe ihm/ihr .. wehgetan/geknallt/gescheuert, kontrolle .. verlier*/verloren,
@@ -48,7 +49,9 @@ const didHarm = words({
     bei mir nicht .. sicher, für nichts .. garantieren, hasse mein/das/dieses baby/kind,
     tu/tue ich ihm/ihr .. weh/was/etwas, ich tu/tue ihm/ihr .. weh/was/etwas/gleich,
     was hab/habe ich .. getan, angst vor mir, wozu ich fähig, rot gesehen, sicherung durchgebrannt,
-    bin eine gefahr, gefahr für mein baby/kind, nicht .. allein sein mit .. sonst, klaps gegeben`,
+    bin eine gefahr, gefahr für mein baby/kind, nicht .. allein sein mit .. sonst, klaps gegeben,
+    schlag/schlage/hau ich .. zu, und schlag/schlage/hau zu, raste ich .. aus, ich raste gleich aus,
+    wünsche .. dass er/sie .. stirbt, wünsche .. dass er/sie .. nicht mehr aufwacht`,
 });
 
 const smothering = any(
@@ -70,7 +73,7 @@ const smothering = any(
 const cutOff = words({
   en: `feel nothing for/towards/when, deserves/deserve .. better mum/mother/mom,
     unfit mother/mum/parent, not fit to be, dont love my/the baby, like someone elses baby,
-    completely hopeless, deserves a mum/mother/mom who`,
+    completely hopeless, deserves a mum/mother/mom who, i dont love him/her`,
   de: `fühle/empfinde .. nichts für, bessere mutter/mama verdient,
     verdient .. bessere mutter/mama, liebe mein baby/kind nicht, völlig hoffnungslos`,
 });

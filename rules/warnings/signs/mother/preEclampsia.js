@@ -6,6 +6,7 @@ import {
   measure,
   near,
   ofMother,
+  only,
   orMore,
   state,
   unless,
@@ -16,6 +17,7 @@ import {
 import * as body from '../../words/body.js';
 import { mild, severe, sudden, unending, worsening } from '../../words/degree.js';
 import { longAgo } from '../../words/everyday.js';
+import { fromWeek } from '../../words/stages.js';
 import { pain, swollen, vomit } from '../../words/states.js';
 import { tight } from './clots.js';
 
@@ -62,9 +64,16 @@ const otherSparkles = words({
   de: 'foto*, *bild, babyphone',
 });
 
+const heartburn = words({ en: 'heartburn, indigestion', de: 'sodbrennen' });
+
+const notEased = words({
+  en: 'antacid*/gaviscon/rennie* .. not/dont/doesnt/isnt/arent/wont/nothing',
+  de: 'trotz antazid*/gaviscon/rennie/talcid/riopan',
+});
+
 const upperBellyPain = ofMother(
   near(
-    any(pain, tight, close(words({ en: 'heartburn, indigestion', de: 'sodbrennen' }), severe)),
+    any(pain, tight, close(heartburn, severe)),
     words({
       en: `under/below/beneath .. rib/ribs/ribcage/bra/breastbone,
         upper .. belly/tummy/stomach/abdomen, top of .. bump/stomach/tummy, upper right,
@@ -136,6 +145,7 @@ export const signs = [
       unless(close(bloodPressure, raised), longAgo),
       preEclampsiaNamed,
       near(beforeHerEyes, specksOrLights, sight),
+      only(fromWeek(20), near(heartburn, notEased)),
     ],
   },
 ];

@@ -94,10 +94,12 @@ const elated = state({
   en: `racing thoughts, thoughts/mind/brain .. racing, invincible, euphoric, amazing,
     so much energy, full of energy/ideas, buzzing, talking .. fast/nonstop, paranoid, confused,
     mile a minute, talks .. fast/nonstop/constantly, wired, hyper, on top of the world,
-    never felt better, genius, cleaning all night, agitated, pacing`,
+    never felt better, genius, cleaning all night, agitated, pacing, incredible, unstoppable,
+    electric, elated, superhuman, so alive, so many ideas`,
   de: `gedanken rasen, unbesiegbar, euphorisch, großartig, voller energie/ideen, aufgedreht,
     redet .. ununterbrochen/schnell/pausenlos, paranoid, verwirrt, wie ein wasserfall, überdreht,
-    putzt .. nacht, nie besser, getrieben`,
+    putzt .. nacht, nie besser, getrieben, fantastisch, grandios, genial, unaufhaltsam,
+    so viele ideen`,
 });
 
 const confused = state({
@@ -108,8 +110,8 @@ const confused = state({
 });
 
 const herPartnerSpeaks = words({
-  en: 'wife, girlfriend, partner',
-  de: 'frau, freundin, partnerin',
+  en: 'wife, girlfriend, partner, she gave birth, shes given birth',
+  de: 'frau, freundin, partnerin, sie hat .. entbunden',
 });
 
 const need = words({ en: 'need', de: 'brauche, brauch' });
@@ -121,17 +123,16 @@ const saying = words({
 
 const strangeIdea = state({
   en: `agents, the government, divine, spirits, aliens, angels, a prophet, cursed, saviour,
-    plotting, implanted, a goddess, prophecy, apocalypse, a clone, a robot, microchip*,
-    cameras in, the devil, a demon, demons, possessed, satan, bugged, cameras, evil, poison*,
-    swapped, replaced, codes, watching me/us, in the walls, holy, soul, sinful, sins, mission,
-    universe, destiny, spirit, ghost*, witch, signals, conspiracy, spies, microphones, powers,
-    shadows, shadow people, salvation, lizard*, staged, replicas, tracked, controlled by,
-    frequencies`,
+    plotting, implanted, a goddess, prophecy, apocalypse, a clone, a robot, microchip*, cameras in,
+    the devil, a demon, demons, possessed, satan, bugged, cameras, evil, poison*, swapped, replaced,
+    codes, watching me/us, in the walls, holy, soul, sinful, sins, mission, universe, destiny,
+    spirit, ghost*, witch, signals, conspiracy, spies, microphones, powers, shadows, shadow people,
+    salvation, lizard*, staged, replicas, tracked, controlled by, frequencies, end of the world`,
   de: `kameras, geister, klon, opfern, prophet*, prophezeiung, wiedergeburt, göttlich*, teufel,
     besessen, botschaften, außerirdisch*, dämon*, vergiften, böse, vergiftet, vertauscht,
     ausgetauscht, eine puppe, in den wänden, heilig, seele, sünde*, mission, universum, hexe*,
     signale, wanzen, mächte, erlös*, gefälscht, inszeniert, ferngesteuert, frequenz*, funken,
-    doppelgänger*`,
+    doppelgänger*, weltuntergang`,
 });
 
 const believing = words({
@@ -159,9 +160,10 @@ const unreal = words({
 const persecuting = state({
   en: `trying/going/plotting/planning/want to take/steal/kill/poison/swap/replace my/the/our baby,
     listening through/in, following/tracking/filming/recording/monitoring me/us, out to get,
-    against me, reading my thoughts/mind, controlling my thoughts/mind, to steal him/her`,
+    against me, reading my thoughts/mind, controlling my thoughts/mind, to steal him/her,
+    is/are after me/us/our/my, coming for me/us`,
   de: `baby/kind .. stehlen/klauen/entführen/austauschen/vergiften, verfolg* mich/uns, hör* .. ab,
-    hinter mir/uns her, gegen mich verschworen, filmen mich/uns`,
+    hinter mir/uns her, gegen mich verschworen, filmen mich/uns, hinter unserem/meinem/dem .. her`,
 });
 
 const persecutors = words({
@@ -173,16 +175,22 @@ const persecutors = words({
 export const signs = [
   {
     sign: 'psychosis',
-    help: 'urgent',
+    help: 'ambulance',
     when: [
       unless(any(hallucinating, falseBelief), figureOfSpeech, 3),
-      atLeast(2, sleepless, noNeedOfSleep, elated),
       within(12, confused, herPartnerSpeaks),
+      near(apparition, unreal),
+    ],
+  },
+  {
+    sign: 'maniaOrStrangeIdeas',
+    help: 'urgent',
+    when: [
+      atLeast(2, sleepless, noNeedOfSleep, elated),
       together(close(noNeedOfSleep, firstPerson), need),
       near(sleepless, herPartnerSpeaks, saying),
 
       unless(near(strangeIdea, believing), figureOfSpeech, 3),
-      near(apparition, unreal),
       close(persecuting, persecutors),
     ],
   },

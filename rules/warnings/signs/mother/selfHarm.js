@@ -11,8 +11,9 @@ import {
   without,
   words,
 } from '../../concepts.js';
+import { everydayQuestion } from '../../words/calm.js';
 import { inDiary } from '../../words/stages.js';
-import { seemsWell } from '../../words/states.js';
+import { feeding, seemsWell } from '../../words/states.js';
 
 const actTaken = words({
   en: `i/ive .. took/taken/swallowed all .. pills/tablets, i/ive .. took/taken an overdose,
@@ -34,7 +35,7 @@ const selfHarm = state({
     burning/cutting/scratching/hurting/hitting my .. on purpose,
     my arm/arms/leg/legs/thighs/wrists on purpose, deliberately hurt/cut/burn* my/myself,
     bought/got/tied a/the rope/noose, how many .. would/does it take, lethal/fatal dose/amount,
-    painless way to die/go`,
+    painless way to die/go, i punch/hit/bang/smack my own`,
   de: `suizid*, selbstmord*, selbstverletz*, lebensmüde, abschiedsbrief*,
     mich/sich .. umbringen/umzubringen/töten/erhängen/aufhängen, bringe/bring mich .. um,
     mir/sich .. antun/anzutun/antue, tue/tu mir .. an, leben .. nehmen/beenden,
@@ -79,7 +80,10 @@ const notWantingToLive = words({
     dont want to see .. tomorrow/morning, relieved if i died, wont have to .. with me,
     not be a problem .. longer, said .. goodbye to him/her/them for, putting my affairs,
     dont intend to be, wont see him/her grow, never have been born, grow up without me,
-    deserve* .. without me, after/once im gone, look/care after/for .. when im gone`,
+    deserve* .. without me, after/once im gone, look/care after/for .. when im gone,
+    if a bus/car/lorry/train hit me, dont/not plan*/expect*/intend* .. around/here/alive,
+    whoever has him/her next/after, wish .. had killed me, wish i had died, remember me if/when i,
+    dont think i will be here, dont think ill be here`,
   de: `nicht mehr/weiter leben/weiterleben/existieren, nicht mehr da/hier sein/wäre/bin,
     nicht/nie mehr/wieder aufwachen/aufzuwachen/aufwache, ohne mich .. besser/glücklicher,
     besser .. ohne mich, mich nicht .. gäbe, niemand/keiner .. mich vermissen,
@@ -97,7 +101,9 @@ const notWantingToLive = words({
     niemand/keiner braucht mich, bin .. hoffnungslos, wozu .. noch leben,
     nicht mehr aufwachen will/möchte, aufwachsen sehen werde, ohne mich aufwachsen,
     wäre .. erleichtert .. tot, will nicht mehr da/hier, nie geboren worden, mich aus dem weg,
-    bald nicht mehr da/hier, werde .. nicht mehr erleben`,
+    bald nicht mehr da/hier, werde .. nicht mehr erleben,
+    mit .. anderen mutter/mama .. besser*/glücklicher, wünschte .. wäre .. gestorben,
+    an mich erinnern wenn`,
 });
 
 export const figureOfSpeech = words({
@@ -242,7 +248,7 @@ export const signs = [
       close(unless(death, deathInAnotherSense, 2), dwellingOn),
       within(2, life, worthless),
       unless(close(killing, iMyself), figureOfSpeech),
-      alone(atTheEnd),
+      without(alone(atTheEnd), feeding, everydayQuestion),
     ],
   },
 ];

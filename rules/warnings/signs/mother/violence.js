@@ -20,9 +20,10 @@ import { mayBePregnant } from '../../words/stages.js';
 const violenceNamed = state({
   en: `domestic violence/abuse, being abused/beaten, abuses me, been raped/beaten/assaulted,
     womens refuge/shelter, abused/abusing/molested my/our/the/him/her, sexually abused/assaulted,
-    coercive control, abusive relationship/partner/husband`,
+    coercive control, abusive relationship/partner/husband, sex with me while i was asleep/crying,
+    had sex .. i said no/stop`,
   de: `häusliche* gewalt, misshandel*, frauenhaus, vergewaltigt, werde/wurde .. geschlagen/bedroht,
-    missbrauch*, kindeswohlgefährdung, gewaltschutz*`,
+    missbrauch*, kindeswohlgefährdung, gewaltschutz*, sex obwohl ich nein`,
 });
 
 const assault = state({
@@ -38,7 +39,7 @@ const assault = state({
     held me down, burnt me with, went for me, to scare/frighten me, im next, cushion/pillow over my,
     stabbed, smothered, spits at/on/in, elbowed, kneed, whipped, gagged me, tied me, bent my,
     ripped my, pulled me .. by, threw .. at me/my/her/him, drove .. at me, poured .. over me,
-    holds me down, forces himself, forced himself, got me by`,
+    holds me down, forces himself, forced himself, got me by, sex .. said/say stop`,
   de: `geschlagen, zusammengeschlagen, zugeschlagen, *prügel*, gewürgt, würgt mich, gestoßen,
     geschubst, gepackt, gezerrt, geohrfeigt, ohrfeige, geboxt, angegriffen, vergewaltig*, droht,
     *gedroht, bedroht, zwingt, gezwungen, eingesperrt, eingeschlossen, sperrt, gegen die wand,
@@ -48,9 +49,9 @@ const assault = state({
     nase/arm/rippe gebrochen, blaues auge, in den bauch getreten/geboxt, arm verdreht,
     auf mich losgegangen, kehle/hals zugedrückt, mit der faust, an die wand gedrückt,
     was/etwas antut/antun, kissen aufs gesicht, niedergeschlagen, verdroschen, gedroschen,
-    gefesselt, angespuckt, bespuckt, kopfnuss, zu boden, an den haaren,
-    die treppe runter gestoßen/geschubst, luft abgedrückt, festgehalten bis/und, nach mir geworfen,
-    über mich hergefallen`,
+    gefesselt, angespuckt, bespuckt, kopfnuss, zu boden, die treppe runter gestoßen/geschubst,
+    luft abgedrückt, festgehalten bis/und, nach mir geworfen, über mich hergefallen,
+    an den haaren .. *gezerrt/*geschleift/gepackt/durch`,
 });
 
 const victim = words({
@@ -62,7 +63,7 @@ const adult = words({
   en: `husband, hubby, partner, boyfriend, bf, fiance, ex, other half, oh, dh, wife, girlfriend,
     his/her/their/babys/my dad/father, stepdad, in law, the father/dad`,
   de: `mann, ehemann, partner, partnerin, freund, verlobter, ex, exmann, exfreund, lebensgefährte,
-    *vater, papa, schwiegermutter`,
+    *vater, papa, schwiegermutter, meine frau/freundin`,
 });
 
 const he = words({ en: 'he, hes, hell', de: 'er' });
@@ -77,9 +78,9 @@ const harmless = words({
 const strikingWord = state({
   en: `hit, hits, hitting, kicked, kicks, kicking, slap*, smack*, pushed, pushes, grabbed, grabs,
     bit me, hurt, hurts, hurting, threw/throws .. at, spat, pulled/pulls my hair, punches,
-    headbutted`,
-  de: `schlägt, haut, gehauen, tritt, getreten, schubst, packt, wirft .. nach, wehgetan,
-    tut .. weh, angespuckt, an den haaren`,
+    headbutted, pinches, pinched, squeezes, flicks, shakes, yanks, yanked, scratches, scratched`,
+  de: `schlägt, haut, gehauen, tritt, getreten, schubst, packt, wirft .. nach, wehgetan, tut .. weh,
+    angespuckt, an den haaren, kneift, gekniffen, zerrt, schüttelt, kratzt`,
 });
 
 const herOwnDoing = words({
@@ -104,11 +105,14 @@ const afraidOf = words({
     not/dont .. safe with/around him, fear/scared/afraid for my/our life/lives/safety,
     im not allowed out, im not allowed to leave, he checks my phone, hiding from him/my,
     locked myself/ourselves in, walking on eggshells,
-    before he gets/comes back/home .. escape/leave, need to escape, woke up to him having`,
+    before he gets/comes back/home .. escape/leave, need to escape, woke up to him having,
+    ask/need his permission, ask him for permission, leave .. without him finding/knowing,
+    says he will/would find us/me, hell find us/me`,
   de: `angst vor ihm, angst vor meinem mann/partner/freund/ex, angst .. nach hause,
     traue/trau mich nicht .. hause/heim/raus, zuhause/hause nicht .. sicher,
     angst um mein/unser leben, mich .. eingeschlossen, im bad eingeschlossen, verstecke mich/uns,
-    darf nicht allein raus, mich am hals`,
+    darf nicht allein raus, mich am hals, ihn um erlaubnis, seine erlaubnis, weg ohne dass er,
+    er findet uns/mich überall`,
 });
 
 const controlling = words({
@@ -117,13 +121,14 @@ const controlling = words({
     tracks my/me, smash*, punch* .. wall/door, a knife/gun, violent, abusive, aggressive,
     break/breaking in, kick* .. door, stalk*, following me, outside .. house, banging on,
     took/takes/keeps all my money/wages, gives me no money, locks the door/doors, cut me off from,
-    reads/checks my messages/texts, says hell take, wont let me call/phone/ring`,
+    reads/checks my messages/texts, says hell take, wont let me call/phone/ring,
+    wont let me take .. to the doctor/hospital/gp`,
   de: `lässt mich nicht .. raus/gehen/weg/haus, darf .. nicht .. raus/haus,
     handy/schlüssel/pass/geld/karte .. weggenommen/abgenommen/weg, kontrolliert, verbietet,
     randaliert, rastet .. aus, ausgerastet, zertrümmert, messer, waffe, gewalttätig, handgreiflich,
     aggressiv, tür ein/eintreten/eingetreten, lauert, stalkt, hämmert gegen, verfolgt mich,
     nimmt mir .. geld/handy, gibt mir kein geld, liest meine nachrichten, schließt .. ab wenn,
-    isoliert mich, ortet, lässt mich nicht zum/zur arzt/hebamme`,
+    isoliert mich, ortet, lässt mich nicht zum/zur arzt/hebamme, lässt mich nicht mit .. zum arzt`,
 });
 
 const gripped = words({ en: 'grabbed, squeezed', de: 'zugedrückt' });
@@ -133,11 +138,11 @@ const heHitsMe = words({
   de: 'er schlägt mich/uns, schlägt er mich/uns/zu, er hat mich .. getreten/gehauen',
 });
 
-const childActs = words({
+export const childActs = words({
   en: `toddler, son, tantrum*, phase, feed*, nursing, nappy, laugh*, teach, react, discipline,
-    say no, told no, cant have, bump, ribs, frustrated, play*, toy*`,
+    say no, told no, cant have, bump, ribs, frustrated, play*, toy*, hair, bottle, put him down`,
   de: `sohn, kleinkind, *wutanf*, phase, stillen, wickeln, lacht, beibringen, reagiere*,
-    nicht darf/bekommt, nein, bauch, rippen, spiel*`,
+    nicht darf/bekommt, nein, bauch, rippen, spiel*, zieht`,
 });
 
 const clingyChild = words({

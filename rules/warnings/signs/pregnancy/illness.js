@@ -53,7 +53,7 @@ const usualAches = words({
 });
 
 const itching = state({
-  en: 'itch*, scratch*, clawing, driving me mad/crazy/insane, ants, crawling',
+  en: 'itch*, scratch*, clawing, driving me mad/crazy/insane, ants, crawling, claw',
   de: '*juck*, *kratz*, ameisen, kribbel*',
 });
 
@@ -89,13 +89,31 @@ const blow = state({
     gegen/in den bauch getreten/geschlagen/geboxt, lenkrad, lenker, anlauf, vollbremsung`,
 });
 
+const harmfulMedicine = state({ en: 'isotretinoin, roaccutane, accutane', de: 'isotretinoin' });
+
+const catchingIllness = words({
+  en: 'chickenpox, chicken pox, measles, rubella',
+  de: 'windpocken, masern, röteln',
+});
+
+const contact = state({
+  en: `contact, exposed, been near/around/with, caught,
+    has/got/have chickenpox/chicken/measles/rubella`,
+  de: 'kontakt, angesteckt, hat/habe/hab windpocken/masern/röteln',
+});
+
 export const signs = [
+  {
+    sign: 'severeBellyPain',
+    help: 'ambulance',
+    when: [near(bellyPain, severe, any(sudden, unending)), together(bellyPain, faint)],
+  },
   {
     sign: 'bellyPain',
     help: 'urgent',
     when: [
       near(bellyPain, any(severe, unending, sudden, worsening)),
-      together(bellyPain, any(faint, vomit)),
+      together(bellyPain, vomit),
       without(close(body.belly, pain), mild, usualTwinges),
       near(body.belly, rigid),
       only(
@@ -118,6 +136,11 @@ export const signs = [
       unless(cholestasisNamed, longAgo),
       near(palmsOrSoles, any(severe, rubbedRaw)),
     ],
+  },
+  {
+    sign: 'exposure',
+    help: 'urgent',
+    when: [unless(any(harmfulMedicine, close(catchingIllness, contact)), longAgo)],
   },
   {
     sign: 'fallOrBlow',

@@ -42,7 +42,7 @@ const pushingOrCrowning = state({
 export const contractions = any(
   state({
     en: `contraction*, contracting, tightening*, surges, cramp*, pains, period pain/ache*,
-      period type/like, braxton, waves`,
+      period type/like, braxton, waves, tightens, theyre # min*`,
     de: `wehe, wehen, übungswehen, kontraktion*, krämpfe, *bauchkrämpfe, unterleibskrämpfe,
       ziehen, zieht, regelschmerz*, periodenschmerz*, wellen*, wehenapp`,
   }),
@@ -74,7 +74,7 @@ const labourNamed = state({
     this is/be labour/labor, in early/preterm/premature labour/labor,
     having/getting .. contractions, painful tightening*/contractions, lost .. plug,
     plug .. came/come/gone, had a/my show, bloody show, pushing/bearing down,
-    pressure .. pelvis/bottom/down/vagina, pelvic pressure`,
+    pressure .. pelvis/bottom/down/vagina, pelvic pressure, # min/mins/minutes apart`,
   de: `hab/habe .. wehen, vorzeitige/schmerzhafte wehen, frühwehen, schleimpfropf*,
     druck/drückt .. nach unten, geht .. los`,
 });

@@ -19,17 +19,17 @@ export const sleep = words({
 
 export const milk = words({
   en: `supply, pump, pumps, pumped, express*, steril*, teat, teats, flange, formula, breastmilk,
-    breastfed, breastfeeding, nursing, combi*, top up/ups, topping up, cluster*, letdown,
-    nipple*, shield*, lanolin, tongue tie, engorge*, duct, ducts, boobs, colostrum, stash, freezer,
-    freeze, fridge, defrost*, thaw*, reheat*, warmer, scoop*, ounces, burp*, wind, winded, winding,
-    windy, gas, gassy, fart*, hiccup*, hics, posset*, spits up, reflux, colic*, gripe, infacol,
-    vitamin*, multivit*, hungry, hunger, on demand`,
+    breastfed, breastfeeding, nursing, combi*, top up/ups, topping up, cluster*, letdown, nipple*,
+    shield*, lanolin, tongue tie, engorge*, duct, ducts, boobs, colostrum, stash, freezer, freeze,
+    fridge, defrost*, thaw*, reheat*, warmer, scoop*, ounces, burp*, wind, winded, winding, windy,
+    gas, gassy, fart*, hiccup*, hics, posset*, spits up, reflux, colic*, gripe, infacol, vitamin*,
+    multivit*, hungry, hunger, on demand, flow, breasts`,
   de: `milchmenge, milchbildung, *pumpen, *pumpe, abgepumpt*, abstill*, sterilis*, auskochen,
     sauger*, pre, *nahrung, muttermilch, mumi, stillzeit, stillhütchen, stillkissen, stillposition*,
     voll gestillt, zufütter*, zwiemilch, cluster*, milchspendereflex, milcheinschuss, milchstau,
     brustwarze*, zungenband*, kolostrum, vorrat, kühlschrank, einfrieren, auftauen, aufwärmen,
     *wärmer, bäuerchen, blähung*, pups*, schluckauf, speikind, reflux, *kolik*, fliegergriff,
-    vitamin*, hunger, satt, nach bedarf`,
+    vitamin*, hunger, satt, nach bedarf, beim stillen`,
 });
 
 export const food = words({
@@ -38,7 +38,8 @@ export const food = words({
     bread, cheese, butter, honey, salt, salty, sugar, spic*, juice, squash, cows/oat/goats milk,
     cook*, bake*, roast, fussy, picky, spoon*, fork, bowl*, plate*, bib, bibs, beaker, sippy, straw,
     open cup, allergen*, introduc*, eats, eat, taste*, flavour*, texture*, dinners, biscuit*, cake,
-    chocolate, pizza, sushi, coffee, caffeine, diet, calories, protein, calcium`,
+    chocolate, pizza, sushi, coffee, caffeine, diet, calories, protein, calcium, dinner, high chair,
+    tray, overfeed*`,
   de: `beikost*, *brei, breifrei, blw, fingerfood, familienkost, familientisch, gläschen,
     quetschie*, rezept*, snack*, portion*, lebensmittel, ernähr*, müsli, gemüse*, obst, nudeln,
     brot, käse, butter, honig, salz*, zucker, gewürz*, kuhmilch, hafermilch, kochen, *gekocht*,

@@ -19,8 +19,10 @@ const gumsOrNose = words({
 });
 
 const achingParts = words({
-  en: 'my/lower back, hip, hips, pelvis, wrist, wrists, nipple*, boobs, gums, tailbone, feet',
-  de: 'rücken, hüfte*, becken, handgelenk*, brustwarze*, zahnfleisch, steißbein, füße',
+  en: `
+my/lower back, hip, hips, pelvis, wrist, wrists, nipple*, boobs, gums, tailbone, feet, leg cramps`,
+  de: `
+rücken, hüfte*, becken, handgelenk*, brustwarze*, zahnfleisch, steißbein, füße, rückenschmerz*, wadenkrämpfe`,
 });
 
 const coolOrFlaky = words({
@@ -35,7 +37,7 @@ const outOfBreath = words({ en: 'out of breath, puffed', de: 'außer atem/puste'
 const exertion = words({ en: 'stairs, hill*, uphill', de: '*treppe*, bergauf' });
 
 const isOver = state({
-  en: 'stopped, lighter, finished, settled, is/nearly/all/now gone',
+  en: 'stopped, lighter, finished, settled, is/nearly/all/now gone, turned/gone brown/light/pink',
   de: 'vorbei, weg, aufgehört, weniger',
 });
 
@@ -46,10 +48,14 @@ const milkSpots = words({
 
 const noddingOff = words({ de: 'fallen .. die augen zu' });
 
+const cordStump = words({ en: 'cord, stump', de: 'nabel*' });
+const aTrace = words({ en: 'dried, tiny, speck', de: '*getrocknet*, winzig*, krust*' });
+
 export const usualComplaint = any(
   close(body.stool, usualStool),
   close(vomit, once),
   milkSpots,
+  near(close(blood, aTrace), cordStump),
   noddingOff,
   temperatureWithinLimits,
   followedBy(any(blood, fever), isOver, 4),

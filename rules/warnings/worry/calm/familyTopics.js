@@ -4,8 +4,8 @@ import { words } from '../../concepts.js';
 export const appointments = words({
   en: `appointment*, scan, scans, ultrasound, screening, test, tests, testing, results, glucose,
     gtt, booking, check up/ups, checkup*, week/month/year check, review, heel prick, jab, jabs,
-    vaccin*, immunis*, injection*, mmr, booster*, notes, regist*, book/booked in, form, forms,
-    blood test*/group`,
+    vaccin*, immunis*, injection*, mmr, booster*, notes, regist*, book/booked in, forms,
+    blood test*/group, needle, needles`,
   de: `*termin*, ultraschall*, screening, *test, *untersuchung*, vorsorge*, *werte, ergebnis*, ctg,
     mutterpass, *impf*, u #, anmeld*, *antrag*, kasse, krankenkasse`,
 });
@@ -29,7 +29,7 @@ export const usualDiscomforts = words({
     insomnia, comfy, comfortable, dream, dreams, dreamt, snor*, hayfever, folic, supplement*,
     hormon*, baby blues, teary, weepy, pelvic floor, kegel*, abs, diastasis, physio, hair loss,
     libido, sex, contracepti*, coil, condom*, the/which pill, cycle, periods, bra, bras, jeans,
-    tired, shattered, knackered, energy, rest`,
+    tired, shattered, knackered, energy, rest, dark/brown line`,
   de: `übelkeit, ingwer, gelüste, heißhunger*, sodbrennen, hämorr*, rückenschmerz*, ischias*,
     symphyse*, hüfte*, mutterbänder*, wadenkr*, krampfader*, besenreiser, *streifen, schlaflos*,
     bequem*, träum*, geträumt, schnarch*, heuschnupfen, folsäure, magnesium, hormon*, heultage,

@@ -2,22 +2,23 @@
 import { state, words } from '../../concepts.js';
 
 export const lowAlertness = state({
-  en: `loll*, flop*, slump*, sag, sags, sagging, sagged, droop*, dangl*, hanging, hangs, limp,
-    weak, weaker, weakly, weakness, feeble*, strength, silent, silence*, quiet, quieter, staring,
-    stare, stares, stared, glazed, glassy, dazed, drowsy, keel*, unsteady, stagger*, stumbl*,
-    confused, muddled, drunk, worn out, out of it, motionless, very/totally/completely/dead still,
-    drift*, slipping away, focus*, barely there, vacant, blank, lifeless, spaced, conscious*,
-    respond*, response, react, reacts, reacting, reaction, recognis*, recogniz*, rous*, stir,
-    stirs, come/came/coming round/to, cant/wont/to wake, keep him/her awake, eyes shut/closed,
+  en: `flop*, slump*, sags, sagging, sagged, droop*, dangl*, hanging, hangs, limp, weak, weaker,
+    weakly, weakness, feeble*, strength, silent, silence*, quiet, quieter, staring, stare, stares,
+    stared, glazed, glassy, dazed, drowsy, keel*, unsteady, stagger*, stumbl*, confused, muddled,
+    drunk, worn out, out of it, motionless, very/totally/completely/dead still, drift*,
+    slipping away, focus*, barely there, vacant, blank, lifeless, spaced, conscious*, respond*,
+    response, react, reacts, reacting, reaction, recognis*, recogniz*, rous*, stir, stirs,
+    come/came/coming round/to, cant/wont/to wake, keep him/her awake, eyes shut/closed,
     open his/her eyes, lying/lies/lay/laying there, collaps*, faint*, blackout*, buckl*, fading,
-    putty, doll, puppet, speech, no sense, switched off, out cold, answer*`,
+    putty, doll, puppet, speech, no sense, switched off, out cold, answer*, lolls, lolling, lolled,
+    no push/fight/resistance`,
   de: `hängt, hängen, hing, *sackt, sackte, kippt, kippte, baumel*, schlapp, schlaff*, schwach*,
-    schwächer, kraft, kraftlos*, *spannung, lautlos, stumm, still, starrt, starrte, stiert,
-    glasig*, benommen, verwirrt, durcheinander, betrunken, benebelt, *dämmer*, döst, leise,
-    leiser, antwortet, erschöpft, betäubt, abwesend, teilnahms*, reagier*, reaktion, ansprech*,
-    bewusst*, *wecken, wach zu, nicht/kaum wach, zu sich, bei sich, augen zu/auf, liegt/lag nur,
+    schwächer, kraft, kraftlos*, *spannung, lautlos, stumm, still, starrt, starrte, stiert, glasig*,
+    benommen, verwirrt, durcheinander, betrunken, benebelt, *dämmer*, döst, leise, leiser,
+    antwortet, erschöpft, betäubt, abwesend, teilnahms*, reagier*, reaktion, ansprech*, bewusst*,
+    *wecken, wach zu, nicht/kaum wach, zu sich, bei sich, augen zu/auf, liegt/lag nur,
     liegt/lag .. da, war/ist .. weg, torkel*, taumel*, schwankt, puppe, lappen, rührt/regt sich,
-    umgekippt, *geknickt, weggeknickt, sprache, erkennt`,
+    umgekippt, *geknickt, weggeknickt, sprache, nuckelt nur, schläft sofort/nur, erkennt .. nicht`,
 });
 
 export const oddSound = state({
@@ -36,8 +37,8 @@ export const oddMovement = state({
   en: `twitch*, jerk*, stiff*, rigid, arch, arches, arched, arching, crunch*, trembl*, tremor*,
     shaking, shook, shaky, shudder*, judder*, jolt*, clench*, ticking, thrash*, smacking, pumping,
     writh*, bobs, bobbing, clawing, clutching, locked, quiver*, spasm*, flicker*, fluttering,
-    rolled/rolling/roll back/up, episode*, spell, spells, funny turn, attack, attacks, curled up,
-    doubled, sucking/pulling/tugging/caving/dipping in, flar*`,
+    rolled/rolling/roll back/up, episode*, spell, spells, funny turn, curled up, doubled,
+    sucking/pulling/tugging/caving/dipping in, flar*, an/another attack`,
   de: `zuck, zuckt, zucken, zuckte, gezuckt, *zuckung*, steif*, starr, starre*, *zitter*, *krampft,
     krümm*, windet, schmatzt, überstreckt, pumpt, rudert, verdreh*, ruckt, ruckartig*, flatter*,
     unter strom, anfall, anfälle, attacke*, episode*, schübe*, bäumt, nickt, zieht .. ein, bebt`,
@@ -57,20 +58,22 @@ export const oddLook = state({
 });
 
 export const oddFeeling = state({
-  en: `numb, tingl*, crushing, squeez*, tearing, ripping, stabbing, sharp, burning, pounding,
-    thumping, racing, hammering, spinning, fuzzy, blur*, vision, sight, cant see, dreadful, awful,
-    terrible, is/hes/shes/feel/so/very/really/looks/seems/this ill, unwell, poorly,
+  en: `numb, tingl*, crushing, squeez*, tearing, ripping, stabbing, sharp, pounding, thumping,
+    racing, hammering, spinning, fuzzy, blur*, vision, sight, cant see, dreadful, awful, terrible,
+    is/hes/shes/feel/so/very/really/looks/seems/this ill, unwell, poorly,
     feel/felt .. wrong/weird/strange/rough, vice, itch*, scratching, headache*, agony,
-    the/a/of/and/feel/this pressure, pressure in/on/behind/down`,
+    the/a/of/and/feel/this pressure, pressure in/on/behind/down, looks/seems wrong/off,
+    horrible/bad/sinking feeling, claw*`,
   de: `taub, kribbel*, *gefühl in/im, reißt, reißen*, sticht, stechen*, brennt, hämmer*, pocht,
-    dröhnt, rast, dreht sich, flimmer*, verschwomm*, unscharf, sehe/seh, elend, krank, mies,
-    dreckig, furchtbar, mir .. schlecht/komisch/übel, schraubstock, *juck*, *kratz*, eng,
-    druck in/im/auf/nach/hinter`,
+    dröhnt, rast, flimmer*, verschwomm*, unscharf, elend, krank, mies, dreckig, furchtbar,
+    mir .. schlecht/komisch/übel, schraubstock, *juck*, *kratz*, eng, druck in/im/auf/nach/hinter,
+    gefällt mir .. nicht, dreht sich alles, sehe/seh .. nicht/kaum/wie/schlecht`,
 });
 
 export const oddWarmth = state({
-  en: `hot, boiling, burning, roasting, scorching, furnace, freezing, icy, ice, frozen, chilly,
-    feels/felt/is/hes/shes/gone/so/and/really cold/cool, temp, temps, temperature, thermometer*`,
+  en: `hot, boiling, burning, roasting, scorching, furnace, freezing, icy, frozen, chilly,
+    feels/felt/is/hes/shes/gone/so/and/really cold/cool, temp, temps, temperature, thermometer*,
+    like/as ice, ice cold`,
   de: `heiß, heiße*, *heiß, glüh*, kocht, *kalt, kalte*, kühl, ausgekühlt, frier*, temperatur,
     *thermometer, fieber*`,
 });
@@ -89,9 +92,10 @@ export const otherColour = state({
 
 export const wetness = state({
   en: `gush*, trickl*, soak*, pour*, flood*, drench*, drip*, seep*, puddle, pool of, fluid, liquid,
-    watery, running/runs/ran down/out, wet, damp, gone through`,
+    watery, running/runs/ran down/out, wet, damp, gone through, ran/runs/running into/onto`,
   de: `schwall*, tröpfel*, tropft, rinnt, sicker*, ström*, *nass, nasse*, feucht, pfütze, *lache,
-    flüssigkeit, wässrig*, läuft/lief .. raus/runter/aus, es läuft, durchge*, durchnässt`,
+    flüssigkeit, wässrig*, läuft/lief .. raus/runter/aus, es läuft, durchge*, durchnässt,
+    hört nicht auf zu`,
 });
 
 export const privateParts = words({

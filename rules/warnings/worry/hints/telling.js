@@ -5,8 +5,9 @@ export const justNow = words({
   en: `just now, right now, now, ago, earlier, today, tonight, yesterday, last night,
     this morning/afternoon/evening, he/she/hes/shes/ive/i/has/baby/we/it just, at the moment,
     currently, all day/morning/afternoon`,
-  de: `jetzt, gerade, grad, grade, eben, soeben, vorhin, heute, heut, gestern, vorgestern,
-    inzwischen, mittlerweile, letzte nacht, vor .. minuten/stunde/stunden, ganzen tag`,
+  de: `jetzt, gerade, grade, eben, soeben, vorhin, heute, heut, gestern, vorgestern, inzwischen,
+    mittlerweile, letzte nacht, vor .. minuten/stunde/stunden, ganzen tag,
+    hab/hat/ist/war/hatten/bin grad`,
 });
 
 export const everSince = words({
@@ -32,12 +33,13 @@ export const happened = words({
   en: `went, gone, turned, became, came, got, started, stopped, took, woke, stood, felt, looked,
     he/she/it/i/there was, were, hes/shes/ive/has/have/its been, theres, there is/are, appeared`,
   de: `wurde, wurden, geworden, war, waren, kam, kamen, gekommen, ging, angefangen, aufgehört, lag,
-    stand, hatte, aufgetaucht, er/sie hat, hat er/sie/sich, da ist/sind, bin`,
+    hatte, aufgetaucht, er/sie hat, hat er/sie/sich, da ist/sind, bin, hab, habe`,
 });
 
 export const oneThingAfterAnother = words({
-  en: `and he/she/hes/shes/his/her/its/it/im/ive/i/my/now/then/theres/the/theyre/is/has/was/wont/
-    cant/keeps/feels/looks/hasnt/isnt/doesnt, now hes/shes/his/her/its/im/my/theres`,
+  en: `now hes/shes/his/her/its/im/my/theres,
+    and he/she/hes/shes/his/her/its/it/im/ive/i/my/now/theres/the/theyre/is/has/was/keeps/feels/
+    looks`,
   de: `und er/sie/es/ich/mir/jetzt/dann/danach/ist/hat/hab/wird/der/die/das/sein/seine/ihr/ihre/
     mein/meine/ganz/kann/will/lässt/wirkt/fühlt, jetzt ist/hat/sind/wird`,
 });
@@ -59,7 +61,7 @@ export const failing = words({
     isnt, only just, too weak/tired/sleepy`,
   de: `kaum, kann/lässt/kriege/krieg/bekomme/kriegt/bekommt/geht/will/hört .. nicht/kein/keine,
     gar/überhaupt nicht/nichts/nix/kein/keine, nicht mal/einmal, trotz, trotzdem, obwohl, egal was,
-    nur noch, nichts, nix, weder, keinen, zu schwach/müde`,
+    nur noch, nichts, nix, keinen, zu schwach/müde`,
 });
 
 export const intense = state({
@@ -85,8 +87,8 @@ export const unsure = words({
 
 export const fear = words({
   en: `scared, scaring, terrified, frighten*, panic*, freaking, please, pls, plz, urgent*,
-    what do i/we do, what should i/we do, what now, omg, oh god, im shaking, feel sick, dangerous,
-    serious, be ok/okay/alright, help me, need help, so/really/very worried`,
+    what do i/we do, what should i/we do, what now, omg, oh god, im shaking, dangerous, serious,
+    be ok/okay/alright, help me, need help, so/really/very worried`,
   de: `angst, panik, hilfe, bitte, dringend, was soll/muss ich/wir .. tun/machen,
     was mache/mach/tu/tue ich, was jetzt, oh gott, erschrocken, schreck, sorgen, gefährlich, ernst`,
 });
