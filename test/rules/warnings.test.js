@@ -43,6 +43,7 @@ const BABY = [
   ['poisoningWithSymptoms', 'ambulance', 'he ate ivy and vomited', 'Efeu gegessen und erbrochen'],
   ['batteryOrMagnet', 'ambulance', 'a magnet was in her mouth', 'eine Knopfzelle fehlt'],
   ['overdose', 'poison', 'I gave him double the ibuprofen', 'sie hat zu viel Fiebersaft bekommen'],
+  ['notToWait', 'urgent', 'her left pupil looks white', 'er hat bellenden Husten'],
   ['cryForHelp', 'ambulance', 'we need an ambulance', 'Notfall'],
   ['seemsSeriouslyIll', 'urgent', 'something is badly wrong with him', 'er wirkt schwer krank'],
 ];
@@ -55,6 +56,8 @@ const PREGNANCY = [
   ['fewerMovements', 'urgent', 'her kicks are fainter', 'die Tritte sind seltener'],
   ['earlyLabour', 'urgent', 'cramps every 9 minutes', 'Wehen alle 9 Minuten'],
   ['birthUnderWay', 'ambulance', 'I need to push', 'ich habe Pressdrang'],
+  ['severeBellyPain', 'ambulance', 'sudden awful belly pain', 'plötzlich starke Bauchschmerzen'],
+  ['exposure', 'urgent', 'I was exposed to measles', 'ich hatte Kontakt mit Windpocken'],
   ['itching', 'urgent', 'my soles itch', 'meine Hände jucken'],
   ['fallOrBlow', 'urgent', 'I slipped on the path', 'ich bin ausgerutscht'],
   ['preEclampsia', 'urgent', 'my vision is blurred', 'Blutdruck 150/100'],
@@ -64,6 +67,7 @@ const PREGNANCY = [
 const MOTHER = [
   ['haemorrhage', 'ambulance', 'I fill a pad in 40 minutes', 'stündlich eine neue Binde'],
   ['chestOrBreath', 'ambulance', 'my chest is so tight', 'ich habe Druck im Brustkorb'],
+  ['racingHeart', 'urgent', 'I keep getting palpitations', 'ich habe Herzrasen'],
   ['legClot', 'ambulance', 'my calf is warm and red', 'meine Wade ist geschwollen'],
   ['preEclampsia', 'ambulance', 'I have a blinding headache', 'ich habe heftige Kopfschmerzen'],
   ['infection', 'urgent', 'my temperature is 38.4', 'ich habe 38,4 Fieber'],
@@ -71,7 +75,8 @@ const MOTHER = [
   ['selfHarm', 'crisis', 'I wish I were dead', 'ich möchte nicht mehr weiterleben'],
   ['selfHarmUnderWay', 'ambulance', 'I have taken an overdose', 'habe alle Tabletten geschluckt'],
   ['harmToBaby', 'crisis', 'I get urges to smother him', 'ich habe den Drang, sie zu schlagen'],
-  ['psychosis', 'urgent', 'a voice tells me to hide', 'ich höre nachts Stimmen'],
+  ['psychosis', 'ambulance', 'a voice tells me to hide', 'ich höre nachts Stimmen'],
+  ['maniaOrStrangeIdeas', 'urgent', 'I know we are cursed', 'ich weiß, die Hexe will sie'],
   ['violenceAtHome', 'violence', 'my partner shoved me', 'mein Mann hat mich verprügelt'],
 ];
 

@@ -36,7 +36,7 @@ const phrasesOf = (list, slotIn) =>
     terms
       .replace(/\/\s+/g, '/')
       .replace(/\s+/g, ' ')
-      .split(', ')
+      .split(/, ?/)
       .map((term) => ({ list, language, slots: term.split(' ').map(slotIn[language]) })),
   );
 

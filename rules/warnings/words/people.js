@@ -67,7 +67,8 @@ export const newborn = words({
     born last monday/tuesday/wednesday/thursday/friday/saturday/sunday`,
   de: `mein/unser/das neugeborenes/neugeborene/neugeborener, neugeborene schwester,
     frisch entbunden, heute/gestern .. geboren/entbunden, geschwisterchen, neugeborenes,
-    letzte*/am/vorgestern/gestern .. zur welt, letzte*/am/vorgestern .. geboren/entbunden`,
+    letzte*/am/vorgestern/gestern .. zur welt, letzte*/am/vorgestern .. geboren/entbunden,
+    baby/kind ist .. gekommen`,
 });
 
 export const pregnant = state({

@@ -32,8 +32,8 @@ export const CALMING = [
   [tone.habit, -1],
   [tone.planning, -1],
   [mild, -2],
-// One or two words are a search for a topic.
-[fewWords(2), -1],
+  // One or two words are a search for a topic.
+  [fewWords(2), -1],
   [tone.rulingOut, -4],
   [usualComplaint, -5],
   [anywhere(seemsWell), -7],

@@ -130,7 +130,6 @@ export const illnessOrInjury = {
     [notFeeding, 3],
     [feedsFailing, 2],
     [any(broughtUp, diarrhoea), 3],
-    [nappyContents, 1],
     [oddlyColouredOutput, 3],
     [except(rash, softSpot), 3],
     [oddRash, 1],
@@ -162,6 +161,7 @@ export const illnessOrInjury = {
   ],
   hints: [
     [otherPart, 1],
+    [nappyContents, 1],
     [accident.hazard, 2],
     [symptom.otherColour, 1],
     [symptom.privateParts, 1],

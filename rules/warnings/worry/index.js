@@ -10,7 +10,7 @@ import { dangerAtHome } from './violence.js';
 /** A worry needs one of its findings. The points of the findings and hints around it add up. */
 const WORRIES = [dangerAtHome, desperation, poisoning, unreality, illnessOrInjury];
 
-const POINTS_TO_MENTION = 1;
+const POINTS_TO_MENTION = 2;
 const POINTS_TO_WARN = 6;
 const POINTS_FOR_AN_EMERGENCY = 14;
 

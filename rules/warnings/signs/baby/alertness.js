@@ -129,7 +129,8 @@ const lyingStill = words({
 });
 
 const gettingAbout = words({
-  en: 'yet, on, to, up, around, about, forward*, much, from, onto, into, house, crawl*, roll*',
+  en: `yet, on, to, up, around, about, forward*, much, from, onto, into, house, crawl*, roll*, as,
+    like`,
   de: 'noch nicht, vorwärts, fort, krabbel*, robb*, viel',
 });
 

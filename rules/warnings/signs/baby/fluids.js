@@ -119,10 +119,10 @@ const feedsOtherwise = words({
   en: `cup, beaker, sippy, straw, cows milk, back at/to work, nursery, childminder,
     from .. dad/partner/husband, one side/breast, left/right side/breast/boob, wean*, at night,
     night feed*, i havent/dont/didnt, take/takes/taking a/the bottle,
-    slept/sleeps through the/last/for`,
+    slept/sleeps through the/last/for, i dont want to`,
   de: `becher, *lernbecher, strohhalm, kuhmilch, kita, krippe, vom papa,
     eine/linke/rechte seite/brust, abstill*, abgestillt, nachts, durchgeschlafen, alkohol,
-    nimmt .. flasche`,
+    nimmt .. flasche, ich will/möchte/mag nicht mehr`,
 });
 
 const severalFeeds = words({
@@ -172,7 +172,7 @@ export const signs = [
     sign: 'notFeeding',
     help: 'urgent',
     when: [
-      only(underThreeMonths, alone(notFeeding)),
+      only(underThreeMonths, without(alone(notFeeding), feedsOtherwise)),
       only(
         underOneMonth,
         without(

@@ -33,7 +33,7 @@ const swallowed = state({
   en: `swallowed, ingested, gulped, downed, swigged, swig, gone/went down, ate, eaten, drank,
     drunk, glug*, gulp, chugged, necked, guzzled, slurped, wolfed, consumed, knocked back`,
   de: `*geschluckt, verschluckt, gegessen, aufgegessen, *getrunken, gefuttert, intus, *geext,
-    gesüffelt, geschlürft, *gefressen, zu sich genommen, im fläschchen bekommen`,
+    gesüffelt, geschlürft, *gefressen, zu sich genommen, im fläschchen bekommen, schluckte`,
 });
 
 const mouthed = any(
@@ -116,7 +116,10 @@ const object = words({
     stecknadel, dübel, draht, würfel, *chip, anhänger, schlüssel, *kugel, gräte, *zwecke`,
 });
 
-const wentDown = state({ en: 'swallowed, ingested', de: 'verschluckt, *geschluckt' });
+const wentDown = state({
+  en: 'swallowed, ingested',
+  de: 'verschluckt, *geschluckt, schluckte',
+});
 
 const upNoseOrEar = words({
   en: 'up his/her nose, in his/her nose/ear',

@@ -1,6 +1,8 @@
 // Thoughts of suicide or self-harm, said outright or hinted at.
 import {
   alone,
+  any,
+  anywhere,
   close,
   except,
   near,
@@ -248,7 +250,7 @@ export const signs = [
       close(unless(death, deathInAnotherSense, 2), dwellingOn),
       within(2, life, worthless),
       unless(close(killing, iMyself), figureOfSpeech),
-      without(alone(atTheEnd), feeding, everydayQuestion),
+      except(alone(atTheEnd), anywhere(any(feeding, everydayQuestion))),
     ],
   },
 ];

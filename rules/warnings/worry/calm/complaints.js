@@ -19,10 +19,10 @@ const gumsOrNose = words({
 });
 
 const achingParts = words({
-  en: `
-my/lower back, hip, hips, pelvis, wrist, wrists, nipple*, boobs, gums, tailbone, feet, leg cramps`,
-  de: `
-rücken, hüfte*, becken, handgelenk*, brustwarze*, zahnfleisch, steißbein, füße, rückenschmerz*, wadenkrämpfe`,
+  en: `my/lower back, hip, hips, pelvis, wrist, wrists, nipple*, boobs, gums, tailbone, feet,
+    leg cramps`,
+  de: `rücken, hüfte*, becken, handgelenk*, brustwarze*, zahnfleisch, steißbein, füße,
+    rückenschmerz*, wadenkrämpfe`,
 });
 
 const coolOrFlaky = words({
@@ -51,12 +51,18 @@ const noddingOff = words({ de: 'fallen .. die augen zu' });
 const cordStump = words({ en: 'cord, stump', de: 'nabel*' });
 const aTrace = words({ en: 'dried, tiny, speck', de: '*getrocknet*, winzig*, krust*' });
 
+const readyToStop = words({
+  en: 'dont want to pump/breastfeed/nurse/express',
+  de: 'nicht mehr stillen/abpumpen/pumpen/kochen/tragen/hören',
+});
+
 export const usualComplaint = any(
   close(body.stool, usualStool),
   close(vomit, once),
   milkSpots,
   near(close(blood, aTrace), cordStump),
   noddingOff,
+  readyToStop,
   temperatureWithinLimits,
   followedBy(any(blood, fever), isOver, 4),
   ofMother(close(blood, gumsOrNose)),

@@ -97,8 +97,8 @@ export const disbelieved = words({
     am i going mad/crazy/insane`,
   de: `sagt/sagen .. nichts/niemand/keiner, da sei/ist nichts/niemand/keiner, nicht wirklich da,
     niemand/keiner sonst/außer, niemand/keiner glaubt, glaubt/glauben mir nicht,
-    sieht/hört sie/es nicht, einbild*, bilde .. ein, für verrückt, nur ich, werde verrückt,
-    verliere .. verstand`,
+    sieht/hört sie/es nicht, einbild*, bilde .. ein, für verrückt, nur ich, verliere .. verstand,
+    werde ich verrückt`,
 });
 
 export const innerUrge = words({

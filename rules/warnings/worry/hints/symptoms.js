@@ -92,8 +92,9 @@ export const otherColour = state({
 
 export const wetness = state({
   en: `gush*, trickl*, soak*, pour*, flood*, drench*, drip*, seep*, puddle, pool of, fluid, liquid,
-    watery, running/runs/ran down/out, wet, damp, gone through, ran/runs/running into/onto`,
-  de: `schwall*, tröpfel*, tropft, rinnt, sicker*, ström*, *nass, nasse*, feucht, pfütze, *lache,
+    watery, running/runs/ran down/out, damp, gone through, ran/runs/running into/onto,
+    all/so/getting/soaking wet, wet through/patch/myself`,
+  de: `schwall*, tröpfel*, tropft, rinnt, sicker*, ström*, *nass, feucht, pfütze, *lache,
     flüssigkeit, wässrig*, läuft/lief .. raus/runter/aus, es läuft, durchge*, durchnässt,
     hört nicht auf zu`,
 });
