@@ -40,7 +40,9 @@ export const createLedger = (shelf) => {
   };
 
   const shardHolding = ({ kind, id }) =>
-    shelf.loadedShards().find((shard) => shard.records.get(id)?.kind === kind);
+    shelf.seenIds.has(id)
+      ? shelf.loadedShards().find((shard) => shard.records.get(id)?.kind === kind)
+      : undefined;
 
   const drop = (record) => {
     const shard = shardHolding(record);
@@ -69,6 +71,7 @@ export const createLedger = (shelf) => {
       if (!shard.records.has(record.id)) drop(record);
 
       shard.records.set(record.id, record);
+      shelf.seenIds.add(record.id);
       if (isPending) shard.pending.add(record.id);
       else shard.pending.delete(record.id);
       if (problem) shard.rejected.set(record.id, problem);

@@ -9,6 +9,7 @@ export const openShelf = async ({ disk, onRewound }) => {
   const loaded = new Map();
   const loading = new Map();
   const changed = new Set();
+  const seenIds = new Set();
   let { position } = disk.atStart;
   let isRewindUnstored = false;
   let writing = Promise.resolve();
@@ -49,6 +50,7 @@ export const openShelf = async ({ disk, onRewound }) => {
   const readShard = async (name) => {
     const shard = (await disk.readShard(name)) ?? replaceDamaged(name);
     dropMovedRecords(shard);
+    shard.records.forEach(({ id }) => seenIds.add(id));
     loaded.set(name, shard);
   };
 
@@ -95,6 +97,8 @@ export const openShelf = async ({ disk, onRewound }) => {
     load,
     get: (name) => loaded.get(name),
     loadedShards: () => [...loaded.values()],
+    /** Every id that has been in memory. It spares a new record a search through all the months. */
+    seenIds,
     namesFor: (query) => [...names].filter((name) => mayHold(name, query)),
     markChanged,
     drop,
