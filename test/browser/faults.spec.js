@@ -40,6 +40,9 @@ const correctOnWrongClock = async (phone) => {
   await button(phone, 'Save').click();
   await expect(sheet(phone)).toBeHidden();
   await phone.clock.setSystemTime(now);
+  // In a browser, turning the clock back freezes a toast that is fading in.
+  await phone.restart();
+  await openTab(phone, 'History');
   await expect(notice(phone, 'not accepted')).toBeVisible();
 };
 
@@ -120,7 +123,6 @@ test('a change made on a wrong clock is refused, kept, and mended once the clock
   const phone = await openPhone(family.owner, withoutBanners);
   await correctOnWrongClock(phone);
 
-  await phone.restart();
   await notice(phone, '1 change was not accepted').click();
   await expect(notice(phone, 'The phone’s date was wrong')).toBeVisible();
   await storedAmounts(family).toEqual([60]);
