@@ -35,9 +35,8 @@ const phrasesOf = (list, slotIn) =>
   Object.entries(list.terms).flatMap(([language, terms]) =>
     terms
       .replace(/\/\s+/g, '/')
-      .replace(/\s+/g, ' ')
-      .split(/, ?/)
-      .map((term) => ({ list, language, slots: term.split(' ').map(slotIn[language]) })),
+      .split(',')
+      .map((term) => ({ list, language, slots: term.trim().split(/\s+/).map(slotIn[language]) })),
   );
 
 const indexStems = (patterns) => {

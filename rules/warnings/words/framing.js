@@ -35,12 +35,12 @@ export const supposing = words({
 
 /** Returns from a supposition to what is happening. */
 export const actually = words({
-  en: `because, cos, coz, but, now, today, tonight, yesterday, earlier, since, ago, already,
-    still, this morning/afternoon/evening, last night, and hes/shes/he/she/im/ive,
-    as hes/shes/he/she, he/she/baby/i just/keeps/keep/went, hes/shes/ive got/been/gone/just, mine,
-    anyway, then`,
+  en: `because, cos, coz, but, now, today, tonight, yesterday, earlier, since, ago, already, still,
+    this morning/afternoon/evening, last night, and hes/shes/he/she/im/ive, as hes/shes/he/she,
+    he/she/baby/i just/keeps/keep/went, hes/shes/ive got/been/gone/just, mine, anyway, then, hers,
+    ours, his was/is/does/did`,
   de: `weil, aber, jetzt, gerade, grad, eben, heute, gestern, vorhin, seit, nämlich, trotzdem,
-    und er/sie/ich, dabei, plötzlich`,
+    und er/sie/ich, dabei, plötzlich, ihre/seine war/ist, unsere/unserer hat/ist/war`,
 });
 
 /** Shows that a general question is about this child after all. */

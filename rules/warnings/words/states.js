@@ -14,7 +14,7 @@ const bloodInAnotherSense = words({
     taken/draw/thinner/thinners/flow/bank/donation/count, cord/give/donate/giving blood,
     bloody sleep/hell/tired/exhausted/knackered/hard/thing/awful/nightmare/expensive/annoying/hot/
     cold, this/these/so/that bloody, blood draws/samples/levels, take/takes/taking/took/draw blood,
-    blood do/will/does they/you/it, faints at blood, sight of blood, get blood .. out`,
+    blood do/will/does they/you/it, faints at blood, sight of blood`,
   de: `blut abnehmen/abgenommen/spenden/geleckt, blut und wasser, im blut, durchblutung,
     kein blut sehen, blut wird/nehmen .. abgenommen/ab`,
 });

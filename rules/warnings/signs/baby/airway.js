@@ -36,7 +36,8 @@ const chokingAsATopic = words({
 });
 
 const stuck = state({
-  en: 'stuck, lodged, wedged, blocked, blocking, caught in, closing, closed, tight',
+  en: `stuck, lodged, wedged, blocked, blocking, caught in, closing, closed, tight,
+    come out by itself`,
   de: 'steckt, stecken*, hängt, fest, feststeckt, blockiert, zugeschnürt, eng',
 });
 
@@ -51,8 +52,9 @@ const makingSound = words({
 });
 
 const gagging = state({
-  en: 'gagging, retching, coughing, silent, no sound/noise, drooling, clutching, clawing',
-  de: 'würgt, hustet, lautlos, speichelt, sabbert',
+  en: `gagging, retching, coughing, silent, no sound/noise, drooling, clutching, clawing, squeak*,
+    whistl*, wheez*`,
+  de: 'würgt, hustet, lautlos, speichelt, sabbert, pfeift, quietscht',
 });
 
 const mouthful = words({

@@ -125,8 +125,8 @@ const drawnIn = state({
 const nostrils = words({ en: 'nostril, nostrils, nose, nasal', de: 'nasenflügel, nasenlöcher' });
 
 const flaring = state({
-  en: 'flar*, wide, widen*, in and out',
-  de: 'beben, bläh*, gebläht, weit, weiten, flattern, bewegen, gehen',
+  en: 'flar*, wide, widen*, in and out, open and close, opening and closing',
+  de: 'beben, bläh*, gebläht, weit, weiten, flattern, bewegen, gehen, auf und zu',
 });
 
 const moving = words({

@@ -39,8 +39,9 @@ const shakenThings = any(
 );
 
 const shakingNamed = words({
-  en: 'gave/given him/her/baby .. shake, shook him, shook the/my/our baby, been/was shaken',
-  de: 'schütteltrauma, hab/habe ihn/sie .. geschüttelt',
+  en: `gave/given him/her/baby .. shake, shook him, shook the/my/our baby, been/was shaken,
+    one/single/quick/little shake .. damage/harm/hurt`,
+  de: 'schütteltrauma, hab/habe ihn/sie .. geschüttelt, schadet/schlimm/gefährlich .. schütteln',
 });
 
 const roughHandling = words({

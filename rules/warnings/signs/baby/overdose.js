@@ -25,14 +25,15 @@ const tooMuch = state({
     supposed to be, dropper, decimal, every hour/2, ten times, of my, grandmas, grandads, nans,
     husbands, tablespoon*, thought it said/was, that much, read .. as, misheard, miscalculat*,
     way more, more than i, not #, stronger, full syringe, too big a,
-    toddlers/childs/childrens dose/one/strength, back to back, an hour apart`,
+    toddlers/childs/childrens dose/one/strength, back to back, an hour apart,
+    one of his/her/their own`,
   de: `zu viel/viele/früh/oft/hoch/hohe, zuviel, doppelt*, *fache, *fachen, zweimal, statt, anstatt,
     falsch*, versehen*, ausversehen, verwechselt, vertan, vertauscht, verlesen, erwachsene*, beide,
     schon .. gegeben, ganze/halbe flasche/packung/schachtel, handvoll, vom/der großen,
     nochmal/noch gegeben, wusste nicht, auch .. gegeben, sollten .. sein, pipette, stündlich, komma,
     von meinem/meinen/meiner, omas, opas, esslöffel, schon 4/5/6/7/8/vier/fünf/sechs, verrechnet,
     mehr als .. erlaubt/verordnet/gedacht, stärkere*, ganze spritze, für große/schulkinder,
-    hintereinander, zwei/drei *zäpfchen, innerhalb`,
+    hintereinander, zwei/drei *zäpfchen, innerhalb, von ihren/seinen`,
 });
 
 export const given = words({
@@ -52,7 +53,10 @@ const wrongDose = words({
   de: 'zu viel/viele, zuviel, falsche*, doppelte*, verwechselt',
 });
 
-const took = words({ en: 'took, taken, swallowed', de: 'genommen, geschluckt' });
+const took = words({
+  en: 'took, taken, swallowed, taking',
+  de: 'genommen, geschluckt, eingenommen',
+});
 
 const feverSyrup = words({
   en: 'calpol, paracetamol, ibuprofen, nurofen, tylenol, piriton',

@@ -79,10 +79,10 @@ const missing = state({
   en: `missing, cant find, is/are gone, unaccounted, empty, open, opened, lid/cap off, fewer, short,
     disappeared, dont know how many/much, not sure how many/much, no idea how many/much, nowhere,
     is/was off, all over the floor, scattered, spilled out, only # left, one less, top off,
-    should be #, isnt/not there`,
-  de: `fehlt, fehlen, verschwunden, ist/sind weg, finde .. nicht, unauffindbar, leer, leere*,
-    offen, offene*, geöffnet, aufgemacht, aufbekommen, nicht wie viele/viel, nirgends, verstreut,
-    nur noch #, eine weniger`,
+    should be #, isnt/not there, in pieces/bits`,
+  de: `fehlt, fehlen, verschwunden, ist/sind weg, finde .. nicht, unauffindbar, leer, leere*, offen,
+    offene*, geöffnet, aufgemacht, aufbekommen, nicht wie viele/viel, nirgends, verstreut,
+    nur noch #, eine weniger, zerlegt`,
 });
 
 const foundWithChild = words({
@@ -181,6 +181,14 @@ const runDown = words({
     leere* *batterie*`,
 });
 
+// Asking how it comes out again, or what to do about it, shows that it has gone in.
+const gettingItOut = words({
+  en: `to pass, pass through, come out in/the/by, poo/poop it out, make him/her sick/vomit/throw,
+    induce vomiting, he/she only had`,
+  de: `wieder raus/rauskommt, ausgeschieden, ausscheiden, erbrechen lassen/auslösen,
+    zum erbrechen bringen`,
+});
+
 export const signs = [
   {
     sign: 'poisoningWithSymptoms',
@@ -201,13 +209,14 @@ export const signs = [
       poisoningNamed,
       // Poisons are too many to list, so whatever is not known to be harmless counts.
       without(unless(childTookIn, any(edible, meal), 4), everydayQuestion),
+      near(any(poison, object), gettingItOut),
     ],
   },
   {
     sign: 'batteryOrMagnet',
     help: 'ambulance',
     when: [
-      together(batteryOrMagnet, any(mouthed, except(missing, runDown))),
+      together(batteryOrMagnet, any(mouthed, gettingItOut, except(missing, runDown))),
       near(batteryOrMagnet, any(body.earOrNose, body.lips)),
       together(smallRoundThing, any(swallowed, missing)),
     ],

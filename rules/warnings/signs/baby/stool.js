@@ -101,7 +101,7 @@ export const signs = [
     sign: 'bloodInStool',
     help: 'urgent',
     when: [
-      ofChild(near(inNappy, blood)),
+      ofChild(within(14, inNappy, blood)),
       except(near(inNappy, likeJam), colourfulFood),
       without(within(5, inNappy, unless(red, soreBottom, 3)), colourfulFood, meal),
       only(pastMeconium, without(within(5, inNappy, tarry), darkeningFood)),

@@ -36,8 +36,9 @@ const judgedAs = (sign, help) =>
 const veryWarm = state({ en: 'so/really/very warm', de: 'ganz/sehr/so warm' });
 
 const feels = words({
-  en: 'feels, felt, feeling, to touch, to the touch, hes, shes, he/she/baby is, forehead',
-  de: 'fühlt, anfühlt, er/sie/baby ist, ist er/sie, stirn',
+  en: `feels, felt, feeling, to touch, to the touch, hes, shes, he/she/baby is, forehead,
+    baby hot/cold`,
+  de: 'fühlt, anfühlt, er/sie/baby ist, ist er/sie, stirn, baby heiß/kalt',
 });
 
 const askingAboutClothes = words({

@@ -44,7 +44,7 @@ const disturbedSight = any(
       shimmer*, blind spot*, see/seeing .. stars/spots/double/dots/lights,
       spots/dots/lights/stars in/before .. eyes/vision, cant see properly/straight/clearly,
       cant focus my, streaky, halos, lights look, kaleidoscope, wavy lines, black spots/dots,
-      glitter* .. eyes, squiggl*, tunnel vision, fireflies`,
+      glitter* .. eyes, squiggl*, tunnel vision, fireflies, see/seeing glitter/sparks/flickers`,
     de: `*flimmer*, verschwommen, verschwimmt, sehstörung*, *blitze, blitzt, sternchen,
       doppelbilder, sehe/seh .. doppelt/punkte/sterne/unscharf/schlecht/flecken,
       punkte/funken/zacken/schleier vor, lichtpunkte, milchglas, wie durch nebel, tunnelblick,

@@ -21,9 +21,9 @@ const violenceNamed = state({
   en: `domestic violence/abuse, being abused/beaten, abuses me, been raped/beaten/assaulted,
     womens refuge/shelter, abused/abusing/molested my/our/the/him/her, sexually abused/assaulted,
     coercive control, abusive relationship/partner/husband, sex with me while i was asleep/crying,
-    had sex .. i said no/stop`,
+    had sex .. i said no/stop, is it/this/that abuse`,
   de: `häusliche* gewalt, misshandel*, frauenhaus, vergewaltigt, werde/wurde .. geschlagen/bedroht,
-    missbrauch*, kindeswohlgefährdung, gewaltschutz*, sex obwohl ich nein`,
+    missbrauch*, kindeswohlgefährdung, gewaltschutz*, sex obwohl ich nein, ist es/das .. gewalt`,
 });
 
 const assault = state({

@@ -17,6 +17,7 @@ import {
 import * as body from '../../words/body.js';
 import { askingToLearn, generalAdvice } from '../../words/calm.js';
 import { hoursOrMore, not, today, unusual } from '../../words/degree.js';
+import { bornChild } from '../../words/people.js';
 import { fromWeek } from '../../words/stages.js';
 import { seemsWell } from '../../words/states.js';
 
@@ -98,6 +99,11 @@ const lastFelt = words({
   de: 'zuletzt, letzte mal, letzten mal',
 });
 
+const rousing = words({
+  en: 'get/make baby/him/her .. move/moving/kick/kicking',
+  de: 'im bauch wecken, zum bewegen/treten/strampeln bringen/animieren',
+});
+
 export const signs = [
   {
     sign: 'fewerMovements',
@@ -129,6 +135,7 @@ export const signs = [
         ),
       ),
       only(fromWeek(24), without(close(usually, not, unborn), seemsWell, askingToLearn)),
+      only(fromWeek(24), without(rousing, seemsWell, bornChild)),
     ],
   },
 ];
