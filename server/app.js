@@ -13,6 +13,7 @@ import { connectDatabase } from './database/connect.js';
 import { documentRoutes } from './documents/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { householdRoutes } from './households/routes.js';
+import { drainOnClose } from './http/drain.js';
 import { handleError } from './http/errorHandler.js';
 import { ApiError } from './http/errors.js';
 import { BODY_BYTES } from './http/limits.js';
@@ -66,6 +67,7 @@ export const buildServer = async ({ settings, purchaseVerifier }) => {
   await protect(app, settings);
   await describeApi(app);
   guardAccess(app, database);
+  drainOnClose(app);
 
   const services = {
     settings,

@@ -1,10 +1,16 @@
 import { forgetAttempts } from '../attempts/counters.js';
-import { forgetEmailCode } from '../auth/emailCodes.js';
+import { forgetEmailCodes } from '../auth/emailCodes.js';
 import { withdrawInvite } from '../households/invites.js';
-import { deleteHousehold, raiseRevision, readHousehold, setOwner } from '../households/queries.js';
+import {
+  deleteHousehold,
+  lockJoinedHouseholds,
+  raiseRevision,
+  readHousehold,
+  setOwner,
+} from '../households/queries.js';
+import { removeAuthor } from '../records/queries.js';
 import { queueRevocations, sendRevocations } from '../social/revocations.js';
 import { forgetTickets } from '../social/tickets.js';
-import { removeAuthor } from '../sync/queries.js';
 import { deleteUser, lockUser } from './queries.js';
 
 /** The household goes with its last member, and otherwise to whoever has been in it longest. */
@@ -22,18 +28,20 @@ const partWithHousehold = async (transaction, user) => {
 };
 
 const forgetAddress = async (transaction, email) => {
-  await forgetEmailCode(transaction, email);
+  await forgetEmailCodes(transaction, email);
   await forgetTickets(transaction, email);
   await forgetAttempts(transaction, email);
 };
 
 export const deleteAccount = async ({ database, providers, log }, userId) => {
   const revocations = await database.transaction(async (transaction) => {
+    const households = await lockJoinedHouseholds(transaction, userId);
     const user = await lockUser(transaction, userId);
+
     if (user.householdId) await partWithHousehold(transaction, user);
+    for (const { id } of households) await removeAuthor(transaction, id, userId);
     if (user.email) await forgetAddress(transaction, user.email);
     await forgetAttempts(transaction, userId);
-    await removeAuthor(transaction, userId);
 
     const queued = await queueRevocations(transaction, userId);
     await deleteUser(transaction, userId);

@@ -1,21 +1,17 @@
-import { createNameFinder, replaceNames } from '../../rules/ask/names.js';
 import { askRequestSchema } from '../../rules/ask/schemas.js';
 import { MINUTE } from '../../rules/time/index.js';
 import { findWarning } from '../../rules/warnings/index.js';
-import { guides } from '../../src/data/guides/index.js';
 import { spendAttempt } from '../attempts/counters.js';
 import { readHousehold } from '../households/queries.js';
 import { ApiError } from '../http/errors.js';
 import { answerQuestion } from './answer.js';
 import { createModel } from './model.js';
-import { readPeople } from './people.js';
 import { readQuota, spendQuestion } from './quota.js';
 import { askReply, quotaReply } from './schemas.js';
+import { withoutNames } from './withoutNames.js';
 
-// On any plan, and faster than anyone types: one account must not occupy the model.
+// On any plan, and faster than anyone types: one account must not occupy the server.
 const QUESTIONS = { action: 'question', most: 30, period: MINUTE, refusal: 'rateLimited' };
-
-const findNames = createNameFinder(guides);
 
 export const askRoutes = async (app, { database, settings }) => {
   const model = settings.model && createModel(settings.model);
@@ -26,19 +22,14 @@ export const askRoutes = async (app, { database, settings }) => {
     return household;
   };
 
-  // The phone has taken names out already, but may not yet have heard of a new one.
-  const withoutNames = async (question, household, userId) =>
-    replaceNames(question, findNames(question, await readPeople(database, household)), { userId });
-
   const respond = async ({ caller: { userId }, body, log, socket }, household) => {
     const warning = findWarning(body.question, body.age);
     if (warning) return { warning };
 
-    await spendAttempt(database, QUESTIONS, userId);
     const refund = await spendQuestion(database, userId, household);
     let counts = false;
     try {
-      const question = await withoutNames(body.question, household, userId);
+      const question = await withoutNames(database, { household, userId }, body.question);
       const { country } = household;
       const result = await answerQuestion({ ...body, question }, { country, model, log });
       counts = result.answer && !result.answer.isDeclined && !socket.destroyed;
@@ -49,6 +40,7 @@ export const askRoutes = async (app, { database, settings }) => {
   };
 
   app.post('/ask', {
+    preHandler: ({ caller }) => spendAttempt(database, QUESTIONS, caller.userId),
     schema: { summary: 'Answer a question', body: askRequestSchema, response: { 200: askReply } },
     handler: async (request) => {
       const household = await householdOf(request.caller);

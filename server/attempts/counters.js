@@ -4,23 +4,33 @@ import { ApiError } from '../http/errors.js';
 
 /** @typedef {{action: string, most: number, period: number, refusal: string}} Limit */
 
-/** Counts one attempt by a subject (an address, a user), and refuses it if that is over the limit. */
-export const spendAttempt = async (database, { action, most, period, refusal }, subject) => {
+/**
+ * Counts one attempt by a subject (an address, a user), and refuses it if that is over the limit.
+ * Each `scope` has a count of its own.
+ */
+export const spendAttempt = async (
+  database,
+  { action, most, period, refusal },
+  subject,
+  scope = '',
+) => {
   const { count, retryAt } = await database.row(
-    `INSERT INTO attempts AS old (subject_hash, action, count, expires_at) VALUES ($1, $2, 1, $3)
-     ON CONFLICT (subject_hash, action) DO UPDATE SET
+    `INSERT INTO attempts AS old (subject_hash, action, scope_hash, count, expires_at)
+     VALUES ($1, $2, $3, 1, $4)
+     ON CONFLICT (subject_hash, action, scope_hash) DO UPDATE SET
        count = CASE WHEN old.expires_at > now() THEN old.count + 1 ELSE 1 END,
-       expires_at = CASE WHEN old.expires_at > now() THEN old.expires_at ELSE $3 END
+       expires_at = CASE WHEN old.expires_at > now() THEN old.expires_at ELSE $4 END
      RETURNING count, expires_at AS "retryAt"`,
-    [sha256(subject), action, new Date(Date.now() + period)],
+    [sha256(subject), action, sha256(scope), new Date(Date.now() + period)],
   );
   if (count > most) throw new ApiError(refusal, { retryAt });
 };
 
-export const refundAttempt = (database, { action }, subject) =>
+export const refundAttempt = (database, { action }, subject, scope = '') =>
   database.query(
-    'UPDATE attempts SET count = count - 1 WHERE subject_hash = $1 AND action = $2 AND count > 0',
-    [sha256(subject), action],
+    `UPDATE attempts SET count = count - 1
+     WHERE (subject_hash, action, scope_hash) = ($1, $2, $3) AND count > 0`,
+    [sha256(subject), action, sha256(scope)],
   );
 
 export const forgetAttempts = (database, subject) =>

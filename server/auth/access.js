@@ -1,4 +1,5 @@
 import { ApiError } from '../http/errors.js';
+import { BODY_BYTES } from '../http/limits.js';
 import { sha256 } from './secrets.js';
 import { findCaller, keepSessionAlive } from './sessions.js';
 
@@ -12,7 +13,8 @@ const readTokenHash = (request) => {
  * Checks each request before its body is read, and sets `request.caller` to `{userId, householdId}`.
  * A route is for household members unless its `config.access` says otherwise:
  * - `signedIn`: with or without a household
- * - `checkedInQuery`: the route's own statement checks `request.tokenHash`, to save a round trip
+ * - `checkedInQuery`: the route's own statement checks `request.tokenHash`, to save a round trip.
+ *   A large body is still read only for a member.
  * - `anyone`
  */
 export const guardAccess = (app, database) => {
@@ -24,7 +26,7 @@ export const guardAccess = (app, database) => {
     if (access === 'anyone' || request.is404) return;
 
     request.tokenHash = readTokenHash(request);
-    if (access === 'checkedInQuery') return;
+    if (access === 'checkedInQuery' && request.headers['content-length'] <= BODY_BYTES) return;
 
     const caller = await findCaller(database, request.tokenHash);
     if (!caller) throw new ApiError('unauthorised');

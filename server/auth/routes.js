@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { emailSchema, signInCodeSchema } from '../../rules/accounts/index.js';
 import { readAccount } from '../accounts/queries.js';
 import { accountSchema } from '../accounts/schemas.js';
-import { limitByAddress } from '../attempts/limitByAddress.js';
+import { limitByNetwork, networkOf } from '../attempts/limitByNetwork.js';
 import { noContent } from '../http/openApi.js';
 import { socialCredentials } from '../social/schemas.js';
 import { signInBySocialCode } from '../social/signIn.js';
@@ -17,7 +17,7 @@ const emailCredentials = z.object({
 });
 
 export const authRoutes = async (app, { database, mailer, settings }) => {
-  const open = { config: { access: 'anyone' }, preHandler: limitByAddress({ database, settings }) };
+  const open = { config: { access: 'anyone' }, preHandler: limitByNetwork({ database, settings }) };
 
   app.post('/auth/code', {
     ...open,
@@ -26,8 +26,8 @@ export const authRoutes = async (app, { database, mailer, settings }) => {
       body: z.object({ email: emailSchema }),
       response: noContent,
     },
-    handler: async ({ body }, reply) => {
-      await sendEmailCode({ database, mailer }, body.email);
+    handler: async (request, reply) => {
+      await sendEmailCode({ database, mailer }, { ...request.body, network: networkOf(request) });
       return reply.code(204).send();
     },
   });
@@ -39,9 +39,9 @@ export const authRoutes = async (app, { database, mailer, settings }) => {
       body: z.discriminatedUnion('provider', [emailCredentials, socialCredentials]),
       response: { 200: accountSchema.extend({ token: z.string() }) },
     },
-    handler: async ({ body }) => {
-      const signIn = body.provider === 'email' ? signInByEmail : signInBySocialCode;
-      const userId = await signIn(database, body);
+    handler: async (request) => {
+      const signIn = request.body.provider === 'email' ? signInByEmail : signInBySocialCode;
+      const userId = await signIn(database, { ...request.body, network: networkOf(request) });
       const token = await startSession(database, userId);
       return { token, ...(await readAccount(database, userId)) };
     },

@@ -1,4 +1,4 @@
-import { changeHousehold } from '../households/membership.js';
+import { changeHousehold } from '../households/asMember.js';
 import { lockHousehold, raiseRevision } from '../households/queries.js';
 import { ApiError } from '../http/errors.js';
 

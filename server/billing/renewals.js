@@ -1,5 +1,6 @@
 import { MINUTE } from '../../rules/time/index.js';
 import { lockHousehold } from '../households/queries.js';
+import { repeat } from '../jobs/repeat.js';
 import { settlePlan } from './purchases.js';
 
 // Stores renew up to a day early, and keep retrying a failed payment for weeks.
@@ -39,8 +40,5 @@ export const checkRenewals = async (services, log) => {
 export const renewalJob = async (app, services) => {
   if (!services.purchaseVerifier) return;
 
-  const reportFailure = (error) => app.log.error({ err: error }, 'Checking renewals failed');
-  const timer = setInterval(() => checkRenewals(services, app.log).catch(reportFailure), MINUTE);
-  app.addHook('preClose', async () => clearInterval(timer));
-  timer.unref();
+  repeat(app, { name: 'renewals', interval: MINUTE }, () => checkRenewals(services, app.log));
 };

@@ -1,4 +1,7 @@
 import { MINUTE } from '../../rules/time/index.js';
+import { HOUSEHOLD_RECORD_BYTES } from '../http/limits.js';
+import { repeat } from '../jobs/repeat.js';
+import { measureHouseholdsOver } from '../records/queries.js';
 import { listRevocations, sendRevocations } from '../social/revocations.js';
 import {
   claimTurn,
@@ -7,8 +10,6 @@ import {
   eraseDeletedChildren,
 } from './queries.js';
 
-const CHECK_INTERVAL = 5 * MINUTE;
-
 /** Does the hourly housekeeping, unless another server copy has. */
 export const cleanUpIfDue = async ({ database, providers, log }) => {
   if (!(await claimTurn(database))) return;
@@ -16,15 +17,12 @@ export const cleanUpIfDue = async ({ database, providers, log }) => {
   await deleteExpiredRows(database);
   await eraseDeletedChildren(database);
   await deleteStrayDocuments(database);
+  await measureHouseholdsOver(database, HOUSEHOLD_RECORD_BYTES / 2);
   await sendRevocations({ database, providers, log }, await listRevocations(database));
 };
 
 export const cleanUpJob = async (app, { database, providers }) => {
-  const run = () =>
-    cleanUpIfDue({ database, providers, log: app.log }).catch((error) =>
-      app.log.error({ err: error }, 'The clean-up failed'),
-    );
-
-  const timer = setInterval(run, CHECK_INTERVAL).unref();
-  app.addHook('onClose', async () => clearInterval(timer));
+  repeat(app, { name: 'cleanUp', interval: 5 * MINUTE }, () =>
+    cleanUpIfDue({ database, providers, log: app.log }),
+  );
 };

@@ -12,11 +12,9 @@ export const findDocument = (database, householdId, id) =>
     [householdId, id],
   );
 
-export const sizeOfOtherDocuments = async (database, householdId, id) => {
-  const { size } = await database.row(
-    `SELECT coalesce(sum(octet_length(bytes)), 0) AS size FROM documents
+export const measureOtherDocuments = (database, householdId, id) =>
+  database.row(
+    `SELECT count(*), coalesce(sum(octet_length(bytes)), 0) AS bytes FROM documents
      WHERE household_id = $1 AND id <> $2`,
     [householdId, id],
   );
-  return size;
-};

@@ -3,16 +3,18 @@ import { z } from 'zod';
 
 import { recordId } from '../../rules/records/fields.js';
 import { DOCUMENT_TYPES } from '../../rules/records/kinds/documents.js';
-import { asMember } from '../households/membership.js';
+import { asMember } from '../households/asMember.js';
 import { ApiError } from '../http/errors.js';
-import { HOUSEHOLD_DOCUMENT_BYTES } from '../http/limits.js';
-import { findDocument, insertDocument, sizeOfOtherDocuments } from './queries.js';
+import { HOUSEHOLD_DOCUMENT_BYTES, HOUSEHOLD_DOCUMENTS } from '../http/limits.js';
+import { findDocument, insertDocument, measureOtherDocuments } from './queries.js';
 import { readUpload, uploadFields } from './readUpload.js';
 
 const storeUpload = (database, caller, upload) =>
   asMember(database, caller, async (transaction, household) => {
-    const used = await sizeOfOtherDocuments(transaction, household.id, upload.id);
-    if (used + upload.bytes.length > HOUSEHOLD_DOCUMENT_BYTES) throw new ApiError('documentsFull');
+    const { count, bytes } = await measureOtherDocuments(transaction, household.id, upload.id);
+    if (count >= HOUSEHOLD_DOCUMENTS || bytes + upload.bytes.length > HOUSEHOLD_DOCUMENT_BYTES) {
+      throw new ApiError('documentsFull');
+    }
     await insertDocument(transaction, household.id, upload);
   });
 

@@ -1,35 +1,19 @@
 import { HOUR } from '../../rules/time/index.js';
-import { readAccount } from '../accounts/queries.js';
+import { lockUser, readAccount } from '../accounts/queries.js';
 import { spendAttempt } from '../attempts/counters.js';
 import { ApiError } from '../http/errors.js';
-import { bringPrivateRecords } from '../sync/queries.js';
+import { bringPrivateRecords } from '../records/queries.js';
+import { changeHousehold, hasMember } from './asMember.js';
 import { redeemInvite, renewInvite, withdrawInvite } from './invites.js';
 import * as queries from './queries.js';
 
 const JOINS = { action: 'join', most: 10, period: HOUR, refusal: 'tooManyTries' };
-
-const hasMember = (household, userId) => household?.members.some(({ id }) => id === userId);
+// Entering a household rewrites all of the user's private records.
+const CREATIONS = { action: 'create', most: 10, period: HOUR, refusal: 'rateLimited' };
 
 const requireOwner = (household, caller) => {
   if (household.ownerId !== caller.userId) throw new ApiError('ownerOnly');
 };
-
-/** Runs `work(transaction, household)` under the household's lock, if the caller still belongs. */
-export const asMember = (database, caller, work) =>
-  database.transaction(async (transaction) => {
-    await queries.lockHousehold(transaction, caller.householdId);
-    const household = await queries.readHousehold(transaction, caller.householdId);
-    if (!hasMember(household, caller.userId)) throw new ApiError('notAMember');
-    return work(transaction, household);
-  });
-
-/** As `asMember`; then tells the other phones, and resolves to the caller's account. */
-export const changeHousehold = (database, caller, change) =>
-  asMember(database, caller, async (transaction, household) => {
-    await change(transaction, household);
-    await queries.raiseRevision(transaction, household.id);
-    return readAccount(transaction, caller.userId);
-  });
 
 const admit = async (transaction, householdId, userId) => {
   const isAdmitted = await queries.insertMember(transaction, householdId, userId);
@@ -42,6 +26,10 @@ const admit = async (transaction, householdId, userId) => {
 
 export const createHousehold = (database, { userId }, place) =>
   database.transaction(async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    if (user.householdId) throw new ApiError('alreadyInHousehold');
+    await spendAttempt(transaction, CREATIONS, userId);
+
     const householdId = await queries.insertHousehold(transaction, userId, place);
     await renewInvite(transaction, householdId);
     return admit(transaction, householdId, userId);

@@ -20,6 +20,14 @@ export const readHousehold = (database, householdId) =>
 export const lockHousehold = (transaction, householdId) =>
   transaction.query('SELECT FROM households WHERE id = $1 FOR NO KEY UPDATE', [householdId]);
 
+/** Locks the user's present and former households, in an order that two callers will agree on. */
+export const lockJoinedHouseholds = (transaction, userId) =>
+  transaction.rows(
+    `SELECT id FROM households WHERE id IN (SELECT unnest(joined_households) FROM users WHERE id = $1)
+     ORDER BY id FOR NO KEY UPDATE`,
+    [userId],
+  );
+
 export const insertHousehold = async (database, ownerId, { country, timeZone }) => {
   const household = await database.row(
     'INSERT INTO households (owner_id, country, time_zone) VALUES ($1, $2, $3) RETURNING id',
@@ -42,7 +50,7 @@ export const setOwner = (database, householdId, userId) =>
 export const insertMember = async (database, householdId, userId) => {
   const { rowCount } = await database.query(
     `UPDATE users SET household_id = $1, joined_at = now(),
-       joined_households = array_append(array_remove(joined_households, $1), $1)
+       joined_households = ARRAY(SELECT id FROM households WHERE id = ANY (joined_households || $1::uuid))
      WHERE id = $2 AND household_id IS NULL`,
     [householdId, userId],
   );

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { countrySchema, inviteCodeSchema, timeZoneSchema } from '../../rules/accounts/index.js';
 import { accountSchema } from '../accounts/schemas.js';
-import { limitByAddress } from '../attempts/limitByAddress.js';
+import { limitByNetwork } from '../attempts/limitByNetwork.js';
 import {
   createHousehold,
   dissolveHousehold,
@@ -35,7 +35,7 @@ export const householdRoutes = async (app, { database, settings }) => {
 
   app.post('/households/join', {
     config: { access: 'signedIn' },
-    preHandler: limitByAddress({ database, settings }),
+    preHandler: limitByNetwork({ database, settings }),
     schema: {
       summary: 'Join by invite',
       body: z.object({ inviteCode: inviteCodeSchema }),

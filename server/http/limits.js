@@ -3,4 +3,8 @@ export const MEGABYTE = 1024 * KILOBYTE;
 
 export const BODY_BYTES = 64 * KILOBYTE;
 export const SYNC_BODY_BYTES = 4 * MEGABYTE;
+export const PAGE_BYTES = 2 * MEGABYTE;
+
+export const HOUSEHOLD_RECORD_BYTES = 256 * MEGABYTE;
+export const HOUSEHOLD_DOCUMENTS = 5000;
 export const HOUSEHOLD_DOCUMENT_BYTES = 1024 * MEGABYTE;

@@ -46,15 +46,8 @@ export const protect = async (app, settings) => {
     errorResponseBuilder: () => new ApiError('rateLimited'),
   });
 
-  let isClosing = false;
-  app.addHook('preClose', async () => {
-    isClosing = true;
-  });
-
   app.addHook('onSend', (request, reply, payload, done) => {
     reply.header('cache-control', 'no-store');
-    // A connection kept alive after its last reply would hold up the shutdown.
-    if (isClosing) reply.header('connection', 'close');
     done();
   });
 };

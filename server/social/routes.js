@@ -1,6 +1,7 @@
+import formBody from '@fastify/formbody';
 import { z } from 'zod';
 
-import { limitByAddress } from '../attempts/limitByAddress.js';
+import { limitByNetwork } from '../attempts/limitByNetwork.js';
 import { ApiError } from '../http/errors.js';
 import { callbackFields, providerId, providerParams, startQuery } from './schemas.js';
 import { acceptCallback, startSocialSignIn } from './signIn.js';
@@ -30,11 +31,7 @@ export const socialRoutes = async (app, { database, providers, settings }) => {
     },
   });
 
-  app.addContentTypeParser(
-    'application/x-www-form-urlencoded',
-    { parseAs: 'string' },
-    async (request, form) => Object.fromEntries(new URLSearchParams(form)),
-  );
+  await app.register(formBody);
 
   app.get('/auth/providers', {
     config,
@@ -47,7 +44,7 @@ export const socialRoutes = async (app, { database, providers, settings }) => {
 
   app.get('/auth/:provider/start', {
     config,
-    preHandler: limitByAddress({ database, settings }),
+    preHandler: limitByNetwork({ database, settings }),
     schema: {
       summary: 'Begin a social sign-in in the browser',
       params: providerParams,

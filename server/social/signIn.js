@@ -8,7 +8,9 @@ const CANCELLATIONS = ['access_denied', 'user_cancelled_authorize'];
 
 const backToApp = ({ redirectUri, state }, outcome) => {
   const url = new URL(redirectUri);
-  Object.entries({ ...outcome, state }).forEach((entry) => url.searchParams.set(...entry));
+  for (const [name, value] of Object.entries({ ...outcome, state })) {
+    url.searchParams.set(name, value);
+  }
   return url.href;
 };
 

@@ -1,9 +1,12 @@
 import { recordKinds } from '../../rules/records/index.js';
 import { RECORDS_PER_PAGE } from '../../rules/sync/limits.js';
+import { HOUSEHOLD_RECORD_BYTES, PAGE_BYTES } from '../http/limits.js';
 
 const PRIVATE_KINDS = [...recordKinds.values()]
   .filter((kind) => kind.isPrivate)
   .map((kind) => kind.name);
+
+const LIMITS = [RECORDS_PER_PAGE, PAGE_BYTES, HOUSEHOLD_RECORD_BYTES];
 
 /** Checks the caller, stores their changes and reads a page, in one statement (003_sync.sql). */
 export const syncRecords = (database, { tokenHash, householdId, epoch, cursor, changes }) => {
@@ -12,9 +15,9 @@ export const syncRecords = (database, { tokenHash, householdId, epoch, cursor, c
     name: 'syncRecords',
     text: `SELECT session_expires_at AS "sessionExpiresAt", household AS "householdId",
              server_epoch AS epoch, household_revision AS revision, reached AS cursor,
-             head - reached AS remaining, coalesce(bodies, '') AS "recordsJson"
-           FROM sync_records($1, $2, $3, $4, $5, $6, $7)`,
-    values: [tokenHash, householdId, epoch, cursor, ...writing, RECORDS_PER_PAGE],
+             head - reached AS remaining, coalesce(bodies, '') AS "recordsJson", is_full AS "isFull"
+           FROM sync_records($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+    values: [tokenHash, householdId, epoch, cursor, ...writing, ...LIMITS],
   });
 };
 
@@ -36,30 +39,6 @@ export const readIdlePages = (database, tokenHashes) =>
            ORDER BY place`,
     values: [tokenHashes],
   });
-
-/** Numbers a newcomer's private records on from the cursor of the household, which must be locked. */
-export const bringPrivateRecords = (transaction, householdId, userId) =>
-  transaction.query(
-    `WITH brought AS (
-       UPDATE records SET seq = (SELECT sync_cursor FROM households WHERE id = $1) + own.place
-       FROM (
-         SELECT kind, id, row_number() OVER (ORDER BY seq) AS place FROM records WHERE holder_id = $2
-       ) AS own
-       WHERE (records.holder_id, records.kind, records.id) = ($2, own.kind, own.id)
-       RETURNING 1
-     )
-     UPDATE households SET sync_cursor = sync_cursor + (SELECT count(*) FROM brought) WHERE id = $1`,
-    [householdId, userId],
-  );
-
-/** Leaves a user's shared entries in place, in past households too, with no author. */
-export const removeAuthor = (database, userId) =>
-  database.query(
-    `UPDATE records SET body = (body::jsonb || '{"authorId": null}')::json FROM users
-     WHERE users.id = $1 AND holder_id = ANY (joined_households)
-       AND body ->> 'authorId' = users.id::text`,
-    [userId],
-  );
 
 export const startNewEpoch = async (database) => {
   const { epoch } = await database.row('UPDATE sync_epoch SET epoch = DEFAULT RETURNING epoch');

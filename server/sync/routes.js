@@ -2,7 +2,7 @@ import { SYNC_BODY_BYTES } from '../http/limits.js';
 import { createChangeFeed } from './changeFeed.js';
 import { createIdlePages, exchange, waitForNews } from './exchange.js';
 import { syncReply, syncRequest } from './schemas.js';
-import { sortChanges } from './sortChanges.js';
+import { rejectForRoom, sortChanges } from './sortChanges.js';
 
 /** Records leave the database as JSON text, and go into the reply without being parsed. */
 const toReplyJson = ({ epoch, cursor, remaining, revision, recordsJson }, rejected) => {
@@ -41,6 +41,7 @@ export const syncRoutes = async (app, { database, settings }) => {
         wait && changes.length === 0
           ? await waitForNews(context, sync, reply.raw)
           : await exchange(context, sync);
+      if (page.isFull) rejected.push(...accepted.map(rejectForRoom));
 
       reply.type('application/json; charset=utf-8');
       return toReplyJson(page, rejected);

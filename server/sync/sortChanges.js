@@ -25,6 +25,15 @@ const check = (change, latestTime) => {
 
 const textOrNull = (value) => (typeof value === 'string' ? value : null);
 
+const rejectionOf = (change, problem) => ({
+  kind: textOrNull(change?.kind),
+  id: textOrNull(change?.id),
+  ...problem,
+});
+
+export const rejectForRoom = (change) =>
+  rejectionOf(change, { field: '', message: 'validation.householdFull' });
+
 /** Splits a phone's changes into the latest sound version of each record, and the rejected ones. */
 export const sortChanges = (changes, now) => {
   const accepted = new Map();
@@ -33,7 +42,7 @@ export const sortChanges = (changes, now) => {
   for (const change of changes) {
     const { value: record, problems } = check(change, now + ALLOWED_CLOCK_SKEW);
     if (problems) {
-      rejected.push({ kind: textOrNull(change?.kind), id: textOrNull(change?.id), ...problems[0] });
+      rejected.push(rejectionOf(change, problems[0]));
       continue;
     }
 

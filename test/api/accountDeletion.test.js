@@ -2,9 +2,15 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
 import { sha256 } from '../../server/auth/secrets.js';
-import { startApiServer } from '../support/apiServer.js';
-import { bottleRecord, childRecord, documentRecord, moodRecord } from '../support/syncRecords.js';
-import { assertRefused, pullEverything, uploadForm } from './helpers.js';
+import { BERLIN, startApiServer } from '../support/apiServer.js';
+import {
+  bottleRecord,
+  childRecord,
+  documentRecord,
+  edited,
+  moodRecord,
+} from '../support/syncRecords.js';
+import { assertRefused, isStillOpen, pullEverything, times, uploadForm } from './helpers.js';
 
 const start = async (t) => {
   const api = await startApiServer();
@@ -70,13 +76,44 @@ it('leaves the partner the household and its entries, without their author', asy
   ]);
 });
 
-it('removes the author from entries in a household that they had left', async (t) => {
+it('removes the author in a household that they had left, and tells its phones', async (t) => {
   const api = await start(t);
-  const { partner } = await api.createFamily();
-  await partner.sync({ changes: [bottleRecord({ authorId: partner.id })] });
+  const { owner, partner } = await api.createFamily();
+  const bottle = bottleRecord({ authorId: partner.id });
+  await partner.sync({ changes: [bottle] });
   await partner.delete(`/households/members/${partner.id}`);
+  const { body: position } = await owner.sync({ changes: [edited(bottle)] });
+  assert.deepEqual(position.records, [edited(bottle)]);
 
   await partner.post('/account/delete');
 
   assert.deepEqual(await tablesHolding(api, [partner.id]), []);
+  assert.deepEqual((await owner.sync(position)).body.records, [edited(bottle, { authorId: null })]);
+});
+
+it("does not let a partner's edits bring the author back, during or after deletion", async (t) => {
+  const api = await start(t);
+  const { owner, partner } = await api.createFamily();
+  const [during, later] = times(2, () => bottleRecord({ authorId: owner.id }));
+  await owner.sync({ changes: [during, later] });
+
+  await Promise.all([owner.post('/account/delete'), partner.sync({ changes: [edited(during)] })]);
+  await partner.sync({ changes: [edited(later)] });
+
+  assert.deepEqual(await tablesHolding(api, [owner.id]), []);
+});
+
+it('creates no household for an account that is being deleted', async (t) => {
+  const api = await start(t);
+  const user = await api.signIn();
+
+  const { reply } = await api.database.transaction(async (transaction) => {
+    await transaction.query('DELETE FROM users WHERE id = $1', [user.id]);
+    const request = user.post('/households', BERLIN);
+    assert.ok(await isStillOpen(request));
+    return { reply: request };
+  });
+
+  assertRefused(await reply, 401, 'unauthorised');
+  assert.deepEqual(await tablesHolding(api, [user.id]), []);
 });

@@ -4,10 +4,11 @@ import { after, it } from 'node:test';
 
 import { jwtVerify } from 'jose';
 
+import { userOfIdentity } from '../../server/social/identities.js';
 import { createCaller } from '../support/apiCaller.js';
 import { startApiServer } from '../support/apiServer.js';
 import { startOpenIdProvider } from '../support/openIdProvider.js';
-import { assertRefused, runCleanUp } from './helpers.js';
+import { assertRefused, runCleanUp, times } from './helpers.js';
 
 const VERIFIER = 'v'.repeat(64);
 
@@ -122,6 +123,16 @@ it('refuses an ID token with the wrong signature', async () => {
   });
 
   assert.equal((await returnToApp('apple')).href, FAILED);
+});
+
+it('creates one user when a first sign-in arrives twice at once', async () => {
+  const countUsers = async () => (await api.database.rows('SELECT FROM users')).length;
+  const [before] = await Promise.all(times(2, countUsers));
+  const identity = { subject: randomUUID(), email: null };
+
+  await Promise.all(times(2, () => userOfIdentity(api.database, 'google', identity)));
+
+  assert.equal(await countUsers(), before + 1);
 });
 
 it('tells the app when the person cancels', async () => {

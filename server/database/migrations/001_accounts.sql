@@ -24,7 +24,9 @@ CREATE TABLE households (
   invite_expires_at timestamptz,
   revision integer NOT NULL DEFAULT 0,
   -- Raised only under this row's lock, so that records commit in the order of their numbers.
-  sync_cursor bigint NOT NULL DEFAULT 0
+  sync_cursor bigint NOT NULL DEFAULT 0,
+  -- An upper bound: every write adds to it, and the clean-up measures afresh near the limit.
+  record_bytes bigint NOT NULL DEFAULT 0
 ) WITH (fillfactor = 80);
 CREATE INDEX ON households (owner_id);
 
@@ -43,12 +45,14 @@ CREATE VIEW callers AS
   FROM sessions JOIN users ON users.id = sessions.user_id
   WHERE sessions.expires_at > now();
 
+-- Each network that asks has a code of its own, so that a stranger's request cancels nobody's.
 CREATE TABLE email_codes (
-  email text PRIMARY KEY,
+  email text NOT NULL,
+  network_hash bytea NOT NULL,
   salt bytea NOT NULL,
   code_hash bytea NOT NULL,
-  tries integer NOT NULL DEFAULT 0,
-  expires_at timestamptz NOT NULL
+  expires_at timestamptz NOT NULL,
+  PRIMARY KEY (email, network_hash)
 );
 
 CREATE TABLE social_identities (
@@ -79,7 +83,8 @@ CREATE TABLE social_tickets (
 CREATE TABLE attempts (
   subject_hash bytea NOT NULL,
   action text NOT NULL,
+  scope_hash bytea NOT NULL,
   count integer NOT NULL,
   expires_at timestamptz NOT NULL,
-  PRIMARY KEY (subject_hash, action)
+  PRIMARY KEY (subject_hash, action, scope_hash)
 );

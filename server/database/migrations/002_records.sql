@@ -25,6 +25,10 @@ CREATE TABLE records (
 CREATE INDEX ON records (holder_id, seq);
 CREATE INDEX ON records (deleted_at) WHERE kind = 'child' AND deleted_at IS NOT NULL;
 
+CREATE FUNCTION without_author(body json) RETURNS json LANGUAGE sql IMMUTABLE AS $$
+  SELECT (body::jsonb || '{"authorId": null}')::json
+$$;
+
 -- A foreign key cannot point at either of two tables, so these triggers do the cascading.
 CREATE FUNCTION erase_held_records() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

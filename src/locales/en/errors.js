@@ -24,6 +24,7 @@ export default {
     choiceNeeded: 'Please choose one.',
     tooLong: 'That’s too long. Please shorten it.',
     unreadableText: 'This has a character that can’t be saved. Please retype it.',
+    householdFull: 'Your household has used all its space on our server.',
     email: 'Enter an email address, like name@example.com.',
     signInCode: 'The code has 6 digits.',
     inviteCode: 'An invite code has 8 letters and digits.',

@@ -8,6 +8,10 @@ import { possibleShardNames } from './shardNames.js';
 // At up to 3 bytes a character, a request stays under the megabyte that proxies commonly allow.
 const MOST_CHARACTERS_PER_SYNC = 300_000;
 
+/** When an account is deleted, the server sends its entries again: the same versions, unsigned. */
+const hasLostAuthor = (record, current) =>
+  isSameVersion(record, current) && current.authorId && !record.authorId;
+
 const firstBatch = (shards) => {
   const batch = [];
   let length = 0;
@@ -33,7 +37,8 @@ export const createReplica = ({ shelf, ledger }) => {
 
   const receive = (record) => {
     const current = ledger.current(record);
-    if (!current || supersedes(record, current)) ledger.put(record);
+    const isNews = !current || supersedes(record, current) || hasLostAuthor(record, current);
+    if (isNews) ledger.put(record);
     else settle(record);
   };
 
