@@ -19,11 +19,6 @@ export const startApi = async ({ host, port, env }) => {
   await migrate(settings.databaseUrl);
 
   const app = await buildServer({ settings, purchaseVerifier });
-  // In a browser, this header would cut the sign-in pop-up off from the app that opened it.
-  app.addHook('onSend', async (request, reply) => {
-    reply.raw.removeHeader('cross-origin-opener-policy');
-  });
-
   await app.listen({ host, port });
   return { url, close: () => app.close() };
 };

@@ -7,8 +7,9 @@ const signInAll = (server, logins) =>
   Promise.all(logins.map((login) => signInParent(server, login)));
 
 const deleteAccounts = async (server, logins) => {
-  for (const parent of await signInAll(server, logins))
+  for (const parent of await signInAll(server, logins)) {
     await parent.call('POST', '/account/delete');
+  }
 };
 
 const seedFamily = async (server, { mode, parents: logins }, days) => {

@@ -6,7 +6,7 @@ import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
 /** An SMTP server on loopback that keeps every message, newest first, and passes none on. */
-export const startMailCatcher = async () => {
+export const startMailCatcher = async (smtpOptions) => {
   const messages = [];
 
   const keep = async (stream, { envelope }) => {
@@ -26,6 +26,7 @@ export const startMailCatcher = async () => {
     disableReverseLookup: true,
     closeTimeout: 100,
     onData: callbackify(keep),
+    ...smtpOptions,
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
 

@@ -1,40 +1,35 @@
 import { randomUUID } from 'node:crypto';
-import { userInfo } from 'node:os';
 
-import pg from 'pg';
+import { completeAddress, runOn, withDatabaseName } from '../../dev/server/database.js';
 
-const serverUrl = (databaseName) => {
-  const url = new URL(process.env.DATABASE_URL || 'postgres://127.0.0.1:5432');
-  url.username ||= process.env.PGUSER || userInfo().username;
-  url.pathname = databaseName;
-  return url.href;
-};
+const addressOf = (name) => withDatabaseName(completeAddress(process.env.DATABASE_URL), name);
 
-const administer = async (statement, values, databaseName = 'postgres') => {
-  const client = new pg.Client(serverUrl(databaseName));
-  await client.connect();
-  try {
-    return await client.query(statement, values);
-  } finally {
-    await client.end();
-  }
-};
+const administer = (statement, values) => runOn(addressOf('postgres'), statement, values);
 
 /** An empty database with a name of its own, on the PostgreSQL server of DATABASE_URL. */
 export const createTestDatabase = async () => {
   const name = `lullwren_test_${randomUUID().replaceAll('-', '')}`;
   await administer(`CREATE DATABASE ${name}`);
 
+  // Only a superuser may end PostgreSQL's own workers, which `DROP ... WITH (FORCE)` would try too.
+  const cutConnections = () =>
+    administer(
+      `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+       WHERE datname = $1 AND usename = current_user`,
+      [name],
+    );
+  const allowConnections = (isAllowed) =>
+    administer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAllowed}`);
+
   return {
-    url: serverUrl(name),
-    restore: (dump) => administer(dump, [], name),
-    cutConnections: () =>
-      administer(
-        'SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1',
-        [name],
-      ),
-    allowConnections: (isAllowed) =>
-      administer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAllowed}`),
-    drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`),
+    url: addressOf(name).href,
+    restore: (dump) => runOn(addressOf(name), dump),
+    cutConnections,
+    allowConnections,
+    drop: async () => {
+      await allowConnections(false);
+      await cutConnections();
+      await administer(`DROP DATABASE ${name}`);
+    },
   };
 };
