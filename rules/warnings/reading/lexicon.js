@@ -14,30 +14,26 @@ const UMLAUTS = /[äöüß]/g;
 const WITHOUT_DOTS = { ä: 'a', ö: 'o', ü: 'u', ß: 'ss' };
 
 // People without umlauts on their keyboard write "hoert" or "hort".
-const toSlot = (text) => {
+const patternsOf = (text) => {
   const spelledOut = spellOutUmlauts(text);
-  if (spelledOut === text) return new Set(text.split('/'));
-  return new Set(
-    `${spelledOut}/${text.replace(UMLAUTS, (letter) => WITHOUT_DOTS[letter])}`.split('/'),
-  );
+  const dotless =
+    spelledOut === text ? '' : text.replace(UMLAUTS, (letter) => WITHOUT_DOTS[letter]);
+  return `${spelledOut} ${dotless}`.match(/[^\s,/]+/g) ?? [];
 };
 
-/** Makes a function that turns a word of a term into a slot, and notes its patterns once. */
-const slotsInto = (patterns) =>
-  remembering((text) => {
-    if (text === GAP) return GAP;
-    const slot = toSlot(text);
-    slot.forEach((pattern) => patterns.add(pattern));
-    return slot;
-  });
-
-const phrasesOf = (list, slotIn) =>
+const termsOf = (list) =>
   Object.entries(list.terms).flatMap(([language, terms]) =>
     terms
       .replace(/\/\s+/g, '/')
       .split(',')
-      .map((term) => ({ list, language, slots: term.trim().split(/\s+/).map(slotIn[language]) })),
+      .map((text) => ({ list, language, text: text.trim() })),
   );
+
+const toPhrase = ({ list, language, text }) => ({
+  list,
+  language,
+  slots: text.split(/\s+/).map((word) => (word === GAP ? GAP : new Set(patternsOf(word)))),
+});
 
 const indexStems = (patterns) => {
   const stemsByOpening = new Map();
@@ -60,11 +56,16 @@ const fitsAt = (word, offset, { stem, mayFollow, mayGoOn }) =>
   word.startsWith(stem, offset);
 
 export const compileLexicon = (lists) => {
-  const patternsIn = { en: new Set(), de: new Set() };
-  const slotIn = { en: slotsInto(patternsIn.en), de: slotsInto(patternsIn.de) };
-  const phrasesByOpening = new Map();
-  for (const phrase of lists.flatMap((list) => phrasesOf(list, slotIn))) {
-    phrase.slots[0].forEach((pattern) => addTo(phrasesByOpening, pattern, phrase));
+  const vocabularyOf = (language) =>
+    new Set(patternsOf(lists.map(({ terms }) => terms[language] ?? '').join(' ')));
+  const patternsIn = { en: vocabularyOf('en'), de: vocabularyOf('de') };
+
+  // A term is taken apart only once a text holds its first word, which keeps the start quick.
+  const termsByOpening = new Map();
+  for (const term of lists.flatMap(termsOf)) {
+    patternsOf(term.text.split(/\s/, 1)[0]).forEach((pattern) =>
+      addTo(termsByOpening, pattern, term),
+    );
   }
   const patterns = new Set([...patternsIn.en, ...patternsIn.de]);
   const stemsByOpening = indexStems(patterns);
@@ -85,6 +86,6 @@ export const compileLexicon = (lists) => {
     patternsFitting,
     patternsIn,
     respell: { en: createSpeller(patternsIn.en, 'en'), de: createSpeller(patternsIn.de, 'de') },
-    phrasesOpeningWith: (pattern) => phrasesByOpening.get(pattern) ?? [],
+    phrasesOpeningWith: remembering((pattern) => (termsByOpening.get(pattern) ?? []).map(toPhrase)),
   };
 };
