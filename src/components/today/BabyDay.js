@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../context/useClock.js';
 import { useRecentRecords, useStoreValue } from '../../context/useRecords.js';
+import AppButton from '../AppButton.js';
 import EmptyState from '../EmptyState.js';
 import CorridorCard from './CorridorCard.js';
 import ForecastCard from './ForecastCard.js';
@@ -9,11 +11,22 @@ import LatestEntries from './LatestEntries.js';
 
 const NothingRecent = ({ child }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = { kind: 'careEvent', childId: child.id };
   const hasOlder = useStoreValue((store) => !store.isLoaded(query) || store.list(query).length > 0);
   const words = hasOlder ? 'today.quiet' : 'today.empty';
 
-  return <EmptyState title={t(`${words}.title`)} text={t(`${words}.text`, { name: child.name })} />;
+  return (
+    <EmptyState title={t(`${words}.title`)} text={t(`${words}.text`, { name: child.name })}>
+      {!hasOlder && (
+        <AppButton
+          variant="text"
+          label={t('today.empty.import')}
+          onPress={() => navigation.navigate('Import')}
+        />
+      )}
+    </EmptyState>
+  );
 };
 
 /** What happened last, what is likely next, and the day so far. `children` go before the totals. */

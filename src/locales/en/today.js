@@ -11,6 +11,7 @@ export default {
     },
     empty: {
       title: 'Log your first feed',
+      import: 'Bring a log from another app',
       text: 'Tap Breast or Bottle below. With each entry, Lullwren learns a little more of {{name}}’s rhythm.',
     },
     quiet: {
