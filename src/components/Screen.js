@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE } from '../constants/theme.js';
+import { SCROLL_FADE, SPACE } from '../constants/theme.js';
 import { useWorkspace } from '../context/SessionContext.js';
 import { useBackButton } from '../context/useBackButton.js';
+import { usePalette } from '../context/usePalette.js';
 import Backdrop from './frame/Backdrop.js';
 import ChildSwitcher from './frame/ChildSwitcher.js';
 import EmergencyButton from './frame/EmergencyButton.js';
+import FadingEdges from './frame/FadingEdges.js';
 import Footer from './frame/Footer.js';
 import Header from './frame/Header.js';
 import WriteFailure from './frame/WriteFailure.js';
@@ -20,12 +22,24 @@ const KEYBOARD_CLEARANCE = 120;
 
 /**
  * The frame of every screen: gradient, safe areas, header with Emergency, and keyboard handling.
- * A screen with a list of its own sets `scroll={false}`. The `footer` stays in reach of a thumb.
+ * A screen with a list of its own sets `scroll={false}`. A `bar` stays under the header, and the
+ * `footer` in reach of a thumb. A new `contentKey` starts the content afresh, from its top.
  */
-const Screen = ({ title, action, showsChild, onBack, scroll = true, footer, children }) => {
+const Screen = ({
+  title,
+  action,
+  showsChild,
+  onBack,
+  scroll = true,
+  contentKey,
+  bar,
+  footer,
+  children,
+}) => {
   const navigation = useNavigation();
   const route = useRoute();
   const workspace = useWorkspace();
+  const { gradient } = usePalette();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const isTab = tabBarHeight !== undefined;
@@ -42,22 +56,31 @@ const Screen = ({ title, action, showsChild, onBack, scroll = true, footer, chil
         {route.name !== 'Emergency' && <EmergencyButton />}
       </Header>
       {workspace && <WriteFailure />}
+      {bar}
 
-      {scroll ? (
-        <KeyboardAwareScrollView
-          bottomOffset={KEYBOARD_CLEARANCE}
-          keyboardShouldPersistTaps="handled"
-          style={styles.body}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: SPACE.xl + (footer ? 0 : bottomInset) },
-          ]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>{children}</View>
-      )}
+      <FadingEdges
+        edges={footer ? ['top', 'bottom'] : ['top']}
+        colours={gradient}
+        style={styles.body}
+      >
+        {scroll ? (
+          <KeyboardAwareScrollView
+            key={contentKey}
+            tabIndex={0}
+            bottomOffset={KEYBOARD_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            style={styles.body}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: SPACE.xl + (footer ? 0 : bottomInset) },
+            ]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>{children}</View>
+        )}
+      </FadingEdges>
 
       {footer && (
         <KeyboardStickyView
@@ -73,7 +96,7 @@ const Screen = ({ title, action, showsChild, onBack, scroll = true, footer, chil
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SCROLL_FADE.top },
 });
 
 export default Screen;

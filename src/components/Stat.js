@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText.js';
 
-/** A figure over its label. Stats in a Row share its width. */
+/** A figure over its label. Stats in a Row share its width, and a long one gets more. */
 const Stat = ({ value, label, tone = 'text' }) => (
   <View accessible style={styles.stat}>
     <AppText variant="heading" tone={tone} centred>
@@ -15,7 +15,7 @@ const Stat = ({ value, label, tone = 'text' }) => (
 );
 
 const styles = StyleSheet.create({
-  stat: { flex: 1, alignSelf: 'flex-start', gap: 2 },
+  stat: { flexGrow: 1, flexShrink: 1, alignSelf: 'flex-start', gap: 2 },
 });
 
 export default Stat;

@@ -6,7 +6,7 @@ export const CARE_LOOK = {
   sleep: { tone: 'sleep', icon: 'bedtime' },
   pump: { tone: 'teal', icon: 'water-drop' },
   solids: { tone: 'amber', icon: 'restaurant' },
-  temperature: { tone: 'danger', icon: 'thermostat' },
+  temperature: { tone: 'coral', icon: 'thermostat' },
   note: { tone: 'neutral', icon: 'edit-note' },
 };
 

@@ -8,6 +8,9 @@ export const TOUCH_TARGET = 48;
 export const TAB_BAR_HEIGHT = 68;
 export const MAX_CONTENT_WIDTH = 480;
 
+/** How far content fades under a header and above a footer. A list pads itself by at least this. */
+export const SCROLL_FADE = { top: SPACE.md, bottom: SPACE.lg };
+
 /** How far text in bars and tiles of a fixed size follows the system's text size. */
 export const COMPACT_FONT_SCALE = 1.25;
 

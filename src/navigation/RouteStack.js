@@ -1,16 +1,11 @@
-import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
+import { createStackNavigator } from '@react-navigation/stack';
 
 import { routeLayout } from './routeLayout.js';
+import { SHEET_OPTIONS } from './sheetOptions.js';
 
 const Stack = createStackNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
-
-const SHEET_OPTIONS = {
-  ...TransitionPresets.BottomSheetAndroid,
-  presentation: 'transparentModal',
-  cardOverlayEnabled: true,
-};
 
 /**
  * `routes` are `{ name, load, isSheet? }`, and the first is where the stack starts. A screen's code

@@ -27,6 +27,7 @@ const Composer = ({ onAsk }) => {
     <Row gap="sm" style={styles.composer}>
       <PillInput
         multiline
+        rows={1}
         label={t('ask.question')}
         placeholder={t('ask.placeholder')}
         value={draft}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardChatScrollView, KeyboardController } from 'react-native-keyboard-controller';
 
-import { SPACE } from '../../constants/theme.js';
+import { SCROLL_FADE, SPACE } from '../../constants/theme.js';
 import AppButton from '../AppButton.js';
 import AskWelcome from './AskWelcome.js';
 import ClearThread from './ClearThread.js';
@@ -78,7 +78,7 @@ const Thread = ({ thread, waiting, onAsk }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg, paddingTop: SCROLL_FADE.top },
 });
 
 export default Thread;

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { journeyOn } from '../../../rules/development/index.js';
-import { SPACE } from '../../constants/theme.js';
+import { SCROLL_FADE, SPACE } from '../../constants/theme.js';
 import { useToday } from '../../context/useClock.js';
 import { useMilestoneDates } from '../../context/useDevelopment.js';
 import { chapters as allChapters } from '../../data/chapters/index.js';
@@ -66,7 +66,7 @@ const JourneyPath = ({ child }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xl },
+  content: { paddingHorizontal: SPACE.lg, paddingTop: SCROLL_FADE.top, paddingBottom: SPACE.xl },
   notice: { marginBottom: SPACE.md },
 });
 

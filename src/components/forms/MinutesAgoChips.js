@@ -26,7 +26,7 @@ const MinutesAgoChips = ({ onPick }) => {
 };
 
 const styles = StyleSheet.create({
-  chip: { flex: 1, paddingHorizontal: SPACE.xs },
+  chip: { flex: 1, alignSelf: 'stretch', paddingHorizontal: SPACE.xs },
 });
 
 export default MinutesAgoChips;

@@ -6,6 +6,7 @@ import { COMPACT_FONT_SCALE, RADIUS, SPACE, TOUCH_TARGET } from '../../constants
 import { useChild } from '../../context/ChildContext.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { usePalette } from '../../context/usePalette.js';
+import { useScreenSize } from '../../context/useScreenSize.js';
 import AppText from '../AppText.js';
 import Icon from '../Icon.js';
 import Tappable from '../Tappable.js';
@@ -17,6 +18,7 @@ const ChildSwitcher = () => {
   const navigation = useNavigation();
   const palette = usePalette();
   const format = useFormat();
+  const { isNarrow } = useScreenSize();
   const child = useChild();
 
   if (!child) return null;
@@ -27,7 +29,11 @@ const ChildSwitcher = () => {
   return (
     <Tappable
       aria-label={t('children.switchLabel', { name, age })}
-      style={[styles.pill, { backgroundColor: palette.card, boxShadow: palette.shadow }]}
+      style={[
+        styles.pill,
+        isNarrow && styles.narrowPill,
+        { backgroundColor: palette.card, boxShadow: palette.shadow },
+      ]}
       onPress={() => navigation.navigate('Children')}
     >
       <View style={styles.text}>
@@ -38,7 +44,7 @@ const ChildSwitcher = () => {
           {age}
         </AppText>
       </View>
-      <Icon name="expand-more" tone="muted" />
+      {!isNarrow && <Icon name="expand-more" tone="muted" />}
     </Tappable>
   );
 };
@@ -49,11 +55,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
     minHeight: TOUCH_TARGET,
-    maxWidth: '38%',
+    minWidth: TOUCH_TARGET,
+    maxWidth: '36%',
     paddingLeft: 14,
     paddingRight: SPACE.xs,
     borderRadius: RADIUS.pill,
   },
+  narrowPill: { maxWidth: '28%', paddingLeft: 10, paddingRight: 10 },
   text: { flexShrink: 1 },
 });
 

@@ -24,7 +24,7 @@ const Footer = ({ isAboveTabs = false, children }) => {
 };
 
 const styles = StyleSheet.create({
-  footer: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  footer: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
 });
 
 export default Footer;

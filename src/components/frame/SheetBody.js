@@ -3,10 +3,13 @@ import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
-import { SPACE } from '../../constants/theme.js';
+import { SCROLL_FADE, SPACE } from '../../constants/theme.js';
+import { usePalette } from '../../context/usePalette.js';
+import FadingEdges from './FadingEdges.js';
 
 /** The part of a sheet that the keyboard makes shorter. It keeps the focused field in view. */
 const SheetBody = ({ children }) => {
+  const { card } = usePalette();
   const scroller = useRef(null);
   const content = useRef(null);
   const visibleHeight = useRef(0);
@@ -28,16 +31,24 @@ const SheetBody = ({ children }) => {
   );
 
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" onLayout={handleLayout}>
-      <View ref={content} style={styles.content}>
-        {children}
-      </View>
-    </ScrollView>
+    <FadingEdges colours={[card, card]} style={styles.body}>
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        onLayout={handleLayout}
+      >
+        <View ref={content} style={styles.content}>
+          {children}
+        </View>
+      </ScrollView>
+    </FadingEdges>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.sm },
+  body: { flexShrink: 1 },
+  content: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SCROLL_FADE.top },
 });
 
 export default SheetBody;

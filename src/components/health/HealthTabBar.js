@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { COMPACT_FONT_SCALE, RADIUS, SPACE, TOUCH_TARGET } from '../../constants/theme.js';
 import { useTone } from '../../context/usePalette.js';
+import { useScreenSize } from '../../context/useScreenSize.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import Icon from '../Icon.js';
 import Tappable from '../Tappable.js';
 
-const NARROW_PHONE = 360;
-
 /** Shows every tab at once, so that none has to be found by scrolling. */
 const HealthTabBar = ({ tabs, value, onChange }) => {
   const { t } = useTranslation();
   const { soft } = useTone('primary');
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
+  const { isNarrow } = useScreenSize();
 
   return (
     <Card role="tablist" aria-label={t('health.title')} style={styles.bar}>

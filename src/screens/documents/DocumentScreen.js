@@ -11,7 +11,7 @@ import { useDocumentLibrary } from '../../components/documents/useDocumentLibrar
 import RoundButton from '../../components/RoundButton.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
-import { SPACE } from '../../constants/theme.js';
+import { SCROLL_FADE, SPACE } from '../../constants/theme.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
@@ -99,7 +99,7 @@ const DocumentScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  body: { flex: 1, gap: SPACE.md, padding: SPACE.lg, paddingTop: SCROLL_FADE.top },
   share: { flex: 1 },
 });
 

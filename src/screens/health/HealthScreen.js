@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { isBorn } from '../../../rules/children/index.js';
 import NoChild from '../../components/children/NoChild.js';
 import HealthTabBar from '../../components/health/HealthTabBar.js';
 import { HEALTH_TABS } from '../../components/health/healthTabs.js';
 import Screen from '../../components/Screen.js';
-import { SPACE } from '../../constants/theme.js';
 import { useChild } from '../../context/ChildContext.js';
 
 const HealthScreen = ({ navigation, route }) => {
@@ -29,23 +27,19 @@ const HealthScreen = ({ navigation, route }) => {
     <Screen
       title={t('health.title')}
       showsChild
-      scroll={false}
+      contentKey={`${child.id}/${tab.name}`}
+      bar={
+        <HealthTabBar
+          tabs={HEALTH_TABS}
+          value={tab.name}
+          onChange={(name) => navigation.setParams({ tab: name })}
+        />
+      }
       footer={hasAction && <Action child={child} kind={kind} />}
     >
-      <HealthTabBar
-        tabs={HEALTH_TABS}
-        value={tab.name}
-        onChange={(name) => navigation.setParams({ tab: name })}
-      />
-      <ScrollView key={`${child.id}/${tab.name}`} contentContainerStyle={styles.cards}>
-        <Cards child={child} kind={kind} />
-      </ScrollView>
+      <Cards child={child} kind={kind} />
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  cards: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm },
-});
 
 export default HealthScreen;
