@@ -15,12 +15,16 @@ import {
 import { CARE_LOOK } from '../../constants/careTypes.js';
 import { SPACE } from '../../constants/theme.js';
 import { useFormat } from '../../context/FormatContext.js';
+import { useScreenSize } from '../../context/useScreenSize.js';
 import { describeEntryBriefly, describeEntryTime } from '../../utils/describeEntry.js';
+import { joinDetails } from '../../utils/format.js';
 import AppText from '../AppText.js';
 import Badge from '../Badge.js';
 import Card from '../Card.js';
 import Icon from '../Icon.js';
+import ListRow from '../ListRow.js';
 import Row from '../Row.js';
+import RowGroup from '../RowGroup.js';
 import UploadBadge from '../UploadBadge.js';
 
 const wordsFor = (event, wording) => {
@@ -36,54 +40,93 @@ const wordsFor = (event, wording) => {
   };
 };
 
-const Latest = ({ name, emptyType, event, now, nextSide }) => {
+const LatestCard = ({ icon, tone, name, when, what, onPress, children }) => (
+  <Card style={styles.card} onPress={onPress}>
+    <Row gap="xs">
+      <Icon name={icon} tone={tone} size={18} />
+      <AppText variant="caption" tone={tone} style={styles.name}>
+        {name}
+      </AppText>
+    </Row>
+    <AppText variant="label">{when}</AppText>
+    {Boolean(what) && (
+      <AppText variant="caption" tone="muted">
+        {what}
+      </AppText>
+    )}
+    {children}
+  </Card>
+);
+
+const LatestRow = ({ name, when, what, children, ...rowProps }) => (
+  <ListRow
+    title={
+      <AppText variant="detail" tone="muted">
+        {joinDetails(name, what)}
+      </AppText>
+    }
+    trailing={null}
+    {...rowProps}
+  >
+    <Row gap="xs" spread wrap>
+      <AppText variant="strong">{when}</AppText>
+      {children}
+    </Row>
+  </ListRow>
+);
+
+const Latest = ({ Look, name, emptyType, event, now, nextSide }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const type = event?.type ?? emptyType;
-  const { icon, tone } = CARE_LOOK[type];
-  const { when, what } = wordsFor(event, { t, format, now });
 
   return (
-    <Card style={styles.card} onPress={() => navigation.navigate('Log', { type, id: event?.id })}>
-      <Row gap="xs" wrap>
-        <Icon name={icon} tone={tone} size={18} />
-        <AppText variant="caption" tone={tone} style={styles.name}>
-          {t(`today.latest.${name}`)}
-        </AppText>
-      </Row>
-      <AppText variant="label">{when}</AppText>
-      {Boolean(what) && (
-        <AppText variant="caption" tone="muted">
-          {what}
-        </AppText>
-      )}
+    <Look
+      {...CARE_LOOK[type]}
+      {...wordsFor(event, { t, format, now })}
+      name={t(`today.latest.${name}`)}
+      onPress={() => navigation.navigate('Log', { type, id: event?.id })}
+    >
       {nextSide && <Badge tone="breast" label={t(`today.latest.next.${nextSide}`)} />}
       {event && <UploadBadge record={event} />}
-    </Card>
+    </Look>
   );
 };
 
 const SteadyLatest = memo(Latest);
 
-/** The last feed, nappy and sleep, side by side. */
+const SideBySide = ({ children }) => (
+  <Row gap="sm" style={styles.row}>
+    {children}
+  </Row>
+);
+
+/** The last feed, nappy and sleep: side by side, or one under the other where that is too tight. */
 const LatestEntries = ({ events, now }) => {
+  const [Group, Look] = useScreenSize().isNarrow ? [RowGroup, LatestRow] : [SideBySide, LatestCard];
+  const shared = { Look, now };
   const feed = lastFeed(events);
   const nextSide = feed && !isRunning(feed, now) && sideToStartOn(events, now);
 
   return (
-    <Row gap="sm" style={styles.row}>
-      <SteadyLatest name="feed" emptyType="breast" event={feed} now={now} nextSide={nextSide} />
-      <SteadyLatest name="nappy" emptyType="nappy" event={lastOfType(events, 'nappy')} now={now} />
-      <SteadyLatest name="sleep" emptyType="sleep" event={lastSleep(events, now)} now={now} />
-    </Row>
+    <Group>
+      <SteadyLatest {...shared} name="feed" emptyType="breast" event={feed} nextSide={nextSide} />
+      <SteadyLatest
+        {...shared}
+        name="nappy"
+        emptyType="nappy"
+        event={lastOfType(events, 'nappy')}
+      />
+      <SteadyLatest {...shared} name="sleep" emptyType="sleep" event={lastSleep(events, now)} />
+    </Group>
   );
 };
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
   card: { flex: 1, alignItems: 'flex-start', gap: SPACE.xs, padding: SPACE.md, paddingRight: 6 },
-  name: { fontWeight: '600' },
+  name: { flexShrink: 1, fontWeight: '600' },
 });
 
 export default LatestEntries;

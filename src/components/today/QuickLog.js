@@ -10,7 +10,7 @@ import { useNow } from '../../context/useClock.js';
 import { useRecentRecords } from '../../context/useRecords.js';
 import Row from '../Row.js';
 import Tile from '../Tile.js';
-import TimerCard from './TimerCard.js';
+import RunningTimers from './RunningTimers.js';
 import { useTimerActions } from './useTimerActions.js';
 
 const QuickTiles = ({ childId, feed, sleep }) => {
@@ -51,20 +51,12 @@ const QuickLog = () => {
   const now = useNow();
   const running = runningTimers(useRecentRecords('careEvent'), now);
   const timersOf = ({ id }) => running.filter((event) => event.childId === id);
+  const timers = children.flatMap(timersOf);
   const ownTimer = (type) => timersOf(child).find((event) => event.type === type);
 
   return (
     <>
-      {children.flatMap((owner) =>
-        timersOf(owner).map((event) => (
-          <TimerCard
-            key={event.id}
-            event={event}
-
-            withControls={owner === child}
-          />
-        )),
-      )}
+      {timers.length > 0 && <RunningTimers timers={timers} childId={child.id} />}
       {isBorn(child) && (
         <SteadyQuickTiles childId={child.id} feed={ownTimer('breast')} sleep={ownTimer('sleep')} />
       )}

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { isPaused, timedLengthOf } from '../../../rules/care/index.js';
 import { CARE_LOOK } from '../../constants/careTypes.js';
 import { SPACE } from '../../constants/theme.js';
+import { useScreenSize } from '../../context/useScreenSize.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
-import Card from '../Card.js';
 import { useNameAmongSiblings } from '../children/useNameAmongSiblings.js';
 import IconCircle from '../IconCircle.js';
 import Row from '../Row.js';
@@ -21,23 +21,24 @@ const stateOf = (event) => {
   return isPaused(event) ? 'paused' : 'feeding';
 };
 
-const TimerCard = ({ event, withControls }) => {
+const TimerRow = ({ event, withControls }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isNarrow } = useScreenSize();
   const { stop } = useTimerActions();
   const { icon, tone } = CARE_LOOK[event.type];
   const withName = useNameAmongSiblings();
   const title = withName(event.childId, t(`log.timer.${stateOf(event)}`));
 
   return (
-    <Card role="group" aria-label={title} style={styles.card}>
+    <View role="group" aria-label={title} style={styles.timer}>
       <Row>
         <Tappable
           aria-label={t('log.timer.open', { title })}
           style={styles.summary}
           onPress={() => navigation.navigate('Log', { type: event.type, id: event.id })}
         >
-          <IconCircle icon={icon} tone={tone} />
+          {!isNarrow && <IconCircle icon={icon} tone={tone} />}
           <View style={styles.text}>
             <AppText variant="detail" tone="muted" numberOfLines={1}>
               {title}
@@ -46,6 +47,7 @@ const TimerCard = ({ event, withControls }) => {
           </View>
         </Tappable>
         <AppButton
+          compact
           icon={event.type === 'sleep' ? 'wb-sunny' : 'stop'}
           tone={tone}
           label={t(`log.timer.stop.${event.type}`)}
@@ -54,15 +56,15 @@ const TimerCard = ({ event, withControls }) => {
         />
       </Row>
       {event.type === 'breast' && withControls && <FeedControls feed={event} />}
-    </Card>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm, padding: SPACE.md },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  text: { flex: 1 },
-  stop: { minWidth: 112 },
+  timer: { gap: SPACE.sm, paddingVertical: SPACE.sm },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  text: { flex: 1, paddingLeft: SPACE.xs },
+  stop: { minWidth: 104 },
 });
 
-export default TimerCard;
+export default TimerRow;
