@@ -26,6 +26,14 @@ const STEPS = {
   ],
 };
 
+const STEP_LOOK = {
+  mode: { icon: 'favorite', tone: 'breast' },
+  pregnancy: { icon: 'pregnant-woman', tone: 'breast' },
+  baby: { icon: 'child-care', tone: 'primary' },
+  details: { icon: 'event', tone: 'sleep' },
+  size: { icon: 'straighten', tone: 'teal' },
+};
+
 const ModeTiles = ({ onChoose }) => {
   const { t } = useTranslation();
 
@@ -91,7 +99,11 @@ const ChildSteps = ({ onCreated = () => {}, children }) => {
         label={t('children.step', { step: index + 1, steps: steps.length })}
         progress={(index + 1) / steps.length}
       />
-      <Intro title={t(`children.steps.${name}.title`)} text={t(`children.steps.${name}.text`)} />
+      <Intro
+        {...STEP_LOOK[name]}
+        title={t(`children.steps.${name}.title`)}
+        text={t(`children.steps.${name}.text`)}
+      />
       {Fields ? (
         <Card roomy>
           <Fields control={control} mode={mode} />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import AppButton from '../AppButton.js';
-import EmptyState from '../EmptyState.js';
+import Intro from '../Intro.js';
 
 /** Worded quietly, since a household may be without a child after a loss. */
 const NoChild = () => {
@@ -10,13 +10,13 @@ const NoChild = () => {
   const navigation = useNavigation();
 
   return (
-    <EmptyState title={t('children.none.title')} text={t('children.none.text')}>
+    <Intro title={t('children.none.title')} text={t('children.none.text')}>
       <AppButton
-        variant="soft"
+        variant="raised"
         label={t('children.none.action')}
         onPress={() => navigation.popTo('Main', { screen: 'Family' })}
       />
-    </EmptyState>
+    </Intro>
   );
 };
 

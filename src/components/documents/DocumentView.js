@@ -6,7 +6,7 @@ import { useAction, useErrorText } from '../../context/useAction.js';
 import { useInk } from '../../context/usePalette.js';
 import AppButton from '../AppButton.js';
 import Card from '../Card.js';
-import EmptyState from '../EmptyState.js';
+import Intro from '../Intro.js';
 import { CATEGORY_LOOK } from './look.js';
 import { useDocumentLibrary } from './useDocumentLibrary.js';
 import ZoomableImage from './ZoomableImage.js';
@@ -19,18 +19,13 @@ const Unavailable = ({ record, error, onRetry }) => {
   const [handleRecall] = useAction(() => library.recall(record));
 
   return (
-    <EmptyState
-      icon="cloud-off"
-      tone="amber"
-      title={t('documents.unavailable')}
-      text={errorText(error)}
-    >
+    <Intro icon="cloud-off" tone="amber" title={t('documents.unavailable')} text={errorText(error)}>
       <AppButton
-        variant="soft"
+        variant="raised"
         label={t(isLost ? 'documents.recall' : 'common.tryAgain')}
         onPress={isLost ? handleRecall : onRetry}
       />
-    </EmptyState>
+    </Intro>
   );
 };
 
@@ -52,7 +47,7 @@ const DocumentView = ({ record, file, error, onRetry }) => {
   if (!isPdf(record)) return <ZoomableImage uri={file.uri} label={record.title} />;
 
   return (
-    <EmptyState
+    <Intro
       icon="picture-as-pdf"
       tone={CATEGORY_LOOK[record.category].tone}
       title={t('documents.pdfReady.title')}

@@ -7,7 +7,7 @@ import { SPACE } from '../../constants/theme.js';
 import { useRecords } from '../../context/useRecords.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
-import EmptyState from '../EmptyState.js';
+import Intro from '../Intro.js';
 import RoundButton from '../RoundButton.js';
 import Row from '../Row.js';
 import Section from '../Section.js';
@@ -77,7 +77,7 @@ const DocumentsTab = ({ child }) => {
   return (
     <>
       {documents.length === 0 && (
-        <EmptyState
+        <Intro
           icon="folder-open"
           tone="amber"
           title={t('documents.empty.title')}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '../../constants/theme.js';
@@ -9,7 +9,7 @@ import { takeBackButton } from '../../context/useBackButton.js';
 import AppButton from '../AppButton.js';
 import CallRow from '../emergency/CallRow.js';
 import EmergencyNumbers from '../emergency/EmergencyNumbers.js';
-import EmptyState from '../EmptyState.js';
+import Intro from '../Intro.js';
 import RoundButton from '../RoundButton.js';
 import RowGroup from '../RowGroup.js';
 import Backdrop from './Backdrop.js';
@@ -65,9 +65,11 @@ const Interruption = ({ reason, onContinue }) => {
             />
           </Header>
           <ScrollView contentContainerStyle={styles.content}>
-            <View style={styles.middle}>
-              <EmptyState title={words('title')} text={words('text')} />
-            </View>
+            <Intro
+              icon={reason === 'lock' ? 'lock' : undefined}
+              title={words('title')}
+              text={words('text')}
+            />
             <AppButton label={words('action')} onPress={onContinue} />
           </ScrollView>
         </>
@@ -78,7 +80,6 @@ const Interruption = ({ reason, onContinue }) => {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg },
-  middle: { flexGrow: 1, justifyContent: 'center' },
 });
 
 export default Interruption;

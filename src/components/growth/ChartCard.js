@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { correctedAgeDaysOn } from '../../../rules/children/index.js';
 import {
   CHART_SPANS,
   fittingSpan,
@@ -8,6 +9,7 @@ import {
   INDICATORS,
 } from '../../../rules/growth/index.js';
 import { useFormat } from '../../context/FormatContext.js';
+import { useToday } from '../../context/useClock.js';
 import { describeAmount, describeCourse, describeStanding } from '../../utils/describeGrowth.js';
 import { joinDetails } from '../../utils/format.js';
 import AppText from '../AppText.js';
@@ -44,7 +46,8 @@ const ZoomableChart = ({ child, trend }) => {
   const { units } = useFormat();
   const summary = useSummary(child, trend);
   const [selectedId, setSelectedId] = useState(null);
-  const [span, setSpan] = useState(() => fittingSpan(trend));
+  const ageDays = correctedAgeDaysOn(child, useToday());
+  const [span, setSpan] = useState(() => fittingSpan({ latest: trend.latest ?? { ageDays } }));
 
   const { indicator, points, latest } = trend;
   const point = points.find(({ id }) => id === selectedId) ?? latest;

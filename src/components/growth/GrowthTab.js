@@ -7,7 +7,7 @@ import { growthTrend, INDICATOR_NAMES } from '../../../rules/growth/index.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useRecords } from '../../context/useRecords.js';
 import AppButton from '../AppButton.js';
-import EmptyState from '../EmptyState.js';
+import Intro from '../Intro.js';
 import OrientationNote from '../OrientationNote.js';
 import RowGroup from '../RowGroup.js';
 import SourceList from '../SourceList.js';
@@ -63,13 +63,13 @@ const GrowthTab = ({ child }) => {
   if (isBorn(child)) return <BabyGrowth child={child} />;
 
   return (
-    <EmptyState title={t('growth.expected.title')} text={t('growth.expected.text')}>
+    <Intro icon="show-chart" title={t('growth.expected.title')} text={t('growth.expected.text')}>
       <AppButton
-        variant="soft"
+        variant="raised"
         label={t('growth.expected.action')}
         onPress={() => navigation.navigate('MaternityRecord', { childId: child.id })}
       />
-    </EmptyState>
+    </Intro>
   );
 };
 

@@ -74,7 +74,7 @@ const MeasurementList = ({ child, measurements, trends }) => {
         {shownCount < measurements.length && (
           <AppButton
             variant="text"
-            label={t('growth.showEarlier')}
+            label={t('common.showEarlier')}
             onPress={() => setShownCount(shownCount + SHOWN_PER_TAP)}
           />
         )}

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../constants/theme.js';
+import { SCROLL_FADE, SPACE } from '../../constants/theme.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useNow } from '../../context/useClock.js';
 import AppButton from '../AppButton.js';
-import EmptyState from '../EmptyState.js';
+import Intro from '../Intro.js';
 import ListRow from '../ListRow.js';
 import Notice from '../Notice.js';
 import RowGroup from '../RowGroup.js';
@@ -71,10 +71,12 @@ const HistoryList = ({ child, until, onBackToToday }) => {
             />
           )}
           {!until && !isEmpty && <Overview child={child} />}
-          {isEmpty && (
-            <EmptyState title={t(`${emptyWords}.title`)} text={t(`${emptyWords}.text`)} />
-          )}
         </View>
+      }
+      ListEmptyComponent={
+        isEmpty ? (
+          <Intro icon="bar-chart" title={t(`${emptyWords}.title`)} text={t(`${emptyWords}.text`)} />
+        ) : null
       }
       ListFooterComponent={
         hasEarlier || !isLoaded ? (
@@ -92,7 +94,12 @@ const HistoryList = ({ child, until, onBackToToday }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.xl },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SCROLL_FADE.top,
+    paddingBottom: SPACE.xl,
+  },
   header: { gap: SPACE.md },
   earlier: { marginTop: SPACE.md },
 });

@@ -15,7 +15,7 @@ import { formatClock } from '../../utils/format.js';
 import AppText from '../AppText.js';
 import Badge from '../Badge.js';
 import Card from '../Card.js';
-import EmptyState from '../EmptyState.js';
+import Intro from '../Intro.js';
 import ListRow from '../ListRow.js';
 import Row from '../Row.js';
 import RowGroup from '../RowGroup.js';
@@ -97,7 +97,7 @@ const Patterns = ({ child }) => {
 
   if (events.length === 0) {
     return (
-      <EmptyState
+      <Intro
         icon="view-week"
         tone="sleep"
         title={t('patterns.emptyTitle')}

@@ -58,7 +58,13 @@ const ImportStart = ({ onPicked }) => {
         />
       }
     >
-      <Intro title={t('transfer.introTitle')} text={t('transfer.intro')} />
+      <Intro
+        small
+        icon="move-to-inbox"
+        tone="amber"
+        title={t('transfer.introTitle')}
+        text={t('transfer.intro')}
+      />
       <EarlierImports />
       <Section title={t('transfer.worksWith')}>
         <RowGroup>

@@ -63,7 +63,7 @@ export default {
     },
     leaveHousehold: {
       title: 'Leave the household',
-      text: 'You lose access at once, and its records are removed from your phone. What you logged stays with the household. For you and your questions go with you.',
+      text: 'You lose access at once, and its records are removed from your phone. What you logged stays with the household. Your private records go with you.',
     },
     deleteHousehold: {
       title: 'Delete the household',
@@ -77,13 +77,13 @@ export default {
       text_shared:
         'Your account and your private records are erased. What you logged for the children stays with the household, without your name.',
     },
-    subscription: 'This does not cancel a subscription. Do that in your app store’s settings.',
+    subscription: 'This doesn’t cancel a subscription. Do that in your app store’s settings.',
     exportFirst: 'Export first',
     unsentTitle_one: '1 change has not been uploaded',
     unsentTitle_other: '{{count}} changes have not been uploaded',
     unsent: 'What is only on this phone would be lost. Go online, or export first.',
     sureTitle: 'Delete for good?',
-    sureMessage: 'This cannot be undone.',
+    sureMessage: 'This can’t be undone.',
     sure: 'Yes, delete',
   },
 
@@ -100,7 +100,7 @@ export default {
     },
     start: {
       title: 'Lullwren couldn’t start',
-      text: 'This phone’s storage could not be read. Nothing has been changed.',
+      text: 'This phone’s storage couldn’t be read. Nothing has been changed.',
       action: 'Try again',
     },
   },

@@ -47,7 +47,7 @@ export default {
     },
     none: {
       title: 'Here when you need us',
-      text: 'Nothing is being followed at the moment. For you, your household and your settings are under Family.',
+      text: 'There’s nothing to show just now. Your own notes, your household and your settings are under Family.',
       action: 'Go to Family',
     },
   },
@@ -56,7 +56,7 @@ export default {
     tools: 'Share and bring along',
     Health: { title: 'Health record', detail: 'Growth and check-ups' },
     ForYou: { title: 'For you', detail: 'Recovery and mood' },
-    Household: { title: 'Household', detail: 'Members and invite' },
+    Household: { title: 'Household', detail: 'Members and invites' },
     Settings: { title: 'Settings', detail: 'Privacy and units' },
     Report: {
       title: 'Report for an appointment',

@@ -2,7 +2,6 @@ export default {
   add: 'Add a measurement',
   edit: 'Edit measurement',
   measurements: 'Measurements',
-  showEarlier: 'Show earlier ones',
   indicators: { weight: 'Weight', length: 'Length', head: 'Head' },
   fields: { weight: 'Weight', length: 'Length', head: 'Head circumference' },
   posture: {

@@ -35,7 +35,7 @@ export default {
     contents: 'On one or two pages',
     changeEnd: 'Tap to end on another day',
     lastDay: 'Last day',
-    privateStaysOut: 'Your notes, your questions and everything in For you stay out of it.',
+    privateStaysOut: 'Your notes, your questions and everything in “For you” stay out of it.',
     emptyTitle: 'Reports begin at birth',
     emptyText: 'They gather a child’s growth, feeds, sleep and medicines for an appointment.',
     period: '{{from}} to {{to}}',

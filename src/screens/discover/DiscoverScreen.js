@@ -9,7 +9,7 @@ import LeapCard from '../../components/discover/LeapCard.js';
 import { JOURNEY_TONE, LEAP_TONE } from '../../components/discover/looks.js';
 import MilestonesLink from '../../components/discover/MilestonesLink.js';
 import PlayCard from '../../components/discover/PlayCard.js';
-import EmptyState from '../../components/EmptyState.js';
+import Intro from '../../components/Intro.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
 import Tile from '../../components/Tile.js';
@@ -46,14 +46,19 @@ const DiscoverScreen = ({ navigation }) => {
         </>
       )}
       {child && !hasBaby && (
-        <EmptyState title={t('discover.expecting.title')} text={t('discover.expecting.text')}>
+        <Intro
+          icon="explore"
+          tone={JOURNEY_TONE}
+          title={t('discover.expecting.title')}
+          text={t('discover.expecting.text')}
+        >
           <AppButton
-            variant="soft"
+            variant="raised"
             tone={JOURNEY_TONE}
             label={t('discover.expecting.action')}
             onPress={() => navigation.navigate('Chapter', { chapterId: NEWBORN_CHAPTER.id })}
           />
-        </EmptyState>
+        </Intro>
       )}
       {!child && <NoChild />}
     </Screen>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isBorn } from '../../../rules/children/index.js';
 import NoChild from '../../components/children/NoChild.js';
 import MilestoneBook from '../../components/discover/MilestoneBook.js';
-import EmptyState from '../../components/EmptyState.js';
+import Intro from '../../components/Intro.js';
 import Screen from '../../components/Screen.js';
 import { useChild } from '../../context/ChildContext.js';
 
@@ -15,7 +15,7 @@ const MilestonesScreen = () => {
     <Screen title={t('discover.places.Milestones')} showsChild>
       {child && isBorn(child) && <MilestoneBook child={child} />}
       {child && !isBorn(child) && (
-        <EmptyState
+        <Intro
           title={t('discover.milestones.expectingTitle')}
           text={t('discover.milestones.expecting')}
         />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import AppButton from '../../components/AppButton.js';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
-import EmptyState from '../../components/EmptyState.js';
+import Intro from '../../components/Intro.js';
 import Notice from '../../components/Notice.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
@@ -85,7 +85,7 @@ const RefusedScreen = () => {
       }
     >
       {count === 0 ? (
-        <EmptyState
+        <Intro
           icon="cloud-done"
           title={t('sync.refusedScreen.emptyTitle')}
           text={t('sync.refusedScreen.emptyText')}

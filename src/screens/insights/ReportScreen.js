@@ -5,9 +5,9 @@ import { isBorn } from '../../../rules/children/index.js';
 import { addDays } from '../../../rules/time/index.js';
 import AppButton from '../../components/AppButton.js';
 import Card from '../../components/Card.js';
-import EmptyState from '../../components/EmptyState.js';
 import CalendarPicker from '../../components/forms/CalendarPicker.js';
 import PeriodSegments, { PERIODS } from '../../components/insights/PeriodSegments.js';
+import Intro from '../../components/Intro.js';
 import ListRow from '../../components/ListRow.js';
 import Notice from '../../components/Notice.js';
 import RowGroup from '../../components/RowGroup.js';
@@ -26,7 +26,7 @@ import { readReportRecords, renderReport } from '../../services/report/index.js'
 const CONTENTS = {
   growth: { icon: 'show-chart', tone: 'primary' },
   days: { icon: 'view-week', tone: 'sleep' },
-  temperatures: { icon: 'thermostat', tone: 'danger' },
+  temperatures: { icon: 'thermostat', tone: 'coral' },
   medicines: { icon: 'medication', tone: 'amber' },
   vaccinations: { icon: 'vaccines', tone: 'teal' },
 };
@@ -102,7 +102,7 @@ const ReportScreen = () => {
 
   return (
     <Screen title={t('report.title')} showsChild>
-      <EmptyState
+      <Intro
         icon="description"
         tone="teal"
         title={t('report.emptyTitle')}

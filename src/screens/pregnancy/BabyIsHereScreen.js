@@ -16,7 +16,7 @@ const BabyIsHereScreen = ({ child }) => {
 
   return (
     <Screen footer={<AppButton label={t('birth.save')} onPress={save} />}>
-      <Intro title={t('birth.title')} text={t('birth.intro')} />
+      <Intro small icon="child-care" title={t('birth.title')} text={t('birth.intro')} />
       <Card>
         <DateField control={control} name="birthDate" label={t('children.birthDate')} />
       </Card>

@@ -31,6 +31,7 @@ const CodeScreen = ({ route }) => {
       footer={<AppButton label={t('start.code.signIn')} isBusy={isSending} onPress={submit} />}
     >
       <Intro
+        icon="mark-email-unread"
         title={t('start.code.title')}
         text={t('start.code.text', { email, minutes: SIGN_IN_CODE_MINUTES })}
       />

@@ -22,7 +22,7 @@ const CreateHouseholdScreen = () => {
     <Screen
       footer={<AppButton label={t('common.continue')} isBusy={isCreating} onPress={handleCreate} />}
     >
-      <Intro title={t('start.create.title')} text={t('start.create.text')} />
+      <Intro icon="home" title={t('start.create.title')} text={t('start.create.text')} />
       <RowGroup>
         <CountryRow label={t('start.create.country')} country={country} onChange={setCountry} />
       </RowGroup>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import EmptyState from '../../components/EmptyState.js';
+import Intro from '../../components/Intro.js';
 import ProgressBar from '../../components/ProgressBar.js';
 import Screen from '../../components/Screen.js';
 import { useIsOnline } from '../../context/PhoneContext.js';
@@ -17,19 +17,16 @@ const DownloadScreen = () => {
 
   return (
     <Screen>
-      <View style={styles.middle}>
-        <EmptyState title={title} text={t(`start.download.${isWaiting ? 'waiting' : 'text'}`)}>
-          <View style={styles.bar}>
-            <ProgressBar label={title} progress={progress ?? 0} />
-          </View>
-        </EmptyState>
-      </View>
+      <Intro title={title} text={t(`start.download.${isWaiting ? 'waiting' : 'text'}`)}>
+        <View style={styles.bar}>
+          <ProgressBar label={title} progress={progress ?? 0} />
+        </View>
+      </Intro>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  middle: { flexGrow: 1, justifyContent: 'center' },
   bar: { alignSelf: 'stretch' },
 });
 

@@ -21,7 +21,12 @@ const JoinHouseholdScreen = () => {
     <Screen
       footer={<AppButton label={t('start.join.action')} isBusy={isSending} onPress={submit} />}
     >
-      <Intro title={t('start.join.title')} text={t('start.join.text')} />
+      <Intro
+        icon="group-add"
+        tone="nappy"
+        title={t('start.join.title')}
+        text={t('start.join.text')}
+      />
       <TextField
         {...field}
         icon="key"

@@ -35,7 +35,12 @@ const SetUpScreen = ({ navigation }) => {
         />
       }
     >
-      <Intro title={t('start.setUp.title')} text={t('start.setUp.text')} />
+      <Intro
+        icon="waving-hand"
+        tone="breast"
+        title={t('start.setUp.title')}
+        text={t('start.setUp.text')}
+      />
       <TextField
         {...field}
         icon="person-outline"

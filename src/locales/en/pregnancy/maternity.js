@@ -3,7 +3,7 @@ export default {
     title: 'Maternity record',
     sharedTitle: 'Your household can see this record',
     sharedText:
-      'Keep anything private in For you. Your official maternity notes still go with you to every visit.',
+      'Keep anything private in “For you”. Your official maternity notes still go with you to every visit.',
     allOptional: 'Fill in only what you are happy to share.',
     rhesus: { positive: 'Rh+', negative: 'Rh−' },
     fillIn: 'Fill in',

@@ -19,7 +19,7 @@ export default {
     listText: 'What you archive is kept here for as long as you like, with no reminders.',
     since: 'Archived on {{date}}',
     forYouStays:
-      'Whichever you choose, For you stays under Family, with your own notes and support.',
+      'Whichever you choose, “For you” stays under Family, with your own notes and support.',
     archive: {
       title: 'Put away for now',
       text: 'Cards and reminders stop for everyone in your household. All records are kept, and you can bring them back at any time.',
@@ -37,7 +37,7 @@ export default {
       text: 'Cards and reminders stop, and the records and documents go too, for everyone in your household.',
       question: 'Delete for everyone?',
       warning:
-        'You will not be able to bring these records back later. If you might want them one day, archive them instead.',
+        'You won’t be able to bring these records back later. If you might want them one day, archive them instead.',
       confirm: 'Delete for everyone',
     },
   },
