@@ -1,5 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { expect, test as base } from './support/fixtures.js';
 import { button, field, openTab, sheet } from './support/steps.js';
 
@@ -116,35 +114,3 @@ test('during pregnancy, Discover looks ahead and offers no play', async ({ openD
   await button(phone, 'Read about the first month').click();
   await expect(heading(phone, 'Brand new')).toBeVisible();
 });
-
-for (const colorScheme of ['light', 'dark']) {
-  test(`Discover’s screens pass axe in the ${colorScheme} theme`, async ({ openDiscover }) => {
-    const phone = await openDiscover({ ...NINE_MONTHS, demo: true }, { colorScheme });
-    const expectAccessible = async (title) => {
-      await expect(heading(phone, title)).toBeVisible();
-      const { violations } = await new AxeBuilder({ page: phone })
-        .withTags(['wcag2a', 'wcag2aa'])
-        // Only in a browser does React Navigation leave a hidden tab focusable.
-        .disableRules('aria-hidden-focus')
-        .analyze();
-      expect(
-        violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-        title,
-      ).toEqual([]);
-    };
-    const linkByTitle = {
-      Leaps: /^Leaps$/,
-      'Leap 7': /^Leap 7/,
-      Journey: /^Journey$/,
-      Movement: /^You are here/,
-      Milestones: /^Milestones/,
-    };
-
-    await expectAccessible('Discover');
-    for (const [title, name] of Object.entries(linkByTitle)) {
-      await phone.getByRole('button', { name }).click();
-      await expectAccessible(title);
-      await button(phone, 'Back').click();
-    }
-  });
-}

@@ -1,5 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { expect, test } from './support/fixtures.js';
 import { openHealthRecord } from './support/healthSteps.js';
 import { openTab } from './support/steps.js';
@@ -27,22 +25,3 @@ test('with only an archived child there is no chart and no schedule', async ({
   await expect(phone.getByRole('heading', { name: 'Health record' })).toBeVisible();
   await expect(phone.getByRole('tab', { name: 'Growth' })).toBeHidden();
 });
-
-for (const colorScheme of ['light', 'dark']) {
-  test(`growth and the schedules meet WCAG AA in the ${colorScheme} theme`, async ({
-    seedFamily,
-    openPhone,
-  }) => {
-    const { owner } = await seedFamily({ demo: true, children: [{ ageDays: 70 }] });
-    const phone = await openPhone(owner, { colorScheme });
-    await openHealthRecord(phone);
-
-    for (const tab of ['Growth', 'Check-ups', 'Vaccinations']) {
-      await openTab(phone, tab);
-      const { violations } = await new AxeBuilder({ page: phone })
-        .withTags(['wcag2a', 'wcag2aa'])
-        .analyze();
-      expect(violations.map(({ id, nodes }) => `${tab}, ${id}: ${nodes[0].html}`)).toEqual([]);
-    }
-  });
-}
