@@ -5,7 +5,8 @@ import { SHEET_OPTIONS } from './sheetOptions.js';
 
 const Stack = createStackNavigator();
 
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+// Unless it is called a card, a screen that opens from a sheet becomes a modal too.
+const SCREEN_OPTIONS = { presentation: 'card', headerShown: false, cardStyle: { flex: 1 } };
 
 /**
  * `routes` are `{ name, load, isSheet? }`, and the first is where the stack starts. A screen's code
