@@ -59,7 +59,7 @@ export default {
     },
     signOutEverywhere: {
       title: 'Sign out everywhere',
-      text: 'Every phone that is signed in as you has to sign in again, this one too. Use this if a phone is lost.',
+      text: 'Every phone that is signed in as you has to sign in again, this one too. Use this if a phone is lost: its copy of the records is hidden once it connects, but not erased.',
     },
     leaveHousehold: {
       title: 'Leave the household',
@@ -137,7 +137,7 @@ export default {
     },
     control: {
       title: 'Take it or erase it',
-      text: 'You can export everything, or delete your account, in Settings. A deleted entry is hidden at once and erased with its household. A deleted child is erased after 30 days, and from each phone when it next connects. Server backups hold erased data until they are replaced.',
+      text: 'You can export everything, or delete your account, in Settings. A deleted entry is hidden at once and erased with its household. A deleted child is erased after 30 days, and from each phone when it next connects. After you delete your account or sign out everywhere, your other phones keep a hidden copy until you remove the app there. Server backups hold erased data until they are replaced.',
     },
   },
 
