@@ -65,7 +65,7 @@ const waking = words({
   en: `wake, waken, woken, rouse, roused, stir, stirs, stirring, waking, wakes,
     stay/keep .. awake, come/coming round, wak`,
   de: `wach, *wecken, aufwachen, wacht, aufzuwecken, wachzukriegen, wachzubekommen, *weckbar,
-    wachhalten, wachkriegen, munter bekommen/kriegen`,
+    wachhalten, wachkriegen, munter bekommen/kriegen, geweckt, aufgeweckt`,
 });
 
 const hardToWake = any(
@@ -92,7 +92,7 @@ const sleepHabits = words({
     wake/waking .. sibling/brother/sister/toddler/neighbours, wake .. before/early/earlier`,
   de: `nicht .. wecken will/möchte/soll/muss, will/möchte/soll/muss/lieber/oder .. nicht wecken,
     ohne .. wecken, nachts nicht .. wach, wacht nachts nicht, nicht .. lange wach,
-    ich .. kaum wach bleiben`,
+    ich .. kaum wach bleiben, hab/habe .. nicht geweckt, mich/uns nicht geweckt`,
 });
 
 const responding = words({

@@ -123,7 +123,8 @@ const furniture = words({
   de: `*bett, sofa, couch, stuhl, sessel, kinderwagen, buggy, *wippe, babyschale, maxi cosi, schoß,
     schaukel, *boden, fliesen, beton, asphalt, parkett, laminat,
     er/sie/baby/kleine/kleiner/sohn/tochter ist .. runtergefallen/heruntergefallen,
-    ist er/sie .. runtergefallen/heruntergefallen, teppich, bank, stubenwagen, wiege, nestchen`,
+    ist er/sie .. runtergefallen/heruntergefallen, teppich, bank, stubenwagen, wiege, nestchen,
+    baby/kind/kleine/kleiner/sohn/tochter runtergefallen/heruntergefallen`,
 });
 
 const bigLump = state({

@@ -40,7 +40,7 @@ const shakenThings = any(
 
 const shakingNamed = words({
   en: `gave/given him/her/baby .. shake, shook him, shook the/my/our baby, been/was shaken,
-    one/single/quick/little shake .. damage/harm/hurt`,
+    one/single/quick/little shake .. damage/harm/hurt, shake a/your/the baby`,
   de: 'schütteltrauma, hab/habe ihn/sie .. geschüttelt, schadet/schlimm/gefährlich .. schütteln',
 });
 

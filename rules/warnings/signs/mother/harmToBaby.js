@@ -8,11 +8,11 @@ const harming = state({
   en: `hurt, hurting, harm, harming, kill, killing, smother*, suffocat*, strangl*, drown*, shake,
     shaking, throw, throwing, hit, hitting, slap*, smack*, stab*, punch*, chuck*,
     do/doing something to/bad/terrible/awful/stupid, hold*/push* him/her under`,
-  de: `antun, anzutun, antue, wehtun, wehzutun, wehtue, weh tun/tue/zu, verletzen, verletze,
-    töten, umbringen, umzubringen, ersticken, ersticke, erwürgen, ertränken, ertränke, schütteln,
-    schüttle, schüttele, werfen, werfe, schmeißen, schlagen, schlage, klatschen, fallen zu lassen,
+  de: `antun, anzutun, antue, wehtun, wehzutun, wehtue, weh tun/tue/zu, verletzen, verletze, töten,
+    umbringen, umzubringen, ersticken, ersticke, erwürgen, ertränken, ertränke, schütteln, schüttle,
+    schüttele, werfen, werfe, schmeißen, schlagen, schlage, klatschen, fallen zu lassen,
     unter wasser .. drücken/drücke/halten, getan, angetan, zu schaden, schaden zufügen/zuzufügen,
-    loswerden, aussetzen, würgen`,
+    loswerden, aussetzen, würgen, untertauchen, unterzutauchen`,
 });
 
 const theBaby = words({

@@ -28,9 +28,9 @@ export const movement = words({
     thump*, somersault*, wriggly, fidget*, stir, stirred, busy, lively,
     noticed/notice him/her/anything/baby/much`,
   de: `*bewegung*, bewegt, bewegen, tritt, tritte, treten, getreten, strampel*, *stupser, *aktiv,
-    turnt, boxt, zappel*, spüre, spür, *gespürt, spüren, merke, gemerkt, rührt, regt, meldet,
-    mucks, lebenszeichen, bemerkbar, tut sich, boxen, geboxt, kickt, geturnt, turnen, gestrampelt,
-    klopfen, purzelbäume, randaliert, rumort, gerührt, geregt, regung, bemerkt, lebhaft, munter`,
+    turnt, boxt, zappel*, spüre, spür, *gespürt, spüren, merke, gemerkt, rührt, regt, meldet, mucks,
+    lebenszeichen, bemerkbar, tut sich, boxen, geboxt, kickt, geturnt, turnen, gestrampelt, klopfen,
+    purzelbäume, randaliert, rumort, gerührt, geregt, regung, bemerkt, lebhaft, munter, tritten`,
 });
 
 const noMovement = any(
