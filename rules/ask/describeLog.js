@@ -1,7 +1,7 @@
 // A week's figures in words. They are set beside what is usual and never judged against it, because
 // nobody knows how much went unlogged.
-import { daysLogging, WEEK_DAYS } from '../summaries/index.js';
-import { MINUTE } from '../time/index.js';
+import { daysLogging } from '../summaries/index.js';
+import { MINUTE, WEEK_DAYS } from '../time/index.js';
 import { fromStored } from '../units/index.js';
 
 const duration = (length) => {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { recordId, requiredText } from '../records/fields.js';
-import { WEEK_DAYS } from '../summaries/index.js';
+import { WEEK_DAYS } from '../time/index.js';
 import { FIGURE_NAMES } from './describeLog.js';
 import { MOST_EXCERPTS, PASSAGE_LENGTH, PASSAGES_PER_EXCERPT, QUESTION_LENGTH } from './limits.js';
 

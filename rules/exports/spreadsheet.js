@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { clockMinutesAt, dateAt, DAY, MINUTE, toDayNumber } from '../time/index.js';
+import { wallClockAt } from '../time/index.js';
 
 // Without it, Excel does not read the file as UTF-8.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -14,11 +14,6 @@ export const unescapeFormula = (text) =>
 /** A CSV file in which no text can be taken for a formula. */
 export const toCsv = (headings, rows) =>
   `${BYTE_ORDER_MARK}${Papa.unparse([headings, ...rows], { escapeFormulae: FORMULA })}\r\n`;
-
-const wallClockAt = (instant, timeZone) =>
-  toDayNumber(dateAt(instant, timeZone)) * DAY +
-  clockMinutesAt(instant, timeZone) * MINUTE +
-  (instant % MINUTE);
 
 /** "2026-03-28 14:05:30", which spreadsheets read as a time in any country. */
 export const localTime = (instant, timeZone) =>

@@ -1,5 +1,5 @@
 import { derivedId } from '../records/index.js';
-import { addDays, datesBetween, SECOND } from '../time/index.js';
+import { datesUpTo, SECOND, WEEK_DAYS } from '../time/index.js';
 
 const GET_READY = 3 * SECOND;
 
@@ -12,7 +12,7 @@ export const stageFor = (stages, { weeks, path }) =>
 /** Days are counted and never chained, so a day of rest breaks nothing. */
 export const exerciseProgress = (exerciseDays, today) => {
   const activeDates = new Set(exerciseDays.map(({ date }) => date));
-  const week = datesBetween(addDays(today, -6), today).map((date) => ({
+  const week = datesUpTo(today, WEEK_DAYS).map((date) => ({
     date,
     isActive: activeDates.has(date),
   }));

@@ -2,7 +2,7 @@
 import { mean } from 'd3-array';
 
 import { derivedId } from '../records/index.js';
-import { addDays, datesBetween } from '../time/index.js';
+import { datesUpTo, WEEK_DAYS } from '../time/index.js';
 
 export const MOOD_SCORES = [1, 2, 3, 4, 5];
 
@@ -28,16 +28,17 @@ const directionOf = (weekBefore, thisWeek) => {
 /** The last 14 days' scores, how this week compares with the last, and whether several were low. */
 export const moodTrend = (entries, today) => {
   const scoreByDate = new Map(entries.map(({ date, score }) => [date, score]));
-  const days = datesBetween(addDays(today, -13), today).map((date) => ({
+  const days = datesUpTo(today, 2 * WEEK_DAYS).map((date) => ({
     date,
     score: scoreByDate.get(date) ?? null,
   }));
-  const thisWeek = days.slice(7);
+  const weekBefore = days.slice(0, WEEK_DAYS);
+  const thisWeek = days.slice(WEEK_DAYS);
 
   return {
     days,
     checkIns: scoresOf(days).length,
-    direction: directionOf(scoresOf(days.slice(0, 7)), scoresOf(thisWeek)),
+    direction: directionOf(scoresOf(weekBefore), scoresOf(thisWeek)),
     hasSeveralLowDays:
       countLow(thisWeek) >= LOW_DAYS.inAWeek || countLow(days) >= LOW_DAYS.inAFortnight,
   };

@@ -7,9 +7,15 @@ import {
   sleepEpisodes,
   spansBetween,
 } from '../care/index.js';
-import { addDays, dateAt, datesBetween, instantAt, startOfDate } from '../time/index.js';
-
-export const WEEK_DAYS = 7;
+import {
+  addDays,
+  dateAt,
+  datesBetween,
+  endOfDate,
+  instantAt,
+  startOfDate,
+  WEEK_DAYS,
+} from '../time/index.js';
 
 /** In minutes on the clock. Sleep outside it is night sleep. */
 export const DAYTIME = [7 * 60, 19 * 60];
@@ -37,13 +43,13 @@ export const overlapWith = ({ startAt, endAt }, from, to) =>
   Math.max(0, Math.min(endAt, to) - Math.max(startAt, from));
 
 export const timeOnDate = (episode, date, timeZone) =>
-  overlapWith(episode, startOfDate(date, timeZone), startOfDate(addDays(date, 1), timeZone));
+  overlapWith(episode, startOfDate(date, timeZone), endOfDate(date, timeZone));
 
 const summariseDay = ({ date, events, feeds, sleeps, now, timeZone }) => {
   const ofType = (type) => events.filter((event) => event.type === type);
   const nappies = ofType('nappy');
   const dayStart = startOfDate(date, timeZone);
-  const dayEnd = startOfDate(addDays(date, 1), timeZone);
+  const dayEnd = endOfDate(date, timeZone);
   const daytime = DAYTIME.map((minutes) => instantAt(date, minutes, timeZone));
 
   return {

@@ -6,18 +6,20 @@ import {
   clockMinutesAt,
   dateAt,
   datesBetween,
+  endOfDate,
   MINUTE,
   MINUTES_PER_DAY,
   startOfDate,
+  WEEK_DAYS,
 } from '../time/index.js';
-import { overlapWith, summarise, summariseWeek, WEEK_DAYS } from './index.js';
+import { overlapWith, summarise, summariseWeek } from './index.js';
 
 // Smaller changes in a daily average are noise.
 const NOTICEABLE = { feeds: 0.5, bottleMl: 30, nappies: 0.5, sleepMs: 20 * MINUTE };
 
 const bandsOn = (date, sleeps, timeZone) => {
   const dayStart = startOfDate(date, timeZone);
-  const dayEnd = startOfDate(addDays(date, 1), timeZone);
+  const dayEnd = endOfDate(date, timeZone);
 
   return sleeps
     .filter((sleep) => overlapWith(sleep, dayStart, dayEnd) > 0)

@@ -33,3 +33,6 @@ export const monthsBetween = (from, to) => {
 /** Every date from the first to the last, both included. */
 export const datesBetween = (from, to) =>
   Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
+/** The last `count` dates, ending with `date`. */
+export const datesUpTo = (date, count) => datesBetween(addDays(date, 1 - count), date);

@@ -3,3 +3,4 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 export const MINUTES_PER_DAY = DAY / MINUTE;
+export const WEEK_DAYS = 7;

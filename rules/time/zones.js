@@ -29,7 +29,8 @@ const offsetAt = (instant, timeZone) => {
   return lookUpOffset(instant, timeZone);
 };
 
-const wallClockAt = (instant, timeZone) => instant + offsetAt(instant, timeZone);
+/** The instant at which UTC shows what the zone's clock shows now. */
+export const wallClockAt = (instant, timeZone) => instant + offsetAt(instant, timeZone);
 
 /** The calendar date of an instant. */
 export const dateAt = (instant, timeZone) =>
@@ -53,6 +54,9 @@ export const instantAt = (date, clockMinutes, timeZone) => {
 };
 
 export const startOfDate = (date, timeZone) => instantAt(date, 0, timeZone);
+
+/** The first instant that is no longer on the date. */
+export const endOfDate = (date, timeZone) => startOfDate(addDays(date, 1), timeZone);
 
 /** The shorter way round the clock: 23:50 and 00:10 are 20 minutes apart. */
 export const clockDistance = (minutesA, minutesB) => {

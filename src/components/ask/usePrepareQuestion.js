@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 
 import { createNameFinder } from '../../../rules/ask/names.js';
 import { prepareQuestion } from '../../../rules/ask/request.js';
-import { WEEK_DAYS } from '../../../rules/summaries/index.js';
-import { DAY, MINUTE, SECOND } from '../../../rules/time/index.js';
+import { DAY, MINUTE, SECOND, WEEK_DAYS } from '../../../rules/time/index.js';
 import { findWarning } from '../../../rules/warnings/index.js';
 import { useChild } from '../../context/ChildContext.js';
 import { useFormat } from '../../context/FormatContext.js';

@@ -2,8 +2,7 @@ import { range } from 'd3-array';
 import { scaleBand, scaleLinear } from 'd3-scale';
 import { Circle, G, Line, Rect } from 'react-native-svg';
 
-import { WEEK_DAYS } from '../../../rules/summaries/index.js';
-import { MINUTES_PER_DAY } from '../../../rules/time/index.js';
+import { MINUTES_PER_DAY, WEEK_DAYS } from '../../../rules/time/index.js';
 import { CARE_LOOK } from '../../constants/careTypes.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { usePalette } from '../../context/usePalette.js';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isInCourse, roundOn, slotsOf } from '../../../rules/medicines/index.js';
-import { addDays, datesBetween } from '../../../rules/time/index.js';
+import { datesUpTo, WEEK_DAYS } from '../../../rules/time/index.js';
 import { COMPACT_FONT_SCALE, SPACE } from '../../constants/theme.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useTimeZone } from '../../context/PhoneContext.js';
@@ -14,8 +14,6 @@ import Card from '../Card.js';
 import Icon from '../Icon.js';
 import Row from '../Row.js';
 import { GIVEN_TONE } from './look.js';
-
-const DAYS_SHOWN = 7;
 
 const MARKS = {
   given: { name: 'check-circle', tone: GIVEN_TONE },
@@ -29,7 +27,7 @@ const SlotWeek = ({ medicine, slot }) => {
   const timeZone = useTimeZone();
   const today = useToday();
 
-  const days = datesBetween(addDays(today, 1 - DAYS_SHOWN), today).map((date) => {
+  const days = datesUpTo(today, WEEK_DAYS).map((date) => {
     const round = roundOn(slot, date, timeZone);
     const unlogged = isInCourse(round, medicine, timeZone) ? 'open' : 'outsideCourse';
     return { date, mark: round.doses.length > 0 ? 'given' : unlogged };
