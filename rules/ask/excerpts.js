@@ -1,9 +1,7 @@
-import { sectionsOf } from '../guides/passages.js';
+import { plainLinesOf, sectionsOf, withoutMarks } from '../guides/sections.js';
 import { readText } from '../guides/terms.js';
 
 const MOST_GUIDES_WITH_A_RARE_WORD = 6;
-
-const plain = (markdown) => markdown.replace(/^- |\*\*/gm, '');
 
 const longerWordsIn = (text) => new Set(text.toLowerCase().match(/[a-z]{4,}/g));
 
@@ -16,12 +14,12 @@ export const readExcerpt = ({ guideId, passages }, { guides, country }) => {
   if (!guide) return undefined;
 
   const { inShort, normal, helps, whenToAsk, countryNote } = sectionsOf(guide, country);
-  const details = plain(`${normal}\n${helps}`).split(/\n+/);
+  const details = [normal, helps].flatMap(plainLinesOf);
   return {
     guide,
     whenToAsk,
     countryNote,
-    inShort: plain(inShort),
+    inShort: withoutMarks(inShort),
     passages: passages.filter((passage) => details.includes(passage)),
     noteBearsOnQuestion: passages.includes(countryNote),
   };
@@ -29,13 +27,14 @@ export const readExcerpt = ({ guideId, passages }, { guides, country }) => {
 
 /** An excerpt of the first passage of a guide that holds a phrase. */
 export const excerptWith = ({ guideId, phrase }, guides) => {
-  const passages = plain(guides.find(({ id }) => id === guideId).body).split('\n');
+  const passages = plainLinesOf(guides.find(({ id }) => id === guideId).body);
   return { guideId, passages: [passages.find((passage) => passage.includes(phrase))] };
 };
 
 /** The passage that names the very thing asked about, such as brie, where the short answer does not. */
 export const pointedPassage = ({ guide, passages, inShort }, question, guides) => {
-  const [typed, answered] = [question, `${guide.id} ${inShort}`].map(longerWordsIn);
+  const typed = longerWordsIn(question);
+  const answered = longerWordsIn(`${guide.id} ${inShort}`);
   const { terms } = readText(question);
   const isAsked = (word) => typed.has(word) && terms.includes(readText(word).terms[0]);
   const isRare = (word) =>

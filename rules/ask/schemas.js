@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { recordId, requiredText } from '../records/fields.js';
 import { WEEK_DAYS } from '../time/index.js';
+import { UNIT_CHOICES } from '../units/index.js';
 import { FIGURE_NAMES } from './describeLog.js';
 import { MOST_EXCERPTS, PASSAGE_LENGTH, PASSAGES_PER_EXCERPT, QUESTION_LENGTH } from './limits.js';
 
@@ -17,7 +18,7 @@ const week = z.strictObject({
   totals: figures(amount),
   averages: figures(amount.nullable()),
   feedIntervalMs: amount.nullable(),
-  volumeUnit: z.enum(['ml', 'oz']),
+  volumeUnit: z.enum(UNIT_CHOICES.volume),
 });
 
 const excerpt = z.strictObject({

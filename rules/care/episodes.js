@@ -1,15 +1,14 @@
 // Entries that follow each other closely are one episode: both sides and a top-up, a broken nap.
 import { MINUTE } from '../time/index.js';
 import { endOf } from './timers.js';
+import { isFeed } from './types.js';
 
 export const FEED_GAP = 45 * MINUTE;
 export const SHORT_GAP = 15 * MINUTE;
 
 /** @typedef {{startAt: number, lastStartAt: number, endAt: number, events: object[]}} Episode */
 
-export const isFeed = (event) => event.type === 'breast' || event.type === 'bottle';
-
-const ofType = (type) => (event) => event.type === type;
+const isOfType = (type) => (event) => event.type === type;
 
 const joinEpisodes = ({ events, now, includes, continues }) => {
   const included = events.filter((event) => !event.deleted && includes(event));
@@ -33,13 +32,13 @@ export const feedEpisodes = (events, now) =>
   joinEpisodes({ events, now, includes: isFeed, continues: startsWithin(FEED_GAP) });
 
 export const nappyEpisodes = (events, now) =>
-  joinEpisodes({ events, now, includes: ofType('nappy'), continues: startsWithin(SHORT_GAP) });
+  joinEpisodes({ events, now, includes: isOfType('nappy'), continues: startsWithin(SHORT_GAP) });
 
 /** With no `gap`, only overlapping sleeps join, so that no minute counts twice. */
 export const sleepEpisodes = (events, now, gap = 0) =>
   joinEpisodes({
     events,
     now,
-    includes: ofType('sleep'),
+    includes: isOfType('sleep'),
     continues: (episode, event) => event.startAt - episode.endAt < gap,
   });

@@ -6,3 +6,4 @@ export * from './foods.js';
 export * from './intervals.js';
 export * from './latest.js';
 export * from './timers.js';
+export * from './types.js';

@@ -1,18 +1,18 @@
 import { greatest } from 'd3-array';
 
 import { DAY } from '../time/index.js';
-import { isFeed } from './episodes.js';
 import { endOf, isRunning, otherSide } from './timers.js';
+import { isFeed, ofType } from './types.js';
 
 const lastStarted = (events) => greatest(events, (event) => event.startAt) ?? null;
 
-export const lastOfType = (events, type) => lastStarted(events.filter((e) => e.type === type));
+export const lastOfType = (events, type) => lastStarted(ofType(events, type));
 
 export const lastFeed = (events) => lastStarted(events.filter(isFeed));
 
 /** The sleep that is running, or else the one that ended last. */
 export const lastSleep = (events, now) => {
-  const sleeps = events.filter((event) => event.type === 'sleep');
+  const sleeps = ofType(events, 'sleep');
   const running = sleeps.find((sleep) => isRunning(sleep, now));
   return running ?? greatest(sleeps, (sleep) => endOf(sleep, now)) ?? null;
 };

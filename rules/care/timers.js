@@ -8,23 +8,25 @@ const SHORTEST_REAL_FEED = 2 * MINUTE;
 
 export const otherSide = (side) => (side === 'left' ? 'right' : 'left');
 
-const isOpen = (event) => event.type in TIMER_LIMITS && event.endAt == null && !event.importId;
+/** Running, or forgotten. */
+export const isOpenTimer = (event) =>
+  event.type in TIMER_LIMITS && event.endAt == null && !event.importId;
 
 const limitOf = (event) => event.startAt + TIMER_LIMITS[event.type];
 
-export const isRunning = (event, now) => isOpen(event) && now < limitOf(event);
+export const isRunning = (event, now) => isOpenTimer(event) && now < limitOf(event);
 
 /**
  * A forgotten timer counts as ended at its limit. That is worked out and not stored, or a phone
  * that was offline would overwrite the true end that the other parent logged.
  */
-export const hasAutoStopped = (event, now) => isOpen(event) && now >= limitOf(event);
+export const hasAutoStopped = (event, now) => isOpenTimer(event) && now >= limitOf(event);
 
 export const isPaused = (feed) => feed.sideSince == null && (feed.leftMs ?? feed.rightMs) != null;
 
 /** Where an entry ends, or has got to by `now`. */
 export const endOf = (event, now) => {
-  if (!isOpen(event)) return event.endAt ?? event.startAt;
+  if (!isOpenTimer(event)) return event.endAt ?? event.startAt;
   return Math.max(event.startAt, Math.min(now, limitOf(event)));
 };
 
@@ -32,7 +34,7 @@ export const sideInUse = (feed) => feed.lastSide ?? (feed.side === 'right' ? 'ri
 
 export const sideTimesOf = (feed, now) => {
   const times = { leftMs: feed.leftMs ?? 0, rightMs: feed.rightMs ?? 0 };
-  if (isOpen(feed) && !isPaused(feed)) {
+  if (isOpenTimer(feed) && !isPaused(feed)) {
     const stretch = endOf(feed, now) - (feed.sideSince ?? feed.startAt);
     times[`${sideInUse(feed)}Ms`] += Math.max(0, stretch);
   }
@@ -42,7 +44,7 @@ export const sideTimesOf = (feed, now) => {
 /** Time at the breast, without pauses. */
 export const breastTimeOf = (feed, now) => {
   const { leftMs, rightMs } = sideTimesOf(feed, now);
-  return isOpen(feed) ? leftMs + rightMs : leftMs + rightMs || endOf(feed, now) - feed.startAt;
+  return isOpenTimer(feed) ? leftMs + rightMs : leftMs + rightMs || endOf(feed, now) - feed.startAt;
 };
 
 /** What a timer's stopwatch shows. */

@@ -1,4 +1,4 @@
-import { recordKinds } from '../records/index.js';
+import { isPrivate, recordKinds } from '../records/index.js';
 import { entriesSheet } from './entriesSheet.js';
 import { inWords, recordsSheet } from './recordsSheet.js';
 
@@ -16,7 +16,7 @@ export const visibleRecords = (records) => {
   const live = records.filter(({ deleted }) => !deleted);
   const childIds = new Set(live.filter(({ kind }) => kind === 'child').map(({ id }) => id));
   return live.filter(
-    ({ kind, childId }) => !childId || childIds.has(childId) || recordKinds.get(kind).isPrivate,
+    (record) => !record.childId || childIds.has(record.childId) || isPrivate(record),
   );
 };
 

@@ -5,7 +5,7 @@ import { defaultInterval } from './defaults.js';
 import { currentRhythms } from './rhythms.js';
 import { middleHalf, weightOf } from './weights.js';
 
-export const LEARNING_PERIOD = 14 * DAY;
+const LEARNING_PERIOD = 14 * DAY;
 export const FEWEST_INTERVALS = 5;
 
 const NARROWEST_WINDOW = 20 * MINUTE;

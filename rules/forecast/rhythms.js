@@ -34,7 +34,7 @@ const sleepRhythm = (events, now) => {
   // Nobody knows when a sleep with a forgotten timer ended.
   const known = events.filter((event) => !hasAutoStopped(event, now));
   const episodes = sleepEpisodes(known, now, SHORT_GAP);
-  const current = episodes.find((episode) => episode.events.some((e) => isRunning(e, now)));
+  const current = episodes.find((episode) => episode.events.some((event) => isRunning(event, now)));
   const sleeps = episodes.filter(
     (episode) => episode !== current && episode.endAt - episode.startAt >= SHORTEST_SLEEP,
   );

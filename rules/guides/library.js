@@ -39,7 +39,7 @@ const fieldsOf = (guide) => {
   };
 };
 
-/** "Tantrums, biting and limits" has three topics, each known by its  first terms. */
+/** "Tantrums, biting and limits" has three topics, each known by its first terms. */
 const topicsOf = ({ title }) =>
   title
     .split(/,|:| and /)

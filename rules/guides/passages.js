@@ -1,5 +1,6 @@
 import { queryOf } from './query.js';
 import { readForm } from './questionForms.js';
+import { plainLinesOf, sectionsOf } from './sections.js';
 import { createSpeller } from './spelling.js';
 import { createTermIndex } from './termIndex.js';
 import { isWeak, pairsOf, readText, readWords, wordsOf } from './terms.js';
@@ -13,19 +14,6 @@ const WEAK_TERM_SHARE = 0.5;
 
 // The summary answers a general question best, and the country note holds what applies at home.
 const PART_WEIGHTS = { inShort: 1.2, normal: 1, helps: 1, countryNote: 1.2 };
-
-/** A guide's four parts and its note for the country (null if it has none), as Markdown. */
-export const sectionsOf = ({ body, countryNotes }, country) => {
-  const [, inShort, normal, helps, whenToAsk] = body.split(/^## .*$/m).map((part) => part.trim());
-  const countryNote = countryNotes?.[country] ?? countryNotes?.other ?? null;
-  return { inShort, normal, helps, whenToAsk, countryNote };
-};
-
-const plainLinesOf = (markdown) =>
-  markdown
-    .replace(/^- |\*\*/gm, '')
-    .split('\n')
-    .filter(Boolean);
 
 const indexPassages = (guide, country) => {
   const sections = sectionsOf(guide, country);

@@ -4,4 +4,3 @@ export { planImport, planUndo } from './plan.js';
 export { readBackup } from './readBackup.js';
 export { readTrackerExport } from './readTrackerExport.js';
 export { summarisePlan } from './summary.js';
-export { VOLUME_UNITS } from './values.js';

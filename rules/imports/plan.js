@@ -1,6 +1,7 @@
+import { isPrivate } from '../records/index.js';
 import { UNDONE_IMPORT } from '../records/kinds/imports.js';
 import { childKeyOf, childrenIn, LEAVE_OUT, NEW_CHILD } from './matchChildren.js';
-import { contentIdOf, freeChildId, isPrivate, rehome } from './rehome.js';
+import { contentIdOf, freeChildId, rehome } from './rehome.js';
 
 const keyOf = ({ kind, id }) => `${kind}/${id}`;
 

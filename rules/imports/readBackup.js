@@ -1,10 +1,10 @@
 import { sum } from 'd3-array';
 import { z } from 'zod';
 
-import { hasAutoStopped, isRunning, stopTimer } from '../care/index.js';
+import { isOpenTimer, stopTimer } from '../care/index.js';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '../exports/index.js';
 import { instant, recordId } from '../records/fields.js';
-import { recordKinds, validateFields } from '../records/index.js';
+import { isPrivate, recordKinds, validateFields } from '../records/index.js';
 import { reasonFor } from './entries.js';
 import { MOST_ROWS, QUOTED_LENGTH } from './limits.js';
 
@@ -31,9 +31,7 @@ const parseJson = (text) => {
 
 /** A timer that ran during the export ends there. */
 const withTimerStopped = (event, exportedAt) =>
-  isRunning(event, exportedAt) || hasAutoStopped(event, exportedAt)
-    ? { ...event, ...stopTimer(event, exportedAt) }
-    : event;
+  isOpenTimer(event) ? { ...event, ...stopTimer(event, exportedAt) } : event;
 
 const readRecord = (kind, written, clock) => {
   if (!recordKinds.has(kind)) return { reason: 'newerRecord' };
@@ -45,16 +43,14 @@ const readRecord = (kind, written, clock) => {
   return problems ? { reason: reasonFor(problems) } : { record: { ...value, ...identity, kind } };
 };
 
-const readRecords = (
-  { records: { child = [], importBatch, ...otherKinds }, exportedAt },
-  clock,
-) => {
+const readRecords = ({ records: recordsByKind, exportedAt }, clock) => {
+  const { child = [], importBatch, ...otherKinds } = recordsByKind;
   const children = new Map();
   const records = [];
   const skipped = [];
 
-  const isOrphan = ({ kind, childId }) =>
-    childId && !children.has(childId) && !recordKinds.get(kind).isPrivate;
+  const isOrphan = (record) =>
+    record.childId && !children.has(record.childId) && !isPrivate(record);
 
   for (const [kind, list] of [['child', child], ...Object.entries(otherKinds)]) {
     list.forEach((written, index) => {

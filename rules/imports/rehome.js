@@ -1,8 +1,6 @@
 // Gives records the ids that they have in this household. Every phone works out the same ones.
-import { derivedId, recordKinds } from '../records/index.js';
+import { derivedId, isPrivate } from '../records/index.js';
 import { fingerprintOf } from './fingerprint.js';
-
-export const isPrivate = ({ kind }) => recordKinds.get(kind).isPrivate;
 
 export const contentIdOf = (event) => derivedId('careEvent', event.childId, fingerprintOf(event));
 

@@ -1,7 +1,7 @@
 import { extent, rollup } from 'd3-array';
 
+import { isPrivate } from '../records/index.js';
 import { dateAt, startOfDate } from '../time/index.js';
-import { isPrivate } from './rehome.js';
 
 const NAMED_KINDS = ['child', 'measurement', 'document'];
 

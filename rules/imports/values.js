@@ -4,8 +4,6 @@ import { sum } from 'd3-array';
 import { HOUR, MINUTE, SECOND } from '../time/index.js';
 import { parseDecimal, toStored } from '../units/index.js';
 
-export const VOLUME_UNITS = ['ml', 'oz'];
-
 const VOLUME = /^([\d.,]+)\s*(?:(ml)|(?:fl\.?\s*)?(oz))?\.?$/i;
 const CLOCK_DURATION = /^(\d+):(\d\d)(?::(\d\d)(?:\.\d+)?)?$/;
 const DURATION_PART = /([\d.,]{1,20})\s?(h|m|s)[a-z]*\.?,?\s*/gi;

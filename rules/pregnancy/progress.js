@@ -6,7 +6,7 @@ const TRIMESTER_START_WEEKS = [0, 13, 28];
 
 export const isOngoingPregnancy = (child) => !isBorn(child) && !child.archived;
 
-export const trimesterOf = (week) => TRIMESTER_START_WEEKS.filter((start) => week >= start).length;
+const trimesterOf = (week) => TRIMESTER_START_WEEKS.filter((start) => week >= start).length;
 
 /** The first and last date of a span of completed weeks. */
 export const datesOfWeeks = (child, fromWeek, toWeek = fromWeek) => ({

@@ -35,3 +35,10 @@ export const note = text(NOTE_LENGTH).nullish();
 
 export const wholeNumber = ({ min, max }, message) =>
   z.int(message).min(min, message).max(max, message);
+
+/** A check for any kind with a start and an optional end. */
+export const endsAfterStart = {
+  field: 'endAt',
+  message: 'validation.endBeforeStart',
+  holds: ({ startAt, endAt }) => endAt == null || endAt > startAt,
+};

@@ -1,6 +1,6 @@
 import { max, sum } from 'd3-array';
 
-import { feedEpisodes, sleepEpisodes } from '../care/index.js';
+import { feedEpisodes, ofType, sleepEpisodes } from '../care/index.js';
 import { DAY } from '../time/index.js';
 
 const SPELT_OUT = ['temperature', 'solids', 'note'];
@@ -26,12 +26,11 @@ export const handover = ({ events, doses, userId, lookedAt, returnedAt }) => {
   const told = [...news.filter(({ type }) => type !== 'pump'), ...newDoses];
   if (told.length === 0) return null;
 
-  const ofType = (wanted) => news.filter(({ type }) => type === wanted);
   return {
     authorIds: [...new Set(told.map(({ authorId }) => authorId))],
     feeds: feedEpisodes(news, returnedAt).length,
-    bottleMl: sum(ofType('bottle'), ({ amountMl }) => amountMl),
-    nappies: ofType('nappy').length,
+    bottleMl: sum(ofType(news, 'bottle'), ({ amountMl }) => amountMl),
+    nappies: ofType(news, 'nappy').length,
     sleepMs: sum(sleepEpisodes(news, returnedAt), ({ startAt, endAt }) => endAt - startAt),
     remarks: news.filter(({ type, note }) => SPELT_OUT.includes(type) || note),
     doses: newDoses,

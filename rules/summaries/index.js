@@ -4,6 +4,7 @@ import {
   believableIntervals,
   breastTimeOf,
   feedEpisodes,
+  ofType,
   sleepEpisodes,
   spansBetween,
 } from '../care/index.js';
@@ -46,8 +47,7 @@ export const timeOnDate = (episode, date, timeZone) =>
   overlapWith(episode, startOfDate(date, timeZone), endOfDate(date, timeZone));
 
 const summariseDay = ({ date, events, feeds, sleeps, now, timeZone }) => {
-  const ofType = (type) => events.filter((event) => event.type === type);
-  const nappies = ofType('nappy');
+  const nappies = ofType(events, 'nappy');
   const dayStart = startOfDate(date, timeZone);
   const dayEnd = endOfDate(date, timeZone);
   const daytime = DAYTIME.map((minutes) => instantAt(date, minutes, timeZone));
@@ -55,14 +55,14 @@ const summariseDay = ({ date, events, feeds, sleeps, now, timeZone }) => {
   return {
     date,
     feeds: feeds.length,
-    bottleMl: sum(ofType('bottle'), (bottle) => bottle.amountMl),
-    breastMs: sum(ofType('breast'), (feed) => breastTimeOf(feed, now)),
+    bottleMl: sum(ofType(events, 'bottle'), (bottle) => bottle.amountMl),
+    breastMs: sum(ofType(events, 'breast'), (feed) => breastTimeOf(feed, now)),
     nappies: nappies.length,
     wetNappies: nappies.filter(({ nappy }) => nappy !== 'dirty').length,
     dirtyNappies: nappies.filter(({ nappy }) => nappy !== 'wet').length,
     sleepMs: sum(sleeps, (sleep) => overlapWith(sleep, dayStart, dayEnd)),
     daySleepMs: sum(sleeps, (sleep) => overlapWith(sleep, ...daytime)),
-    pumpedMl: sum(ofType('pump'), (pumping) => pumping.amountMl),
+    pumpedMl: sum(ofType(events, 'pump'), (pumping) => pumping.amountMl),
   };
 };
 

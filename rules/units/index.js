@@ -1,6 +1,7 @@
 // Amounts are stored in ml, g, mm and °C. Units are only how they are shown and typed.
 
 export const METRIC_UNITS = { volume: 'ml', weight: 'kg', length: 'cm', temperature: '°C' };
+export const UNIT_CHOICES = { volume: ['ml', 'oz'], weight: ['kg', 'lb'], length: ['cm', 'in'] };
 
 /** `size` is one unit in the stored one. The ounce is the US fluid ounce that bottles are marked in. */
 const UNITS = {

@@ -1,7 +1,6 @@
 import { breastTimeOf, isRunning, sideTimesOf } from '../../rules/care/index.js';
+import { SIDES } from '../../rules/records/kinds/care.js';
 import { joinDetails } from './format.js';
-
-const SIDES = ['left', 'right'];
 
 const describeBreastfeed = (feed, { t, format, now }) => {
   const onSide = (side, time) =>

@@ -5,7 +5,7 @@ export const describeAmount = (format, indicator, value) =>
   format[INDICATORS[indicator].quantity](value);
 
 /** "P49". Past the first and the last percentile, a number would claim too much. */
-export const describePercentile = (t, percentile) => {
+const describePercentile = (t, percentile) => {
   if (percentile < 1) return t('growth.belowFirstPercentile');
   if (percentile > 99) return t('growth.aboveLastPercentile');
   return t('growth.percentile', { percentile: Math.round(percentile) });

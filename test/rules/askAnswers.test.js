@@ -6,7 +6,7 @@ import * as fc from 'fast-check';
 import { reassures } from '../../rules/ask/replyCheck.js';
 import { askRequestSchema } from '../../rules/ask/schemas.js';
 import { suggestionsFor } from '../../rules/ask/suggestions.js';
-import { sectionsOf } from '../../rules/guides/passages.js';
+import { sectionsOf } from '../../rules/guides/sections.js';
 import { answerSchema } from '../../rules/records/kinds/ask.js';
 import { guides } from '../../src/data/guides/index.js';
 import { usualRanges } from '../../src/data/usualRanges/index.js';

@@ -3,7 +3,7 @@ import { parseTypedClock } from '../../rules/time/typed.js';
 
 export const timeZone = 'Europe/Berlin';
 
-export const clock = parseTypedClock;
+const clock = parseTypedClock;
 
 /** An instant from a Berlin day and time in 2026, such as "01-09 23:50". */
 export const at = (dayAndTime) => {

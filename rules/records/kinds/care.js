@@ -2,13 +2,25 @@ import { z } from 'zod';
 
 import { DAY } from '../../time/index.js';
 import { defineKind } from '../defineKind.js';
-import { instant, NAME_LENGTH, note, recordId, requiredText, wholeNumber } from '../fields.js';
+import {
+  endsAfterStart,
+  instant,
+  NAME_LENGTH,
+  note,
+  recordId,
+  requiredText,
+  wholeNumber,
+} from '../fields.js';
 
 export const BOTTLE_ML = { min: 1, max: 400 };
 export const PUMPED_ML = { min: 1, max: 1000 };
 export const TEMPERATURE_C = { min: 30, max: 43 };
-export const MOST_FOODS = 20;
 export const LONGEST_ENTRY = DAY;
+export const SIDES = ['left', 'right'];
+export const SIDE_CHOICES = [...SIDES, 'both'];
+export const MILK_TYPES = ['breast', 'formula'];
+
+const MOST_FOODS = 20;
 
 const timeOnSide = wholeNumber({ min: 0, max: LONGEST_ENTRY }, 'validation.minutes');
 
@@ -38,16 +50,16 @@ const careEvent = defineKind({
     endAt: instant.nullish(),
     note,
 
-    side: z.enum(['left', 'right', 'both']).nullish(),
+    side: z.enum(SIDE_CHOICES).nullish(),
     // The side in use while the timer runs, and afterwards the one that the feed ended on.
-    lastSide: z.enum(['left', 'right']).nullish(),
+    lastSide: z.enum(SIDES).nullish(),
     leftMs: timeOnSide.nullish(),
     rightMs: timeOnSide.nullish(),
     // When the stretch that is not yet in leftMs or rightMs began. Empty while paused.
     sideSince: instant.nullish(),
 
     amountMl: z.int('validation.amount').nullish(),
-    milkType: z.enum(['breast', 'formula']).nullish(),
+    milkType: z.enum(MILK_TYPES).nullish(),
     nappy: z.enum(['wet', 'dirty', 'both']).nullish(),
     foods: z.array(requiredText(NAME_LENGTH)).max(MOST_FOODS, 'validation.tooManyFoods').nullish(),
     firstTries: z.array(requiredText(NAME_LENGTH)).max(MOST_FOODS).nullish(),
@@ -61,11 +73,7 @@ const careEvent = defineKind({
     importId: recordId.nullish(),
   },
   checks: [
-    {
-      field: 'endAt',
-      message: 'validation.endBeforeStart',
-      holds: ({ startAt, endAt }) => endAt == null || endAt > startAt,
-    },
+    endsAfterStart,
     {
       field: 'endAt',
       message: 'validation.entryTooLong',

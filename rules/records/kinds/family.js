@@ -4,6 +4,9 @@ import { daysBetween } from '../../time/index.js';
 import { defineKind } from '../defineKind.js';
 import { calendarDate, NAME_LENGTH, requiredText, text } from '../fields.js';
 
+export const SEXES = ['f', 'm', 'unknown'];
+export const CONTACT_ROLES = ['midwife', 'doctor', 'other'];
+
 // Births from week 21 to week 45; anything else is a slip in one of the two dates.
 const MOST_DAYS_EARLY = 133;
 const MOST_DAYS_LATE = 35;
@@ -20,7 +23,7 @@ const child = defineKind({
     mode: z.enum(['pregnancy', 'baby']),
     birthDate: calendarDate.nullish(),
     dueDate: calendarDate,
-    sex: z.enum(['f', 'm', 'unknown']),
+    sex: z.enum(SEXES),
     archived: z.boolean().optional(),
   },
   pastFields: ['birthDate'],
@@ -48,7 +51,7 @@ const emergencyContact = defineKind({
   fields: {
     label: requiredText(NAME_LENGTH),
     number: text(30).regex(/^\(?\+?(?:[\s()./–-]*\d){3,}$/, 'validation.phoneNumber'),
-    role: z.enum(['midwife', 'doctor', 'other']),
+    role: z.enum(CONTACT_ROLES),
   },
 });
 

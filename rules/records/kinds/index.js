@@ -26,3 +26,5 @@ const allKinds = [
 
 /** Every kind of synced record, by name. */
 export const recordKinds = new Map(allKinds.map((kind) => [kind.name, kind]));
+
+export const isPrivate = ({ kind }) => recordKinds.get(kind).isPrivate;

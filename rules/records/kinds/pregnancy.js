@@ -4,6 +4,7 @@ import { MINUTE } from '../../time/index.js';
 import { defineKind } from '../defineKind.js';
 import {
   calendarDate,
+  endsAfterStart,
   instant,
   note,
   NOTE_LENGTH,
@@ -60,13 +61,7 @@ const kickSession = defineKind({
     count: wholeNumber({ min: 0, max: 9999 }, 'validation.invalid'),
     lastKickAt: instant.nullish(),
   },
-  checks: [
-    {
-      field: 'endAt',
-      message: 'validation.endBeforeStart',
-      holds: ({ startAt, endAt }) => endAt == null || endAt > startAt,
-    },
-  ],
+  checks: [endsAfterStart],
 });
 
 // One record for each field, so that two parents filling in different fields both keep theirs.

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { UNIT_CHOICES } from '../../../rules/units/index.js';
 import { usePreference } from '../../context/PreferencesContext.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
@@ -9,7 +10,6 @@ import Row from '../Row.js';
 import Section from '../Section.js';
 
 const THEMES = ['system', 'light', 'dark'];
-const UNITS = { volume: ['ml', 'oz'], weight: ['kg', 'lb'], length: ['cm', 'in'] };
 
 const DisplaySettings = () => {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ const DisplaySettings = () => {
           value={theme}
           onChange={setTheme}
         />
-        {Object.entries(UNITS).map(([quantity, choices]) => (
+        {Object.entries(UNIT_CHOICES).map(([quantity, choices]) => (
           <Row key={quantity} spread wrap>
             <AppText variant="strong">{t(`settings.units.${quantity}`)}</AppText>
             <View style={styles.units}>

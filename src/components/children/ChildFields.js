@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { SEXES } from '../../../rules/records/kinds/family.js';
 import { useFormat } from '../../context/FormatContext.js';
 import AmountField from '../forms/AmountField.js';
 import ChoiceField from '../forms/ChoiceField.js';
 import DateField from '../forms/DateField.js';
 import TextField from '../forms/TextField.js';
-
-const SEXES = ['f', 'm', 'unknown'];
 
 /** What a child cannot do without: a name and birth date, or a due date. */
 export const MainFields = ({ control, mode }) => {

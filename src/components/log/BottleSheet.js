@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { lastOfType } from '../../../rules/care/index.js';
+import { MILK_TYPES } from '../../../rules/records/kinds/care.js';
 import { useDeferredEntries } from '../../context/useRecords.js';
 import ChoiceField from '../forms/ChoiceField.js';
 import EntrySheet from './EntrySheet.js';
 import { useEntryForm } from './useEntryForm.js';
 import VolumeField from './VolumeField.js';
-
-const MILK_TYPES = ['breast', 'formula'];
 
 const BottleSheet = (entry) => {
   const { t } = useTranslation();

@@ -9,6 +9,7 @@ import {
   startFeed,
   withSettledSide,
 } from '../../../rules/care/index.js';
+import { SIDES } from '../../../rules/records/kinds/care.js';
 import { useQuickAction } from '../../context/useAction.js';
 import { useNow } from '../../context/useClock.js';
 import { useDeferredEntries } from '../../context/useRecords.js';
@@ -19,8 +20,6 @@ import Tile from '../Tile.js';
 import EndField from './EndField.js';
 import EntrySheet from './EntrySheet.js';
 import { useEntryForm } from './useEntryForm.js';
-
-const SIDES = ['left', 'right'];
 
 const StartTiles = ({ form }) => {
   const { t } = useTranslation();

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { SIDE_CHOICES } from '../../../rules/records/kinds/care.js';
 import ChoiceField from '../forms/ChoiceField.js';
 import EntrySheet from './EntrySheet.js';
 import { useEntryForm } from './useEntryForm.js';
 import VolumeField from './VolumeField.js';
-
-const SIDES = ['left', 'right', 'both'];
 
 const PumpSheet = (entry) => {
   const { t } = useTranslation();
@@ -19,7 +18,7 @@ const PumpSheet = (entry) => {
         name="side"
         tone="teal"
         label={t('log.side.label')}
-        options={SIDES.map((value) => ({ value, label: t(`log.side.${value}`) }))}
+        options={SIDE_CHOICES.map((value) => ({ value, label: t(`log.side.${value}`) }))}
       />
     </EntrySheet>
   );

@@ -9,6 +9,7 @@ import {
   sideTimesOf,
   switchSide,
 } from '../../../rules/care/index.js';
+import { SIDES } from '../../../rules/records/kinds/care.js';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../constants/theme.js';
 import { usePalette } from '../../context/usePalette.js';
 import AppText from '../AppText.js';
@@ -17,8 +18,6 @@ import Row from '../Row.js';
 import Stopwatch from '../Stopwatch.js';
 import Tappable from '../Tappable.js';
 import { useTimerActions } from './useTimerActions.js';
-
-const SIDES = ['left', 'right'];
 
 const SideButton = ({ feed, side }) => {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DATE_ORDERS, readDate, VOLUME_UNITS } from '../../../rules/imports/index.js';
+import { DATE_ORDERS, readDate } from '../../../rules/imports/index.js';
 import {
   MOST_ARCHIVE_MEGABYTES,
   MOST_CHILDREN,
@@ -9,6 +9,7 @@ import {
   MOST_ROWS,
   MOST_TEXT_MEGABYTES,
 } from '../../../rules/imports/limits.js';
+import { UNIT_CHOICES } from '../../../rules/units/index.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { joinDetails } from '../../utils/format.js';
 import AppText from '../AppText.js';
@@ -38,7 +39,8 @@ const FileCard = ({ file, onAnswer }) => {
         value: order,
         label: format.fullDate(readDate(example, order)),
       })),
-    unit: (example) => VOLUME_UNITS.map((unit) => ({ value: unit, label: `${example} ${unit}` })),
+    unit: (example) =>
+      UNIT_CHOICES.volume.map((unit) => ({ value: unit, label: `${example} ${unit}` })),
   };
 
   return (

@@ -6,7 +6,7 @@ import {
   planImport,
   suggestMatch,
 } from '../../../rules/imports/index.js';
-import { isPrivate } from '../../../rules/imports/rehome.js';
+import { isPrivate } from '../../../rules/records/index.js';
 import { useAccount } from '../../context/SessionContext.js';
 import { useRecords } from '../../context/useRecords.js';
 import { readFile } from '../../services/transfer/readFile.js';

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { CONTACT_ROLES } from '../../../rules/records/kinds/family.js';
 import ChoiceField from '../../components/forms/ChoiceField.js';
 import FormActions from '../../components/forms/FormActions.js';
 import TextField from '../../components/forms/TextField.js';
 import Sheet from '../../components/Sheet.js';
 import { useRecordForm } from '../../context/useRecordForm.js';
 import { useRecord } from '../../context/useRecords.js';
-
-const ROLES = ['midwife', 'doctor', 'other'];
 
 const OwnNumberScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -28,7 +27,7 @@ const OwnNumberScreen = ({ route }) => {
         control={form.control}
         name="role"
         label={t('emergency.own.who')}
-        options={ROLES.map((role) => ({ value: role, label: roleName(role) }))}
+        options={CONTACT_ROLES.map((role) => ({ value: role, label: roleName(role) }))}
       />
       <TextField control={form.control} name="label" label={t('emergency.own.name')} />
       <TextField

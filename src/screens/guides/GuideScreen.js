@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { sectionsOf } from '../../../rules/guides/passages.js';
+import { sectionsOf } from '../../../rules/guides/sections.js';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import { lookOf } from '../../components/guides/guideLooks.js';

@@ -1,5 +1,5 @@
 // iOS holds 64 notifications for an app, and drops the rest.
-export const MOST_SCHEDULED = 60;
+const MOST_SCHEDULED = 60;
 
 // A reminder's id settles its target, so only its time and words can change.
 const fingerprint = ({ id, date, text }) => `${id} ${Number(date)} ${text}`;

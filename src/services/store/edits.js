@@ -9,7 +9,7 @@ const EARLIEST_STAMP = instant.minValue;
 // ahead: near enough for the server, yet after an earlier version from a phone that runs fast.
 const LONGEST_MENDING_LEAD = 2 * HOUR;
 
-export class InvalidRecordError extends Error {
+class InvalidRecordError extends Error {
   constructor(kind, problems) {
     super(`Invalid ${kind}: ${problems.map(({ field }) => field).join(', ')}`);
     this.name = 'InvalidRecordError';

@@ -1,5 +1,5 @@
 import { planImport, planUndo } from '../../../rules/imports/index.js';
-import { isPrivate } from '../../../rules/imports/rehome.js';
+import { isPrivate } from '../../../rules/records/index.js';
 import { readableName } from '../documents/fileNames.js';
 import { readEverything, writeInChunks } from './wholeStore.js';
 

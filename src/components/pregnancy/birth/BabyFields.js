@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SEXES } from '../../../../rules/records/kinds/family.js';
 import { useFormat } from '../../../context/FormatContext.js';
 import AppText from '../../AppText.js';
 import Card from '../../Card.js';
@@ -9,8 +10,6 @@ import ChoiceField from '../../forms/ChoiceField.js';
 import TextField from '../../forms/TextField.js';
 import RoundButton from '../../RoundButton.js';
 import Row from '../../Row.js';
-
-const SEXES = ['f', 'm', 'unknown'];
 
 const BabyFields = ({ control, index, onRemove }) => {
   const { t } = useTranslation();

@@ -1,0 +1,3 @@
+export const isFeed = ({ type }) => type === 'breast' || type === 'bottle';
+
+export const ofType = (events, type) => events.filter((event) => event.type === type);
