@@ -63,6 +63,9 @@ const isAboutAnAdult =
 const isAboutSomethingElse = anyOf(`powder, scoop*, water, fridge, freez*, steril*, warm*, teat*,
   buy, pack, cost*, size, wear*, layers`);
 
+const isUnrelatedToTheLog = (question) =>
+  isAboutAnAdult(question) || isAboutSomethingElse(question);
+
 const asksForAFigure = anyOf(`how (much|many|long|often|well) .. (did|has|have|was|were)
     (she|he|we|i|they|my|our|baby|the baby|there),
   how (did|has|was) .. (sleep*|slept|feed*|fed|nap*),
@@ -110,7 +113,7 @@ const namedIn = (question, week) => {
 
 /** The figures that a question asks for outright: "How much did she sleep this week?" */
 export const figuresAskedFor = (question, week) => {
-  if (!week || isAboutAnAdult(question) || isAboutSomethingElse(question)) return [];
+  if (!week || isUnrelatedToTheLog(question)) return [];
 
   const named = namedIn(question, week).map(({ name }) => name);
   if (asksHowBabyIs(question) && named.length === 0) return OVERVIEW;
@@ -123,7 +126,7 @@ export const figuresAskedFor = (question, week) => {
 
 /** The figures that give a guide's advice its bearings: "Is she getting enough milk?" */
 export const figuresBeside = (guideId, question, week) => {
-  if (!week || isAboutAnAdult(question) || isAboutSomethingElse(question)) return [];
+  if (!week || isUnrelatedToTheLog(question)) return [];
   if (guideId === 'milk-supply') return ['feeds', 'wetNappies'];
   if (!asksAboutAnAmount(question) && !tellsOfARhythm(question)) return [];
 

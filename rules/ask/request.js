@@ -15,8 +15,15 @@ const NO_AGE = { ageDays: null, pregnancyWeek: null };
 const figuresOf = (summary) =>
   Object.fromEntries(FIGURE_NAMES.map((name) => [name, summary[name]]));
 
-const weekToSend = ({ volumeUnit, ...log }) => {
-  const { days, totals, averages, feedIntervalMs } = summariseWeek(log);
+const weekToSend = (child, { events, volumeUnit, now, timeZone }) => {
+  if (!child || !isBorn(child)) return null;
+
+  const { days, totals, averages, feedIntervalMs } = summariseWeek({
+    child,
+    events,
+    now,
+    timeZone,
+  });
   return {
     days: days.map(figuresOf),
     totals: figuresOf(totals),
@@ -26,46 +33,74 @@ const weekToSend = ({ volumeUnit, ...log }) => {
   };
 };
 
-/**
- * Decides on the phone what becomes of a typed question. Gives one of:
- * - `{warning}`: show the Help card, and send nothing
- * - `{problem}`: the key of a validation text
- * - `{request, child}`: the body for POST /ask, and whom it is about
- */
-export const prepareQuestion = (typed, { findNames, searchGuides, ...household }) => {
-  const { people, selectedChild, userId, country, events, volumeUnit, now, timeZone } = household;
-  const date = dateAt(now, timeZone);
-  const children = people.children.filter(({ archived }) => !archived);
-
+/** Whom a typed question names, whom it is presumably about, and its text without their names. */
+const readNames = (typed, { findNames, people, children, selectedChild, userId }) => {
   const names = findNames(typed, people);
   const named = children.filter(({ id }) => names.some(({ person }) => person.id === id));
   const presumed = named.find(({ id }) => id === selectedChild?.id) ?? named[0] ?? selectedChild;
   const question = replaceNames(typed, names, { childId: presumed?.id, userId });
 
-  // "Ben hit me" is plainer as "my partner hit me", and a wrongly replaced word must hide nothing.
-  const warning =
-    findFamilyWarning(question, { children, named, date }) ??
-    (names.length > 0 &&
-      findFamilyWarning(typed, { children, named: [selectedChild].filter(Boolean), date }));
-  if (warning) return { warning };
+  return { typed, question, named, presumed, hasNames: names.length > 0 };
+};
 
+// "Ben hit me" is plainer as "my partner hit me", and a wrongly replaced word must hide nothing.
+const warningIn = ({ typed, question, named, hasNames }, { children, selectedChild, date }) => {
+  const warning = findFamilyWarning(question, { children, named, date });
+  if (warning || !hasNames) return warning;
+
+  return findFamilyWarning(typed, { children, named: selectedChild ? [selectedChild] : [], date });
+};
+
+const problemWith = ({ typed, question }) => {
   const error = questionSchema.safeParse(typed).error ?? questionSchema.safeParse(question).error;
-  if (error) return { problem: error.issues[0].message };
 
-  const weekOf = (child) =>
-    child && isBorn(child) ? weekToSend({ child, events, volumeUnit, now, timeZone }) : null;
-  const isSettled = named.length > 0 || figuresAskedFor(question, weekOf(presumed)).length > 0;
-  const child = isSettled
+  return error?.issues[0].message;
+};
+
+/** A name, or a question about the log, settles whom it is about. Otherwise the guides do. */
+const childAskedAbout = ({ question, named, presumed }, household) => {
+  const { children, searchGuides, date } = household;
+  const isSettled =
+    named.length > 0 || figuresAskedFor(question, weekToSend(presumed, household)).length > 0;
+
+  return isSettled
     ? presumed
     : childOrPregnancy(question, { selected: presumed, children, searchGuides, date });
-  const age = child ? stageOn(child, date) : NO_AGE;
+};
 
-  const excerpts = searchGuides(question, age)
+const excerptsFor = (question, age, { searchGuides, country }) =>
+  searchGuides(question, age)
     .slice(0, MOST_EXCERPTS)
     .map((guide) => ({
       guideId: guide.id,
       passages: bestPassages(guide, question, { country }).slice(0, PASSAGES_PER_EXCERPT),
     }));
 
-  return { request: { question, age, week: weekOf(child), excerpts }, child };
+/**
+ * Decides on the phone what becomes of a typed question. Gives one of:
+ * - `{warning}`: show the Help card, and send nothing
+ * - `{problem}`: the key of a validation text
+ * - `{request, child}`: the body for POST /ask, and whom it is about
+ */
+export const prepareQuestion = (typed, context) => {
+  const household = {
+    ...context,
+    children: context.people.children.filter(({ archived }) => !archived),
+    date: dateAt(context.now, context.timeZone),
+  };
+  const reading = readNames(typed, household);
+
+  const warning = warningIn(reading, household);
+  if (warning) return { warning };
+
+  const problem = problemWith(reading);
+  if (problem) return { problem };
+
+  const { question } = reading;
+  const child = childAskedAbout(reading, household);
+  const age = child ? stageOn(child, household.date) : NO_AGE;
+  const week = weekToSend(child, household);
+  const excerpts = excerptsFor(question, age, household);
+
+  return { request: { question, age, week, excerpts }, child };
 };

@@ -18,9 +18,13 @@ const settleChildren = ({ readings, matches, existing }) => {
 
   for (const { key, id, record } of childrenIn(readings)) {
     const match = matches[key] ?? LEAVE_OUT;
-    if (match === NEW_CHILD)
-      newChildren.push({ ...record, id: freeChildId(id, children), authorId: null });
-    if (match !== LEAVE_OUT) childIds.set(key, match === NEW_CHILD ? newChildren.at(-1).id : match);
+    if (match === NEW_CHILD) {
+      const child = { ...record, id: freeChildId(id, children), authorId: null };
+      newChildren.push(child);
+      childIds.set(key, child.id);
+    } else if (match !== LEAVE_OUT) {
+      childIds.set(key, match);
+    }
   }
   return { childIds, newChildren };
 };

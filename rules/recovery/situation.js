@@ -1,10 +1,12 @@
 import { gestationOn, isBorn } from '../children/index.js';
 import { isOngoingPregnancy } from '../pregnancy/index.js';
 import { derivedId } from '../records/index.js';
-import { daysBetween } from '../time/index.js';
+import { daysBetween, WEEK_DAYS } from '../time/index.js';
 
 // Past this, a count of weeks says little, and may belong to an older child's birth.
 const WEEKS_WORTH_COUNTING = 52;
+
+const UNCOUNTED = { pregnancyWeek: null, startDate: null, weeks: null };
 
 export const recoveryProfileId = (userId) => derivedId('recoveryProfile', userId);
 
@@ -26,16 +28,13 @@ const findStartDate = (children, profile) => {
  */
 export const recoveryOn = ({ children, profile, date }) => {
   const pregnancy = children.find(isOngoingPregnancy);
-  if (pregnancy) {
-    return { pregnancyWeek: gestationOn(pregnancy, date).weeks, startDate: null, weeks: null };
-  }
+  if (pregnancy) return { ...UNCOUNTED, pregnancyWeek: gestationOn(pregnancy, date).weeks };
 
   const startDate = findStartDate(children, profile);
-  const weeks = startDate ? Math.max(0, Math.floor(daysBetween(startDate, date) / 7)) : Infinity;
+  if (!startDate) return UNCOUNTED;
 
-  const isHerOwn = Boolean(startDate) && startDate === profile?.startDate;
+  const weeks = Math.max(0, Math.floor(daysBetween(startDate, date) / WEEK_DAYS));
+  const isHerOwn = startDate === profile?.startDate;
 
-  return isHerOwn || weeks < WEEKS_WORTH_COUNTING
-    ? { pregnancyWeek: null, startDate, weeks }
-    : { pregnancyWeek: null, startDate: null, weeks: null };
+  return isHerOwn || weeks < WEEKS_WORTH_COUNTING ? { ...UNCOUNTED, startDate, weeks } : UNCOUNTED;
 };
