@@ -1,6 +1,7 @@
 import { sort } from 'd3-array';
 import { format } from 'date-fns/format';
 
+import { joinDetails } from '../../src/utils/format.js';
 import { usePhoneState } from './hooks.js';
 import { Lines } from './parts.js';
 
@@ -11,7 +12,7 @@ const describeReminder = ({ at, text }) => ({
 
 const describeSample = ({ date, weightG, lengthMm }) => ({
   title: date,
-  detail: [weightG && `${weightG} g`, lengthMm && `${lengthMm} mm`].filter(Boolean).join(' · '),
+  detail: joinDetails(weightG && `${weightG} g`, lengthMm && `${lengthMm} mm`),
 });
 
 const ActivityTab = () => {

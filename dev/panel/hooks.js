@@ -1,9 +1,10 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
 import { SECOND } from '../../rules/time/index.js';
+import { useObservable } from '../../src/context/useObservable.js';
 import { phoneState } from '../services/phoneState.js';
 
-export const usePhoneState = () => useSyncExternalStore(phoneState.subscribe, phoneState.get);
+export const usePhoneState = () => useObservable(phoneState);
 
 export const useTickingNow = () => {
   const [now, setNow] = useState(Date.now);

@@ -1,10 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { MINUTE, SECOND } from '../../rules/time/index.js';
+import { formatStopwatch } from '../../src/utils/format.js';
 
 const SIDES = { left: 'Left side', right: 'Right side', both: 'Both sides' };
-
-const twoDigits = (number) => String(Math.floor(number)).padStart(2, '0');
 
 export const clockText = (instant) => lightFormat(instant, 'HH:mm');
 
@@ -26,7 +24,7 @@ export const liveFeedTexts = ({ childName, side, elapsedMs, runningSince }, now)
   const elapsed = elapsedMs + Math.max(0, now - (runningSince ?? now));
   return {
     title: runningSince ? `${childName} is feeding` : `${childName}’s feed is paused`,
-    value: `${twoDigits(elapsed / MINUTE)}:${twoDigits((elapsed % MINUTE) / SECOND)}`,
+    value: formatStopwatch(elapsed),
     detail: SIDES[side],
   };
 };

@@ -1,3 +1,4 @@
+import { createQueue } from './queue.js';
 import { readJson, writeJson } from './storedJson.js';
 
 const toSample = ({ id, date, weightG, lengthMm }) => ({
@@ -42,9 +43,7 @@ export const createHealthCopier = ({ store, healthStore, storage, storageKey }) 
   };
 
   // One run at a time, or two would write the same sample.
-  let lastRun = Promise.resolve();
-  return () => {
-    lastRun = lastRun.then(copy, copy);
-    return lastRun;
-  };
+  const inTurn = createQueue();
+
+  return () => inTurn(copy);
 };

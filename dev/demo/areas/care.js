@@ -1,3 +1,4 @@
+import { otherSide } from '../../../rules/care/index.js';
 import { ageDaysOn, isBorn } from '../../../rules/children/index.js';
 import { derivedId } from '../../../rules/records/index.js';
 import { addDays, datesBetween, instantAt, MINUTE } from '../../../rules/time/index.js';
@@ -14,7 +15,7 @@ const breastfeed = (startAt, firstSide, { rhythm, random }) => {
   const duration = minutes(random.around(rhythm.breastfeed));
   const takesBoth = random.chance(0.6);
   const onFirst = takesBoth ? minutes((duration / MINUTE) * random.between(0.5, 0.7)) : duration;
-  const secondSide = firstSide === 'left' ? 'right' : 'left';
+  const secondSide = otherSide(firstSide);
 
   return {
     type: 'breast',

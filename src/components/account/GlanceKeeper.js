@@ -9,7 +9,7 @@ import { useNow } from '../../context/useClock.js';
 import { useDeferredEntries } from '../../context/useRecords.js';
 
 /** Tells a service of a list whenever that changes, and clears it when the household is left. */
-const useFeed = (service, list) => {
+const usePublishedList = (service, list) => {
   const json = JSON.stringify(list);
 
   useEffect(() => {
@@ -31,8 +31,8 @@ const Glances = ({ widgets, liveActivity }) => {
   const timeZone = useTimeZone();
   const days = children.filter(isBorn).map((child) => ({ child, events, now, timeZone }));
 
-  useFeed(widgets, days.map(glanceAt));
-  useFeed(liveActivity, days.flatMap(liveFeedsOf));
+  usePublishedList(widgets, days.map(glanceAt));
+  usePublishedList(liveActivity, days.flatMap(liveFeedsOf));
 
   return null;
 };

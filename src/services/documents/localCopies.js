@@ -1,3 +1,4 @@
+import { createQueue } from '../queue.js';
 import { DocumentError, failWith } from './DocumentError.js';
 import { fileName, thumbnailName } from './fileNames.js';
 
@@ -8,7 +9,7 @@ export const createLocalCopies = ({ owner, store, api, files, images, isOpen }) 
   const underWay = new Map();
   // An erased child's records vanish, and only these still tell which files were theirs.
   const seen = new Map();
-  let lastThumbnail = Promise.resolve();
+  const inTurn = createQueue();
 
   // Deleting a child can be undone, so a file that the server does not have yet stays.
   const isWanted = ({ id }) => {
@@ -51,9 +52,7 @@ export const createLocalCopies = ({ owner, store, api, files, images, isOpen }) 
   // One at a time, since a decoded photo takes tens of megabytes.
   const drawThumbnail = async (record) => {
     const file = await fileOf(record);
-    const drawn = lastThumbnail.then(() => images.scaleDown(file, THUMBNAIL_SIDE));
-    lastThumbnail = Promise.allSettled([drawn]);
-    return drawn;
+    return inTurn(() => images.scaleDown(file, THUMBNAIL_SIDE));
   };
 
   return {

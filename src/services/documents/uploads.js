@@ -1,4 +1,5 @@
 import { createObservable } from '../observable.js';
+import { createQueue } from '../queue.js';
 
 // Sending the same file again cannot change these answers. A proxy's 413 carries no code of ours.
 const refusalIn = ({ code, status }) => {
@@ -9,7 +10,7 @@ const refusalIn = ({ code, status }) => {
 /** The upload queue is every document that has no `remoteId` and whose file is on this phone. */
 export const createUploads = ({ store, api, files, copies, isOpen }) => {
   const refusals = createObservable({});
-  let lastRun = Promise.resolve();
+  const inTurn = createQueue();
 
   const upload = async ({ id }) => {
     const record = store.find('document', id);
@@ -47,9 +48,6 @@ export const createUploads = ({ store, api, files, copies, isOpen }) => {
     /** Has any phone that holds the file upload it again, as after a restore of the server. */
     recall: (record) => store.annotate(record, { remoteId: null }),
 
-    uploadPending: () => {
-      lastRun = lastRun.then(uploadEach);
-      return lastRun;
-    },
+    uploadPending: () => inTurn(uploadEach),
   };
 };

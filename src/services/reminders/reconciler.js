@@ -1,4 +1,6 @@
 // iOS holds 64 notifications for an app, and drops the rest.
+import { createQueue } from '../queue.js';
+
 const MOST_SCHEDULED = 60;
 
 // A reminder's id settles its target, so only its time and words can change.
@@ -9,9 +11,9 @@ const fingerprint = ({ id, date, text }) => `${id} ${Number(date)} ${text}`;
  * differ. The function that it gives takes `{id, date, text, target}[]`, soonest first.
  */
 export const createReconciler = ({ notifications, onError, now = () => Date.now() }) => {
+  const inTurn = createQueue();
   let wanted = [];
   let applied = null;
-  let lastRun = Promise.resolve();
 
   /** One failure must not cost the other reminders. The next run tries it again. */
   const attempt = async (step) => {
@@ -47,7 +49,6 @@ export const createReconciler = ({ notifications, onError, now = () => Date.now(
 
   return (reminders) => {
     wanted = reminders;
-    lastRun = lastRun.then(() => attempt(apply));
-    return lastRun;
+    return inTurn(() => attempt(apply));
   };
 };

@@ -1,5 +1,6 @@
 import { createApiClient } from '../api/apiClient.js';
 import { createObservable } from '../observable.js';
+import { createQueue } from '../queue.js';
 import { wipeFormerHouseholds, wipeUser } from '../store/storageKeys.js';
 import { createLastAccount } from './lastAccount.js';
 import { openWorkspace } from './workspace.js';
@@ -20,14 +21,9 @@ export const openSession = async ({ apiUrl, storage, secrets, createId, now }) =
   let token = await secrets.get(TOKEN_KEY);
   // It stays open when the session expires, since a full phone has entries nowhere else.
   let workspace = null;
-  let lastChange = Promise.resolve();
 
-  /** Changes of user or household wait for each other, since each closes what the last opened. */
-  const inTurn = (change) => {
-    const result = lastChange.then(change);
-    lastChange = Promise.allSettled([result]);
-    return result;
-  };
+  // Changes of user or household wait for each other, since each closes what the last opened.
+  const inTurn = createQueue();
 
   const closeWorkspace = async () => {
     await workspace?.close();

@@ -9,7 +9,7 @@ import {
 import { MEGABYTE, MOST_DOCUMENT_MEGABYTES } from '../../../rules/imports/limits.js';
 import { dateAt } from '../../../rules/time/index.js';
 import { readableName } from '../documents/fileNames.js';
-import { pause, readEverything } from './wholeStore.js';
+import { readEverything, yieldToScreen } from './wholeStore.js';
 
 // Photos and PDFs are compressed already.
 const STORED = { level: 0 };
@@ -85,7 +85,7 @@ export const createExport = async ({ store, files, account, timeZone, ...parts }
     .filter(({ kind }) => kind === 'document')
     .sort((a, b) => a.createdAt - b.createdAt);
   const { included, leftOut } = await gatherDocuments(documents, parts);
-  await pause();
+  await yieldToScreen();
 
   const documentFiles = Object.fromEntries(included.map(({ id, path }) => [id, path]));
   const backup = createBackup({ records, documentFiles, account, now, timeZone });

@@ -6,7 +6,7 @@ import { homeShardName } from '../store/shardNames.js';
 const CHUNK_SIZE = 500;
 
 /** Lets the screen draw and answer taps between two stretches of work. */
-export const pause = () => new Promise((resolve) => setTimeout(resolve));
+export const yieldToScreen = () => new Promise((resolve) => setTimeout(resolve));
 
 /** Every record on this phone, deleted ones too. */
 export const readEverything = async (store) => {
@@ -26,7 +26,7 @@ export const writeInChunks = async (records, write, onProgress) => {
       await write(chunk[0].kind, chunk);
       writtenCount += chunk.length;
       onProgress?.(writtenCount / records.length);
-      await pause();
+      await yieldToScreen();
     }
   }
 };
