@@ -9,7 +9,15 @@ import { DAY } from './units.js';
 /** Days since 1970-01-01. */
 export const toDayNumber = (date) => Date.parse(date) / DAY;
 
-export const fromDayNumber = (dayNumber) => new Date(dayNumber * DAY).toISOString().slice(0, 10);
+// Writing out a date is the slowest part of a loop over entries, and neighbours mostly share one.
+let lastWritten = { dayNumber: 0, date: '1970-01-01' };
+
+export const fromDayNumber = (dayNumber) => {
+  if (dayNumber !== lastWritten.dayNumber) {
+    lastWritten = { dayNumber, date: new Date(dayNumber * DAY).toISOString().slice(0, 10) };
+  }
+  return lastWritten.date;
+};
 
 /** The Date that pickers and date-fns read as this calendar date. */
 export const toLocalDate = (date) => parseISO(date);

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { foodsNotIn, foodsTried, parseFoods } from '../../../rules/care/index.js';
-import { useRecords } from '../../context/useRecords.js';
+import { useDeferredRecords } from '../../context/useRecords.js';
 import Chip from '../Chip.js';
 import FieldFrame from '../forms/FieldFrame.js';
 import PillInput from '../forms/PillInput.js';
@@ -42,7 +42,10 @@ const FoodsField = ({ control, tried }) => {
 };
 
 const SolidsSheet = (entry) => {
-  const earlier = useRecords('careEvent', { childId: entry.child.id, to: entry.event?.startAt });
+  const earlier = useDeferredRecords('careEvent', {
+    childId: entry.child.id,
+    to: entry.event?.startAt,
+  });
   const tried = useMemo(() => foodsTried(earlier), [earlier]);
   const form = useEntryForm({
     ...entry,

@@ -5,7 +5,7 @@ import { homeShardName, mayHold, parseShardName } from './shardNames.js';
 export const createLedger = (shelf) => {
   const changed = createSignal();
   const versions = new Map();
-  const watchedQueries = new Set();
+  const watchers = new Set();
   let hasNews = false;
   let busyTasks = 0;
 
@@ -20,8 +20,7 @@ export const createLedger = (shelf) => {
     changed.emit();
   };
 
-  const isNeeded = (name) =>
-    busyTasks > 0 || [...watchedQueries].some((query) => mayHold(name, query));
+  const isNeeded = (name) => busyTasks > 0 || [...watchers].some((needs) => needs(name));
 
   /** Runs `task` with the named shards in memory, then stores what it changed and tells readers. */
   const withShards = async (names, task = () => {}) => {
@@ -82,10 +81,11 @@ export const createLedger = (shelf) => {
 
     /** Keeps a query's shards in memory until `stop` is called. */
     watch: (query) => {
-      watchedQueries.add(query);
+      const needs = mayHold(query);
+      watchers.add(needs);
       return {
         loaded: withShards(shelf.namesFor(query)),
-        stop: () => watchedQueries.delete(query),
+        stop: () => watchers.delete(needs),
       };
     },
   };

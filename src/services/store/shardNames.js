@@ -23,11 +23,16 @@ export const parseShardName = (name) => {
   return { kind, childId, month };
 };
 
-/** Whether a shard can hold records that a query asks for. */
-export const mayHold = (name, { kind, childId, from, to }) => {
-  const shard = parseShardName(name);
-  if (kind && shard.kind !== kind) return false;
-  if (!shard.month) return true;
-  if (childId && shard.childId !== childId) return false;
-  return (!from || shard.month >= monthOf(from)) && (!to || shard.month <= monthOf(to));
+/** Gives a function that tells by a shard's name whether it can hold what a query asks for. */
+export const mayHold = ({ kind, childId, from, to }) => {
+  const firstMonth = from && monthOf(from);
+  const lastMonth = to && monthOf(to);
+
+  return (name) => {
+    const shard = parseShardName(name);
+    if (kind && shard.kind !== kind) return false;
+    if (!shard.month) return true;
+    if (childId && shard.childId !== childId) return false;
+    return (!from || shard.month >= firstMonth) && (!to || shard.month <= lastMonth);
+  };
 };

@@ -99,7 +99,7 @@ export const openShelf = async ({ disk, onRewound }) => {
     loadedShards: () => [...loaded.values()],
     /** Every id that has been in memory. It spares a new record a search through all the months. */
     seenIds,
-    namesFor: (query) => [...names].filter((name) => mayHold(name, query)),
+    namesFor: (query) => [...names].filter(mayHold(query)),
     markChanged,
     drop,
 
