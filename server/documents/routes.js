@@ -8,6 +8,7 @@ import { ApiError } from '../http/errors.js';
 import { HOUSEHOLD_DOCUMENT_BYTES, HOUSEHOLD_DOCUMENTS } from '../http/limits.js';
 import { findDocument, insertDocument, measureOtherDocuments } from './queries.js';
 import { readUpload, uploadFields } from './readUpload.js';
+import { takeTurns } from './takeTurns.js';
 
 const storeUpload = (database, caller, upload) =>
   asMember(database, caller, async (transaction, household) => {
@@ -20,6 +21,7 @@ const storeUpload = (database, caller, upload) =>
 
 export const documentRoutes = async (app, { database }) => {
   await app.register(multipart);
+  app.addHook('preHandler', takeTurns());
 
   app.post('/documents', {
     config: {

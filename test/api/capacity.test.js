@@ -1,5 +1,7 @@
 // What one account can make the server store or do.
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { after, it } from 'node:test';
 
 import { ANSWER_LENGTH } from '../../rules/ask/limits.js';
@@ -13,7 +15,15 @@ import { createCaller } from '../support/apiCaller.js';
 import { BERLIN, startApiServer } from '../support/apiServer.js';
 import { askRequest } from '../support/questions.js';
 import { bottleRecord, documentRecord, moodRecord, NOON } from '../support/syncRecords.js';
-import { assertRefused, idsOf, pullEverything, runCleanUp, times, uploadForm } from './helpers.js';
+import {
+  assertRefused,
+  idsOf,
+  isStillOpen,
+  pullEverything,
+  runCleanUp,
+  times,
+  uploadForm,
+} from './helpers.js';
 
 const api = await startApiServer();
 const { database } = api;
@@ -91,6 +101,30 @@ it('limits the number of documents, however small they are', async () => {
   );
 
   assertRefused(await owner.post('/documents', uploadForm(documentRecord())), 413, 'documentsFull');
+});
+
+it("makes a user's fifth file wait for one of four under way, and nobody else's", async (t) => {
+  const { owner, partner } = await api.createFamily();
+  const headers = {
+    authorization: `Bearer ${owner.token}`,
+    'content-type': 'multipart/form-data; boundary=part',
+    expect: '100-continue',
+  };
+  const uploads = times(4, () => request(`${api.url}/documents`, { method: 'POST', headers }));
+  t.after(() => uploads.forEach((upload) => upload.end()));
+  await Promise.all(uploads.map((upload) => once(upload, 'continue')));
+
+  // It takes the uploads a moment to get past the check of their token.
+  let fifth;
+  for (let tries = 0; !fifth && tries < 20; tries += 1) {
+    const download = owner.get('/documents/none');
+    if (await isStillOpen(download)) fifth = download;
+  }
+
+  assert.ok(fifth, 'a download waits');
+  assertRefused(await partner.get('/documents/none'), 404, 'documentUnknown');
+  uploads[0].end();
+  assertRefused(await fifth, 404, 'documentUnknown');
 });
 
 it('lets a user create ten households an hour', async () => {
