@@ -1,5 +1,6 @@
 import { forgetAttempts } from '../attempts/counters.js';
 import { forgetEmailCodes } from '../auth/emailCodes.js';
+import { markTokensDead } from '../auth/sessions.js';
 import { withdrawInvite } from '../households/invites.js';
 import {
   deleteHousehold,
@@ -44,6 +45,7 @@ export const deleteAccount = async ({ database, providers, log }, userId) => {
     await forgetAttempts(transaction, userId);
 
     const queued = await queueRevocations(transaction, userId);
+    await markTokensDead(transaction, userId);
     await deleteUser(transaction, userId);
     return queued;
   });

@@ -1,7 +1,7 @@
 import { ApiError } from '../http/errors.js';
 import { BODY_BYTES } from '../http/limits.js';
 import { sha256 } from './secrets.js';
-import { findCaller, keepSessionAlive } from './sessions.js';
+import { findCaller, keepSessionAlive, refusalOfToken } from './sessions.js';
 
 const readTokenHash = (request) => {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -29,7 +29,7 @@ export const guardAccess = (app, database) => {
     if (access === 'checkedInQuery' && request.headers['content-length'] <= BODY_BYTES) return;
 
     const caller = await findCaller(database, request.tokenHash);
-    if (!caller) throw new ApiError('unauthorised');
+    if (!caller) throw await refusalOfToken(database, request.tokenHash);
     if (access !== 'signedIn' && !caller.householdId) throw new ApiError('notAMember');
 
     await keepSessionAlive(database, request.tokenHash, caller.sessionExpiresAt);

@@ -1,4 +1,5 @@
 import { DAY } from '../../rules/time/index.js';
+import { ApiError } from '../http/errors.js';
 import { newSecret, sha256 } from './secrets.js';
 
 /** A session ends after this long without use. */
@@ -37,3 +38,17 @@ export const endSession = (database, tokenHash) =>
 
 export const endAllSessions = (database, userId) =>
   database.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
+
+/** The expiry is cut to the day, so that it does not show which tokens were one person's. */
+export const markTokensDead = (database, userId) =>
+  database.query(
+    `INSERT INTO dead_tokens (token_hash, expires_at)
+     SELECT token_hash, date_trunc('day', $2::timestamptz) FROM sessions WHERE user_id = $1`,
+    [userId, nextExpiry()],
+  );
+
+/** Resolves to the error for a token that has no session. */
+export const refusalOfToken = async (database, tokenHash) => {
+  const dead = await database.row('SELECT FROM dead_tokens WHERE token_hash = $1', [tokenHash]);
+  return new ApiError(dead ? 'accountDeleted' : 'unauthorised');
+};

@@ -1,4 +1,11 @@
-const EXPIRING_TABLES = ['sessions', 'email_codes', 'social_tickets', 'revocations', 'attempts'];
+const EXPIRING_TABLES = [
+  'sessions',
+  'dead_tokens',
+  'email_codes',
+  'social_tickets',
+  'revocations',
+  'attempts',
+];
 
 /** How long a deleted child can still be brought back. */
 const UNDO_DAYS = 30;

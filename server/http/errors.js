@@ -13,6 +13,7 @@ export const REFUSALS = {
   receiptInvalid: [400, 'The app store does not confirm this receipt.'],
   purchaseExpired: [400, 'That subscription has ended.'],
   unauthorised: [401, 'Sign in to continue.'],
+  accountDeleted: [401, 'This account has been deleted.'],
   notAMember: [403, 'You are not a member of this household.'],
   ownerOnly: [403, "Only the household's owner can do this."],
   notFound: [404, 'There is nothing at this address.'],

@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 
 import { POLL_INTERVAL } from '../../rules/sync/limits.js';
-import { keepSessionAlive } from '../auth/sessions.js';
+import { keepSessionAlive, refusalOfToken } from '../auth/sessions.js';
 import { ApiError } from '../http/errors.js';
 import { readIdlePages, syncRecords } from './queries.js';
 
@@ -23,7 +23,7 @@ const findIdlePage = async (idlePages, { tokenHash, householdId, epoch, cursor, 
 /** Stores a phone's changes, and resolves to the page of records that follows its cursor. */
 export const exchange = async ({ database, feed, idlePages }, sync) => {
   const page = (await findIdlePage(idlePages, sync)) ?? (await syncRecords(database, sync));
-  if (!page.sessionExpiresAt) throw new ApiError('unauthorised');
+  if (!page.sessionExpiresAt) throw await refusalOfToken(database, sync.tokenHash);
   if (!page.householdId) throw new ApiError('notAMember');
 
   if (sync.changes.length > 0) feed.announceSoon(page.householdId);

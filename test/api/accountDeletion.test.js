@@ -34,14 +34,14 @@ const tablesHolding = async ({ database }, texts) => {
   return holding;
 };
 
-it('leaves nothing in any table once the last member has gone', async (t) => {
+it('leaves only the hashes of dead tokens once the last member has gone', async (t) => {
   const api = await start(t);
   const { owner, partner, householdId } = await api.createFamily();
   const [child, scan, mood] = [childRecord(), documentRecord(), moodRecord()];
   await owner.sync({ changes: [child, scan, mood] });
   await owner.post('/documents', uploadForm(scan));
   await api.anyone.post('/auth/code', { email: owner.email });
-  const people = [owner, partner].flatMap(({ id, email, token }) => [id, email, token]);
+  const people = [owner, partner].flatMap(({ id, email }) => [id, email]);
   const traces = [...people, householdId, child.name, scan.id, mood.note];
   assert.deepEqual(await tablesHolding(api, traces), [
     'attempts',
@@ -57,7 +57,9 @@ it('leaves nothing in any table once the last member has gone', async (t) => {
   await owner.post('/account/delete');
 
   assert.deepEqual(await tablesHolding(api, traces), []);
-  assertRefused(await owner.get('/account'), 401, 'unauthorised');
+  assert.deepEqual(await tablesHolding(api, [owner.token, partner.token]), ['dead_tokens']);
+  assertRefused(await owner.get('/account'), 401, 'accountDeleted');
+  assertRefused(await partner.sync(), 401, 'accountDeleted');
 });
 
 it('leaves the partner the household and its entries, without their author', async (t) => {

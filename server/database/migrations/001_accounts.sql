@@ -39,6 +39,12 @@ CREATE TABLE sessions (
 );
 CREATE INDEX ON sessions (user_id);
 
+-- The tokens of deleted accounts, linked to nobody, by which their phones learn to wipe themselves.
+CREATE TABLE dead_tokens (
+  token_hash bytea PRIMARY KEY,
+  expires_at timestamptz NOT NULL
+);
+
 -- Who holds a token, and where they belong at this moment.
 CREATE VIEW callers AS
   SELECT sessions.token_hash, sessions.expires_at, users.id AS user_id, users.household_id

@@ -137,7 +137,7 @@ export default {
     },
     control: {
       title: 'Take it or erase it',
-      text: 'You can export everything, or delete your account, in Settings. A deleted entry is hidden at once and erased with its household. A deleted child is erased after 30 days, and from each phone when it next connects. After you delete your account or sign out everywhere, your other phones keep a hidden copy until you remove the app there. Server backups hold erased data until they are replaced.',
+      text: 'You can export everything, or delete your account, in Settings. A deleted entry is hidden at once and erased with its household. A deleted child is erased after 30 days, and from each phone when it next connects. Deleting your account wipes your other signed-in phones too, if they connect within 180 days. After signing out everywhere, they keep a hidden copy until you remove the app there. Server backups hold erased data until they are replaced.',
     },
   },
 

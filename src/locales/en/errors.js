@@ -13,6 +13,7 @@ export default {
     inviteUnknown: 'We don’t know that code. Check it, or ask for a new one if it has been used.',
     inviteExpired: 'That invite has expired. They last 48 hours, so please ask for a new one.',
     alreadyInHousehold: 'You’re already in a household. Leave that one first.',
+    accountDeleted: 'This account has been deleted.',
     notAMember: 'You’re no longer in this household.',
     ownerOnly: 'Only the household’s owner can do this.',
     ownerMustTransfer: 'Hand the household to another member, or delete it, before you leave.',

@@ -41,8 +41,9 @@ export const createApiClient = ({ apiUrl, getToken, onUnauthorised }) => {
     (error) => {
       // A late refusal of an earlier token must not end the session that followed it.
       const usedCurrentToken = error.config?.headers.Authorization === currentHeader();
-      if (error.response?.status === 401 && usedCurrentToken) onUnauthorised(getToken());
-      throw toApiError(error);
+      const refusal = toApiError(error);
+      if (refusal.status === 401 && usedCurrentToken) onUnauthorised(getToken(), refusal.code);
+      throw refusal;
     },
   );
 

@@ -41,10 +41,20 @@ export const openSession = async ({ apiUrl, storage, secrets, createId, now }) =
     await lastAccount.forget();
   };
 
-  /** The records stay, so that the same user's queue goes up after signing in again. */
-  const expire = (refusedToken) =>
+  const forgetUser = async (userId) => {
+    showSignedOut({ wasExpired: false });
+    await closeWorkspace();
+    // In this order, a phone that starts signed out has none of the records left.
+    await wipeUser(storage, userId).finally(forgetSignIn);
+  };
+
+  /** Unless the account is gone, its records stay, so that the queue goes up after signing in again. */
+  const expire = (refusedToken, reason) =>
     inTurn(async () => {
       if (token !== refusedToken) return;
+      const { account } = state.get();
+      if (account && reason === 'accountDeleted') return forgetUser(account.user.id);
+
       showSignedOut({ wasExpired: true });
       await forgetSignIn();
     });
@@ -121,12 +131,6 @@ export const openSession = async ({ apiUrl, storage, secrets, createId, now }) =
       }),
 
     /** Ends the session and removes the user's records from this phone. */
-    forgetUser: (userId) =>
-      inTurn(async () => {
-        showSignedOut({ wasExpired: false });
-        await closeWorkspace();
-        // In this order, a phone that starts signed out has none of the records left.
-        await wipeUser(storage, userId).finally(forgetSignIn);
-      }),
+    forgetUser: (userId) => inTurn(() => forgetUser(userId)),
   };
 };
