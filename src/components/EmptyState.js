@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../constants/theme.js';
 import AppText from './AppText.js';
 import Card from './Card.js';
+import Heading from './Heading.js';
 import IconCircle from './IconCircle.js';
 import WrenMark from './WrenMark.js';
 
@@ -10,9 +11,7 @@ import WrenMark from './WrenMark.js';
 const EmptyState = ({ icon, tone, title, text, children }) => (
   <Card style={styles.card}>
     {icon ? <IconCircle icon={icon} tone={tone} size={64} /> : <WrenMark size={96} />}
-    <AppText role="heading" aria-level={2} variant="heading" centred>
-      {title}
-    </AppText>
+    <Heading centred>{title}</Heading>
     <AppText tone="muted" centred>
       {text}
     </AppText>

@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../constants/theme.js';
-import AppText from './AppText.js';
+import Heading from './Heading.js';
 import Row from './Row.js';
 
 const Section = ({ title, action, children }) => (
   <View style={styles.section}>
     <Row spread style={styles.heading}>
-      <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
-        {title}
-      </AppText>
+      <Heading style={styles.title}>{title}</Heading>
       {action}
     </Row>
     {children}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useChild } from '../../context/ChildContext.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
+import Heading from '../Heading.js';
 import Notice from '../Notice.js';
 import Row from '../Row.js';
 import WrenMark from '../WrenMark.js';
@@ -18,9 +19,7 @@ const AskWelcome = () => {
       <Row>
         <WrenMark size={64} />
         <View style={styles.greeting}>
-          <AppText role="heading" aria-level={2} variant="heading">
-            {t('ask.welcome.title')}
-          </AppText>
+          <Heading>{t('ask.welcome.title')}</Heading>
           <AppText variant="detail" tone="muted">
             {t('ask.welcome.text', { context: child?.mode, name: child?.name })}
           </AppText>

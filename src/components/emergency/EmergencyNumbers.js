@@ -5,6 +5,7 @@ import { ELSEWHERE, phoneLinesIn } from '../../data/phoneNumbers/index.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import CountryRow from '../CountryRow.js';
+import Heading from '../Heading.js';
 import RowGroup from '../RowGroup.js';
 import Section from '../Section.js';
 import CallButton from './CallButton.js';
@@ -32,9 +33,7 @@ const EmergencyNumbers = ({ children }) => {
       </RowGroup>
 
       <Card>
-        <AppText role="heading" aria-level={2} variant="heading">
-          {t('emergency.lifeAtRisk')}
-        </AppText>
+        <Heading>{t('emergency.lifeAtRisk')}</Heading>
         <AppText tone="muted">{t('emergency.lifeAtRiskSigns')}</AppText>
         <CallButton purpose="ambulance" number={ambulance.number} />
         {(alternative || country === ELSEWHERE) && (

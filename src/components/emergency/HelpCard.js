@@ -8,9 +8,7 @@ import { useTone } from '../../context/usePalette.js';
 import { phoneLinesIn } from '../../data/phoneNumbers/index.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
-import Card from '../Card.js';
-import IconCircle from '../IconCircle.js';
-import Row from '../Row.js';
+import TopicCard from '../TopicCard.js';
 import CallButton from './CallButton.js';
 import CallRow from './CallRow.js';
 import PublicLines from './PublicLines.js';
@@ -37,14 +35,15 @@ const HelpCard = ({ help, subject = 'baby', title, text }) => {
   useAnnouncement(heading);
 
   return (
-    <Card role="alert" testID="help-card" style={[styles.card, { borderColor: ink }]}>
-      <Row>
-        <IconCircle icon="health-and-safety" tone="danger" />
-        <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
-          {heading}
-        </AppText>
-      </Row>
-      <AppText>{text ?? t(`help.${help}.text`, { context: subject })}</AppText>
+    <TopicCard
+      role="alert"
+      testID="help-card"
+      icon="health-and-safety"
+      tone="danger"
+      title={heading}
+      text={text ?? t(`help.${help}.text`, { context: subject })}
+      style={[styles.card, { borderColor: ink }]}
+    >
       {emergency && <CallButton purpose={emergency} number={numberFor(emergency)} />}
       {ownCarers &&
         carers.map(({ id, label, number }) => <CallRow key={id} label={label} number={number} />)}
@@ -61,13 +60,12 @@ const HelpCard = ({ help, subject = 'baby', title, text }) => {
         label={t('help.allNumbers', { country: t(`countries.${country}`) })}
         onPress={() => navigation.navigate('Emergency')}
       />
-    </Card>
+    </TopicCard>
   );
 };
 
 const styles = StyleSheet.create({
   card: { borderWidth: 2, paddingBottom: 4 },
-  title: { flex: 1 },
 });
 
 export default HelpCard;

@@ -6,6 +6,7 @@ import { describeCourse, describeLastStep } from '../../utils/describeGrowth.js'
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
+import Heading from '../Heading.js';
 
 const TrendCard = ({ child, trend }) => {
   const { t } = useTranslation();
@@ -16,9 +17,7 @@ const TrendCard = ({ child, trend }) => {
 
   return (
     <Card>
-      <AppText role="heading" aria-level={2} variant="heading">
-        {t('growth.trend')}
-      </AppText>
+      <Heading>{t('growth.trend')}</Heading>
       <AppText>{sentences.filter(Boolean).join(' ')}</AppText>
       {isCorrected && (
         <AppText variant="detail" tone="muted">

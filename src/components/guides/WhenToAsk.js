@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme.js';
 import { useTone } from '../../context/usePalette.js';
 import AppText from '../AppText.js';
+import Heading from '../Heading.js';
 import Icon from '../Icon.js';
 import Row from '../Row.js';
 
@@ -24,9 +25,9 @@ const WhenToAsk = ({ title, text, compact = false }) => {
     <View style={[styles.box, compact && styles.compact, { backgroundColor: soft }]}>
       <Row gap="sm">
         <Icon name="health-and-safety" tone="amber" size={20} />
-        <AppText role="heading" aria-level={2} variant={strong} tone="amber" style={styles.title}>
+        <Heading variant={strong} tone="amber" style={styles.title}>
           {title ?? t('guides.whenToAsk')}
-        </AppText>
+        </Heading>
       </Row>
       {text.split(/\n+/).map((paragraph) => (
         <AppText key={paragraph} variant={plain}>

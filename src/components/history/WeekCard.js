@@ -10,6 +10,7 @@ import { describeFigure } from '../../utils/describeEntry.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import BarChart from '../charts/BarChart.js';
+import Heading from '../Heading.js';
 import Row from '../Row.js';
 import Segments from '../Segments.js';
 import Stat from '../Stat.js';
@@ -38,9 +39,7 @@ const WeekCard = ({ child }) => {
   return (
     <Card>
       <Row spread wrap gap="xs">
-        <AppText role="heading" aria-level={2} variant="heading">
-          {t('history.week.title')}
-        </AppText>
+        <Heading>{t('history.week.title')}</Heading>
         <AppText variant="detail" tone="muted">
           {caption}
         </AppText>

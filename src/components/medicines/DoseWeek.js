@@ -11,6 +11,7 @@ import { useRecentRecords } from '../../context/useRecords.js';
 import { formatClock } from '../../utils/format.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
+import Heading from '../Heading.js';
 import Icon from '../Icon.js';
 import Row from '../Row.js';
 import { GIVEN_TONE } from './look.js';
@@ -76,9 +77,7 @@ const DoseWeek = ({ medicine }) => {
 
   return (
     <Card>
-      <AppText role="heading" aria-level={2} variant="heading">
-        {t('medicines.week.title')}
-      </AppText>
+      <Heading>{t('medicines.week.title')}</Heading>
       {slotsOf({ medicine, doses, timeZone }).map((slot) => (
         <SlotWeek key={slot.plannedTime} medicine={medicine} slot={slot} />
       ))}

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
 import { useRecentRecords } from '../../context/useRecords.js';
-import AppText from '../AppText.js';
 import Card from '../Card.js';
+import Heading from '../Heading.js';
 import DoseRow from './DoseRow.js';
 import { useDoseRows } from './useDoseRows.js';
 
@@ -18,9 +18,7 @@ const DosesCard = ({ title, childId, medicines, hidesIdle = false, onOpen }) => 
 
   return (
     <Card role="group" aria-label={title} style={styles.card}>
-      <AppText role="heading" aria-level={2} variant="heading">
-        {title}
-      </AppText>
+      <Heading>{title}</Heading>
       {rows.map((row) => (
         <DoseRow key={`${row.medicine.id} ${row.plannedTime}`} {...row} onOpen={onOpen} />
       ))}

@@ -6,6 +6,7 @@ import { useAction } from '../../context/useAction.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
+import Heading from '../Heading.js';
 
 const STORE = Platform.select({
   ios: { name: 'apple', url: 'https://apps.apple.com/account/subscriptions' },
@@ -19,9 +20,7 @@ const HowToCancel = ({ isSubscribed }) => {
 
   return (
     <Card>
-      <AppText role="heading" aria-level={2} variant="strong">
-        {t('paywall.cancel.title')}
-      </AppText>
+      <Heading variant="strong">{t('paywall.cancel.title')}</Heading>
       <AppText variant="detail" tone="muted">
         {t(`paywall.cancel.${STORE.name}`)} {t('paywall.cancel.afterwards')}
       </AppText>

@@ -5,6 +5,7 @@ import { useAnnouncement } from '../../context/useAnnouncement.js';
 import { useTone } from '../../context/usePalette.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
+import Heading from '../Heading.js';
 import MaternityCall from './MaternityCall.js';
 
 /** A reason to phone, with the maternity unit's number. Short, so that a timer still fits below. */
@@ -15,9 +16,7 @@ const PhoneNowCard = ({ title, text, ...cardProps }) => {
 
   return (
     <Card style={[styles.card, { borderColor: ink }]} {...cardProps}>
-      <AppText role="heading" aria-level={2} variant="heading" tone="danger">
-        {title}
-      </AppText>
+      <Heading tone="danger">{title}</Heading>
       <AppText>{text}</AppText>
       <MaternityCall />
     </Card>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { expectedPlanFor, visitsOf } from '../../../rules/schedules/index.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
+import Heading from '../Heading.js';
 import ListRow from '../ListRow.js';
 import RowGroup from '../RowGroup.js';
 import EditionNote from './EditionNote.js';
@@ -16,9 +17,7 @@ const ExpectedPlan = ({ kind, child, schedule }) => {
   return (
     <>
       <Card>
-        <AppText role="heading" aria-level={2} variant="heading">
-          {t('schedules.expected.title')}
-        </AppText>
+        <Heading>{t('schedules.expected.title')}</Heading>
         <AppText tone="muted">{t('schedules.expected.text')}</AppText>
         <EditionNote schedule={schedule} />
       </Card>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { isForEveryChild, withStatus } from '../../../rules/schedules/index.js';
 import AppButton from '../AppButton.js';
-import AppText from '../AppText.js';
 import Card from '../Card.js';
+import Heading from '../Heading.js';
 import ProgressBar from '../ProgressBar.js';
 import EditionNote from './EditionNote.js';
 
@@ -19,9 +19,7 @@ const PlanOverview = ({ kind, child, plan, schedule }) => {
 
   return (
     <Card>
-      <AppText role="heading" aria-level={2} variant="heading">
-        {progress}
-      </AppText>
+      <Heading>{progress}</Heading>
       <ProgressBar progress={done / Math.max(1, total)} label={progress} tone="nappy" />
       <EditionNote schedule={schedule} />
       {hasEarlier && (

@@ -12,6 +12,7 @@ import { useDeferredEntries } from '../../context/useRecords.js';
 import { describeFigure } from '../../utils/describeEntry.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
+import Heading from '../Heading.js';
 import OrientationNote from '../OrientationNote.js';
 import Row from '../Row.js';
 import Stat from '../Stat.js';
@@ -60,9 +61,7 @@ const CorridorCard = ({ child, now }) => {
 
   return (
     <Card role="group" aria-label={t('today.corridor.title')}>
-      <AppText role="heading" aria-level={2} variant="heading">
-        {t('today.corridor.title')}
-      </AppText>
+      <Heading>{t('today.corridor.title')}</Heading>
       <Row gap="xs">
         {TOTALS.map((figure) => (
           <Stat

@@ -11,6 +11,7 @@ import { useTimeZone } from '../../context/PhoneContext.js';
 import { useDeferredEntries } from '../../context/useRecords.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
+import Heading from '../Heading.js';
 import OrientationNote from '../OrientationNote.js';
 import ForecastRow from './ForecastRow.js';
 import RhythmStrip from './RhythmStrip.js';
@@ -30,9 +31,7 @@ const ForecastCard = ({ child, now }) => {
 
   return (
     <Card style={styles.card}>
-      <AppText role="heading" aria-level={2} variant="heading">
-        {t('forecast.title')}
-      </AppText>
+      <Heading>{t('forecast.title')}</Heading>
       <RhythmStrip forecasts={forecasts} now={now} />
       <View>
         {forecasts.map((forecast) => (

@@ -9,6 +9,7 @@ import { useFormat } from '../../context/FormatContext.js';
 import { useTimeZone } from '../../context/PhoneContext.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
+import Heading from '../Heading.js';
 import IconCircle from '../IconCircle.js';
 import Notice from '../Notice.js';
 import Row from '../Row.js';
@@ -38,9 +39,7 @@ const PlanCard = ({ plan }) => {
   return (
     <Card>
       <View>
-        <AppText role="heading" aria-level={2} variant="heading">
-          {t('transfer.plan.title', { count: additions.length })}
-        </AppText>
+        <Heading>{t('transfer.plan.title', { count: additions.length })}</Heading>
         {dates && (
           <AppText tone="muted">{[...new Set(dates)].map(format.fullDate).join(' – ')}</AppText>
         )}

@@ -4,9 +4,9 @@ import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import CardHeading from '../../components/discover/CardHeading.js';
 import { AREA_LOOKS, JOURNEY_TONE } from '../../components/discover/looks.js';
-import Points from '../../components/discover/Points.js';
+import Points from '../../components/Points.js';
 import RelatedGuides from '../../components/discover/RelatedGuides.js';
-import TopicCard from '../../components/discover/TopicCard.js';
+import TopicCard from '../../components/TopicCard.js';
 import IconCircle from '../../components/IconCircle.js';
 import Notice from '../../components/Notice.js';
 import OrientationNote from '../../components/OrientationNote.js';
@@ -39,16 +39,22 @@ const ChapterScreen = ({ navigation, route }) => {
       </Card>
 
       {(isLocked ? PREVIEW_AREAS : AREAS).map((area) => (
-        <TopicCard key={area} {...AREA_LOOKS[area]} title={t(`discover.areas.${area}`)}>
-          <AppText>{chapter.sections[area]}</AppText>
-        </TopicCard>
+        <TopicCard
+          key={area}
+          {...AREA_LOOKS[area]}
+          title={t(`discover.areas.${area}`)}
+          text={chapter.sections[area]}
+        />
       ))}
       {isLocked ? (
         <PlusPrompt />
       ) : (
-        <TopicCard icon="lightbulb" tone={JOURNEY_TONE} title={t('discover.journey.tip')}>
-          <AppText>{chapter.tip}</AppText>
-        </TopicCard>
+        <TopicCard
+          icon="lightbulb"
+          tone={JOURNEY_TONE}
+          title={t('discover.journey.tip')}
+          text={chapter.tip}
+        />
       )}
 
       <TopicCard icon="medical-services" tone="neutral" title={t('discover.journey.mention')}>

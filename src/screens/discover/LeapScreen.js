@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import AppText from '../../components/AppText.js';
 import NoChild from '../../components/children/NoChild.js';
 import LeapReminderSwitch from '../../components/discover/LeapReminderSwitch.js';
 import LeapSigns from '../../components/discover/LeapSigns.js';
 import LeapSummary from '../../components/discover/LeapSummary.js';
 import { LEAP_TONE } from '../../components/discover/looks.js';
-import Points from '../../components/discover/Points.js';
+import Points from '../../components/Points.js';
 import RelatedGuides from '../../components/discover/RelatedGuides.js';
-import TopicCard from '../../components/discover/TopicCard.js';
+import TopicCard from '../../components/TopicCard.js';
 import Screen from '../../components/Screen.js';
 import { useChild } from '../../context/ChildContext.js';
 import { leaps } from '../../data/leaps/index.js';
@@ -32,9 +31,12 @@ const LeapScreen = ({ route }) => {
       <LeapReminderSwitch child={child} leap={leap} />
       <LeapSigns child={child} leap={leap} />
 
-      <TopicCard icon="psychology" tone={LEAP_TONE} title={t('discover.leaps.happening')}>
-        <AppText>{leap.happening}</AppText>
-      </TopicCard>
+      <TopicCard
+        icon="psychology"
+        tone={LEAP_TONE}
+        title={t('discover.leaps.happening')}
+        text={leap.happening}
+      />
       <TopicCard icon="volunteer-activism" tone="breast" title={t('discover.leaps.help')}>
         <Points points={leap.help} icon="favorite-border" tone="breast" />
       </TopicCard>

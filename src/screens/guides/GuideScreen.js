@@ -7,6 +7,7 @@ import Card from '../../components/Card.js';
 import { lookOf } from '../../components/guides/guideLooks.js';
 import { findGuide } from '../../components/guides/library.js';
 import WhenToAsk from '../../components/guides/WhenToAsk.js';
+import Heading from '../../components/Heading.js';
 import IconCircle from '../../components/IconCircle.js';
 import MarkdownBody from '../../components/MarkdownBody.js';
 import OrientationNote from '../../components/OrientationNote.js';
@@ -19,9 +20,7 @@ import { useHasPlus, useHousehold } from '../../context/SessionContext.js';
 
 const Part = ({ title, children }) => (
   <Card style={styles.part}>
-    <AppText role="heading" aria-level={2} variant="heading">
-      {title}
-    </AppText>
+    <Heading>{title}</Heading>
     <MarkdownBody>{children}</MarkdownBody>
   </Card>
 );

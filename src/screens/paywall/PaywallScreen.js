@@ -5,6 +5,7 @@ import { FREE_QUESTIONS_A_DAY } from '../../../rules/ask/limits.js';
 import { dateAt } from '../../../rules/time/index.js';
 import AppButton from '../../components/AppButton.js';
 import AppText from '../../components/AppText.js';
+import Heading from '../../components/Heading.js';
 import Notice from '../../components/Notice.js';
 import Benefits from '../../components/paywall/Benefits.js';
 import HowToCancel from '../../components/paywall/HowToCancel.js';
@@ -37,9 +38,9 @@ const PaywallScreen = ({ navigation, route }) => {
     <Screen title={t('paywall.title')} footer={hasPlus ? done : <PurchaseActions />}>
       <View aria-live="polite" style={styles.pitch}>
         <WrenMark size={72} />
-        <AppText role="heading" aria-level={2} variant="title" centred>
+        <Heading variant="title" centred>
           {t(`paywall.${occasion}.title`, details)}
-        </AppText>
+        </Heading>
         <AppText tone="muted" centred>
           {t(`paywall.${occasion}.text`, details)}
         </AppText>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AppButton from '../../components/AppButton.js';
 import Notice from '../../components/Notice.js';
 import PregnancyRecordsLink from '../../components/pregnancy/PregnancyRecordsLink.js';
-import TopicCard from '../../components/pregnancy/TopicCard.js';
+import TopicCard from '../../components/TopicCard.js';
 import Screen from '../../components/Screen.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useAction } from '../../context/useAction.js';

@@ -4,7 +4,7 @@ import CallButton from '../../components/emergency/CallButton.js';
 import Notice from '../../components/Notice.js';
 import OrientationNote from '../../components/OrientationNote.js';
 import MaternityCall from '../../components/pregnancy/MaternityCall.js';
-import TopicCard from '../../components/pregnancy/TopicCard.js';
+import TopicCard from '../../components/TopicCard.js';
 import { useRecovery } from '../../components/recovery/useRecovery.js';
 import Screen from '../../components/Screen.js';
 import { useEmergencyCountry } from '../../context/EmergencyContext.js';

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { SEXES } from '../../../../rules/records/kinds/family.js';
 import { useFormat } from '../../../context/FormatContext.js';
-import AppText from '../../AppText.js';
 import Card from '../../Card.js';
 import AmountField from '../../forms/AmountField.js';
 import ChoiceField from '../../forms/ChoiceField.js';
 import TextField from '../../forms/TextField.js';
+import Heading from '../../Heading.js';
 import RoundButton from '../../RoundButton.js';
 import Row from '../../Row.js';
 
@@ -21,9 +21,7 @@ const BabyFields = ({ control, index, onRemove }) => {
     <Card roomy role="group" aria-label={title}>
       {onRemove && (
         <Row spread>
-          <AppText role="heading" aria-level={2} variant="heading">
-            {title}
-          </AppText>
+          <Heading>{title}</Heading>
           <RoundButton
             soft
             icon="close"

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import AppText from '../../AppText.js';
 import Card from '../../Card.js';
+import Heading from '../../Heading.js';
 import Row from '../../Row.js';
 import Stat from '../../Stat.js';
 import ContractionWaves from './ContractionWaves.js';
@@ -16,9 +17,7 @@ const LastHourCard = ({ contractions, lastHour, now }) => {
 
   return (
     <Card role="group" aria-label={t('contractions.lastHour')}>
-      <AppText role="heading" aria-level={2} variant="heading">
-        {t('contractions.lastHour')}
-      </AppText>
+      <Heading>{t('contractions.lastHour')}</Heading>
       <Row gap="xs">
         <Stat tone="breast" value={count} label={t('contractions.count', { count })} />
         <Stat tone="breast" value={average(duration)} label={t('contractions.averageLength')} />

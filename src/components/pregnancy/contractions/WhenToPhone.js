@@ -7,7 +7,7 @@ import { phoneLinesIn } from '../../../data/phoneNumbers/index.js';
 import AppText from '../../AppText.js';
 import CallButton from '../../emergency/CallButton.js';
 import MaternityCall from '../MaternityCall.js';
-import TopicCard from '../TopicCard.js';
+import TopicCard from '../../TopicCard.js';
 
 const WhenToPhone = ({ isPreterm }) => {
   const { t } = useTranslation();

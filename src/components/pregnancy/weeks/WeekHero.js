@@ -7,6 +7,7 @@ import { useFormat } from '../../../context/FormatContext.js';
 import { HEAD_TO_HEEL_FROM_WEEK } from '../../../data/pregnancyWeeks/index.js';
 import AppText from '../../AppText.js';
 import Card from '../../Card.js';
+import Heading from '../../Heading.js';
 import Row from '../../Row.js';
 import Stat from '../../Stat.js';
 import GrowingEgg from './GrowingEgg.js';
@@ -28,9 +29,7 @@ const WeekHero = ({ content }) => {
           <AppText variant="label" tone="breast">
             {t('pregnancy.weeks.number', { week })}
           </AppText>
-          <AppText role="heading" aria-level={2} variant="title">
-            {title}
-          </AppText>
+          <Heading variant="title">{title}</Heading>
           <AppText tone="muted">{t('pregnancy.weeks.size', { size })}</AppText>
         </View>
         <GrowingEgg week={week} />

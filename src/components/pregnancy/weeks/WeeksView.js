@@ -11,7 +11,7 @@ import BirthRow from '../BirthRow.js';
 import SourcesNote from '../SourcesNote.js';
 import TodoList from '../todos/TodoList.js';
 import { useTodos } from '../todos/useTodos.js';
-import TopicCard from '../TopicCard.js';
+import TopicCard from '../../TopicCard.js';
 import WeekHero from './WeekHero.js';
 import WeekStrip from './WeekStrip.js';
 

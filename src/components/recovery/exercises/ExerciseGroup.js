@@ -8,6 +8,7 @@ import { SPACE } from '../../../constants/theme.js';
 import { useFormat } from '../../../context/FormatContext.js';
 import AppText from '../../AppText.js';
 import Badge from '../../Badge.js';
+import Heading from '../../Heading.js';
 import ListRow from '../../ListRow.js';
 import Row from '../../Row.js';
 import RowGroup from '../../RowGroup.js';
@@ -45,9 +46,7 @@ const ExerciseGroup = ({ title, badge, summary, exercises, isSuggested }) => {
     <RowGroup role="group" aria-label={title}>
       <View style={styles.heading}>
         <Row spread wrap gap="xs">
-          <AppText role="heading" aria-level={2} variant="heading">
-            {title}
-          </AppText>
+          <Heading>{title}</Heading>
           {badge && <Badge label={badge} tone={isSuggested ? 'breast' : 'neutral'} />}
         </Row>
         <AppText variant="detail" tone="muted">

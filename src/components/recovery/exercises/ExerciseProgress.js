@@ -6,6 +6,7 @@ import { useFormat } from '../../../context/FormatContext.js';
 import { joinDetails } from '../../../utils/format.js';
 import AppText from '../../AppText.js';
 import Card from '../../Card.js';
+import Heading from '../../Heading.js';
 import Icon from '../../Icon.js';
 import Row from '../../Row.js';
 import { useRecovery } from '../useRecovery.js';
@@ -20,9 +21,9 @@ const ExerciseProgress = () => {
   return (
     <Card>
       <View>
-        <AppText role="heading" aria-level={2} variant="heading">
+        <Heading>
           {weeks === null ? t('exercises.ownPace') : t('exercises.weeksOn', { count: weeks })}
-        </AppText>
+        </Heading>
         <AppText variant="detail" tone="muted">
           {joinDetails(
             t('exercises.daysThisWeek', { count: daysThisWeek }),

@@ -8,8 +8,8 @@ import { useToday } from '../../../context/useClock.js';
 import { useRecord } from '../../../context/useRecords.js';
 import { useUndoableEdits } from '../../../context/useUndoableEdits.js';
 import AppButton from '../../AppButton.js';
-import AppText from '../../AppText.js';
 import Card from '../../Card.js';
+import Heading from '../../Heading.js';
 import MoodFaces from './MoodFaces.js';
 
 const MoodCheckIn = () => {
@@ -27,9 +27,7 @@ const MoodCheckIn = () => {
 
   return (
     <Card>
-      <AppText role="heading" aria-level={2} variant="heading">
-        {t('mood.question')}
-      </AppText>
+      <Heading>{t('mood.question')}</Heading>
       <MoodFaces value={entry?.score} onChange={handleScore} />
       <AppButton
         compact

@@ -9,6 +9,7 @@ import { useRecords } from '../../../context/useRecords.js';
 import { joinDetails } from '../../../utils/format.js';
 import AppText from '../../AppText.js';
 import Card from '../../Card.js';
+import Heading from '../../Heading.js';
 import ListRow from '../../ListRow.js';
 import OrientationNote from '../../OrientationNote.js';
 import PagedRows from '../../PagedRows.js';
@@ -44,9 +45,7 @@ const MoodView = () => {
       <MoodCheckIn />
       {hasSeveralLowDays && <SupportCard />}
       <Card>
-        <AppText role="heading" aria-level={2} variant="heading">
-          {t('mood.trend')}
-        </AppText>
+        <Heading>{t('mood.trend')}</Heading>
         {checkIns > 0 && <MoodChart days={days} />}
         <AppText variant="detail" tone="muted">
           {t(`mood.directions.${direction ?? 'unknown'}`)}

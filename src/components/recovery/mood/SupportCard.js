@@ -5,7 +5,7 @@ import { listMaternityContacts } from '../../../../rules/pregnancy/index.js';
 import { useEmergencyCountry, useOwnNumbers } from '../../../context/EmergencyContext.js';
 import CallRow from '../../emergency/CallRow.js';
 import PublicLines from '../../emergency/PublicLines.js';
-import TopicCard from '../../pregnancy/TopicCard.js';
+import TopicCard from '../../TopicCard.js';
 
 const SupportCard = () => {
   const { t } = useTranslation();
