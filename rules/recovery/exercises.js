@@ -6,7 +6,7 @@ const GET_READY = 3 * SECOND;
 export const exerciseDayId = (userId, date) => derivedId('exerciseDay', userId, date);
 
 /** The furthest stage that has begun. With no date to count from, that is the gentlest. */
-export const stageFor = (stages, { weeks, path }) =>
+export const exerciseStageFor = (stages, { weeks, path }) =>
   stages.filter(({ fromWeek }) => fromWeek[path] <= (weeks ?? 0)).at(-1);
 
 /** Days are counted and never chained, so a day of rest breaks nothing. */
@@ -27,7 +27,7 @@ export const exerciseProgress = (exerciseDays, today) => {
 
 const roundLength = ({ hold, release }) => (hold.seconds + release.seconds) * SECOND;
 
-export const guideLength = (timer) => GET_READY + timer.rounds * roundLength(timer);
+export const exerciseLength = (timer) => GET_READY + timer.rounds * roundLength(timer);
 
 const stepOf = (phase, round, timeLeft) => ({
   phase,
@@ -36,13 +36,13 @@ const stepOf = (phase, round, timeLeft) => ({
 });
 
 /**
- * Where the hold-and-release guide stands after `elapsed` milliseconds.
+ * Where an exercise stands after `elapsed` milliseconds.
  *
  * @returns {{phase: 'ready' | 'hold' | 'release' | 'done', round: number, secondsLeft: number}}
  */
-export const guideStepAt = (timer, elapsed) => {
+export const exerciseStepAt = (timer, elapsed) => {
   if (elapsed < GET_READY) return stepOf('ready', 1, GET_READY - elapsed);
-  if (elapsed >= guideLength(timer)) return stepOf('done', timer.rounds, 0);
+  if (elapsed >= exerciseLength(timer)) return stepOf('done', timer.rounds, 0);
 
   const round = Math.floor((elapsed - GET_READY) / roundLength(timer)) + 1;
   const intoRound = (elapsed - GET_READY) % roundLength(timer);

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '../constants/theme.js';
 import { useFeedback } from '../context/FeedbackContext.js';
-import { useCloseScreen } from '../context/useLeaveGuard.js';
+import { useCloseScreen } from '../context/useCloseScreen.js';
 import { usePalette } from '../context/usePalette.js';
 import EmergencyButton from './frame/EmergencyButton.js';
 import Footer from './frame/Footer.js';

@@ -4,14 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from './FeedbackContext.js';
 
-/** Gives a function that closes this screen, once however often it is called. */
-export const useCloseScreen = () => {
-  const navigation = useNavigation();
-  return useCallback(() => {
-    if (navigation.isFocused()) navigation.goBack();
-  }, [navigation]);
-};
-
 /** Asks before unsaved input is left behind. Gives a function that lets the screen go unasked. */
 export const useLeaveGuard = (hasUnsavedInput) => {
   const { t } = useTranslation();

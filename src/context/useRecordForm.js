@@ -6,7 +6,8 @@ import { validateFields } from '../../rules/records/index.js';
 import { toFormResult } from '../utils/formResult.js';
 import { useTimeZone } from './PhoneContext.js';
 import { useQuickAction } from './useAction.js';
-import { useCloseScreen, useLeaveGuard } from './useLeaveGuard.js';
+import { useCloseScreen } from './useCloseScreen.js';
+import { useLeaveGuard } from './useLeaveGuard.js';
 import { useUndoableEdits } from './useUndoableEdits.js';
 
 const changedFields = (fields, record) =>

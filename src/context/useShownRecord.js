@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { useCloseScreen } from './useLeaveGuard.js';
+import { useCloseScreen } from './useCloseScreen.js';
 import { useRecord } from './useRecords.js';
 
 /**

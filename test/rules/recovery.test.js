@@ -4,10 +4,10 @@ import { describe, it } from 'node:test';
 import { recoveryKinds } from '../../rules/records/kinds/recovery.js';
 import {
   exerciseProgress,
-  guideStepAt,
+  exerciseStageFor,
+  exerciseStepAt,
   moodTrend,
   recoveryOn,
-  stageFor,
 } from '../../rules/recovery/index.js';
 import { addDays, SECOND } from '../../rules/time/index.js';
 import { exerciseStages } from '../../src/data/exercises/index.js';
@@ -57,7 +57,7 @@ describe('where the reader stands', () => {
 });
 
 describe('exercises', () => {
-  const stageId = (weeks, path) => stageFor(exerciseStages, { weeks, path }).id;
+  const stageId = (weeks, path) => exerciseStageFor(exerciseStages, { weeks, path }).id;
 
   it('move on later after a caesarean', () => {
     assert.deepEqual(
@@ -88,7 +88,7 @@ describe('exercises', () => {
   it('are guided through getting ready, then each hold and release', () => {
     const timer = { rounds: 2, hold: { seconds: 3 }, release: { seconds: 5 } };
     const steps = [0, 3, 5.9, 6, 11, 18.9, 19].map((seconds) =>
-      Object.values(guideStepAt(timer, seconds * SECOND)).join(' '),
+      Object.values(exerciseStepAt(timer, seconds * SECOND)).join(' '),
     );
 
     assert.deepEqual(steps, [

@@ -9,7 +9,7 @@ import { joinDetails } from '../../utils/format.js';
 import Card from '../Card.js';
 import CardHeading from './CardHeading.js';
 import Compass from './Compass.js';
-import { JOURNEY_TONE } from './looks.js';
+import { JOURNEY_TONE } from './look.js';
 
 const ChapterCard = ({ child }) => {
   const { t } = useTranslation();

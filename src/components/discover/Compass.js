@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import { Circle, G, Line, Path, Svg } from 'react-native-svg';
 
 import { usePalette } from '../../context/usePalette.js';
-import { JOURNEY_TONE } from './looks.js';
+import { JOURNEY_TONE } from './look.js';
 
 const NEEDLE_ANGLE = 38;
 

@@ -4,12 +4,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { journeyOn } from '../../../rules/development/index.js';
 import { SCROLL_FADE, SPACE } from '../../constants/theme.js';
 import { useToday } from '../../context/useClock.js';
-import { useMilestoneDates } from '../../context/useDevelopment.js';
 import { chapters as allChapters } from '../../data/chapters/index.js';
 import { milestones } from '../../data/milestones/index.js';
 import OrientationNote from '../OrientationNote.js';
 import CorrectedAgeNotice from './CorrectedAgeNotice.js';
 import PathStop from './PathStop.js';
+import { useMilestoneDates } from './useMilestoneDates.js';
 
 // Enough of the way already walked stays in view above the compass.
 const LOOK_BACK = 200;

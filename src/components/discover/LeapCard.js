@@ -11,7 +11,7 @@ import IconCircle from '../IconCircle.js';
 import OrientationNote from '../OrientationNote.js';
 import CardHeading from './CardHeading.js';
 import LeapHills from './LeapHills.js';
-import { LEAP_TONE } from './looks.js';
+import { LEAP_TONE } from './look.js';
 
 const MARGIN_DAYS = 28;
 

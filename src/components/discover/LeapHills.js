@@ -14,7 +14,7 @@ import ChartFrame from '../charts/ChartFrame.js';
 import ChartLabel from '../charts/ChartLabel.js';
 import WrenMark from '../WrenMark.js';
 import { hillPath, landHeightOn } from './hills.js';
-import { LEAP_TONE } from './looks.js';
+import { LEAP_TONE } from './look.js';
 
 const HEIGHT = 128;
 const GROUND = 98;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { currentOrNextLeapOn, leapWindowOn } from '../../../rules/development/index.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useToday } from '../../context/useClock.js';
-import { useLeapReminders } from '../../context/useDevelopment.js';
 import { leaps } from '../../data/leaps/index.js';
 import { describeLeapTiming } from '../../utils/describeDevelopment.js';
 import AppText from '../AppText.js';
@@ -16,7 +15,8 @@ import EvidenceNote from './EvidenceNote.js';
 import IllnessNotice from './IllnessNotice.js';
 import LeapRow from './LeapRow.js';
 import LeapTimeline from './LeapTimeline.js';
-import { LEAP_TONE } from './looks.js';
+import { LEAP_TONE } from './look.js';
+import { useLeapReminders } from './useLeapReminders.js';
 
 const LeapOverview = ({ child }) => {
   const { t } = useTranslation();

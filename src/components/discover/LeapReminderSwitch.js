@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../context/FormatContext.js';
-import { useLeapReminders } from '../../context/useDevelopment.js';
 import RowGroup from '../RowGroup.js';
 import SwitchRow from '../SwitchRow.js';
-import { LEAP_TONE } from './looks.js';
+import { LEAP_TONE } from './look.js';
+import { useLeapReminders } from './useLeapReminders.js';
 
 /** The reminder for this leap or, once that moment has gone, for the next that can have one. */
 const LeapReminderSwitch = ({ child, leap }) => {

@@ -5,7 +5,7 @@ import { useFormat } from '../../context/FormatContext.js';
 import { joinDetails } from '../../utils/format.js';
 import Badge from '../Badge.js';
 import ListRow from '../ListRow.js';
-import { LEAP_TONE } from './looks.js';
+import { LEAP_TONE } from './look.js';
 import NumberCircle from './NumberCircle.js';
 
 const LeapRow = ({ leapWindow, isNearest, hasReminder }) => {

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { leapSignTick } from '../../../rules/development/index.js';
 import { useAction } from '../../context/useAction.js';
-import { useTicks } from '../../context/useDevelopment.js';
 import CheckRow from '../CheckRow.js';
 import RowGroup from '../RowGroup.js';
 import Section from '../Section.js';
 import IllnessNotice from './IllnessNotice.js';
-import { LEAP_TONE } from './looks.js';
+import { LEAP_TONE } from './look.js';
+import { useTicks } from './useTicks.js';
 
 const LeapSigns = ({ child, leap }) => {
   const { t } = useTranslation();

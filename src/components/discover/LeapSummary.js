@@ -13,7 +13,7 @@ import Row from '../Row.js';
 import Stat from '../Stat.js';
 import CardHeading from './CardHeading.js';
 import EvidenceNote from './EvidenceNote.js';
-import { LEAP_TONE } from './looks.js';
+import { LEAP_TONE } from './look.js';
 
 const LeapSummary = ({ child, leap }) => {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import OrientationNote from '../OrientationNote.js';
 import Segments from '../Segments.js';
 import SourceList from '../SourceList.js';
 import CorrectedAgeNotice from './CorrectedAgeNotice.js';
-import { MILESTONE_TONE } from './looks.js';
+import { MILESTONE_TONE } from './look.js';
 import MilestoneList from './MilestoneList.js';
 
 const VIEWS = ['moving', 'firsts'];

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { developmentMonthsOn } from '../../../rules/development/index.js';
 import { useFormat } from '../../context/FormatContext.js';
-import { useMilestoneDates } from '../../context/useDevelopment.js';
 import { joinDetails } from '../../utils/format.js';
 import CheckRow from '../CheckRow.js';
 import RowGroup from '../RowGroup.js';
-import { MILESTONE_TONE } from './looks.js';
+import { MILESTONE_TONE } from './look.js';
 import MilestoneWindow from './MilestoneWindow.js';
+import { useMilestoneDates } from './useMilestoneDates.js';
 
 const MilestoneList = ({ child, milestones }) => {
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import { Circle, Line } from 'react-native-svg';
 import { usePalette, useTone } from '../../context/usePalette.js';
 import ChartFrame from '../charts/ChartFrame.js';
 import ChartLabel from '../charts/ChartLabel.js';
-import { MILESTONE_TONE } from './looks.js';
+import { MILESTONE_TONE } from './look.js';
 
 const SHOWN_MONTHS = [2, 20];
 const DOT_RADIUS = 8;

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { greatest } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
-import { useMilestoneDates } from '../../context/useDevelopment.js';
 import { milestones } from '../../data/milestones/index.js';
 import ListRow from '../ListRow.js';
 import RowGroup from '../RowGroup.js';
-import { MILESTONE_TONE } from './looks.js';
+import { MILESTONE_TONE } from './look.js';
+import { useMilestoneDates } from './useMilestoneDates.js';
 
 const MilestonesLink = ({ child }) => {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { usePalette, useTone } from '../../context/usePalette.js';
-import { JOURNEY_TONE } from './looks.js';
+import { JOURNEY_TONE } from './look.js';
 
 export const LANE_WIDTH = 64;
 export const BEND_HEIGHT = 48;

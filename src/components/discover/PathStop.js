@@ -13,7 +13,7 @@ import Icon from '../Icon.js';
 import ProgressBar from '../ProgressBar.js';
 import Row from '../Row.js';
 import Compass from './Compass.js';
-import { JOURNEY_TONE, MILESTONE_TONE } from './looks.js';
+import { JOURNEY_TONE, MILESTONE_TONE } from './look.js';
 import PathLeg, { BEND_HEIGHT, LANE_WIDTH } from './PathLeg.js';
 
 const Marker = ({ icon, status }) => {

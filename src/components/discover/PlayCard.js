@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePlayOfTheDay } from '../../context/useDevelopment.js';
 import { joinDetails } from '../../utils/format.js';
 import AppButton from '../AppButton.js';
 import Card from '../Card.js';
 import IconCircle from '../IconCircle.js';
 import Row from '../Row.js';
 import CardHeading from './CardHeading.js';
-import { PLAY_TONE } from './looks.js';
+import { PLAY_TONE } from './look.js';
+import { usePlayOfTheDay } from './usePlayOfTheDay.js';
 
 const PlayCard = ({ child }) => {
   const { t } = useTranslation();

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
-import { usePlayOfTheDay } from '../../context/useDevelopment.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
 import Badge from '../Badge.js';
 import Notice from '../Notice.js';
 import Row from '../Row.js';
 import Sheet from '../Sheet.js';
-import { AREA_LOOKS, PLAY_TONE } from './looks.js';
+import { AREA_LOOKS, PLAY_TONE } from './look.js';
 import NumberCircle from './NumberCircle.js';
+import { usePlayOfTheDay } from './usePlayOfTheDay.js';
 
 const PlaySheet = ({ child }) => {
   const { t } = useTranslation();

@@ -18,7 +18,7 @@ import RoundButton from '../RoundButton.js';
 import Row from '../Row.js';
 import Segments from '../Segments.js';
 import ChartLegend from './ChartLegend.js';
-import { CHILD_TONE } from './chartLook.js';
+import { CHILD_TONE } from './look.js';
 import GrowthAdvice from './GrowthAdvice.js';
 import GrowthChart from './GrowthChart.js';
 import PointHeadline from './PointHeadline.js';

@@ -3,7 +3,7 @@ import { Circle, G, Line, Path } from 'react-native-svg';
 
 import { usePalette, useTone } from '../../context/usePalette.js';
 import ChartLabel from '../charts/ChartLabel.js';
-import { CHILD_TONE, WHO_TONE } from './chartLook.js';
+import { CHILD_TONE, WHO_TONE } from './look.js';
 
 const BAND_OPACITY = 0.09;
 const CORRIDOR_OPACITY = 0.22;

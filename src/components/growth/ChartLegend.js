@@ -5,7 +5,7 @@ import { RADIUS } from '../../constants/theme.js';
 import { useTone } from '../../context/usePalette.js';
 import AppText from '../AppText.js';
 import Row from '../Row.js';
-import { CHILD_TONE, WHO_TONE } from './chartLook.js';
+import { CHILD_TONE, WHO_TONE } from './look.js';
 
 const Key = ({ label, tone, style }) => {
   const { ink } = useTone(tone);

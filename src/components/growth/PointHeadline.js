@@ -8,7 +8,7 @@ import { describeAmount, describePointAge, describeStanding } from '../../utils/
 import { joinDetails } from '../../utils/format.js';
 import AppText from '../AppText.js';
 import Row from '../Row.js';
-import { CHILD_TONE } from './chartLook.js';
+import { CHILD_TONE } from './look.js';
 
 const PointHeadline = ({ child, indicator, point }) => {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import Badge from '../Badge.js';
 import ListRow from '../ListRow.js';
 import RowGroup from '../RowGroup.js';
 import Section from '../Section.js';
-import { lookOf } from './guideLooks.js';
+import { lookOf } from './look.js';
 
 const GuideList = ({ title, guides }) => {
   const { t } = useTranslation();

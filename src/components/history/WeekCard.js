@@ -5,7 +5,7 @@ import { HOUR } from '../../../rules/time/index.js';
 import { fromStored } from '../../../rules/units/index.js';
 import { FIGURE_TONES } from '../../constants/careTypes.js';
 import { useFormat } from '../../context/FormatContext.js';
-import { useWeekSummary } from '../../context/useWeekSummary.js';
+import { useWeekSummary } from './useWeekSummary.js';
 import { describeFigure } from '../../utils/describeEntry.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';

@@ -9,7 +9,7 @@ import { useNow } from '../../context/useClock.js';
 import { useRecentRecords, useRecords } from '../../context/useRecords.js';
 import AppButton from '../AppButton.js';
 import Notice from '../Notice.js';
-import { useDismissed } from '../reminders/useDismissed.js';
+import { useDismissed } from '../../context/useDismissed.js';
 import Row from '../Row.js';
 import { useDoseWords } from './useDoseWords.js';
 

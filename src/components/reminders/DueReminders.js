@@ -12,7 +12,7 @@ import DoubleDoseNotices from '../medicines/DoubleDoseNotices.js';
 import RoundButton from '../RoundButton.js';
 import Row from '../Row.js';
 import RowGroup from '../RowGroup.js';
-import { useDismissed } from './useDismissed.js';
+import { useDismissed } from '../../context/useDismissed.js';
 import { useReminderDelivery } from './useReminderDelivery.js';
 import { useOpenReminder } from './useReminderTaps.js';
 import { useWantedReminders } from './useWantedReminders.js';

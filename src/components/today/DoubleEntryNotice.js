@@ -10,7 +10,7 @@ import { describeEntry } from '../../utils/describeEntry.js';
 import { joinDetails } from '../../utils/format.js';
 import AppButton from '../AppButton.js';
 import Notice from '../Notice.js';
-import { useDismissed } from '../reminders/useDismissed.js';
+import { useDismissed } from '../../context/useDismissed.js';
 import Row from '../Row.js';
 
 /** Asks about entries that both parents seem to have made, one pair at a time. */

@@ -28,7 +28,6 @@ export const pregnancyRoutes = [
     name: 'MaternityVisit',
     load: () => require('../../screens/pregnancy/MaternityVisitScreen.js'),
   },
-
   { name: 'BabyIsHere', load: () => require('../../screens/pregnancy/BabyIsHereScreen.js') },
   {
     name: 'PregnancyRecords',
@@ -39,23 +38,4 @@ export const pregnancyRoutes = [
     name: 'ArchivedChildren',
     load: () => require('../../screens/pregnancy/ArchivedChildrenScreen.js'),
   },
-
-  { name: 'ForYou', load: () => require('../../screens/recovery/ForYouScreen.js') },
-  {
-    name: 'MoodEntry',
-    load: () => require('../../screens/recovery/MoodEntryScreen.js'),
-    isSheet: true,
-  },
-  {
-    name: 'BodyNote',
-    load: () => require('../../screens/recovery/BodyNoteScreen.js'),
-    isSheet: true,
-  },
-  { name: 'Exercise', load: () => require('../../screens/recovery/ExerciseScreen.js') },
-  {
-    name: 'RecoveryDate',
-    load: () => require('../../screens/recovery/RecoveryDateScreen.js'),
-    isSheet: true,
-  },
-  { name: 'HelpSigns', load: () => require('../../screens/recovery/HelpSignsScreen.js') },
 ];

@@ -6,7 +6,7 @@ import Sheet from '../../components/Sheet.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useAccountApi } from '../../context/SessionContext.js';
 import { useAction } from '../../context/useAction.js';
-import { useCloseScreen } from '../../context/useLeaveGuard.js';
+import { useCloseScreen } from '../../context/useCloseScreen.js';
 
 const MemberScreen = ({ route }) => {
   const { userId, name } = route.params;

@@ -5,7 +5,7 @@ import AppButton from '../../components/AppButton.js';
 import TextField from '../../components/forms/TextField.js';
 import Sheet from '../../components/Sheet.js';
 import { useAccount, useAccountApi } from '../../context/SessionContext.js';
-import { useCloseScreen } from '../../context/useLeaveGuard.js';
+import { useCloseScreen } from '../../context/useCloseScreen.js';
 import { useRequestForm } from '../../context/useRequestForm.js';
 
 const YourNameScreen = () => {

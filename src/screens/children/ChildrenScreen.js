@@ -6,7 +6,7 @@ import ChildRow from '../../components/children/ChildRow.js';
 import Icon from '../../components/Icon.js';
 import Sheet from '../../components/Sheet.js';
 import { useChildren } from '../../context/ChildContext.js';
-import { useCloseScreen } from '../../context/useLeaveGuard.js';
+import { useCloseScreen } from '../../context/useCloseScreen.js';
 
 const ChildrenScreen = ({ navigation }) => {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import CardHeading from '../../components/discover/CardHeading.js';
-import { AREA_LOOKS, JOURNEY_TONE } from '../../components/discover/looks.js';
+import { AREA_LOOKS, JOURNEY_TONE } from '../../components/discover/look.js';
 import Points from '../../components/Points.js';
 import RelatedGuides from '../../components/discover/RelatedGuides.js';
 import TopicCard from '../../components/TopicCard.js';

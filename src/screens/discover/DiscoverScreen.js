@@ -6,7 +6,7 @@ import AppButton from '../../components/AppButton.js';
 import NoChild from '../../components/children/NoChild.js';
 import ChapterCard from '../../components/discover/ChapterCard.js';
 import LeapCard from '../../components/discover/LeapCard.js';
-import { JOURNEY_TONE, LEAP_TONE } from '../../components/discover/looks.js';
+import { JOURNEY_TONE, LEAP_TONE } from '../../components/discover/look.js';
 import MilestonesLink from '../../components/discover/MilestonesLink.js';
 import PlayCard from '../../components/discover/PlayCard.js';
 import Intro from '../../components/Intro.js';

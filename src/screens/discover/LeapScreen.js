@@ -4,7 +4,7 @@ import NoChild from '../../components/children/NoChild.js';
 import LeapReminderSwitch from '../../components/discover/LeapReminderSwitch.js';
 import LeapSigns from '../../components/discover/LeapSigns.js';
 import LeapSummary from '../../components/discover/LeapSummary.js';
-import { LEAP_TONE } from '../../components/discover/looks.js';
+import { LEAP_TONE } from '../../components/discover/look.js';
 import Points from '../../components/Points.js';
 import RelatedGuides from '../../components/discover/RelatedGuides.js';
 import TopicCard from '../../components/TopicCard.js';

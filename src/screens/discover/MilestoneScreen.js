@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { milestoneTick } from '../../../rules/development/index.js';
-import { MILESTONE_TONE } from '../../components/discover/looks.js';
+import { MILESTONE_TONE } from '../../components/discover/look.js';
 import DateField from '../../components/forms/DateField.js';
 import FormActions from '../../components/forms/FormActions.js';
 import Sheet from '../../components/Sheet.js';

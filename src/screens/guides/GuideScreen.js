@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { sectionsOf } from '../../../rules/guides/sections.js';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
-import { lookOf } from '../../components/guides/guideLooks.js';
+import { lookOf } from '../../components/guides/look.js';
 import { findGuide } from '../../components/guides/library.js';
 import WhenToAsk from '../../components/guides/WhenToAsk.js';
 import Heading from '../../components/Heading.js';

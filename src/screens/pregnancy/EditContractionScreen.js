@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MINUTE, SECOND } from '../../../rules/time/index.js';
 import FormActions from '../../components/forms/FormActions.js';
 import MomentField from '../../components/forms/MomentField.js';
-import NumberField from '../../components/pregnancy/NumberField.js';
+import NumberField from '../../components/forms/NumberField.js';
 import Sheet from '../../components/Sheet.js';
 import { useNow } from '../../context/useClock.js';
 import { useRecordForm } from '../../context/useRecordForm.js';

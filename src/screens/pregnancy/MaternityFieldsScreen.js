@@ -12,7 +12,8 @@ import { useMaternityFields } from '../../components/pregnancy/record/useMaterni
 import Screen from '../../components/Screen.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useAction } from '../../context/useAction.js';
-import { useCloseScreen, useLeaveGuard } from '../../context/useLeaveGuard.js';
+import { useCloseScreen } from '../../context/useCloseScreen.js';
+import { useLeaveGuard } from '../../context/useLeaveGuard.js';
 import { useStore } from '../../context/useRecords.js';
 import { toFormResult } from '../../utils/formResult.js';
 

@@ -11,7 +11,7 @@ import DateField from '../../components/forms/DateField.js';
 import FormActions from '../../components/forms/FormActions.js';
 import TextField from '../../components/forms/TextField.js';
 import Notice from '../../components/Notice.js';
-import NumberField from '../../components/pregnancy/NumberField.js';
+import NumberField from '../../components/forms/NumberField.js';
 import ResultField from '../../components/pregnancy/record/ResultField.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';

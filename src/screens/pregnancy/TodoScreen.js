@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import FormActions from '../../components/forms/FormActions.js';
 import TextField from '../../components/forms/TextField.js';
-import NumberField from '../../components/pregnancy/NumberField.js';
+import NumberField from '../../components/forms/NumberField.js';
 import Sheet from '../../components/Sheet.js';
 import { useRecordForm } from '../../context/useRecordForm.js';
 import { useRecord } from '../../context/useRecords.js';

@@ -5,9 +5,9 @@ import AppButton from '../../components/AppButton.js';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Notice from '../../components/Notice.js';
-import GuideCircle from '../../components/recovery/exercises/GuideCircle.js';
+import ExerciseTimer from '../../components/recovery/exercises/ExerciseTimer.js';
 import { useExerciseProgress } from '../../components/recovery/exercises/useExerciseProgress.js';
-import { useGuide } from '../../components/recovery/exercises/useGuide.js';
+import { useExerciseTimer } from '../../components/recovery/exercises/useExerciseTimer.js';
 import { useRecovery } from '../../components/recovery/useRecovery.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
@@ -26,7 +26,7 @@ const ExerciseScreen = ({ route }) => {
   );
   const { weeks, path, isPregnant } = useRecovery();
   const { doneToday, markDone } = useExerciseProgress();
-  const guide = useGuide(timer, () => markDone(id));
+  const run = useExerciseTimer(timer, () => markDone(id));
   const fromWeek = exerciseStages.find((stage) => stage.id === stageId).fromWeek[path];
 
   return (
@@ -35,16 +35,16 @@ const ExerciseScreen = ({ route }) => {
       footer={
         <AppButton
           tone="breast"
-          icon={guide.isRunning ? 'pause' : 'play-arrow'}
-          label={t(`exercises.actions.${actionOf(guide)}`)}
-          onPress={guide.toggle}
+          icon={run.isRunning ? 'pause' : 'play-arrow'}
+          label={t(`exercises.actions.${actionOf(run)}`)}
+          onPress={run.toggle}
         />
       }
     >
       {!isPregnant && fromWeek > (weeks ?? 0) && (
         <Notice tone="amber" text={t('exercises.tooSoon', { weeks: fromWeek })} />
       )}
-      <GuideCircle guide={guide} timer={timer} />
+      <ExerciseTimer run={run} timer={timer} />
       <Card>
         <AppText tone="muted">{purpose}</AppText>
         {steps.map((step, index) => (

@@ -20,7 +20,7 @@ import { useFeedback } from '../../context/FeedbackContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAction } from '../../context/useAction.js';
 import { useToday } from '../../context/useClock.js';
-import { useCloseScreen } from '../../context/useLeaveGuard.js';
+import { useCloseScreen } from '../../context/useCloseScreen.js';
 import { useStore } from '../../context/useRecords.js';
 import { describeAppointment, describeUsualAge } from '../../utils/describeAppointment.js';
 import { toFormResult } from '../../utils/formResult.js';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../context/useClock.js';
 import Notice from '../../Notice.js';
-import SourcesNote from '../SourcesNote.js';
+import SourcesNote from '../../SourcesNote.js';
 import CheckList from './CheckList.js';
 import { usePrenatalChecks } from './usePrenatalChecks.js';
 

@@ -8,7 +8,7 @@ import ListRow from '../../ListRow.js';
 import RowGroup from '../../RowGroup.js';
 import Section from '../../Section.js';
 import BirthRow from '../BirthRow.js';
-import SourcesNote from '../SourcesNote.js';
+import SourcesNote from '../../SourcesNote.js';
 import TodoList from '../todos/TodoList.js';
 import { useTodos } from '../todos/useTodos.js';
 import TopicCard from '../../TopicCard.js';

@@ -8,7 +8,7 @@ import AppText from '../../AppText.js';
 import Card from '../../Card.js';
 import ListRow from '../../ListRow.js';
 import PagedRows from '../../PagedRows.js';
-import SourcesNote from '../../pregnancy/SourcesNote.js';
+import SourcesNote from '../../SourcesNote.js';
 import RowGroup from '../../RowGroup.js';
 import Section from '../../Section.js';
 import UploadBadge from '../../UploadBadge.js';

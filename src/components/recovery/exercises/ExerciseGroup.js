@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { guideLength } from '../../../../rules/recovery/index.js';
+import { exerciseLength } from '../../../../rules/recovery/index.js';
 import { MINUTE } from '../../../../rules/time/index.js';
 import { SPACE } from '../../../constants/theme.js';
 import { useFormat } from '../../../context/FormatContext.js';
@@ -22,7 +22,7 @@ const ExerciseGroup = ({ title, badge, summary, exercises, isSuggested }) => {
 
   const renderExercise = ({ id, title: name, timer }) => {
     const isDone = doneToday.includes(id);
-    const length = format.duration(Math.max(MINUTE, guideLength(timer)));
+    const length = format.duration(Math.max(MINUTE, exerciseLength(timer)));
     const look = isDone
       ? { icon: 'check', tone: 'nappy' }
       : { icon: 'play-arrow', tone: isSuggested ? 'breast' : 'neutral' };

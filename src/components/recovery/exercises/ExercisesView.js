@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { stageFor } from '../../../../rules/recovery/index.js';
+import { exerciseStageFor } from '../../../../rules/recovery/index.js';
 import { useFormat } from '../../../context/FormatContext.js';
 import { useAction } from '../../../context/useAction.js';
 import { useStore } from '../../../context/useRecords.js';
 import { exercises, exerciseSources, exerciseStages } from '../../../data/exercises/index.js';
 import ListRow from '../../ListRow.js';
-import SourcesNote from '../../pregnancy/SourcesNote.js';
+import SourcesNote from '../../SourcesNote.js';
 import RowGroup from '../../RowGroup.js';
 import SwitchRow from '../../SwitchRow.js';
 import { useRecovery } from '../useRecovery.js';
@@ -33,7 +33,7 @@ const StagedExercises = () => {
   const format = useFormat();
   const store = useStore();
   const { weeks, path, startDate, profileId } = useRecovery();
-  const current = stageFor(exerciseStages, { weeks, path });
+  const current = exerciseStageFor(exerciseStages, { weeks, path });
 
   const [handlePath] = useAction((isGentler) =>
     store.save('recoveryProfile', { id: profileId, path: isGentler ? 'caesarean' : 'standard' }),

@@ -11,7 +11,7 @@ import ChartFrame from '../../charts/ChartFrame.js';
 import ChartLabel from '../../charts/ChartLabel.js';
 import Icon from '../../Icon.js';
 import Row from '../../Row.js';
-import { MOOD_ICONS } from './moodIcons.js';
+import { MOOD_ICONS } from './look.js';
 
 const HEIGHT = 132;
 const MARGIN = 8;

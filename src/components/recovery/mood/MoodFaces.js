@@ -8,7 +8,7 @@ import AppText from '../../AppText.js';
 import Icon from '../../Icon.js';
 import Row from '../../Row.js';
 import Tappable from '../../Tappable.js';
-import { MOOD_ICONS } from './moodIcons.js';
+import { MOOD_ICONS } from './look.js';
 
 const MoodFaces = ({ value, onChange }) => {
   const { t } = useTranslation();

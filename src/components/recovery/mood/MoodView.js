@@ -17,7 +17,7 @@ import Section from '../../Section.js';
 import UploadBadge from '../../UploadBadge.js';
 import MoodChart from './MoodChart.js';
 import MoodCheckIn from './MoodCheckIn.js';
-import { MOOD_ICONS } from './moodIcons.js';
+import { MOOD_ICONS } from './look.js';
 import SupportCard from './SupportCard.js';
 
 const MoodView = () => {

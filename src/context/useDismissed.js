@@ -1,4 +1,4 @@
-import { usePreference } from '../../context/PreferencesContext.js';
+import { usePreference } from './PreferencesContext.js';
 
 // Whatever can be dismissed also passes by itself within days, so older ids can be forgotten.
 const MOST_REMEMBERED = 100;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import AppButton from '../AppButton.js';
-import OrientationNote from '../OrientationNote.js';
-import SourceList from '../SourceList.js';
+import AppButton from './AppButton.js';
+import OrientationNote from './OrientationNote.js';
+import SourceList from './SourceList.js';
 
 /** The foot of a page of health content: its sources, folded away, and the orientation note. */
 const SourcesNote = ({ sources }) => {

@@ -3,14 +3,14 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { guideLength, guideStepAt } from '../../../../rules/recovery/index.js';
+import { exerciseLength, exerciseStepAt } from '../../../../rules/recovery/index.js';
 import { SECOND } from '../../../../rules/time/index.js';
 import { useIsForeground } from '../../../context/PhoneContext.js';
 import { useServices } from '../../../context/ServicesContext.js';
 import { useKeepAwake } from '../../../context/useKeepAwake.js';
 
 /** Runs an exercise's hold-and-release timer. It waits whenever the screen is out of sight. */
-export const useGuide = (timer, onDone) => {
+export const useExerciseTimer = (timer, onDone) => {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const isFocused = useIsFocused();
@@ -18,7 +18,7 @@ export const useGuide = (timer, onDone) => {
   const [elapsed, setElapsed] = useState(0);
   const [isStarted, setIsStarted] = useState(false);
 
-  const step = guideStepAt(timer, elapsed);
+  const step = exerciseStepAt(timer, elapsed);
   const cue = timer[step.phase]?.cue ?? t(`exercises.guide.${step.phase}`);
   const isRunning = isStarted && step.phase !== 'done';
   const isTicking = isRunning && isFocused && isForeground;
@@ -51,7 +51,7 @@ export const useGuide = (timer, onDone) => {
     cue,
     isRunning,
     hasBegun: isStarted || elapsed > 0,
-    progress: elapsed / guideLength(timer),
+    progress: elapsed / exerciseLength(timer),
     toggle,
   };
 };

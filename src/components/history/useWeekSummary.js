@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { summariseWeek } from '../../rules/summaries/index.js';
-import { useTimeZone } from './PhoneContext.js';
-import { useNow } from './useClock.js';
-import { useDeferredEntries } from './useRecords.js';
+import { summariseWeek } from '../../../rules/summaries/index.js';
+import { useTimeZone } from '../../context/PhoneContext.js';
+import { useNow } from '../../context/useClock.js';
+import { useDeferredEntries } from '../../context/useRecords.js';
 
 export const useWeekSummary = (child) => {
   const events = useDeferredEntries(child.id);

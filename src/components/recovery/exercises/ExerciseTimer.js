@@ -15,11 +15,11 @@ const DRAWN_IN = 0.62;
 const LONGEST_MOVE = 1.2 * SECOND;
 
 /** Draws in for a hold and opens out for the release, as the muscles do. */
-const GuideCircle = ({ guide, timer }) => {
+const ExerciseTimer = ({ run, timer }) => {
   const { t } = useTranslation();
   const { soft, fill, onFill } = useTone('breast');
   const [scale] = useState(() => new Animated.Value(1));
-  const { phase, round, secondsLeft, cue, hasBegun, progress } = guide;
+  const { phase, round, secondsLeft, cue, hasBegun, progress } = run;
   const isCounting = hasBegun && phase !== 'done';
 
   useEffect(() => {
@@ -80,4 +80,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default GuideCircle;
+export default ExerciseTimer;

@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 
 import { parseDecimal } from '../../../rules/units/index.js';
-import FieldFrame from '../forms/FieldFrame.js';
-import PillInput from '../forms/PillInput.js';
-import { useTypedValue } from '../forms/useTypedValue.js';
+import FieldFrame from './FieldFrame.js';
+import PillInput from './PillInput.js';
+import { useTypedValue } from './useTypedValue.js';
 
 /** A number that is stored as typed. `deps` names the fields to check again when it changes. */
 const NumberField = ({ control, name, deps, label, unit, error, style }) => {

@@ -1,4 +1,4 @@
-export const careRoutes = [
+export const medicineRoutes = [
   { name: 'Medicine', load: () => require('../../screens/medicines/MedicineScreen.js') },
   {
     name: 'MedicineForm',
@@ -6,10 +6,4 @@ export const careRoutes = [
     isSheet: true,
   },
   { name: 'Dose', load: () => require('../../screens/medicines/DoseScreen.js'), isSheet: true },
-  { name: 'Document', load: () => require('../../screens/documents/DocumentScreen.js') },
-  {
-    name: 'DocumentForm',
-    load: () => require('../../screens/documents/DocumentFormScreen.js'),
-    isSheet: true,
-  },
 ];
