@@ -1,40 +1,16 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { MINUTE } from '../../../rules/time/index.js';
-import { useFeedback } from '../../context/FeedbackContext.js';
 import { useIsForeground } from '../../context/PhoneContext.js';
 import { usePreference } from '../../context/PreferencesContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAccount } from '../../context/SessionContext.js';
-import { useAction } from '../../context/useAction.js';
 import Backdrop from '../frame/Backdrop.js';
-import Interruption from '../frame/Interruption.js';
+import LockScreen from './LockScreen.js';
 
 const LOCKS_AFTER = MINUTE;
-
-const LockScreen = ({ onUnlocked }) => {
-  const { t } = useTranslation();
-  const { biometrics } = useServices();
-  const { dismissAll } = useFeedback();
-
-  const [handleUnlock] = useAction(async () => {
-    // Taking the lock off a phone needs its passcode, so 'unavailable' lets no stranger in.
-    if ((await biometrics.authenticate(t('settings.lock.prompt'))) !== 'refused') onUnlocked();
-  });
-
-  const handleLocked = useEffectEvent(() => {
-    Keyboard.dismiss();
-    dismissAll();
-    handleUnlock();
-  });
-
-  useEffect(() => handleLocked(), []);
-
-  return <Interruption reason="lock" onContinue={handleUnlock} />;
-};
 
 /** Locks at launch and after a minute away. The app stays mounted, so that nothing typed is lost. */
 const AppLock = ({ children }) => {

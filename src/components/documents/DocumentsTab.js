@@ -5,15 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { DOCUMENT_CATEGORIES } from '../../../rules/records/kinds/documents.js';
 import { SPACE } from '../../constants/theme.js';
 import { useRecords } from '../../context/useRecords.js';
-import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
 import Intro from '../Intro.js';
-import RoundButton from '../RoundButton.js';
-import Row from '../Row.js';
 import Section from '../Section.js';
 import DocumentTile from './DocumentTile.js';
 import RefusalNotice from './RefusalNotice.js';
-import { useAddDocument } from './useAddDocument.js';
 
 const newestFirst = (a, b) => b.createdAt - a.createdAt;
 
@@ -37,36 +33,6 @@ const CategoryGrid = ({ category, documents }) => {
         ))}
       </View>
     </Section>
-  );
-};
-
-export const DocumentsAction = ({ child }) => {
-  const { t } = useTranslation();
-  const [addFrom, isBusy] = useAddDocument(child);
-
-  return (
-    <Row gap="sm" wrap>
-      <RoundButton
-        icon="photo-library"
-        tone="primary"
-        label={t('documents.choosePhoto')}
-        onPress={() => addFrom('photos')}
-      />
-      <AppButton
-        variant="raised"
-        icon="upload-file"
-        label={t('documents.import')}
-        style={styles.action}
-        onPress={() => addFrom('files')}
-      />
-      <AppButton
-        icon="photo-camera"
-        label={t('documents.takePhoto')}
-        isBusy={isBusy}
-        style={styles.action}
-        onPress={() => addFrom('camera')}
-      />
-    </Row>
   );
 };
 
@@ -100,7 +66,6 @@ const DocumentsTab = ({ child }) => {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.md / 2 },
   cell: { width: '50%', padding: SPACE.md / 2 },
-  action: { flexGrow: 1 },
 });
 
 export default DocumentsTab;

@@ -73,17 +73,4 @@ const GrowthTab = ({ child }) => {
   );
 };
 
-export const GrowthAction = ({ child }) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <AppButton
-      icon="add"
-      label={t('growth.add')}
-      onPress={() => navigation.navigate('Measurement', { childId: child.id })}
-    />
-  );
-};
-
 export default GrowthTab;

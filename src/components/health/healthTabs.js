@@ -1,7 +1,11 @@
-import DocumentsTab, { DocumentsAction } from '../documents/DocumentsTab.js';
-import GrowthTab, { GrowthAction } from '../growth/GrowthTab.js';
-import MedicinesTab, { MedicinesAction } from '../medicines/MedicinesTab.js';
-import ScheduleTab, { ScheduleAction } from '../schedules/ScheduleTab.js';
+import DocumentsAction from '../documents/DocumentsAction.js';
+import DocumentsTab from '../documents/DocumentsTab.js';
+import GrowthAction from '../growth/GrowthAction.js';
+import GrowthTab from '../growth/GrowthTab.js';
+import MedicinesAction from '../medicines/MedicinesAction.js';
+import MedicinesTab from '../medicines/MedicinesTab.js';
+import ScheduleAction from '../schedules/ScheduleAction.js';
+import ScheduleTab from '../schedules/ScheduleTab.js';
 
 /** Each tab's cards and footer button take the `child`, and the record `kind` if it names one. */
 export const HEALTH_TABS = [

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { isInUseOn, isVitaminD } from '../../../rules/medicines/index.js';
 import { useToday } from '../../context/useClock.js';
 import { useRecords } from '../../context/useRecords.js';
-import AppButton from '../AppButton.js';
 import EmptyState from '../EmptyState.js';
 import ListRow from '../ListRow.js';
 import RowGroup from '../RowGroup.js';
@@ -38,19 +37,6 @@ const MedicineList = ({ title, medicines, tone, onOpen }) => {
         ))}
       </RowGroup>
     </Section>
-  );
-};
-
-export const MedicinesAction = ({ child }) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <AppButton
-      icon="add"
-      label={t('medicines.add')}
-      onPress={() => navigation.navigate('MedicineForm', { childId: child.id })}
-    />
   );
 };
 

@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { isBorn } from '../../../rules/children/index.js';
-import AppButton from '../AppButton.js';
 import Notice from '../Notice.js';
 import OrientationNote from '../OrientationNote.js';
 import SourceList from '../SourceList.js';
@@ -36,19 +34,6 @@ const ScheduleTab = ({ kind, child }) => {
         </>
       )}
     </>
-  );
-};
-
-export const ScheduleAction = ({ kind, child }) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <AppButton
-      icon="add"
-      label={t(`schedules.${kind}.add`)}
-      onPress={() => navigation.navigate('Appointment', { kind, childId: child.id })}
-    />
   );
 };
 

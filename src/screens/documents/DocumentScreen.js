@@ -1,67 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isPdf } from '../../../rules/records/kinds/documents.js';
-import AppButton from '../../components/AppButton.js';
 import AppText from '../../components/AppText.js';
+import DocumentActions from '../../components/documents/DocumentActions.js';
 import DocumentView from '../../components/documents/DocumentView.js';
 import RefusalNotice from '../../components/documents/RefusalNotice.js';
 import { useDocumentFile } from '../../components/documents/useDocumentFile.js';
 import { useDocumentLibrary } from '../../components/documents/useDocumentLibrary.js';
-import RoundButton from '../../components/RoundButton.js';
-import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
 import { SCROLL_FADE, SPACE } from '../../constants/theme.js';
-import { useFeedback } from '../../context/FeedbackContext.js';
 import { useFormat } from '../../context/FormatContext.js';
-import { useServices } from '../../context/ServicesContext.js';
 import { useAuthorName } from '../../context/SessionContext.js';
-import { useAction } from '../../context/useAction.js';
-import { useStore } from '../../context/useRecords.js';
 import { useShownRecord } from '../../context/useShownRecord.js';
-import { readableName } from '../../services/documents/fileNames.js';
 import { joinDetails } from '../../utils/format.js';
-
-const DocumentActions = ({ record, file, onEdit }) => {
-  const { t } = useTranslation();
-  const store = useStore();
-  const { sharing } = useServices();
-  const { confirm, toast } = useFeedback();
-
-  const [handleShare] = useAction(() => sharing.shareFile({ ...file, name: readableName(record) }));
-
-  // The bytes are removed at once, so this asks where an entry would offer undo.
-  const [handleDelete] = useAction(async () => {
-    const isConfirmed = await confirm({
-      title: t('documents.delete.title'),
-      message: t('documents.delete.message', { title: record.title }),
-      confirmLabel: t('documents.delete.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await store.remove(record);
-    toast(t('common.deleted'));
-  });
-
-  return (
-    <Row gap="sm">
-      <RoundButton
-        icon="delete-outline"
-        tone="danger"
-        label={t('common.delete')}
-        onPress={handleDelete}
-      />
-      <RoundButton icon="edit" label={t('documents.edit')} onPress={onEdit} />
-      <AppButton
-        icon="ios-share"
-        label={t(isPdf(record) ? 'documents.openOrShare' : 'documents.share')}
-        disabled={!file}
-        style={styles.share}
-        onPress={handleShare}
-      />
-    </Row>
-  );
-};
 
 const Viewer = ({ record, onEdit }) => {
   const { t } = useTranslation();
@@ -100,7 +51,6 @@ const DocumentScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: SPACE.md, padding: SPACE.lg, paddingTop: SCROLL_FADE.top },
-  share: { flex: 1 },
 });
 
 export default DocumentScreen;

@@ -1,16 +1,14 @@
-import { groups } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MOST_DOCUMENT_MEGABYTES } from '../../../rules/imports/limits.js';
 import AppButton from '../../components/AppButton.js';
-import AppText from '../../components/AppText.js';
 import { useDocumentLibrary } from '../../components/documents/useDocumentLibrary.js';
 import ListRow from '../../components/ListRow.js';
 import Notice from '../../components/Notice.js';
 import ProgressBar from '../../components/ProgressBar.js';
 import Sheet from '../../components/Sheet.js';
+import IncompleteExport from '../../components/transfer/IncompleteExport.js';
 import { useTimeZone } from '../../context/PhoneContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAccount } from '../../context/SessionContext.js';
@@ -45,35 +43,7 @@ const ExportScreen = ({ navigation }) => {
     else if (navigation.isFocused()) await sharing.shareFile(archive.file);
   });
 
-  const [handleShareAnyway] = useAction(() => sharing.shareFile(incomplete.file));
-
-  if (incomplete) {
-    const { leftOut } = incomplete;
-    return (
-      <Sheet
-        title={t('export.title')}
-        footer={
-          <AppButton
-            icon="ios-share"
-            label={t('export.shareAnyway', { count: leftOut.length })}
-            onPress={handleShareAnyway}
-          />
-        }
-      >
-        <AppText>{t('export.incomplete', { count: leftOut.length })}</AppText>
-        {groups(leftOut, ({ reason }) => reason).map(([reason, documents]) => (
-          <Notice
-            key={reason}
-            icon="cloud-off"
-            tone="amber"
-            title={t(`export.leftOut.${reason}`, { limit: MOST_DOCUMENT_MEGABYTES })}
-            text={documents.map(({ title }) => title).join('\n')}
-          />
-        ))}
-        <AppButton variant="soft" label={t('common.tryAgain')} onPress={handleExport} />
-      </Sheet>
-    );
-  }
+  if (incomplete) return <IncompleteExport {...incomplete} onRetry={handleExport} />;
 
   return (
     <Sheet
