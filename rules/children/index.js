@@ -32,3 +32,11 @@ export const stageOn = (child, date) =>
   isBorn(child)
     ? { ageDays: ageDaysOn(child, date), pregnancyWeek: null }
     : { ageDays: null, pregnancyWeek: gestationOn(child, date).weeks };
+
+export const notBeforeBirth = (child, date) => (date < child.birthDate ? child.birthDate : date);
+
+/** A problem for each of the `dates`, given by field, that lies before the birth. */
+export const beforeBirthProblems = (child, dates) =>
+  Object.entries(dates)
+    .filter(([, date]) => date && date < child.birthDate)
+    .map(([field]) => ({ field, message: 'validation.beforeBirth' }));

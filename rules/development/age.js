@@ -1,8 +1,5 @@
-import { usesCorrectedAge } from '../children/index.js';
+import { notBeforeBirth, usesCorrectedAge } from '../children/index.js';
 import { addMonths, daysBetween, monthsBetween } from '../time/index.js';
-
-/** On a phone in a time zone further west, today can still be the day before the birth. */
-export const notBeforeBirth = (child, date) => (date < child.birthDate ? child.birthDate : date);
 
 /** The date that a born child's development is counted from: the due date while age is corrected. */
 export const ageOriginOn = (child, date) =>
@@ -10,6 +7,7 @@ export const ageOriginOn = (child, date) =>
 
 /** Calendar months with their fraction. Negative for a preterm baby before the due date. */
 export const developmentMonthsOn = (child, date) => {
+  // On a phone in a time zone further west, today can still be the day before the birth.
   const day = notBeforeBirth(child, date);
   const origin = ageOriginOn(child, day);
   const months = monthsBetween(origin, day);

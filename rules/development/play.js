@@ -1,5 +1,6 @@
+import { notBeforeBirth } from '../children/index.js';
 import { addMonths, datesBetween } from '../time/index.js';
-import { ageOriginOn, developmentMonthsOn, itemsForAge, notBeforeBirth } from './age.js';
+import { ageOriginOn, developmentMonthsOn, itemsForAge } from './age.js';
 
 const REST_DAYS = 7;
 

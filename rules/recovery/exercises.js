@@ -5,9 +5,11 @@ const GET_READY = 3 * SECOND;
 
 export const exerciseDayId = (userId, date) => derivedId('exerciseDay', userId, date);
 
-/** The furthest stage that has begun. With no date to count from, that is the gentlest. */
-export const exerciseStageFor = (stages, { weeks, path }) =>
-  stages.filter(({ fromWeek }) => fromWeek[path] <= (weeks ?? 0)).at(-1);
+/** With no date to count from, only the gentlest stage has begun. */
+export const hasStageBegun = (stage, { weeks, path }) => stage.fromWeek[path] <= (weeks ?? 0);
+
+export const exerciseStageFor = (stages, recovery) =>
+  stages.filter((stage) => hasStageBegun(stage, recovery)).at(-1);
 
 /** Days are counted and never chained, so a day of rest breaks nothing. */
 export const exerciseProgress = (exerciseDays, today) => {

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { addDays, startOfDate } from '../../rules/time/index.js';
 import { RECENT_DAYS } from '../services/store/index.js';
@@ -63,3 +63,11 @@ export const useDeferredEntries = (childId, days = RECENT_DAYS) =>
   useDeferredRecords('careEvent', { childId, from: useDaysAgo(days) });
 
 export const useRecord = (kind, id) => useStoreValue((store) => store.find(kind, id));
+
+/** A record as it was when the screen opened, so that the other phone cannot change a form's subject. */
+export const useRecordAsOpened = (kind, id) => {
+  const store = useStore();
+  const [record] = useState(() => store.find(kind, id));
+
+  return record;
+};

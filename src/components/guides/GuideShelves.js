@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ageDaysOn, isBorn } from '../../../rules/children/index.js';
+import { suitsAgeOn } from '../../../rules/guides/ages.js';
 import { useChild } from '../../context/ChildContext.js';
 import { useToday } from '../../context/useClock.js';
 import { guides } from '../../data/guides/index.js';
@@ -9,12 +9,6 @@ import Segments from '../Segments.js';
 import GuideList from './GuideList.js';
 
 const STAGES = ['pregnancy', 'baby', 'mother'];
-
-const suits = (guide, child, today) => {
-  if (!child || isBorn(child) === (guide.stage === 'pregnancy')) return false;
-  const ageDays = isBorn(child) ? ageDaysOn(child, today) : Math.min(0, ageDaysOn(child, today));
-  return ageDays >= guide.ageFromDays && ageDays <= guide.ageToDays;
-};
 
 /** Every guide by stage, with those for the selected child's age first. */
 const GuideShelves = () => {
@@ -24,7 +18,7 @@ const GuideShelves = () => {
   const [stage, setStage] = useState(child?.mode ?? 'mother');
 
   const shelf = guides.filter((guide) => guide.stage === stage);
-  const forNow = shelf.filter((guide) => suits(guide, child, today));
+  const forNow = shelf.filter((guide) => child && suitsAgeOn(guide, child, today));
 
   return (
     <>

@@ -90,7 +90,4 @@ export default {
       cues: 'Stop whenever either of you has had enough.',
     },
   },
-  validation: {
-    milestoneBeforeBirth: 'That’s before the birth. Please check the date.',
-  },
 };

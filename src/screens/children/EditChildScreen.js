@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isBorn } from '../../../rules/children/index.js';
@@ -12,14 +11,14 @@ import RowGroup from '../../components/RowGroup.js';
 import Screen from '../../components/Screen.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useRecordForm } from '../../context/useRecordForm.js';
-import { useStore } from '../../context/useRecords.js';
+import { useRecordAsOpened, useStore } from '../../context/useRecords.js';
 
 const EditChildScreen = ({ navigation, route }) => {
   const { childId } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
   const store = useStore();
-  const [child] = useState(() => store.find('child', childId));
+  const child = useRecordAsOpened('child', childId);
 
   const moveBirthMeasurement = async ({ birthDate }) => {
     const measurement = store.find('measurement', birthMeasurementId(childId));

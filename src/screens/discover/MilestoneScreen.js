@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { beforeBirthProblems } from '../../../rules/children/index.js';
 import { milestoneTick } from '../../../rules/development/index.js';
 import { MILESTONE_TONE } from '../../components/discover/look.js';
 import DateField from '../../components/forms/DateField.js';
@@ -7,13 +8,13 @@ import FormActions from '../../components/forms/FormActions.js';
 import Sheet from '../../components/Sheet.js';
 import { useToday } from '../../context/useClock.js';
 import { useRecordForm } from '../../context/useRecordForm.js';
-import { useRecord } from '../../context/useRecords.js';
+import { useRecord, useRecordAsOpened } from '../../context/useRecords.js';
 import { milestones } from '../../data/milestones/index.js';
 
 const MilestoneScreen = ({ route }) => {
   const { t } = useTranslation();
   const { childId, milestoneId } = route.params;
-  const child = useRecord('child', childId);
+  const child = useRecordAsOpened('child', childId);
   const { title, hint } = milestones.find(({ id }) => id === milestoneId);
   const defaults = milestoneTick(childId, milestoneId, useToday());
 
@@ -22,11 +23,7 @@ const MilestoneScreen = ({ route }) => {
     record: useRecord('milestone', defaults.id),
     defaults,
     savedText: t('discover.milestones.saved'),
-    beforeSave: ({ date }) => {
-      const isBeforeBirth = date < child?.birthDate;
-      if (isBeforeBirth) form.setError('date', { message: 'validation.milestoneBeforeBirth' });
-      return !isBeforeBirth;
-    },
+    findProblems: ({ date }) => beforeBirthProblems(child, { date }),
   });
 
   return (

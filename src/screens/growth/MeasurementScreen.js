@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ageDaysOn } from '../../../rules/children/index.js';
+import { ageDaysOn, beforeBirthProblems } from '../../../rules/children/index.js';
 import { findJumps, FIRST_STANDING_DAY, INDICATORS } from '../../../rules/growth/index.js';
 import AmountField from '../../components/forms/AmountField.js';
 import DateField from '../../components/forms/DateField.js';
@@ -12,16 +11,15 @@ import { useFeedback } from '../../context/FeedbackContext.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useToday } from '../../context/useClock.js';
 import { useRecordForm } from '../../context/useRecordForm.js';
-import { useRecord, useRecords, useStore } from '../../context/useRecords.js';
+import { useRecord, useRecordAsOpened, useRecords } from '../../context/useRecords.js';
 import { describeAmount } from '../../utils/describeGrowth.js';
 
 const MeasurementScreen = ({ route }) => {
   const { childId, id } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
-  const store = useStore();
   const { confirm } = useFeedback();
-  const [child] = useState(() => store.find('child', childId));
+  const child = useRecordAsOpened('child', childId);
   const record = useRecord('measurement', id);
   const measurements = useRecords('measurement', { childId });
 
@@ -46,12 +44,8 @@ const MeasurementScreen = ({ route }) => {
     kind: 'measurement',
     record,
     defaults: { childId, date: useToday(), weightG: null, lengthMm: null, headMm: null },
-    beforeSave: (fields) => {
-      if (fields.date >= child.birthDate)
-        return confirmJumps(findJumps({ fields, original: record, measurements }));
-      form.setError('date', { message: 'validation.beforeBirth' });
-      return false;
-    },
+    findProblems: ({ date }) => beforeBirthProblems(child, { date }),
+    beforeSave: (fields) => confirmJumps(findJumps({ fields, original: record, measurements })),
   });
 
   const date = useWatch({ control: form.control, name: 'date' });

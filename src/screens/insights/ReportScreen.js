@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isBorn } from '../../../rules/children/index.js';
+import { isBorn, notBeforeBirth } from '../../../rules/children/index.js';
 import { addDays } from '../../../rules/time/index.js';
 import AppButton from '../../components/AppButton.js';
 import Card from '../../components/Card.js';
@@ -42,8 +42,8 @@ const ReportMaker = ({ child }) => {
   const [lastDate, setLastDate] = useState(useToday());
   const [isPicking, setIsPicking] = useState(false);
 
-  const sinceBirth = (date) => (date < child.birthDate ? child.birthDate : date);
-  const [from, to] = [addDays(lastDate, 1 - dayCount), lastDate].map(sinceBirth);
+  const from = notBeforeBirth(child, addDays(lastDate, 1 - dayCount));
+  const to = notBeforeBirth(child, lastDate);
 
   const [handleCreate, isCreating] = useAction(async () => {
     const period = { child, from, to, now: Date.now(), timeZone };

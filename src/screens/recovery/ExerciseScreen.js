@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { hasStageBegun } from '../../../rules/recovery/index.js';
 import AppButton from '../../components/AppButton.js';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
@@ -27,7 +28,7 @@ const ExerciseScreen = ({ route }) => {
   const { weeks, path, isPregnant } = useRecovery();
   const { doneToday, markDone } = useExerciseProgress();
   const run = useExerciseTimer(timer, () => markDone(id));
-  const fromWeek = exerciseStages.find((stage) => stage.id === stageId).fromWeek[path];
+  const stage = exerciseStages.find((candidate) => candidate.id === stageId);
 
   return (
     <Screen
@@ -41,8 +42,8 @@ const ExerciseScreen = ({ route }) => {
         />
       }
     >
-      {!isPregnant && fromWeek > (weeks ?? 0) && (
-        <Notice tone="amber" text={t('exercises.tooSoon', { weeks: fromWeek })} />
+      {!isPregnant && !hasStageBegun(stage, { weeks, path }) && (
+        <Notice tone="amber" text={t('exercises.tooSoon', { weeks: stage.fromWeek[path] })} />
       )}
       <ExerciseTimer run={run} timer={timer} />
       <Card>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { beforeBirthProblems } from '../../../rules/children/index.js';
 import { DATE_FIELDS, OUTCOMES } from '../../../rules/records/kinds/schedules.js';
 import { identityOf, likelyDoneDate } from '../../../rules/schedules/index.js';
 import ChoiceField from '../../components/forms/ChoiceField.js';
@@ -13,7 +14,7 @@ import { usePlan } from '../../components/schedules/usePlan.js';
 import Sheet from '../../components/Sheet.js';
 import { useToday } from '../../context/useClock.js';
 import { useRecordForm } from '../../context/useRecordForm.js';
-import { useStore } from '../../context/useRecords.js';
+import { useRecordAsOpened } from '../../context/useRecords.js';
 import { describeAppointment } from '../../utils/describeAppointment.js';
 
 const DOSE_OPTIONS = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
@@ -22,9 +23,8 @@ const DOSE_OPTIONS = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(valu
 const AppointmentScreen = ({ route }) => {
   const { kind, childId, id } = route.params;
   const { t } = useTranslation();
-  const store = useStore();
   const today = useToday();
-  const [child] = useState(() => store.find('child', childId));
+  const child = useRecordAsOpened('child', childId);
   const plan = usePlan(kind, child);
   const [appointment] = useState(() => plan.find((one) => one.id === id));
   const { planned, done } = DATE_FIELDS[kind];
@@ -47,11 +47,8 @@ const AppointmentScreen = ({ route }) => {
       [planned]: values.outcome === 'planned' ? values[planned] : null,
       [done]: values.outcome === 'done' ? values[done] : null,
     }),
-    beforeSave: (fields) => {
-      const field = [planned, done].find((name) => fields[name] && fields[name] < child.birthDate);
-      if (field) form.setError(field, { message: 'validation.beforeBirth' });
-      return !field;
-    },
+    findProblems: (fields) =>
+      beforeBirthProblems(child, { [planned]: fields[planned], [done]: fields[done] }),
   });
   const { control } = form;
   const outcome = useWatch({ control, name: 'outcome' });

@@ -16,12 +16,11 @@ import CheckRow from '../../components/CheckRow.js';
 import DateField from '../../components/forms/DateField.js';
 import { usePlan } from '../../components/schedules/usePlan.js';
 import Sheet from '../../components/Sheet.js';
-import { useFeedback } from '../../context/FeedbackContext.js';
-import { useServices } from '../../context/ServicesContext.js';
 import { useAction } from '../../context/useAction.js';
 import { useToday } from '../../context/useClock.js';
 import { useCloseScreen } from '../../context/useCloseScreen.js';
-import { useStore } from '../../context/useRecords.js';
+import { useRecordAsOpened } from '../../context/useRecords.js';
+import { useUndoableEdits } from '../../context/useUndoableEdits.js';
 import { describeAppointment, describeUsualAge } from '../../utils/describeAppointment.js';
 import { toFormResult } from '../../utils/formResult.js';
 
@@ -31,14 +30,12 @@ const STATUSES = { due: ['due'], earlier: ['earlier', 'closed'] };
 const TickOffScreen = ({ route }) => {
   const { kind, childId, which } = route.params;
   const { t } = useTranslation();
-  const store = useStore();
   const today = useToday();
-  const { toast } = useFeedback();
-  const { haptics } = useServices();
-  const close = useCloseScreen();
+  const edits = useUndoableEdits();
+  const closeScreen = useCloseScreen();
   const isOneVisit = which === 'due';
 
-  const [child] = useState(() => store.find('child', childId));
+  const child = useRecordAsOpened('child', childId);
   const offered = withStatus(usePlan(kind, child), ...STATUSES[which]);
   const likely = (isOneVisit ? firstOfEachSeries(offered) : offered).filter(isForEveryChild);
   const [ticks, setTicks] = useState(() => Object.fromEntries(likely.map(({ id }) => [id, true])));
@@ -50,17 +47,9 @@ const TickOffScreen = ({ route }) => {
   });
 
   const saveChosen = async ({ date }) => {
-    const saved = await store.saveMany(
-      kind,
-      chosen.map((appointment) => doneFields(appointment, date)),
-    );
-    const undo = ({ record }, index) =>
-      record ? store.restore(record) : store.remove(saved[index]);
-    close();
-    haptics.success();
-    toast(t('schedules.tickOff.saved', { count: saved.length }), {
-      onUndo: () => Promise.all(chosen.map(undo)),
-    });
+    const done = chosen.map((appointment) => doneFields(appointment, date));
+    await edits.saveMany(kind, done, t('schedules.tickOff.saved', { count: done.length }));
+    closeScreen();
   };
   const [handleSave] = useAction(() => handleSubmit(saveChosen)());
 
