@@ -52,7 +52,7 @@ export const describeEntryTime = (event, { t, format, now }) => {
 };
 
 /** A figure of a day's summary, in its unit. */
-export const describeFigure = (figure, value, format) => {
+export const describeFigure = (figure, value, { format }) => {
   if (figure.endsWith('Ms')) return format.duration(value);
   if (figure.endsWith('Ml')) return format.volume(value);
   return String(Math.round(value * 10) / 10);

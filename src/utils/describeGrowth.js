@@ -1,19 +1,19 @@
 import { INDICATORS } from '../../rules/growth/index.js';
 
 /** A stored weight, length or head circumference in the user's units. */
-export const describeAmount = (format, indicator, value) =>
+export const describeAmount = (indicator, value, { format }) =>
   format[INDICATORS[indicator].quantity](value);
 
 /** "P49". Past the first and the last percentile, a number would claim too much. */
-const describePercentile = (t, percentile) => {
+const describePercentile = (percentile, { t }) => {
   if (percentile < 1) return t('growth.belowFirstPercentile');
   if (percentile > 99) return t('growth.aboveLastPercentile');
   return t('growth.percentile', { percentile: Math.round(percentile) });
 };
 
 /** A point's percentile or, in the first days, its change since birth. Null if it has neither. */
-export const describeStanding = (t, { percentile, noPercentile, changeSinceBirth }) => {
-  if (percentile !== null) return describePercentile(t, percentile);
+export const describeStanding = ({ percentile, noPercentile, changeSinceBirth }, { t }) => {
+  if (percentile !== null) return describePercentile(percentile, { t });
   if (noPercentile !== 'firstDays' || changeSinceBirth === null) return null;
 
   return t('growth.sinceBirth', {
@@ -23,7 +23,7 @@ export const describeStanding = (t, { percentile, noPercentile, changeSinceBirth
 };
 
 /** The age at which a point is plotted. */
-export const describePointAge = (t, format, child, { date, ageDays, isCorrected }) => {
+export const describePointAge = ({ date, ageDays, isCorrected }, child, { t, format }) => {
   if (date === child.birthDate) return t('growth.atBirth');
   if (!isCorrected || ageDays <= 0) return format.age(child, date);
   return t('growth.correctedAge', {
@@ -32,7 +32,7 @@ export const describePointAge = (t, format, child, { date, ageDays, isCorrected 
 };
 
 /** A trend in a calm sentence, or why there is no percentile to judge it by. */
-export const describeCourse = (t, child, { latest, course }) => {
+export const describeCourse = ({ latest, course }, child, { t }) => {
   const { name } = child;
   if (course) return t(`growth.course.${course}`, { name });
 
@@ -43,14 +43,14 @@ export const describeCourse = (t, child, { latest, course }) => {
 };
 
 /** The step from the point before the latest, or null if there is none. */
-export const describeLastStep = (t, format, { indicator, points, latest }) => {
+export const describeLastStep = ({ indicator, points, latest }, { t, format }) => {
   const previous = points.filter(({ date }) => date < latest.date).at(-1);
   if (!previous) return null;
 
   const change = latest.value - previous.value;
   const direction = ['down', 'same', 'up'][Math.sign(change) + 1];
   return t(`growth.step.${direction}`, {
-    amount: describeAmount(format, indicator, Math.abs(change)),
+    amount: describeAmount(indicator, Math.abs(change), { format }),
     date: format.date(previous.date),
   });
 };

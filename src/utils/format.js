@@ -32,6 +32,8 @@ export const formatStopwatch = (duration) => {
 /** Joins the parts of a line of details, leaving out the empty ones. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
+export const joinSentences = (...sentences) => sentences.filter(Boolean).join(' ');
+
 const formatDuration = (t, duration) => {
   const total = Math.max(0, Math.round(duration / MINUTE));
   const hours = Math.floor(total / 60);

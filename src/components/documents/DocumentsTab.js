@@ -5,25 +5,24 @@ import { StyleSheet, View } from 'react-native';
 import { DOCUMENT_CATEGORIES } from '../../../rules/records/kinds/documents.js';
 import { SPACE } from '../../constants/theme.js';
 import { useRecords } from '../../context/useRecords.js';
+import { newestFirst } from '../../utils/newestFirst.js';
 import AppText from '../AppText.js';
 import Intro from '../Intro.js';
 import Section from '../Section.js';
 import DocumentTile from './DocumentTile.js';
 import RefusalNotice from './RefusalNotice.js';
 
-const newestFirst = (a, b) => b.createdAt - a.createdAt;
-
 const CategoryGrid = ({ category, documents }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const shown = documents.filter((record) => record.category === category).sort(newestFirst);
+  const shown = documents.filter((record) => record.category === category);
 
   if (shown.length === 0) return null;
 
   return (
     <Section title={t(`documents.groups.${category}`)}>
       <View style={styles.grid}>
-        {shown.map((record) => (
+        {newestFirst(shown, 'createdAt').map((record) => (
           <View key={record.id} style={styles.cell}>
             <DocumentTile
               record={record}

@@ -19,7 +19,7 @@ const EmergencyNumbers = ({ children }) => {
   const { t } = useTranslation();
   const { country, isTravelling, setCountry } = useEmergencyCountry();
   const lines = phoneLinesIn(country);
-  const [ambulance, alternative] = lines.ambulance;
+  const [, alternative] = lines.ambulance;
   const purposes = [...ALWAYS_SHOWN, ...SHOWN_IF_KNOWN.filter((name) => lines[name].length > 0)];
 
   return (
@@ -35,7 +35,7 @@ const EmergencyNumbers = ({ children }) => {
       <Card>
         <Heading>{t('emergency.lifeAtRisk')}</Heading>
         <AppText tone="muted">{t('emergency.lifeAtRiskSigns')}</AppText>
-        <CallButton purpose="ambulance" number={ambulance.number} />
+        <CallButton purpose="ambulance" />
         {(alternative || country === ELSEWHERE) && (
           <AppText variant="detail" tone="muted" centred>
             {alternative ? t('emergency.alsoWorks', alternative) : t('emergency.outsideEu')}

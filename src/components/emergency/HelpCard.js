@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { useEmergencyCountry, useOwnNumbers } from '../../context/EmergencyContext.js';
 import { useAnnouncement } from '../../context/useAnnouncement.js';
 import { useTone } from '../../context/usePalette.js';
-import { phoneLinesIn } from '../../data/phoneNumbers/index.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
 import TopicCard from '../TopicCard.js';
@@ -29,7 +28,7 @@ const HelpCard = ({ help, subject = 'baby', title, text }) => {
   const { country } = useEmergencyCountry();
   const carers = useOwnNumbers().filter(({ role }) => role !== 'other');
   const { ownCarers, lines, emergency, ifWorse } = ROUTES_TO_HELP[help];
-  const numberFor = (purpose) => phoneLinesIn(country)[purpose][0].number;
+
   const heading = title ?? t(`help.${help}.title`);
 
   useAnnouncement(heading);
@@ -44,14 +43,14 @@ const HelpCard = ({ help, subject = 'baby', title, text }) => {
       text={text ?? t(`help.${help}.text`, { context: subject })}
       style={[styles.card, { borderColor: ink }]}
     >
-      {emergency && <CallButton purpose={emergency} number={numberFor(emergency)} />}
+      {emergency && <CallButton purpose={emergency} />}
       {ownCarers &&
         carers.map(({ id, label, number }) => <CallRow key={id} label={label} number={number} />)}
       {lines && <PublicLines country={country} purpose={lines} />}
       {ifWorse && (
         <>
           <AppText variant="detail">{t(`help.${help}.ifWorse`)}</AppText>
-          <CallButton purpose={ifWorse} number={numberFor(ifWorse)} variant="soft" />
+          <CallButton purpose={ifWorse} variant="soft" />
         </>
       )}
       <AppButton

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { descending } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { SPACE } from '../../constants/theme.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { describeAmount, describeStanding } from '../../utils/describeGrowth.js';
 import { joinDetails } from '../../utils/format.js';
+import { newestFirst } from '../../utils/newestFirst.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
 import ListRow from '../ListRow.js';
@@ -27,9 +27,9 @@ const Reading = ({ indicator, point }) => {
     <View style={styles.reading}>
       {point && (
         <>
-          <AppText>{describeAmount(format, indicator, point.value)}</AppText>
+          <AppText>{describeAmount(indicator, point.value, { format })}</AppText>
           <AppText variant="caption" tone="muted">
-            {joinDetails(t(`growth.indicators.${indicator}`), describeStanding(t, point))}
+            {joinDetails(t(`growth.indicators.${indicator}`), describeStanding(point, { t }))}
           </AppText>
         </>
       )}
@@ -42,14 +42,14 @@ const MeasurementList = ({ child, measurements, trends }) => {
   const format = useFormat();
   const navigation = useNavigation();
   const [shownCount, setShownCount] = useState(SHOWN_AT_FIRST);
-  const newestFirst = [...measurements].sort((a, b) => descending(a.date, b.date));
+  const shown = newestFirst(measurements, 'date').slice(0, shownCount);
   const ageOn = (date) =>
     date === child.birthDate ? t('growth.atBirth') : format.age(child, date);
 
   return (
     <Section title={t('growth.measurements')}>
       <RowGroup>
-        {newestFirst.slice(0, shownCount).map((measurement) => (
+        {shown.map((measurement) => (
           <ListRow
             key={measurement.id}
             title={joinDetails(format.date(measurement.date), ageOn(measurement.date))}

@@ -14,14 +14,14 @@ const PointHeadline = ({ child, indicator, point }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { soft } = useTone(CHILD_TONE);
-  const standing = describeStanding(t, point);
+  const standing = describeStanding(point, { t });
 
   return (
     <Row accessible role="status" spread wrap gap="sm">
       <View style={styles.figure}>
-        <AppText variant="display">{describeAmount(format, indicator, point.value)}</AppText>
+        <AppText variant="display">{describeAmount(indicator, point.value, { format })}</AppText>
         <AppText variant="detail" tone="muted">
-          {joinDetails(format.date(point.date), describePointAge(t, format, child, point))}
+          {joinDetails(format.date(point.date), describePointAge(point, child, { t, format }))}
         </AppText>
       </View>
       {standing && (

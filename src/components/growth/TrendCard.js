@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../context/FormatContext.js';
 import { describeCourse, describeLastStep } from '../../utils/describeGrowth.js';
+import { joinSentences } from '../../utils/format.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
@@ -13,12 +14,15 @@ const TrendCard = ({ child, trend }) => {
   const format = useFormat();
   const navigation = useNavigation();
   const { percentile, noPercentile, isCorrected } = trend.latest;
-  const sentences = [describeCourse(t, child, trend), describeLastStep(t, format, trend)];
+  const text = joinSentences(
+    describeCourse(trend, child, { t }),
+    describeLastStep(trend, { t, format }),
+  );
 
   return (
     <Card>
       <Heading>{t('growth.trend')}</Heading>
-      <AppText>{sentences.filter(Boolean).join(' ')}</AppText>
+      <AppText>{text}</AppText>
       {isCorrected && (
         <AppText variant="detail" tone="muted">
           {t('growth.correctedNote', { name: child.name })}

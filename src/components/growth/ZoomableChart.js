@@ -25,10 +25,10 @@ const useSummary = (child, trend) => {
     title,
     count: points.length,
     latest: joinDetails(
-      describeAmount(format, indicator, latest.value),
-      describeStanding(t, latest),
+      describeAmount(indicator, latest.value, { format }),
+      describeStanding(latest, { t }),
     ),
-    course: describeCourse(t, child, trend),
+    course: describeCourse(trend, child, { t }),
   });
 };
 

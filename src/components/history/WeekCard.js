@@ -32,7 +32,8 @@ const WeekCard = ({ child }) => {
   const { days, totals, averages, feedIntervalMs } = useWeekSummary(child);
 
   const figures = [...ALWAYS_OFFERED, ...OFFERED_IF_USED.filter((name) => totals[name] > 0)];
-  const describe = (name, value) => (value === null ? '–' : describeFigure(name, value, format));
+  const describe = (name, value) =>
+    value === null ? '–' : describeFigure(name, value, { format });
   const caption = t(`history.week.captions.${figure}`, { unit: format.units.volume });
   const spokenDays = days.map((day) => `${format.day(day.date)} ${describe(figure, day[figure])}`);
 

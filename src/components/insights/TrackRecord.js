@@ -6,6 +6,7 @@ import { trackRecord } from '../../../rules/forecast/trackRecord.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useTimeZone } from '../../context/PhoneContext.js';
 import { useRecentRecords } from '../../context/useRecords.js';
+import { joinSentences } from '../../utils/format.js';
 import ListRow from '../ListRow.js';
 
 // Twenty windows at one a day, and the two weeks that the first of them was learnt from.
@@ -27,7 +28,7 @@ const TrackRecord = ({ child, kind, tone }) => {
       icon="track-changes"
       tone={tone}
       title={t(isKnown ? 'trackRecord.met' : 'trackRecord.tooEarly', { met, total: count })}
-      detail={[rest, t('trackRecord.expected')].filter(Boolean).join(' ')}
+      detail={joinSentences(rest, t('trackRecord.expected'))}
     />
   );
 };

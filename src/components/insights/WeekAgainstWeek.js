@@ -25,8 +25,8 @@ const WeekAgainstWeek = ({ changes }) => {
             tone={FIGURE_TONES[figure]}
             title={t(`patterns.changes.${figure}.${direction}`)}
             detail={t('patterns.against', {
-              thisWeek: describeFigure(figure, thisWeek, format),
-              lastWeek: describeFigure(figure, lastWeek, format),
+              thisWeek: describeFigure(figure, thisWeek, { format }),
+              lastWeek: describeFigure(figure, lastWeek, { format }),
             })}
           />
         ))}

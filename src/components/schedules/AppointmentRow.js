@@ -31,8 +31,8 @@ const AppointmentRow = ({ appointment }) => {
   return (
     <ListRow
       {...LOOKS[status]}
-      title={describeAppointment(t, appointment)}
-      detail={describeDates(t, format, appointment)}
+      title={describeAppointment(appointment, { t })}
+      detail={describeDates(appointment, { t, format })}
       onPress={() => navigation.navigate('Appointment', { kind, childId, id })}
     >
       {Boolean(remark) && (

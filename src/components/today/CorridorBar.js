@@ -17,7 +17,7 @@ const CorridorBar = ({ figure, soFar, low, high }) => {
   const { ink } = palette.tones[FIGURE_TONES[figure]];
   const share = (value) => `${(100 * value) / (Math.max(soFar, high) * HEADROOM)}%`;
   const [today, from, to] = [soFar, low, high].map((value) =>
-    describeFigure(figure, value, format),
+    describeFigure(figure, value, { format }),
   );
 
   return (

@@ -34,7 +34,7 @@ const CorridorCard = ({ child, now }) => {
           <Stat
             key={figure}
             tone={FIGURE_TONES[figure]}
-            value={describeFigure(figure, today[figure], format)}
+            value={describeFigure(figure, today[figure], { format })}
             label={t(`history.figures.${figure}`)}
           />
         ))}

@@ -1,14 +1,14 @@
-import { sort } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
 import { useRecords } from '../../context/useRecords.js';
+import { newestFirst } from '../../utils/newestFirst.js';
 import PagedRows from '../PagedRows.js';
 import Section from '../Section.js';
 import BatchRow from './BatchRow.js';
 
 const EarlierImports = ({ onUndone }) => {
   const { t } = useTranslation();
-  const batches = sort(useRecords('importBatch'), ({ importedAt }) => -importedAt);
+  const batches = newestFirst(useRecords('importBatch'), 'importedAt');
   if (batches.length === 0) return null;
 
   return (

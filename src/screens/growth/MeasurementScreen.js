@@ -26,8 +26,8 @@ const MeasurementScreen = ({ route }) => {
   const describeJump = ({ indicator, value, previous }) =>
     t('growth.jump.text', {
       title: t(`growth.fields.${indicator}`),
-      value: describeAmount(format, indicator, value),
-      previous: describeAmount(format, indicator, previous.value),
+      value: describeAmount(indicator, value, { format }),
+      previous: describeAmount(indicator, previous.value, { format }),
       date: format.date(previous.date),
     });
 

@@ -16,15 +16,14 @@ import Screen from '../../components/Screen.js';
 import { useNow, useToday } from '../../context/useClock.js';
 import { useKeepAwake } from '../../context/useKeepAwake.js';
 import { useRecords } from '../../context/useRecords.js';
+import { newestFirst } from '../../utils/newestFirst.js';
 import { withChild } from './withChild.js';
 
 const KicksScreen = ({ child }) => {
   const { t } = useTranslation();
   const now = useNow();
   const { weeks } = gestationOn(child, useToday());
-  const sessions = [...useRecords('kickSession', { childId: child.id })].sort(
-    (a, b) => b.startAt - a.startAt,
-  );
+  const sessions = newestFirst(useRecords('kickSession', { childId: child.id }), 'startAt');
   const running = sessions.find((session) => isKickSessionRunning(session, now));
   const isOngoing = isOngoingPregnancy(child);
 

@@ -7,13 +7,10 @@ import MaternityCall from '../../components/pregnancy/MaternityCall.js';
 import TopicCard from '../../components/TopicCard.js';
 import { useRecovery } from '../../components/recovery/useRecovery.js';
 import Screen from '../../components/Screen.js';
-import { useEmergencyCountry } from '../../context/EmergencyContext.js';
-import { phoneLinesIn } from '../../data/phoneNumbers/index.js';
 import { pregnancySigns, recoverySigns } from '../../data/recovery/index.js';
 
 const HelpSignsScreen = () => {
   const { t } = useTranslation();
-  const { country } = useEmergencyCountry();
   const signs = useRecovery().isPregnant ? pregnancySigns : recoverySigns;
 
   return (
@@ -24,7 +21,7 @@ const HelpSignsScreen = () => {
         title={t('recovery.signs.emergency')}
         points={signs.emergency}
       >
-        <CallButton purpose="ambulance" number={phoneLinesIn(country).ambulance[0].number} />
+        <CallButton purpose="ambulance" />
       </TopicCard>
       <TopicCard
         icon="phone-in-talk"

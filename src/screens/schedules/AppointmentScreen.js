@@ -56,7 +56,7 @@ const AppointmentScreen = ({ route }) => {
 
   return (
     <Sheet
-      title={appointment ? describeAppointment(t, appointment) : t(`schedules.${kind}.add`)}
+      title={appointment ? describeAppointment(appointment, { t }) : t(`schedules.${kind}.add`)}
       footer={<FormActions form={form} />}
     >
       {appointment?.item ? (

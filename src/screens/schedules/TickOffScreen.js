@@ -72,7 +72,7 @@ const TickOffScreen = ({ route }) => {
           <CheckRow
             key={appointment.id}
             tone="nappy"
-            title={describeAppointment(t, appointment)}
+            title={describeAppointment(appointment, { t })}
             detail={describeUsualAge(appointment)}
             checked={Boolean(ticks[appointment.id])}
             onChange={(isTicked) => setTicks({ ...ticks, [appointment.id]: isTicked })}

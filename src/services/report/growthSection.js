@@ -34,7 +34,10 @@ export const growthSection = ({ child, measurements, to }, { t, format }) => {
   const toCell = ({ indicator, points }, date) => {
     const point = points.find((candidate) => candidate.date === date);
     if (!point) return '';
-    return joinDetails(describeAmount(format, indicator, point.value), describeStanding(t, point));
+    return joinDetails(
+      describeAmount(indicator, point.value, { format }),
+      describeStanding(point, { t }),
+    );
   };
 
   const pointsByDate = new Map(
@@ -42,7 +45,7 @@ export const growthSection = ({ child, measurements, to }, { t, format }) => {
   );
   const toRow = (date) => [
     format.date(date),
-    describePointAge(t, format, child, pointsByDate.get(date)),
+    describePointAge(pointsByDate.get(date), child, { t, format }),
     ...trends.map((trend) => toCell(trend, date)),
   ];
 

@@ -4,7 +4,7 @@ import { daysLogging, summarise } from '../../../rules/summaries/index.js';
 import { dateAt } from '../../../rules/time/index.js';
 import { describeAppointment } from '../../utils/describeAppointment.js';
 import { describeFigure } from '../../utils/describeEntry.js';
-import { joinDetails } from '../../utils/format.js';
+import { joinDetails, joinSentences } from '../../utils/format.js';
 
 const FIGURES = ['feeds', 'breastMs', 'bottleMl', 'wetNappies', 'dirtyNappies', 'sleepMs'];
 const NOT_LOGGED = '–';
@@ -24,7 +24,7 @@ export const daysSection = (facts, { t, format }) => {
 
   const toCell = (day, figure) =>
     daysLogging([day], figure).length > 0
-      ? describeFigure(figure, day[figure], format)
+      ? describeFigure(figure, day[figure], { format })
       : NOT_LOGGED;
   const interval =
     feedIntervalMs && t('report.interval', { duration: format.duration(feedIntervalMs) });
@@ -39,10 +39,10 @@ export const daysSection = (facts, { t, format }) => {
       ]),
       foot: [
         t('history.week.average'),
-        ...figures.map((figure) => describeFigure(figure, averages[figure], format)),
+        ...figures.map((figure) => describeFigure(figure, averages[figure], { format })),
       ],
     },
-    remark: [interval, t('report.daysNote')].filter(Boolean).join(' '),
+    remark: joinSentences(interval, t('report.daysNote')),
   };
 };
 
@@ -91,7 +91,7 @@ export const vaccinationSection = ({ vaccinations }, { t, format }) => {
     groups(done, ({ doneOn }) => doneOn ?? ''),
     ([date]) => date,
   );
-  const nameOf = (vaccination) => describeAppointment(t, vaccination);
+  const nameOf = (vaccination) => describeAppointment(vaccination, { t });
 
   return {
     title: t('report.vaccinations'),

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { phonesWhenSteady } from '../../../../rules/pregnancy/index.js';
-import { useEmergencyCountry } from '../../../context/EmergencyContext.js';
 import { useHousehold } from '../../../context/SessionContext.js';
-import { phoneLinesIn } from '../../../data/phoneNumbers/index.js';
 import AppText from '../../AppText.js';
 import CallButton from '../../emergency/CallButton.js';
 import MaternityCall from '../MaternityCall.js';
@@ -11,7 +9,6 @@ import TopicCard from '../../TopicCard.js';
 
 const WhenToPhone = ({ isPreterm }) => {
   const { t } = useTranslation();
-  const { country } = useEmergencyCountry();
   const context = phonesWhenSteady(useHousehold().country) ? 'steady' : undefined;
 
   return (
@@ -24,11 +21,7 @@ const WhenToPhone = ({ isPreterm }) => {
     >
       <MaternityCall variant="soft" />
       <AppText>{t('contractions.when.ambulance')}</AppText>
-      <CallButton
-        purpose="ambulance"
-        variant="soft"
-        number={phoneLinesIn(country).ambulance[0].number}
-      />
+      <CallButton purpose="ambulance" variant="soft" />
     </TopicCard>
   );
 };

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { descending } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
 import { gestationOn } from '../../../../rules/children/index.js';
 import { useFormat } from '../../../context/FormatContext.js';
 import { useRecords } from '../../../context/useRecords.js';
 import { joinDetails } from '../../../utils/format.js';
+import { newestFirst } from '../../../utils/newestFirst.js';
 import AppText from '../../AppText.js';
 import Card from '../../Card.js';
 import ListRow from '../../ListRow.js';
@@ -44,9 +44,7 @@ const VisitRow = ({ child, visit }) => {
 
 const MaternityVisits = ({ child }) => {
   const { t } = useTranslation();
-  const visits = [...useRecords('maternityVisit', { childId: child.id })].sort((a, b) =>
-    descending(a.date, b.date),
-  );
+  const visits = newestFirst(useRecords('maternityVisit', { childId: child.id }), 'date');
 
   return (
     <Section title={t('maternity.sections.visits')}>

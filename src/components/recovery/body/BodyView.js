@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../context/FormatContext.js';
 import { useRecords } from '../../../context/useRecords.js';
 import { lossTopic, recoverySources, recoveryTopics } from '../../../data/recovery/index.js';
+import { newestFirst } from '../../../utils/newestFirst.js';
 import AppText from '../../AppText.js';
 import Card from '../../Card.js';
 import ListRow from '../../ListRow.js';
@@ -20,7 +21,7 @@ const BodyView = () => {
   const navigation = useNavigation();
   const format = useFormat();
   const { isPregnant } = useRecovery();
-  const notes = [...useRecords('bodyNote')].sort((a, b) => b.notedAt - a.notedAt);
+  const notes = newestFirst(useRecords('bodyNote'), 'notedAt');
   const topics = isPregnant ? recoveryTopics : [...recoveryTopics, lossTopic];
 
   const renderNote = (record) => (

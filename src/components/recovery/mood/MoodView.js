@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { descending } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
 import { moodTrend } from '../../../../rules/recovery/index.js';
@@ -7,6 +6,7 @@ import { useFormat } from '../../../context/FormatContext.js';
 import { useToday } from '../../../context/useClock.js';
 import { useRecords } from '../../../context/useRecords.js';
 import { joinDetails } from '../../../utils/format.js';
+import { newestFirst } from '../../../utils/newestFirst.js';
 import AppText from '../../AppText.js';
 import Card from '../../Card.js';
 import Heading from '../../Heading.js';
@@ -24,7 +24,7 @@ const MoodView = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const entries = [...useRecords('moodEntry')].sort((a, b) => descending(a.date, b.date));
+  const entries = newestFirst(useRecords('moodEntry'), 'date');
   const { days, checkIns, direction, hasSeveralLowDays } = moodTrend(entries, useToday());
 
   const renderEntry = (entry) => (
