@@ -3,7 +3,8 @@ import { after, it } from 'node:test';
 
 import { validateRecord } from '../../rules/records/index.js';
 import { claimTurn } from '../../server/cleanUp/queries.js';
-import { newEmail, startApiServer } from '../support/apiServer.js';
+import { startApiServer } from '../support/apiServer.js';
+import { newEmail } from '../support/emails.js';
 import {
   bottleRecord,
   childRecord,

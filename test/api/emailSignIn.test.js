@@ -3,7 +3,8 @@ import { Buffer } from 'node:buffer';
 import { after, it } from 'node:test';
 
 import { DAY } from '../../rules/time/index.js';
-import { newEmail, startApiServer } from '../support/apiServer.js';
+import { startApiServer } from '../support/apiServer.js';
+import { newEmail } from '../support/emails.js';
 import { assertRefused, times } from './helpers.js';
 
 const api = await startApiServer({ env: { LOG_LEVEL: 'silent' } });

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, it } from 'node:test';
 
-import { newEmail, startApiServer } from '../support/apiServer.js';
+import { startApiServer } from '../support/apiServer.js';
+import { newEmail } from '../support/emails.js';
 import { assertRefused, times } from './helpers.js';
 
 const api = await startApiServer({ env: { TRUSTED_PROXIES: '127.0.0.1' } });

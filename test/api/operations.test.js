@@ -7,8 +7,9 @@ import { parseEnv, promisify } from 'node:util';
 
 import { migrate } from '../../server/database/migrate.js';
 import { readSettings } from '../../server/settings.js';
-import { newEmail, startApiServer } from '../support/apiServer.js';
+import { startApiServer } from '../support/apiServer.js';
 import { createTestDatabase } from '../support/database.js';
+import { newEmail } from '../support/emails.js';
 import { assertRefused, times } from './helpers.js';
 
 const pathOf = (file) => fileURLToPath(new URL(`../../${file}`, import.meta.url));

@@ -1,5 +1,6 @@
 // Every route: a sound request for it, and the status that each kind of caller gets.
-import { BERLIN, newEmail } from '../support/apiServer.js';
+import { BERLIN } from '../support/apiServer.js';
+import { newEmail } from '../support/emails.js';
 import { askRequest } from '../support/questions.js';
 import { bottleRecord, documentRecord } from '../support/syncRecords.js';
 import { uploadForm } from './helpers.js';

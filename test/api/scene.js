@@ -1,7 +1,8 @@
 import { findOrCreateUser } from '../../server/accounts/queries.js';
 import { startSession } from '../../server/auth/sessions.js';
 import { createCaller } from '../support/apiCaller.js';
-import { BERLIN, newEmail } from '../support/apiServer.js';
+import { BERLIN } from '../support/apiServer.js';
+import { newEmail } from '../support/emails.js';
 import { documentRecord } from '../support/syncRecords.js';
 import { times, uploadForm } from './helpers.js';
 

@@ -2,7 +2,7 @@ import { FIXED_ANSWER, standInForAsk, WARNING_PHRASE } from '../standIns/fixedAs
 import { askRequest } from '../support/questions.js';
 import { answers, ask, openAsk, questionField } from './support/asking.js';
 import { expect, test } from './support/fixtures.js';
-import { button, openTab } from './support/steps.js';
+import { button, heading, openTab } from './support/steps.js';
 
 const QUESTION = 'How much tummy time should we do?';
 
@@ -213,5 +213,5 @@ test('a question out of scope is declined, with a way to Emergency', async ({
   await expect(answers(phone)).toContainText('I answer in English');
 
   await button(answers(phone), 'Emergency numbers').click();
-  await expect(phone.getByRole('heading', { name: 'Emergency', exact: true })).toBeVisible();
+  await expect(heading(phone, 'Emergency')).toBeVisible();
 });

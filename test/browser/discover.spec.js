@@ -1,17 +1,15 @@
 import { expect, test as base } from './support/fixtures.js';
-import { button, field, openTab, sheet } from './support/steps.js';
+import { button, field, heading, openTab, row, sheet } from './support/steps.js';
 
 const NOW = '2026-06-10T10:00+02:00';
 const NINE_MONTHS = { now: NOW, children: [{ birthDate: '2025-09-01' }] };
-
-const heading = (scope, name) => scope.getByRole('heading', { name, exact: true });
 
 const currentChapter = (phone) => phone.getByRole('button', { name: 'You are here' });
 
 const playTitle = (phone) =>
   phone.getByRole('group', { name: 'Play of the day' }).getByRole('heading');
 
-const openMilestones = (phone) => phone.getByRole('button', { name: /^Milestones/ }).click();
+const openMilestones = (phone) => row(phone, 'Milestones').click();
 
 const test = base.extend({
   openDiscover: ({ seedFamily, openPhone }, provide) =>

@@ -1,7 +1,7 @@
 import { addDays, MINUTE } from '../../rules/time/index.js';
 import { leaps } from '../../src/data/leaps/index.js';
 import { expect, test } from './support/fixtures.js';
-import { button, openTab } from './support/steps.js';
+import { button, openTab, row } from './support/steps.js';
 
 const LEAP = leaps[3];
 
@@ -12,7 +12,7 @@ const babyWithLeapFrom = (startDate) => {
 
 const DURING_LEAP = { now: '2026-06-10T10:00+02:00', children: [babyWithLeapFrom('2026-06-01')] };
 
-const leapCard = (phone) => phone.getByRole('button', { name: /^Leap 4 / });
+const leapCard = (phone) => row(phone, 'Leap 4 ');
 
 const sign = (phone, index) => phone.getByRole('checkbox', { name: LEAP.signs[index].text });
 

@@ -4,27 +4,19 @@ import { DOCUMENT_MAX_BYTES } from '../../rules/records/kinds/documents.js';
 import { expect, test } from './support/fixtures.js';
 import { openHealthRecord } from './support/healthSteps.js';
 import { pdfFile, photoFile, PRIVATE_METADATA } from './support/papers.js';
-import { button, field, sheet } from './support/steps.js';
+import { button, field, pickFiles, row, sheet } from './support/steps.js';
 
 const openDocuments = async (phone) => {
   await openHealthRecord(phone, 'Documents');
   return phone;
 };
 
-const pick = async (phone, action, file) => {
-  const chooser = phone.waitForEvent('filechooser');
-  await button(phone, action).click();
-  await (await chooser).setFiles(file);
-};
-
 const addPhoto = async (phone, title) => {
-  await pick(phone, 'Take a photo', await photoFile(phone));
+  await pickFiles(phone, 'Take a photo', await photoFile(phone));
   await field(phone, 'Title').fill(title);
   await button(phone, 'Save').click();
   await expect(sheet(phone)).toBeHidden();
 };
-
-const tile = (phone, title) => phone.getByRole('button', { name: new RegExp(`^${title}`) });
 
 const storedFiles = (server, { household }) =>
   server.query('SELECT bytes FROM documents WHERE household_id = $1', [household.id]);
@@ -37,7 +29,7 @@ test('acceptance check 11: with the camera denied, adding a document opens file 
   const phone = await openPhone(family.owner, { permissions: { camera: 'denied' } });
   await openDocuments(phone);
 
-  await pick(phone, 'Take a photo', pdfFile('Birth_certificate.pdf'));
+  await pickFiles(phone, 'Take a photo', pdfFile('Birth_certificate.pdf'));
 
   expect((await phone.readStandIns()).openedPickers).toEqual(['files']);
   await phone.getByRole('radio', { name: 'Certificate' }).click();
@@ -61,8 +53,8 @@ test('a photo reaches the partner scaled down and without its metadata', async (
   await addPhoto(anna, 'U3: page 1/2');
   expect((await anna.readStandIns()).openedPickers).toEqual(['camera']);
 
-  await expect(tile(ben, 'U3').locator('img')).toHaveJSProperty('naturalHeight', 480);
-  await tile(ben, 'U3').click();
+  await expect(row(ben, 'U3').locator('img')).toHaveJSProperty('naturalHeight', 480);
+  await row(ben, 'U3').click();
   await expect(ben.getByAltText('U3: page 1/2')).toHaveJSProperty('naturalHeight', 2400);
 
   const download = ben.waitForEvent('download');
@@ -85,11 +77,11 @@ test('a document is renamed on both phones, and deleting it removes every copy',
   await addPhoto(anna, 'Scan');
   await expect.poll(() => ben.keptFiles()).toHaveLength(2);
 
-  await tile(ben, 'Scan').click();
+  await row(ben, 'Scan').click();
   await button(ben, 'Edit document').click();
   await field(ben, 'Title').fill('Hip scan');
   await button(ben, 'Save').click();
-  await tile(anna, 'Hip scan').click();
+  await row(anna, 'Hip scan').click();
 
   await button(ben, 'Delete').click();
   await button(ben, 'Delete for good').click();
@@ -113,12 +105,12 @@ test('a pending upload survives a restart and a failed attempt, and is stored on
 
   await phone.restart();
   await openDocuments(phone);
-  await expect(tile(phone, 'U4')).toContainText('Pending');
+  await expect(row(phone, 'U4')).toContainText('Pending');
 
   await phone.route('**/documents', (route) => route.abort(), { times: 1 });
   await phone.goOnline();
 
-  await expect(tile(phone, 'U4')).not.toContainText('Pending');
+  await expect(row(phone, 'U4')).not.toContainText('Pending');
   expect(await storedFiles(server, family)).toHaveLength(1);
   expect(await family.storedRecords('document')).toHaveLength(1);
 });
@@ -130,10 +122,10 @@ test('a file that is too large or is no document is refused with its reason', as
   const family = await seedFamily();
   const phone = await openDocuments(await openPhone(family.owner));
 
-  await pick(phone, 'Import', pdfFile('Scans.pdf', DOCUMENT_MAX_BYTES + 1));
+  await pickFiles(phone, 'Import', pdfFile('Scans.pdf', DOCUMENT_MAX_BYTES + 1));
   await expect(phone.getByText('The limit is 10 MB')).toBeVisible();
 
-  await pick(phone, 'Import', { ...pdfFile('Holiday.jpg'), mimeType: 'image/jpeg' });
+  await pickFiles(phone, 'Import', { ...pdfFile('Holiday.jpg'), mimeType: 'image/jpeg' });
   await expect(phone.getByText('can’t be read as a picture or a PDF')).toBeVisible();
   expect(await phone.keptFiles()).toEqual([]);
 });
@@ -141,7 +133,7 @@ test('a file that is too large or is no document is refused with its reason', as
 test('a photo is not lost to a stray tap or a full phone', async ({ seedFamily, openPhone }) => {
   const family = await seedFamily();
   const phone = await openDocuments(await openPhone(family.owner));
-  await pick(phone, 'Take a photo', await photoFile(phone));
+  await pickFiles(phone, 'Take a photo', await photoFile(phone));
 
   await button(phone, 'Close').click();
   await button(phone, 'Keep editing').click();
@@ -152,7 +144,7 @@ test('a photo is not lost to a stray tap or a full phone', async ({ seedFamily, 
 
   await phone.setStandIns({ isStorageFull: false });
   await button(phone, 'Save').click();
-  await expect(tile(phone, 'Check-up booklet')).toBeVisible();
+  await expect(row(phone, 'Check-up booklet')).toBeVisible();
 });
 
 test('files leave a phone that was removed from the household while closed', async ({

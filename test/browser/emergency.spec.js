@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-import { button, field } from './support/steps.js';
+import { button, field, row } from './support/steps.js';
 
 const dialled = (phone) => expect.poll(async () => (await phone.readStandIns()).openedLinks);
 
@@ -20,11 +20,11 @@ test('a travelling family switches country, and sees a line’s limits', async (
   const phone = await openPhone((await seedFamily()).owner);
   await button(phone, 'Emergency').click();
 
-  await phone.getByRole('button', { name: /^Germany/ }).click();
+  await row(phone, 'Germany').click();
   await phone.getByRole('radio', { name: 'Ireland' }).click();
   await expect(phone.getByText('08:00 to 22:00 only')).toBeVisible();
 
-  await phone.getByRole('button', { name: /^Ireland/ }).click();
+  await row(phone, 'Ireland').click();
   await phone.getByRole('radio', { name: 'Portugal' }).click();
   await expect(button(phone, 'Call an ambulance: 112')).toBeVisible();
   await expect(phone.getByText('Phone a doctor at once')).toBeVisible();

@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '../../rules/time/index.js';
 import { startApiServer } from '../support/apiServer.js';
-import { expect, newEmail, test } from './support/fixtures.js';
+import { newEmail } from '../support/emails.js';
+import { expect, test } from './support/fixtures.js';
 import { button, entries, field, logBottle, openTab, sheet } from './support/steps.js';
 
 const now = Date.parse('2026-06-10T12:00:00Z');

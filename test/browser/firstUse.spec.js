@@ -1,4 +1,5 @@
-import { expect, newEmail, test } from './support/fixtures.js';
+import { newEmail } from '../support/emails.js';
+import { expect, test } from './support/fixtures.js';
 import {
   button,
   entries,
@@ -7,6 +8,7 @@ import {
   logNappy,
   openFamilyTile,
   openTab,
+  row,
 } from './support/steps.js';
 
 const NOW = '2026-06-10T10:00:00Z';
@@ -67,10 +69,10 @@ test('a new user adds a baby and invites a partner, and each sees the other’s 
   const ben = await openPhone(null, { now: NOW });
   await signIn(ben, server);
   await join(ben, inviteCode.toLowerCase());
-  await expect(ben.getByRole('button', { name: /^Next feed/ })).toBeVisible();
+  await expect(row(ben, 'Next feed')).toBeVisible();
   await logNappy(ben, 'Dirty');
 
-  await expect(anna.getByRole('button', { name: /^Next nappy/ })).toBeVisible();
+  await expect(row(anna, 'Next nappy')).toBeVisible();
   await openTab(anna, 'History');
   await expect(entries(anna, 'Nappy')).toContainText('Ben');
   await expect(entries(anna, 'Bottle')).toContainText('You');
@@ -128,8 +130,7 @@ test('a pregnancy can be added beside a child, and a child can be renamed', asyn
   await button(phone, 'Finish').click();
   await expect(phone.getByRole('tab', { name: 'Pregnancy' })).toBeVisible();
 
-  await openTab(phone, 'Family');
-  await phone.getByRole('button', { name: /^Mila/ }).click();
+  await openFamilyTile(phone, 'Mila');
   await field(phone, 'Name').fill('Emilia');
   await button(phone, 'Save').click();
   await phone.getByRole('button', { name: 'Switch child' }).click();

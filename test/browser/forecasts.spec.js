@@ -3,9 +3,9 @@ import { range } from 'd3-array';
 import { HOUR } from '../../rules/time/index.js';
 import { at } from '../support/careEvents.js';
 import { expect, test } from './support/fixtures.js';
-import { logBottle, sheet } from './support/steps.js';
+import { logBottle, row, sheet } from './support/steps.js';
 
-const forecast = (phone, name) => phone.getByRole('button', { name: new RegExp(`^${name},`) });
+const forecast = (phone, name) => row(phone, `${name},`);
 
 test('acceptance check 1: three feeds give a default window labelled low', async ({
   seedFamily,

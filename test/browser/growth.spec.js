@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures.js';
 import { addMeasurement, openHealthRecord } from './support/healthSteps.js';
-import { button, field, openTab, sheet } from './support/steps.js';
+import { button, field, heading, openTab, row, sheet } from './support/steps.js';
 
 const NOW = '2026-07-02T10:00Z';
 
@@ -105,7 +105,7 @@ test('a point can be picked on the chart, and its measurement corrected or delet
 }) => {
   const records = [weighing('2026-02-01', 4200), weighing('2026-06-01', 6800)];
   const { phone } = await openGrowth({ seedFamily, openPhone }, { records });
-  const february = phone.getByRole('button', { name: /^1 Feb/ });
+  const february = row(phone, '1 Feb');
 
   await chart(phone)
     .locator('..')
@@ -131,8 +131,8 @@ test('in the first days the change since birth is shown, and a large loss points
   const { phone } = await openGrowth({ seedFamily, openPhone }, { child, records });
 
   await expect(headline(phone)).toContainText('−11.4% since birth');
-  await phone.getByRole('button', { name: /^Please call your midwife/ }).click();
-  await expect(phone.getByRole('heading', { name: 'Emergency', exact: true })).toBeVisible();
+  await row(phone, 'Please call your midwife').click();
+  await expect(heading(phone, 'Emergency')).toBeVisible();
 });
 
 test('with an unknown sex the point is shown with the reason that it has no percentile', async ({
@@ -188,7 +188,7 @@ test('without a health store, Settings says so and offers no switch', async ({
   const { phone } = await openGrowth({ seedFamily, openPhone }, { standIns });
 
   await button(phone, 'Back').click();
-  await phone.getByRole('button', { name: /^Settings/ }).click();
+  await row(phone, 'Settings').click();
 
   await expect(phone.getByText(/^Not available in this version. Measurements/)).toBeVisible();
   await expect(healthSwitch(phone)).toBeHidden();

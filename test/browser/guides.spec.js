@@ -1,8 +1,6 @@
 import { openAsk, openGuide } from './support/asking.js';
 import { expect, test } from './support/fixtures.js';
-import { button, field, openTab } from './support/steps.js';
-
-const heading = (phone, name) => phone.getByRole('heading', { name, exact: true });
+import { button, field, heading, openTab } from './support/steps.js';
 
 test('guides can be browsed and searched offline', async ({ seedFamily, openPhone }) => {
   const phone = await openAsk(openPhone((await seedFamily()).owner));

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures.js';
 import { openHealthRecord } from './support/healthSteps.js';
-import { openTab } from './support/steps.js';
+import { openFamilyTile } from './support/steps.js';
 
 test('all five tabs are in view, even on a narrow phone', async ({ seedFamily, openPhone }) => {
   const { owner } = await seedFamily();
@@ -19,8 +19,7 @@ test('with only an archived child there is no chart and no schedule', async ({
   const { owner } = await seedFamily({ children: [{ archived: true }] });
   const phone = await openPhone(owner);
 
-  await openTab(phone, 'Family');
-  await phone.getByRole('button', { name: /^Health record/ }).click();
+  await openFamilyTile(phone, 'Health record');
 
   await expect(phone.getByRole('heading', { name: 'Health record' })).toBeVisible();
   await expect(phone.getByRole('tab', { name: 'Growth' })).toBeHidden();

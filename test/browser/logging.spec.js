@@ -1,11 +1,20 @@
 import { MINUTE } from '../../rules/time/index.js';
 import { at } from '../support/careEvents.js';
 import { expect, test } from './support/fixtures.js';
-import { button, entries, field, logBottle, openTab, sheet, tapTile } from './support/steps.js';
+import {
+  button,
+  entries,
+  field,
+  logBottle,
+  openTab,
+  row,
+  sheet,
+  tapTile,
+} from './support/steps.js';
 
 const now = at('2026-06-10 14:00');
 
-const lastFeed = (phone) => phone.getByRole('button', { name: /^Last feed/ });
+const lastFeed = (phone) => row(phone, 'Last feed');
 
 const storedEntries = (family) => expect.poll(() => family.storedRecords('careEvent'));
 
@@ -32,7 +41,7 @@ test('an entry can be put a little earlier, and undone', async ({ seedFamily, op
   await button(phone, '15 min ago').click();
   await expect(field(phone, 'Time')).toHaveValue('13:45');
   await button(phone, 'Both').click();
-  await expect(phone.getByRole('button', { name: /^Last nappy/ })).toContainText('Wet and dirty');
+  await expect(row(phone, 'Last nappy')).toContainText('Wet and dirty');
 
   await button(phone, 'Undo').click();
   await expect(phone.getByText('Log your first feed')).toBeVisible();

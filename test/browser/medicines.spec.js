@@ -1,7 +1,7 @@
 import { at, doseAt, medicineAt } from '../support/medicines.js';
 import { expect, test } from './support/fixtures.js';
 import { openHealthRecord } from './support/healthSteps.js';
-import { button, field, openTab, sheet } from './support/steps.js';
+import { button, field, heading, openTab, sheet } from './support/steps.js';
 
 const card = (phone) => phone.getByRole('group', { name: 'Medicines' });
 
@@ -168,7 +168,7 @@ test('stopping a medicine ends its reminders, and deleting it can be undone', as
 
   await button(phone, 'Edit medicine').click();
   await button(phone, 'Delete').click();
-  await expect(phone.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+  await expect(heading(phone, 'Today')).toBeVisible();
   await button(phone, 'Undo').click();
   await openHealthRecord(phone, 'Medicines');
   await expect(phone.getByText('Once a day · Stopped')).toBeVisible();

@@ -1,7 +1,15 @@
 import { DAY, MINUTE } from '../../rules/time/index.js';
 import { expect, test } from './support/fixtures.js';
-import { goBack, row, shown, tick, timeContraction } from './support/pregnancySteps.js';
-import { button, entries, field, logBottle, openTab } from './support/steps.js';
+import { goBack, shown, tick, timeContraction } from './support/pregnancySteps.js';
+import {
+  button,
+  entries,
+  field,
+  logBottle,
+  openFamilyTile,
+  openTab,
+  row,
+} from './support/steps.js';
 
 const EXPECTING = { mode: 'pregnancy', dueDate: '2025-12-07' };
 
@@ -75,8 +83,7 @@ test('a family lives from week 20 through labour to the first feed, and loses no
     await openTab(other, 'History');
     await expect(entries(other, 'Bottle')).toHaveCount(1);
 
-    await openTab(other, 'Family');
-    await row(other, 'Pregnancy records').click();
+    await openFamilyTile(other, 'Pregnancy records');
     await expect(tick(other, 'Look at the places')).toBeChecked();
     await expect(tick(other, 'Borrow a pram')).not.toBeChecked();
     await expect(tick(other, 'Second scan')).toBeChecked();

@@ -1,12 +1,11 @@
 import { expect, test } from './support/fixtures.js';
-import { openForYou, row, shown, tick } from './support/pregnancySteps.js';
-import { button, field, openTab } from './support/steps.js';
+import { openForYou, shown, tick } from './support/pregnancySteps.js';
+import { button, field, openFamilyTile, openTab, row } from './support/steps.js';
 
 const BUMP = { weeksPregnant: 33, name: 'Bean' };
 
 const openArchiveOrDelete = async (phone) => {
-  await openTab(phone, 'Family');
-  await row(phone, 'Bean ').click();
+  await openFamilyTile(phone, 'Bean ');
   await button(phone, 'Archive or delete').click();
 };
 

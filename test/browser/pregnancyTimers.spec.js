@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '../../rules/time/index.js';
 import { expect, test } from './support/fixtures.js';
-import { goBack, row, shown, timeContraction } from './support/pregnancySteps.js';
-import { button, field, sheet } from './support/steps.js';
+import { goBack, shown, timeContraction } from './support/pregnancySteps.js';
+import { button, field, row, sheet } from './support/steps.js';
 
 const now = Date.parse('2025-11-20T02:00:00Z');
 

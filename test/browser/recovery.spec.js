@@ -1,7 +1,7 @@
 import { addDays, SECOND } from '../../rules/time/index.js';
 import { expect, test } from './support/fixtures.js';
-import { goBack, openForYou, row, shown } from './support/pregnancySteps.js';
-import { button, field } from './support/steps.js';
+import { goBack, openForYou, shown } from './support/pregnancySteps.js';
+import { button, field, row } from './support/steps.js';
 
 const THREE_WEEKS_ON = { children: [{ ageDays: 21 }], now: '2025-11-20T10:00:00Z' };
 

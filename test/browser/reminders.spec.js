@@ -2,7 +2,7 @@ import { HOUR } from '../../rules/time/index.js';
 import { at, medicineAt } from '../support/medicines.js';
 import { expect, test } from './support/fixtures.js';
 import { openHealthRecord } from './support/healthSteps.js';
-import { button, openTab } from './support/steps.js';
+import { button, openFamilyTile, openTab } from './support/steps.js';
 
 const WITH_MEDICINE = { now: at('01-09 08:30'), records: [medicineAt(['09:00'])] };
 
@@ -15,8 +15,7 @@ const notification = (phone) => phone.getByRole('status', { name: 'Notification'
 const inApp = (phone) => phone.getByRole('group', { name: 'Reminders' });
 
 const tapNotificationsSwitch = async (phone) => {
-  await openTab(phone, 'Family');
-  await phone.getByRole('button', { name: /^Settings/ }).click();
+  await openFamilyTile(phone, 'Settings');
   await phone.getByRole('switch', { name: 'Notifications' }).click();
 };
 

@@ -1,11 +1,10 @@
 import { expect, test } from './support/fixtures.js';
 import { openHealthRecord } from './support/healthSteps.js';
-import { button, field, openTab, sheet } from './support/steps.js';
+import { button, field, group, openTab, row, sheet } from './support/steps.js';
 
 const NOW = '2026-07-02T10:00Z';
 
-const section = (phone, name) => phone.getByRole('group', { name, exact: true });
-const row = (scope, name) => scope.getByRole('button', { name: new RegExp(`^${name} `) });
+const appointment = (scope, name) => row(scope, `${name} `);
 
 const openSchedule = async ({ seedFamily, openPhone }, tab, { country, ...child }) => {
   const family = await seedFamily({ now: NOW, country, children: [child] });
@@ -22,7 +21,7 @@ test('a check-up is ticked off with a date and a note, and the partner sees it',
     birthDate: '2026-01-01',
   });
 
-  await row(section(phone, 'Due now'), 'U5').click();
+  await appointment(group(phone, 'Due now'), 'U5').click();
   await field(phone, 'Done on').fill('3.7.2026');
   await button(phone, 'Save').click();
   await expect(sheet(phone).getByRole('alert')).toContainText('in the future');
@@ -32,7 +31,7 @@ test('a check-up is ticked off with a date and a note, and the partner sees it',
 
   const partnerPhone = await openPhone(family.partner);
   await openHealthRecord(partnerPhone, 'Check-ups');
-  await expect(row(section(partnerPhone, 'Done'), 'U5')).toHaveAccessibleName(
+  await expect(appointment(group(partnerPhone, 'Done'), 'U5')).toHaveAccessibleName(
     'U5 Done on 30 Jun All well',
   );
 });
@@ -49,8 +48,8 @@ test('a late starter marks the earlier ones done, leaves one out, and can undo i
   await phone.getByRole('checkbox', { name: /^U3/ }).click();
   await button(phone, 'Mark 3 as done').click();
   await expect(phone.getByText('3 of 10 done')).toBeVisible();
-  await expect(row(section(phone, 'Passed or not needed'), 'U3')).toBeVisible();
-  await expect(row(section(phone, 'Due now'), 'U5')).toBeVisible();
+  await expect(appointment(group(phone, 'Passed or not needed'), 'U3')).toBeVisible();
+  await expect(appointment(group(phone, 'Due now'), 'U5')).toBeVisible();
 
   await button(phone, 'Undo').click();
   await expect(phone.getByText('0 of 10 done')).toBeVisible();
@@ -70,7 +69,7 @@ test('the vaccinations of one visit are ticked off together', async ({ seedFamil
   await field(phone, 'Done on').fill('1/7/2026');
   await button(phone, 'Mark 3 as done').click();
 
-  await expect(section(phone, 'Due now')).toBeHidden();
+  await expect(group(phone, 'Due now')).toBeHidden();
   await expect
     .poll(() => family.storedRecords('vaccination'))
     .toMatchObject(Array(3).fill({ doseNo: 1, givenAt: '2026-07-01' }));
@@ -93,7 +92,7 @@ test('without a national schedule, a parent adds their own and is reminded a wee
   await field(phone, 'Planned for').fill('3 August 2026');
   await button(phone, 'Save').click();
 
-  await expect(row(section(phone, 'Coming up'), 'Hexyon')).toContainText('Planned for 3 Aug');
+  await expect(appointment(group(phone, 'Coming up'), 'Hexyon')).toContainText('Planned for 3 Aug');
   await expect
     .poll(async () => (await phone.readStandIns()).scheduledNotifications)
     .toMatchObject([

@@ -1,7 +1,16 @@
 import { MINUTE } from '../../rules/time/index.js';
 import { at } from '../support/careEvents.js';
 import { expect, test } from './support/fixtures.js';
-import { button, entries, field, logBottle, logNappy, openTab, tapTile } from './support/steps.js';
+import {
+  button,
+  entries,
+  field,
+  logBottle,
+  logNappy,
+  openTab,
+  row,
+  tapTile,
+} from './support/steps.js';
 
 const now = at('2026-06-10 12:00');
 
@@ -36,7 +45,7 @@ test('acceptance check 4: a bottle logged offline is pending, and uploads on rec
   await phone.goOffline();
 
   await logBottle(phone, 120);
-  await expect(phone.getByRole('button', { name: /^Last feed/ })).toContainText('Pending');
+  await expect(row(phone, 'Last feed')).toContainText('Pending');
   await phone.restart();
   await openTab(phone, 'History');
   await expect(entries(phone, 'Bottle')).toContainText('Pending');

@@ -6,6 +6,7 @@ import {
   entries,
   field,
   openTab,
+  row,
   startFeed,
   switchChild,
   tapTile,
@@ -67,7 +68,7 @@ test('a sleep starts with one tap and stops with one', async ({ seedFamily, open
   await phone.clock.fastForward(40 * MINUTE);
   await button(timer(phone, 'Asleep'), 'Awake').click();
 
-  await expect(phone.getByRole('button', { name: /^Last sleep/ })).toContainText('40 min');
+  await expect(row(phone, 'Last sleep')).toContainText('40 min');
 });
 
 test('twins have a timer each', async ({ seedFamily, openPhone }) => {
@@ -84,5 +85,5 @@ test('twins have a timer each', async ({ seedFamily, openPhone }) => {
   await expect(timer(phone, 'Ada · Feeding')).toBeHidden();
   await expect(timer(phone, 'Bo · Feeding')).toContainText(/13:\d\d/);
   await switchChild(phone, 'Ada');
-  await expect(phone.getByRole('button', { name: /^Last feed/ })).toContainText(/Left 1[56]\smin/);
+  await expect(row(phone, 'Last feed')).toContainText(/Left 1[56]\smin/);
 });

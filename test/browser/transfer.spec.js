@@ -9,7 +9,7 @@ import { timeZone, trackerFiles } from '../support/trackerFiles.js';
 import { expect, test } from './support/fixtures.js';
 import { openHealthRecord } from './support/healthSteps.js';
 import { pdfFile } from './support/papers.js';
-import { button, field, logNappy, openFamilyTile, row } from './support/steps.js';
+import { button, field, logNappy, openFamilyTile, pickFiles, row } from './support/steps.js';
 
 const NOW = '2025-03-05T10:00+01:00';
 const baby = (name) => ({ name, birthDate: '2025-01-10' });
@@ -20,11 +20,7 @@ const csvFile = (name, text = trackerFiles[name]) => ({
   buffer: Buffer.from(text),
 });
 
-const chooseFiles = async (phone, ...files) => {
-  const chooser = phone.waitForEvent('filechooser');
-  await button(phone, 'Choose files').click();
-  await (await chooser).setFiles(files);
-};
+const chooseFiles = (phone, ...files) => pickFiles(phone, 'Choose files', files);
 
 const answer = (phone, question, choice) =>
   phone.getByRole('radiogroup', { name: question }).getByRole('radio', { name: choice }).click();
@@ -55,9 +51,7 @@ const liveRecords = async (family, kind) =>
 
 const uploadDocument = async (phone, family) => {
   await openHealthRecord(phone, 'Documents');
-  const chooser = phone.waitForEvent('filechooser');
-  await button(phone, 'Take a photo').click();
-  await (await chooser).setFiles(pdfFile('Birth_certificate.pdf'));
+  await pickFiles(phone, 'Take a photo', pdfFile('Birth_certificate.pdf'));
   await button(phone, 'Save').click();
   await expect
     .poll(() => family.storedRecords('document'))

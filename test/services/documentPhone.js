@@ -5,25 +5,18 @@ import { documentLibraryFor } from '../../src/services/documents/index.js';
 import { wipeFilesOnLeaving } from '../../src/services/documents/wipeFiles.js';
 import { openSession } from '../../src/services/session/index.js';
 import { createMemoryFiles } from '../standIns/memoryFiles.js';
+import { createMemoryStorage } from '../standIns/memoryStorage.js';
 
 export const PDF = new TextEncoder().encode('%PDF-1.4\nBirth certificate');
-
-const createStorage = (items = new Map()) => ({
-  getItem: async (key) => items.get(key) ?? null,
-  setItem: async (key, value) => items.set(key, value),
-  removeItem: async (key) => items.delete(key),
-  multiRemove: async (keys) => keys.forEach((key) => items.delete(key)),
-  getAllKeys: async () => [...items.keys()],
-});
 
 /** The app's session and document library, signed in as `parent` on a real server. */
 export const openDocumentPhone = async (server, parent) => {
   const files = createMemoryFiles();
-  const { getItem: get, setItem: set, removeItem: remove } = createStorage();
+  const storage = createMemoryStorage();
   const session = await openSession({
     apiUrl: server.url,
-    storage: createStorage(),
-    secrets: { get, set, remove },
+    storage,
+    secrets: storage.secrets,
     createId: randomUUID,
   });
   wipeFilesOnLeaving(session, { files });

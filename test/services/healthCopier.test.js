@@ -6,6 +6,7 @@ import { supersedes } from '../../rules/records/index.js';
 import { createHealthCopier } from '../../src/services/healthCopier.js';
 import { openRecordStore } from '../../src/services/store/index.js';
 import { createStorageKeys, wipeUser } from '../../src/services/store/storageKeys.js';
+import { createMemoryStorage } from '../standIns/memoryStorage.js';
 
 const OWNER = { userId: 'anna', householdId: 'home' };
 const MILA = {
@@ -20,14 +21,7 @@ const SAMPLE = { id: 'weighing', date: '2026-07-01', weightG: 7300 };
 
 /** A phone with one measurement. Each `copy` is by a new copier, as after a restart. */
 const openPhone = async (t) => {
-  const items = new Map();
-  const storage = {
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => items.set(key, value),
-    removeItem: async (key) => items.delete(key),
-    multiRemove: async (keys) => keys.forEach((key) => items.delete(key)),
-    getAllKeys: async () => [...items.keys()],
-  };
+  const storage = createMemoryStorage();
   const store = await openRecordStore({ ...OWNER, storage, deviceId: 'a', createId: randomUUID });
   t.after(store.close);
   await store.save('child', MILA);

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { buildServer } from '../../server/app.js';
 import { connectDatabase } from '../../server/database/connect.js';
 import { migrate } from '../../server/database/migrate.js';
@@ -7,11 +5,10 @@ import { readSettings } from '../../server/settings.js';
 import { startNewEpoch } from '../../server/sync/queries.js';
 import { createCaller } from './apiCaller.js';
 import { createTestDatabase } from './database.js';
+import { newEmail } from './emails.js';
 import { startMailbox } from './mailbox.js';
 
 export const BERLIN = { country: 'DE', timeZone: 'Europe/Berlin' };
-
-export const newEmail = () => `${randomUUID()}@example.org`;
 
 /**
  * The real API on a free loopback port, with a database and a mailbox of its own.

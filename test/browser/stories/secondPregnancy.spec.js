@@ -23,7 +23,6 @@ test('a toddler and a second pregnancy', async ({ seedFamily, openPhone }) => {
   const ben = await openPhone(family.partner);
 
   await test.step('a due date in the wrong year is refused', async () => {
-    await openTab(anna, 'Family');
     await openFamilyTile(anna, 'Bean ');
     await field(anna, 'Due date').fill('15.6.27');
     await button(anna, 'Save').click();

@@ -2,7 +2,7 @@ import { datesBetween } from '../../../rules/time/index.js';
 import { at } from '../../support/careEvents.js';
 import { answers, ask } from '../support/asking.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, field, openTab, row, saveSheet, tapTile } from '../support/steps.js';
+import { button, field, openTab, pickFiles, row, saveSheet, tapTile } from '../support/steps.js';
 
 const HEADINGS = 'Type,Start,End,Duration,Start Condition,Start Location,End Condition,Notes';
 
@@ -24,10 +24,12 @@ test('a parent switches from another app at five months', async ({ seedFamily, o
 
   await test.step('the old log comes along', async () => {
     await button(phone, 'Bring a log from another app').click();
-    const choosing = phone.waitForEvent('filechooser');
-    await button(phone, 'Choose files').click();
     const buffer = Buffer.from(fiveMonths.join('\n'));
-    await (await choosing).setFiles({ name: 'huckleberry.csv', mimeType: 'text/csv', buffer });
+    await pickFiles(phone, 'Choose files', {
+      name: 'huckleberry.csv',
+      mimeType: 'text/csv',
+      buffer,
+    });
     await button(phone, 'Import 755 entries').click();
     await button(phone, 'Go to Today').click();
   });

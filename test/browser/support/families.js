@@ -8,10 +8,9 @@ import {
   uploadRecords,
 } from '../../../dev/server/seeding.js';
 import { dateAt, DAY } from '../../../rules/time/index.js';
+import { newEmail } from '../../support/emails.js';
 
 export const DEFAULT_TIME_ZONE = 'Europe/Berlin';
-
-export const newEmail = () => `${randomUUID()}@example.org`;
 
 export const seedUser = (server, name) => signInParent(server, { name, email: newEmail() });
 

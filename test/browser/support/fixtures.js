@@ -6,7 +6,6 @@ import { seedFamily, seedUser } from './families.js';
 import { openPhone } from './phones.js';
 import { connectToServer } from './server.js';
 
-export { newEmail } from './families.js';
 export { expect };
 
 export const test = base.extend({

@@ -1,8 +1,7 @@
-import { button, field, openTab } from './steps.js';
+import { button, field, openFamilyTile, openTab } from './steps.js';
 
 export const openHealthRecord = async (phone, tab = 'Growth') => {
-  await openTab(phone, 'Family');
-  await phone.getByRole('button', { name: /^Health record/ }).click();
+  await openFamilyTile(phone, 'Health record');
   await openTab(phone, tab);
 };
 

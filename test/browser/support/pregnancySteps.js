@@ -2,12 +2,9 @@
 import { expect } from '@playwright/test';
 
 import { SECOND } from '../../../rules/time/index.js';
-import { button, openTab } from './steps.js';
+import { button, openFamilyTile, openTab } from './steps.js';
 
 export const goBack = (phone) => button(phone, 'Back').click();
-
-/** A row or tile whose text begins with `start`. */
-export const row = (scope, start) => scope.getByRole('button', { name: new RegExp(`^${start}`) });
 
 /** Text on the screen in front, since the tabs and screens behind it stay in the page. */
 export const shown = (phone, text) =>
@@ -24,7 +21,6 @@ export const timeContraction = async (phone, seconds) => {
 };
 
 export const openForYou = async (phone, view = 'Mood') => {
-  await openTab(phone, 'Family');
-  await row(phone, 'For you').click();
+  await openFamilyTile(phone, 'For you');
   await openTab(phone, view);
 };

@@ -3,6 +3,13 @@ import { expect } from '@playwright/test';
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
+/** A button whose text begins with `title`. */
+export const row = (scope, title) => scope.getByRole('button', { name: new RegExp(`^${title}`) });
+
+export const heading = (scope, name) => scope.getByRole('heading', { name, exact: true });
+
+export const group = (scope, name) => scope.getByRole('group', { name, exact: true });
+
 export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 
 export const sheet = (phone) => phone.getByRole('dialog');
@@ -30,19 +37,12 @@ export const logBottle = async (phone, amountMl, time) => {
   await expect(sheet(phone)).toBeHidden();
 };
 
-/** The rows in History whose text begins with `type`. */
-export const entries = (phone, type) =>
-  phone.getByRole('button', { name: new RegExp(`^${type} `) });
-
-/** A button whose text begins with `title`. */
-export const row = (scope, title) => scope.getByRole('button', { name: new RegExp(`^${title}`) });
-
 export const openFamilyTile = async (phone, title) => {
   await openTab(phone, 'Family');
   await row(phone, title).click();
 };
 
-export const timer = (phone, name) => phone.getByRole('group', { name, exact: true });
+export const timer = group;
 
 export const startFeed = async (phone, side) => {
   await tapTile(phone, 'Breast');
@@ -59,4 +59,14 @@ export const switchChild = async (phone, name) => {
   await phone.getByRole('button', { name: 'Switch child' }).click();
   await phone.getByRole('radio', { name }).click();
   await expect(sheet(phone)).toBeHidden();
+};
+
+/** The rows in History whose text begins with `type`. */
+export const entries = (phone, type) => row(phone, `${type} `);
+
+/** Presses a button that opens the camera or a picker, and hands it the files. */
+export const pickFiles = async (phone, label, files) => {
+  const chooser = phone.waitForEvent('filechooser');
+  await button(phone, label).click();
+  await (await chooser).setFiles(files);
 };

@@ -1,4 +1,4 @@
-import { newEmail } from '../support/families.js';
+import { newEmail } from '../../support/emails.js';
 import { field } from '../support/steps.js';
 import { dialog, named, screen, step, tab, until, view } from './stops.js';
 

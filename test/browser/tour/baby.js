@@ -5,7 +5,7 @@ import { trackerFiles } from '../../support/trackerFiles.js';
 import { answers, ask } from '../support/asking.js';
 import { pdfFile } from '../support/papers.js';
 import { tick } from '../support/pregnancySteps.js';
-import { button, tapTile } from '../support/steps.js';
+import { button, pickFiles, tapTile } from '../support/steps.js';
 import { dialog, named, screen, segment, sheet, tab, until, view } from './stops.js';
 
 const family = { demo: true, children: [{ ageDays: 100 }] };
@@ -18,11 +18,7 @@ const logSheet = (type, ...way) => {
   return named(type, sheet('Log', [...way, untilOpen]));
 };
 
-const choosingFile = (label, file) => async (phone) => {
-  const chooser = phone.waitForEvent('filechooser');
-  await button(phone, label).click();
-  await (await chooser).setFiles(file);
-};
+const choosingFile = (label, file) => (phone) => pickFiles(phone, label, file);
 
 export const logging = {
   title: 'Today and History',

@@ -11,7 +11,8 @@ import { createAccountApi } from '../../../src/services/api/accountApi.js';
 import { openSession, TOKEN_KEY } from '../../../src/services/session/index.js';
 import { createMemoryStorage } from '../../standIns/memoryStorage.js';
 import { createCaller } from '../../support/apiCaller.js';
-import { BERLIN, newEmail } from '../../support/apiServer.js';
+import { BERLIN } from '../../support/apiServer.js';
+import { newEmail } from '../../support/emails.js';
 
 // No request to this leaves the process.
 const NO_NETWORK = 'offline://';
