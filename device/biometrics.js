@@ -15,14 +15,12 @@ const appSwitcher = Platform.select({
   },
 });
 
-const isAvailable = async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
+const hasLock = async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
 
 /** @type {Biometrics} */
 export const biometrics = {
-  isAvailable,
-
   authenticate: async (prompt) => {
-    if (!(await isAvailable())) return 'unavailable';
+    if (!(await hasLock())) return 'unavailable';
     const { success } = await authenticateAsync({
       promptMessage: prompt,
       disableDeviceFallback: false,

@@ -79,8 +79,6 @@ export const files = {
 
   readBytes: ({ uri }) => new File(uri).bytes(),
 
-  readText: ({ uri }) => new File(uri).text(),
-
   // React Native's FormData reads the bytes from `uri` by itself.
   formPart: async ({ uri, name, mimeType }) => ({ uri, name, type: mimeType }),
 };

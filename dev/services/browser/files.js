@@ -39,6 +39,5 @@ export const files = {
   // A browser's temporary files end with the page.
   clearTemporary: async () => {},
   clear: () => clear(store),
-  readText: async (file) => (await toBlob(file)).text(),
   formPart: async (file) => new File([await toBlob(file)], file.name, { type: file.mimeType }),
 };

@@ -43,7 +43,6 @@ export const links = {
 
 /** @type {Biometrics} */
 export const biometrics = {
-  isAvailable: async () => phoneState.get().unlockResult !== 'unavailable',
   authenticate: async (prompt) => {
     await phoneState.log('unlockPrompts', prompt);
     return phoneState.get().unlockResult;

@@ -2,7 +2,6 @@ export default {
   common: {
     appName: 'Lullwren',
     locale: 'en-GB',
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
     chooseCountry: 'Choose a country',

@@ -86,7 +86,6 @@ export default {
       another: 'Another idea',
       noMaterials: 'Nothing needed',
       nurtures: 'What it nurtures',
-      care: 'Take care',
       cues: 'Stop whenever either of you has had enough.',
     },
   },

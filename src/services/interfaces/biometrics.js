@@ -1,6 +1,5 @@
 /**
  * @typedef {object} Biometrics
- * @property {() => Promise<boolean>} isAvailable Whether a face, finger or passcode is set up.
  * @property {(prompt: string) => Promise<'unlocked' | 'refused' | 'unavailable'>} authenticate
  *   Falls back to the phone's passcode. 'unavailable' means that the phone has no lock at all.
  * @property {(isHidden: boolean) => Promise<void>} hideInAppSwitcher

@@ -21,6 +21,5 @@
  * @property {() => Promise<void>} clearTemporary Never fails.
  * @property {() => Promise<void>} clear Removes every kept and temporary file.
  * @property {(file: LocalFile) => Promise<Uint8Array>} readBytes
- * @property {(file: LocalFile) => Promise<string>} readText As UTF-8.
  * @property {(file: LocalFile) => Promise<object>} formPart For `FormData.append('file', part)`.
  */

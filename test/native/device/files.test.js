@@ -5,6 +5,8 @@ import { files } from '../../../device/files.js';
 const writePdf = (text) =>
   files.write('scan.pdf', new TextEncoder().encode(text), 'application/pdf');
 
+const textOf = async (file) => new TextDecoder().decode(await files.readBytes(file));
+
 beforeEach(() => files.clear());
 
 test('a kept file is found by its name after the cache has been emptied', async () => {
@@ -13,7 +15,7 @@ test('a kept file is found by its name after the cache has been emptied', async 
 
   const found = await files.find('finding.pdf');
   expect(found).toMatchObject({ name: 'finding.pdf', size: 7 });
-  expect(await files.readText(found)).toBe('Größe');
+  expect(await textOf(found)).toBe('Größe');
   expect(await files.readBytes(found)).toHaveLength(7);
 });
 
@@ -22,12 +24,12 @@ test('keeping under the same name replaces the file', async () => {
   const kept = await files.keep('finding.pdf', await writePdf('new'));
 
   expect(await files.list()).toEqual(['finding.pdf']);
-  expect(await files.readText(kept)).toBe('new');
+  expect(await textOf(kept)).toBe('new');
 });
 
 test('two temporary files may share a name', async () => {
   const written = [await writePdf('first'), await writePdf('second')];
-  expect(await Promise.all(written.map(files.readText))).toEqual(['first', 'second']);
+  expect(await Promise.all(written.map(textOf))).toEqual(['first', 'second']);
 });
 
 test('a name with a slash or a percent sign stays one file name', async () => {
