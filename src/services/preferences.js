@@ -2,7 +2,7 @@ import { METRIC_UNITS } from '../../rules/units/index.js';
 import { createObservable } from './observable.js';
 import { readJson, writeJson } from './storedJson.js';
 
-const STORAGE_KEY = 'preferences';
+const PREFERENCES_KEY = 'preferences';
 
 const DEFAULTS = { theme: 'system', units: METRIC_UNITS, selectedChildId: null };
 
@@ -13,10 +13,10 @@ export const createPreferences = (storage) => {
   return {
     get: preferences.get,
     subscribe: preferences.subscribe,
-    load: async () => preferences.update({ ...(await readJson(storage, STORAGE_KEY)) }),
+    load: async () => preferences.update({ ...(await readJson(storage, PREFERENCES_KEY)) }),
     change: (changes) => {
       preferences.update(changes);
-      return writeJson(storage, STORAGE_KEY, preferences.get());
+      return writeJson(storage, PREFERENCES_KEY, preferences.get());
     },
   };
 };

@@ -5,7 +5,7 @@ import { findFamilyWarning } from '../../../rules/ask/subject.js';
 import { useChildren } from '../../context/ChildContext.js';
 import { useToday } from '../../context/useClock.js';
 import HelpCard from '../emergency/HelpCard.js';
-import EmptyState from '../EmptyState.js';
+import MessageCard from '../MessageCard.js';
 import GuideList from './GuideList.js';
 import { searchGuides } from './library.js';
 
@@ -23,7 +23,7 @@ const GuideResults = ({ query }) => {
       {warning && <HelpCard help={warning.help} subject={warning.subject} />}
       <GuideList title={t('guides.found', { count: found.length })} guides={found} />
       {!warning && found.length === 0 && (
-        <EmptyState
+        <MessageCard
           icon="search-off"
           title={t('guides.nothingFound.title')}
           text={t('guides.nothingFound.text')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isInUseOn, isVitaminD } from '../../../rules/medicines/index.js';
 import { useToday } from '../../context/useClock.js';
 import { useRecords } from '../../context/useRecords.js';
-import EmptyState from '../EmptyState.js';
+import MessageCard from '../MessageCard.js';
 import ListRow from '../ListRow.js';
 import RowGroup from '../RowGroup.js';
 import Section from '../Section.js';
@@ -50,7 +50,7 @@ const MedicinesTab = ({ child }) => {
   return (
     <>
       {medicines.length === 0 && (
-        <EmptyState
+        <MessageCard
           {...MEDICINE_LOOK}
           title={t('medicines.empty.title')}
           text={t('medicines.empty.text')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../context/useClock.js';
 import { useRecentRecords, useStoreValue } from '../../context/useRecords.js';
 import AppButton from '../AppButton.js';
-import EmptyState from '../EmptyState.js';
+import MessageCard from '../MessageCard.js';
 import CorridorCard from './CorridorCard.js';
 import ForecastCard from './ForecastCard.js';
 import LatestEntries from './LatestEntries.js';
@@ -17,7 +17,7 @@ const NothingRecent = ({ child }) => {
   const words = hasOlder ? 'today.quiet' : 'today.empty';
 
   return (
-    <EmptyState title={t(`${words}.title`)} text={t(`${words}.text`, { name: child.name })}>
+    <MessageCard title={t(`${words}.title`)} text={t(`${words}.text`, { name: child.name })}>
       {!hasOlder && (
         <AppButton
           variant="text"
@@ -25,7 +25,7 @@ const NothingRecent = ({ child }) => {
           onPress={() => navigation.navigate('Import')}
         />
       )}
-    </EmptyState>
+    </MessageCard>
   );
 };
 

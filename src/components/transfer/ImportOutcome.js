@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppButton from '../AppButton.js';
-import EmptyState from '../EmptyState.js';
+import MessageCard from '../MessageCard.js';
 import ProgressBar from '../ProgressBar.js';
 import Screen from '../Screen.js';
 import EarlierImports from './EarlierImports.js';
@@ -16,11 +16,11 @@ const ImportOutcome = ({ progress, count, onRestart }) => {
   if (count === null) {
     return (
       <Screen title={t('transfer.title')}>
-        <EmptyState title={t('transfer.working')} text={t('transfer.keepOpen')}>
+        <MessageCard title={t('transfer.working')} text={t('transfer.keepOpen')}>
           <View style={styles.progress}>
             <ProgressBar progress={progress} label={t('transfer.working')} />
           </View>
-        </EmptyState>
+        </MessageCard>
       </Screen>
     );
   }
@@ -35,9 +35,9 @@ const ImportOutcome = ({ progress, count, onRestart }) => {
         />
       }
     >
-      <EmptyState title={t('transfer.doneTitle', { count })} text={t('transfer.done')}>
+      <MessageCard title={t('transfer.doneTitle', { count })} text={t('transfer.done')}>
         <AppButton compact variant="soft" label={t('transfer.importMore')} onPress={onRestart} />
-      </EmptyState>
+      </MessageCard>
       <EarlierImports onUndone={onRestart} />
     </Screen>
   );

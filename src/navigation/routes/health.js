@@ -1,5 +1,5 @@
 export const healthRoutes = [
-  { name: 'Health', load: () => require('../../screens/health/HealthScreen.js') },
+  { name: 'Health', load: () => require('../../screens/health/HealthRecordScreen.js') },
   {
     name: 'Measurement',
     load: () => require('../../screens/growth/MeasurementScreen.js'),

@@ -1,5 +1,5 @@
 export const medicineRoutes = [
-  { name: 'Medicine', load: () => require('../../screens/medicines/MedicineScreen.js') },
+  { name: 'Medicine', load: () => require('../../screens/medicines/MedicineDosesScreen.js') },
   {
     name: 'MedicineForm',
     load: () => require('../../screens/medicines/MedicineFormScreen.js'),

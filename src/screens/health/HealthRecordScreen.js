@@ -7,7 +7,7 @@ import { HEALTH_TABS } from '../../components/health/healthTabs.js';
 import Screen from '../../components/Screen.js';
 import { useChild } from '../../context/ChildContext.js';
 
-const HealthScreen = ({ navigation, route }) => {
+const HealthRecordScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const child = useChild();
 
@@ -42,4 +42,4 @@ const HealthScreen = ({ navigation, route }) => {
   );
 };
 
-export default HealthScreen;
+export default HealthRecordScreen;

@@ -7,8 +7,8 @@ import Heading from './Heading.js';
 import IconCircle from './IconCircle.js';
 import WrenMark from './WrenMark.js';
 
-/** Says what to do next. Without an icon it shows the wren. */
-const EmptyState = ({ icon, tone, title, text, children }) => (
+/** Stands where content would, and says what to do next. Without an icon it shows the wren. */
+const MessageCard = ({ icon, tone, title, text, children }) => (
   <Card style={styles.card}>
     {icon ? <IconCircle icon={icon} tone={tone} size={64} /> : <WrenMark size={96} />}
     <Heading centred>{title}</Heading>
@@ -23,4 +23,4 @@ const styles = StyleSheet.create({
   card: { alignItems: 'center', padding: SPACE.xl },
 });
 
-export default EmptyState;
+export default MessageCard;

@@ -17,7 +17,7 @@ import { useToday } from '../../context/useClock.js';
 import { useRecord } from '../../context/useRecords.js';
 import { useShownRecord } from '../../context/useShownRecord.js';
 
-const MedicineScreen = ({ navigation, route }) => {
+const MedicineDosesScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const today = useToday();
   const words = useDoseWords();
@@ -61,4 +61,4 @@ const MedicineScreen = ({ navigation, route }) => {
   );
 };
 
-export default MedicineScreen;
+export default MedicineDosesScreen;
