@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../context/ServicesContext.js';
-import { useAction } from '../context/useAction.js';
+import { useHandler } from '../context/useAction.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import ListRow from './ListRow.js';
@@ -12,7 +12,7 @@ import Section from './Section.js';
 const SourceList = ({ sources }) => {
   const { t } = useTranslation();
   const { links } = useServices();
-  const [handleOpen] = useAction(links.open);
+  const handleOpen = useHandler(links.open);
 
   return (
     <Section title={t('common.sources')}>

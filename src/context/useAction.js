@@ -1,22 +1,9 @@
-import { useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRef, useState } from 'react';
 
-import { useFeedback } from './FeedbackContext.js';
-
-/** Gives a function from any error to a sentence for the user. */
-export const useErrorText = () => {
-  const { t } = useTranslation();
-  return useCallback((error) => t([`errors.${error.code}`, 'errors.unexpected']), [t]);
-};
-
-export const useShowError = () => {
-  const errorText = useErrorText();
-  const { toast } = useFeedback();
-  return useCallback((error) => toast(errorText(error)), [toast, errorText]);
-};
+import { useShowError } from './useErrorText.js';
 
 /** Wraps what a button does: taps while it runs are ignored, and a failure is shown. */
-export const useQuickAction = (action) => {
+export const useHandler = (action) => {
   const showError = useShowError();
   const isRunning = useRef(false);
 
@@ -34,14 +21,14 @@ export const useQuickAction = (action) => {
 };
 
 /**
- * As `useQuickAction`, for work that may take long enough to show. It costs two renders a tap.
+ * As `useHandler`, for work that may take long enough to show. It costs two renders a tap.
  *
  * @returns {[Function, boolean]} The handler, and whether it is running.
  */
 export const useAction = (action) => {
   const [isBusy, setIsBusy] = useState(false);
 
-  const run = useQuickAction(async (...args) => {
+  const run = useHandler(async (...args) => {
     setIsBusy(true);
     try {
       await action(...args);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { validateFields } from '../../rules/records/index.js';
 import { toFormResult } from '../utils/formResult.js';
 import { useTimeZone } from './PhoneContext.js';
-import { useQuickAction } from './useAction.js';
+import { useHandler } from './useAction.js';
 import { useCloseScreen } from './useCloseScreen.js';
 import { useLeaveGuard } from './useLeaveGuard.js';
 import { useUndoableEdits } from './useUndoableEdits.js';
@@ -77,9 +77,9 @@ export const useRecordForm = ({
     await onSaved?.(saved);
   };
 
-  const save = useQuickAction(() => form.handleSubmit(saveFields)());
+  const save = useHandler(() => form.handleSubmit(saveFields)());
 
-  const remove = useQuickAction(async () => {
+  const remove = useHandler(async () => {
     close();
     await edits.remove(original, t('common.deleted'));
   });

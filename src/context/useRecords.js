@@ -4,8 +4,8 @@ import { addDays, startOfDate } from '../../rules/time/index.js';
 import { RECENT_DAYS } from '../services/store/index.js';
 import { useTimeZone } from './PhoneContext.js';
 import { useWorkspace } from './SessionContext.js';
-import { useShowError } from './useAction.js';
 import { useToday } from './useClock.js';
+import { useShowError } from './useErrorText.js';
 
 export const useStore = () => useWorkspace().store;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTimeZone } from '../../context/PhoneContext.js';
 import { useAccountApi, useHousehold } from '../../context/SessionContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import CountryRow from '../CountryRow.js';
 import ListRow from '../ListRow.js';
 import RowGroup from '../RowGroup.js';
@@ -14,7 +14,7 @@ const HouseholdSettings = () => {
   const navigation = useNavigation();
   const household = useHousehold();
   const timeZone = useTimeZone();
-  const [handleChange] = useAction(useAccountApi().updateHousehold);
+  const handleChange = useHandler(useAccountApi().updateHousehold);
 
   return (
     <Section title={t('household.title')}>

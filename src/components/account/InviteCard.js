@@ -6,7 +6,7 @@ import { RADIUS, SPACE } from '../../constants/theme.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAccountApi, useHousehold } from '../../context/SessionContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useAction, useHandler } from '../../context/useAction.js';
 import { useNow } from '../../context/useClock.js';
 import { useTone } from '../../context/usePalette.js';
 import AppButton from '../AppButton.js';
@@ -27,7 +27,7 @@ const InviteCard = () => {
   const code = isOpen && `${inviteCode.slice(0, HALF)}-${inviteCode.slice(HALF)}`;
 
   const [handleRenew, isRenewing] = useAction(api.renewInvite);
-  const [handleShare] = useAction(() => sharing.shareText(t('household.invite.message', { code })));
+  const handleShare = useHandler(() => sharing.shareText(t('household.invite.message', { code })));
 
   return (
     <Card>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { usePreference } from '../../context/PreferencesContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import SwitchRow from '../SwitchRow.js';
 
 const LockRow = () => {
@@ -13,7 +13,7 @@ const LockRow = () => {
   const [isOn = false, setIsOn] = usePreference('biometricLock');
 
   // Asking first shows that unlocking works, and stops anyone else from switching it off.
-  const [handleChange] = useAction(async (isWanted) => {
+  const handleChange = useHandler(async (isWanted) => {
     const result = await biometrics.authenticate(t('settings.lock.prompt'));
     if (result === 'unavailable' && isWanted) toast(t('settings.lock.unavailable'));
     else if (result !== 'refused') await setIsOn(isWanted);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import Interruption from '../frame/Interruption.js';
 
 const LockScreen = ({ onUnlocked }) => {
@@ -11,7 +11,7 @@ const LockScreen = ({ onUnlocked }) => {
   const { biometrics } = useServices();
   const { dismissAll } = useFeedback();
 
-  const [handleUnlock] = useAction(async () => {
+  const handleUnlock = useHandler(async () => {
     // Taking the lock off a phone needs its passcode, so 'unavailable' lets no stranger in.
     if ((await biometrics.authenticate(t('settings.lock.prompt'))) !== 'refused') onUnlocked();
   });

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../../context/FeedbackContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import AppButton from '../AppButton.js';
 
 const ClearThread = ({ onClear }) => {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
 
-  const [handleClear] = useAction(async () => {
+  const handleClear = useHandler(async () => {
     const isConfirmed = await confirm({
       title: t('ask.clear.title'),
       message: t('ask.clear.message'),

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import AppButton from '../AppButton.js';
 import Card from '../Card.js';
 import Intro from '../Intro.js';
@@ -80,7 +80,7 @@ const ChildSteps = ({ onCreated = () => {}, children }) => {
     setIndex(index + 1);
   };
 
-  const [handleNext] = useAction(() => handleSubmit(handleValid, handleInvalid)());
+  const handleNext = useHandler(() => handleSubmit(handleValid, handleInvalid)());
 
   return (
     <Screen

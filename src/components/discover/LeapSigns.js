@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { leapSignTick } from '../../../rules/development/index.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import CheckRow from '../CheckRow.js';
 import RowGroup from '../RowGroup.js';
 import Section from '../Section.js';
@@ -12,7 +12,7 @@ import { useTicks } from './useTicks.js';
 const LeapSigns = ({ child, leap }) => {
   const { t } = useTranslation();
   const { isTicked, setTicked } = useTicks('leapSign', child);
-  const [handleChange] = useAction(setTicked);
+  const handleChange = useHandler(setTicked);
 
   return (
     <Section title={t('discover.leaps.signs')}>

@@ -1,7 +1,7 @@
 import { isBorn } from '../../../rules/children/index.js';
 import { leapReminderAt, leapReminderTick } from '../../../rules/development/index.js';
 import { useTimeZone } from '../../context/PhoneContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useNow } from '../../context/useClock.js';
 import { leaps } from '../../data/leaps/index.js';
 import { useTicks } from './useTicks.js';
@@ -14,7 +14,7 @@ export const useLeapReminders = (child) => {
   const tickOf = (leap) => leapReminderTick(child.id, leap.number);
   const timeOf = (leap) => leapReminderAt(child, leap, timeZone);
 
-  const [setReminders] = useAction((chosen, isOn) => setTicked(chosen.map(tickOf), isOn));
+  const setReminders = useHandler((chosen, isOn) => setTicked(chosen.map(tickOf), isOn));
 
   return {
     remindable: isBorn(child) ? leaps.filter((leap) => timeOf(leap) > now) : [],

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { playChoiceTick, playOn } from '../../../rules/development/index.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useToday } from '../../context/useClock.js';
 import { useRecords, useStore } from '../../context/useRecords.js';
 import { playIdeas } from '../../data/playIdeas/index.js';
@@ -16,7 +16,7 @@ export const usePlayOfTheDay = (child) => {
     [child, today, choices],
   );
 
-  const [chooseAnother] = useAction(async () => {
+  const chooseAnother = useHandler(async () => {
     await store.save('playChoice', playChoiceTick(child.id, today, another.id));
     haptics.tap();
   });

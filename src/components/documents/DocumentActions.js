@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { isPdf } from '../../../rules/records/kinds/documents.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useStore } from '../../context/useRecords.js';
 import { readableName } from '../../services/documents/fileNames.js';
 import AppButton from '../AppButton.js';
@@ -16,10 +16,10 @@ const DocumentActions = ({ record, file, onEdit }) => {
   const { sharing } = useServices();
   const { confirm, toast } = useFeedback();
 
-  const [handleShare] = useAction(() => sharing.shareFile({ ...file, name: readableName(record) }));
+  const handleShare = useHandler(() => sharing.shareFile({ ...file, name: readableName(record) }));
 
   // The bytes are removed at once, so this asks where an entry would offer undo.
-  const [handleDelete] = useAction(async () => {
+  const handleDelete = useHandler(async () => {
     const isConfirmed = await confirm({
       title: t('documents.delete.title'),
       message: t('documents.delete.message', { title: record.title }),

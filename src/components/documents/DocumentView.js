@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { isPdf } from '../../../rules/records/kinds/documents.js';
-import { useAction, useErrorText } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
+import { useErrorText } from '../../context/useErrorText.js';
 import { useInk } from '../../context/usePalette.js';
 import AppButton from '../AppButton.js';
 import Card from '../Card.js';
@@ -16,7 +17,7 @@ const Unavailable = ({ record, error, onRetry }) => {
   const library = useDocumentLibrary();
   const errorText = useErrorText();
   const isLost = error.code === 'documentUnknown';
-  const [handleRecall] = useAction(() => library.recall(record));
+  const handleRecall = useHandler(() => library.recall(record));
 
   return (
     <Intro icon="cloud-off" tone="amber" title={t('documents.unavailable')} text={errorText(error)}>

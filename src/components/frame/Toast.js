@@ -5,7 +5,7 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '../../constants/theme.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useAnnouncement } from '../../context/useAnnouncement.js';
 
 const TOAST_DURATION = 6000;
@@ -14,7 +14,7 @@ const TOAST_DURATION = 6000;
 const Toast = ({ toast, bottom, onDismiss }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [handleUndo] = useAction(() => toast.onUndo());
+  const handleUndo = useHandler(() => toast.onUndo());
 
   // A Snackbar is a live region, which iOS does not have.
   useAnnouncement(Platform.OS === 'ios' && toast.text);

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsForeground } from '../../context/PhoneContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { useAction, useShowError } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
+import { useShowError } from '../../context/useErrorText.js';
 import ListRow from '../ListRow.js';
 import SwitchRow from '../SwitchRow.js';
 import { useHealthStoreChoice } from './useHealthStoreChoice.js';
@@ -22,7 +23,7 @@ const HealthStoreSwitch = ({ healthStore }) => {
     if (isForeground) healthStore.permission().then(setPermission, showError);
   }, [healthStore, isForeground, choice, showError]);
 
-  const [handleChange] = useAction(async (isOn) => {
+  const handleChange = useHandler(async (isOn) => {
     const answer = isOn ? await healthStore.requestPermission() : permission;
     setPermission(answer);
     await choose(isOn && answer === 'granted');

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useFormat } from '../../context/FormatContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useProblemText } from '../../context/useProblemText.js';
 import { useStore } from '../../context/useRecords.js';
 import { joinDetails } from '../../utils/format.js';
@@ -26,9 +26,9 @@ const RefusedChange = ({ record, problem }) => {
       ? t('sync.refusedScreen.wrongClock')
       : problemText(problem.message);
 
-  const [handleRetry] = useAction(() => store.restore(record));
+  const handleRetry = useHandler(() => store.restore(record));
 
-  const [handleDiscard] = useAction(async () => {
+  const handleDiscard = useHandler(async () => {
     const isConfirmed = await confirm({
       title: t('sync.refusedScreen.discardTitle'),
       message: t('sync.refusedScreen.discardMessage'),

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { sideToStartOn, startFeed } from '../../../rules/care/index.js';
 import { SIDES } from '../../../rules/records/kinds/care.js';
-import { useQuickAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useNow } from '../../context/useClock.js';
 import { useDeferredEntries } from '../../context/useRecords.js';
 import Row from '../Row.js';
@@ -11,7 +11,7 @@ const StartFeedTiles = ({ form }) => {
   const { t } = useTranslation();
   const suggested = sideToStartOn(useDeferredEntries(form.child.id), useNow());
 
-  const handleStart = useQuickAction((side) => {
+  const handleStart = useHandler((side) => {
     const chosen = form.getValues('startAt');
     const isBackdated = chosen !== form.formState.defaultValues.startAt;
     form.setValues(startFeed(side, isBackdated ? chosen : Date.now()));

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { vitaminD } from '../../../rules/medicines/index.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useUndoableEdits } from '../../context/useUndoableEdits.js';
 import AppButton from '../AppButton.js';
 import Card from '../Card.js';
@@ -14,7 +14,7 @@ const VitaminDOffer = ({ child }) => {
   const edits = useUndoableEdits();
   const name = t('medicines.vitaminD.name');
 
-  const [handleAdd] = useAction(() =>
+  const handleAdd = useHandler(() =>
     edits.save(
       'medication',
       vitaminD({ childId: child.id, name, now: Date.now() }),

@@ -4,7 +4,7 @@ import { doseToAskAbout } from '../../../rules/medicines/index.js';
 import { DAY } from '../../../rules/time/index.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useTimeZone } from '../../context/PhoneContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useStore } from '../../context/useRecords.js';
 import { useUndoableEdits } from '../../context/useUndoableEdits.js';
 import { RECENT_DAYS } from '../../services/store/index.js';
@@ -49,7 +49,7 @@ export const useLogDose = (medicine, plannedTime) => {
   const edits = useUndoableEdits();
   const mayLog = useSecondDoseCheck(medicine);
 
-  const [logDose] = useAction(async () => {
+  const logDose = useHandler(async () => {
     const dose = doseGivenNow(medicine, plannedTime);
     if (!(await mayLog(dose))) return;
     await edits.save('medDose', dose, t('medicines.logged', { medicine: medicine.name }));

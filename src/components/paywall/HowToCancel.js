@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
@@ -16,7 +16,7 @@ const STORE = Platform.select({
 const HowToCancel = ({ isSubscribed }) => {
   const { t } = useTranslation();
   const { links } = useServices();
-  const [handleManage] = useAction(() => links.open(STORE.url));
+  const handleManage = useHandler(() => links.open(STORE.url));
 
   return (
     <Card>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { usePreference } from '../../context/PreferencesContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import SwitchRow from '../SwitchRow.js';
 import { useReminderDelivery, useReminderService } from './useReminderDelivery.js';
 
@@ -24,7 +24,7 @@ const NotificationsRow = () => {
     if (isWanted) await links.openSettings();
   };
 
-  const [handleChange] = useAction(async (isOn) => {
+  const handleChange = useHandler(async (isOn) => {
     await setIsOff(!isOn);
     if (isOn && (await service.requestPermission()) !== 'granted') await offerPhoneSettings();
   });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { findDoubleEntries } from '../../../rules/care/index.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useAuthorName } from '../../context/SessionContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useUndoableEdits } from '../../context/useUndoableEdits.js';
 import { describeEntry } from '../../utils/describeEntry.js';
 import { joinDetails } from '../../utils/format.js';
@@ -23,7 +23,7 @@ const DoubleEntryNotice = ({ child, events, now }) => {
 
   const doubles = useMemo(() => findDoubleEntries(events), [events]);
   const double = doubles.find(({ second }) => !isDismissed(second.id));
-  const [handleKeepOne] = useAction(() => edits.remove(double.spare, t('log.double.merged')));
+  const handleKeepOne = useHandler(() => edits.remove(double.spare, t('log.double.merged')));
   if (!double) return null;
 
   const describe = (event) =>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { endOf, hasAutoStopped, stopTimer, TIMER_LIMITS } from '../../../rules/care/index.js';
 import { useFormat } from '../../context/FormatContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useStore } from '../../context/useRecords.js';
 import AppButton from '../AppButton.js';
 import Notice from '../Notice.js';
@@ -17,7 +17,7 @@ const Prompt = ({ child, event, now }) => {
   const { id, type, startAt } = event;
 
   // Annotated, so that a true end which this phone has not heard of yet still wins.
-  const [handleKeep] = useAction(() => store.annotate(event, stopTimer(event, now)));
+  const handleKeep = useHandler(() => store.annotate(event, stopTimer(event, now)));
 
   return (
     <Notice

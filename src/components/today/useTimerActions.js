@@ -4,7 +4,7 @@ import { stopTimer, timedLengthOf, timersEndingWith } from '../../../rules/care/
 import { DAY } from '../../../rules/time/index.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { useQuickAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useStore } from '../../context/useRecords.js';
 import { useUndoableEdits } from '../../context/useUndoableEdits.js';
 import { useNameAmongSiblings } from '../children/useNameAmongSiblings.js';
@@ -17,7 +17,7 @@ export const useTimerActions = () => {
   const withName = useNameAmongSiblings();
   const { haptics } = useServices();
 
-  const startSleep = useQuickAction((childId) =>
+  const startSleep = useHandler((childId) =>
     edits.save(
       'careEvent',
       { childId, type: 'sleep', startAt: Date.now() },
@@ -25,7 +25,7 @@ export const useTimerActions = () => {
     ),
   );
 
-  const stop = useQuickAction((event) => {
+  const stop = useHandler((event) => {
     const now = Date.now();
     const recent = store.list({ kind: 'careEvent', childId: event.childId, from: now - DAY });
     const stopped = timersEndingWith(event, recent, now).map((timer) => ({
@@ -38,7 +38,7 @@ export const useTimerActions = () => {
   });
 
   /** `change` is one of the timer rules, such as `switchSide`. */
-  const adjust = useQuickAction((event, change) => {
+  const adjust = useHandler((event, change) => {
     haptics.tap();
     return store.save('careEvent', { id: event.id, ...change(event, Date.now()) });
   });

@@ -2,7 +2,7 @@ import { groups } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { MOST_DOCUMENT_MEGABYTES } from '../../../rules/imports/limits.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
 import Notice from '../Notice.js';
@@ -12,7 +12,7 @@ import Sheet from '../Sheet.js';
 const IncompleteExport = ({ file, leftOut, onRetry }) => {
   const { t } = useTranslation();
   const { sharing } = useServices();
-  const [handleShareAnyway] = useAction(() => sharing.shareFile(file));
+  const handleShareAnyway = useHandler(() => sharing.shareFile(file));
 
   return (
     <Sheet

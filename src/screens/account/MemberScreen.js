@@ -5,7 +5,7 @@ import ListRow from '../../components/ListRow.js';
 import Sheet from '../../components/Sheet.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useAccountApi } from '../../context/SessionContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useCloseScreen } from '../../context/useCloseScreen.js';
 
 const MemberScreen = ({ route }) => {
@@ -16,7 +16,7 @@ const MemberScreen = ({ route }) => {
   const closeScreen = useCloseScreen();
   const words = (call, part) => t(`household.${call}.${part}`, { name });
 
-  const [handleChoose] = useAction(async (call) => {
+  const handleChoose = useHandler(async (call) => {
     const isConfirmed = await confirm({
       title: words(call, 'question'),
       message: words(call, 'detail'),

@@ -5,7 +5,7 @@ import AppText from '../../components/AppText.js';
 import RefusedChange from '../../components/history/RefusedChange.js';
 import Intro from '../../components/Intro.js';
 import Screen from '../../components/Screen.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useStore, useStoreValue } from '../../context/useRecords.js';
 
 /** Changes that the server turned away, for mending. */
@@ -14,7 +14,7 @@ const RefusedScreen = () => {
   const store = useStore();
   const count = useStoreValue(() => store.rejectedCount());
 
-  const [handleRetryAll] = useAction(() =>
+  const handleRetryAll = useHandler(() =>
     Promise.all(store.rejections().map(({ record }) => store.restore(record))),
   );
 

@@ -6,7 +6,7 @@ import PregnancyRecordsLink from '../../components/pregnancy/PregnancyRecordsLin
 import TopicCard from '../../components/TopicCard.js';
 import Screen from '../../components/Screen.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useStore } from '../../context/useRecords.js';
 import { withChild } from './withChild.js';
 
@@ -22,12 +22,12 @@ const ArchiveChildScreen = ({ navigation, child }) => {
     toast(text, { onUndo: () => store.restore(child) });
   };
 
-  const [handleToggle] = useAction(async () => {
+  const handleToggle = useHandler(async () => {
     await store.save('child', { id: child.id, archived: !child.archived });
     leaveWith(t(`archive.${step}.done`));
   });
 
-  const [handleDelete] = useAction(async () => {
+  const handleDelete = useHandler(async () => {
     const isSure = await confirm({
       title: t('archive.delete.question'),
       message: t('archive.delete.warning'),

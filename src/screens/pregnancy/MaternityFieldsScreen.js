@@ -11,7 +11,7 @@ import ResultField from '../../components/pregnancy/record/ResultField.js';
 import { useMaternityFields } from '../../components/pregnancy/record/useMaternityFields.js';
 import Screen from '../../components/Screen.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useCloseScreen } from '../../context/useCloseScreen.js';
 import { useLeaveGuard } from '../../context/useLeaveGuard.js';
 import { useStore } from '../../context/useRecords.js';
@@ -39,7 +39,7 @@ const MaternityFieldsScreen = ({ route }) => {
     toast(t('common.saved'));
   };
 
-  const [handleSave] = useAction(() => handleSubmit(saveChanges)());
+  const handleSave = useHandler(() => handleSubmit(saveChanges)());
 
   return (
     <Screen

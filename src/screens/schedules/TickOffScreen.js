@@ -16,7 +16,7 @@ import CheckRow from '../../components/CheckRow.js';
 import DateField from '../../components/forms/DateField.js';
 import { usePlan } from '../../components/schedules/usePlan.js';
 import Sheet from '../../components/Sheet.js';
-import { useAction } from '../../context/useAction.js';
+import { useHandler } from '../../context/useAction.js';
 import { useToday } from '../../context/useClock.js';
 import { useCloseScreen } from '../../context/useCloseScreen.js';
 import { useRecordAsOpened } from '../../context/useRecords.js';
@@ -51,7 +51,7 @@ const TickOffScreen = ({ route }) => {
     await edits.saveMany(kind, done, t('schedules.tickOff.saved', { count: done.length }));
     closeScreen();
   };
-  const [handleSave] = useAction(() => handleSubmit(saveChosen)());
+  const handleSave = useHandler(() => handleSubmit(saveChosen)());
 
   return (
     <Sheet

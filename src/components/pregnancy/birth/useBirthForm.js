@@ -8,7 +8,7 @@ import { useChildren } from '../../../context/ChildContext.js';
 import { useFeedback } from '../../../context/FeedbackContext.js';
 import { useTimeZone } from '../../../context/PhoneContext.js';
 import { useServices } from '../../../context/ServicesContext.js';
-import { useAction } from '../../../context/useAction.js';
+import { useHandler } from '../../../context/useAction.js';
 import { useToday } from '../../../context/useClock.js';
 import { useLeaveGuard } from '../../../context/useLeaveGuard.js';
 import { useStore } from '../../../context/useRecords.js';
@@ -51,7 +51,7 @@ export const useBirthForm = (pregnancy) => {
     toast(t('birth.welcome', { count: children.length, name: children[0].name }), { onUndo });
   };
 
-  const [save] = useAction(() => handleSubmit(announce)());
+  const save = useHandler(() => handleSubmit(announce)());
 
   return { control, babies: fields, addBaby: () => append(BLANK_BABY), removeBaby: remove, save };
 };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../context/FormatContext.js';
 import { useServices } from '../../../context/ServicesContext.js';
-import { useAction } from '../../../context/useAction.js';
+import { useHandler } from '../../../context/useAction.js';
 import { useStore } from '../../../context/useRecords.js';
 import AppText from '../../AppText.js';
 import CheckRow from '../../CheckRow.js';
@@ -16,7 +16,7 @@ const PrenatalCheckRow = ({ check }) => {
   const { haptics } = useServices();
   const { id, childId, code, from, to, fromWeek, toWeek } = check;
 
-  const [handleTick] = useAction((done) => {
+  const handleTick = useHandler((done) => {
     haptics.tap();
     return store.save('prenatalCheck', { id, childId, code, done });
   });

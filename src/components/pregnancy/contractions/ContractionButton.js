@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { stopContraction } from '../../../../rules/pregnancy/index.js';
 import { SECOND } from '../../../../rules/time/index.js';
 import { useServices } from '../../../context/ServicesContext.js';
-import { useAction } from '../../../context/useAction.js';
+import { useHandler } from '../../../context/useAction.js';
 import { useStore } from '../../../context/useRecords.js';
 import Icon from '../../Icon.js';
 import Stopwatch from '../../Stopwatch.js';
@@ -20,7 +20,7 @@ const ContractionButton = ({ childId, running }) => {
   const lastPressAt = useRef(0);
   const current = running.at(-1);
 
-  const [handlePress] = useAction(async () => {
+  const handlePress = useHandler(async () => {
     const now = Date.now();
     if (Math.abs(now - lastPressAt.current) < DOUBLE_PRESS) return;
     lastPressAt.current = now;

@@ -10,7 +10,7 @@ import {
 } from '../../../../rules/pregnancy/index.js';
 import { useFeedback } from '../../../context/FeedbackContext.js';
 import { useServices } from '../../../context/ServicesContext.js';
-import { useAction } from '../../../context/useAction.js';
+import { useHandler } from '../../../context/useAction.js';
 import { useToday } from '../../../context/useClock.js';
 import { useStore } from '../../../context/useRecords.js';
 import AppButton from '../../AppButton.js';
@@ -29,7 +29,7 @@ const KickControls = ({ child, session }) => {
   const { toast } = useFeedback();
   const { haptics } = useServices();
 
-  const [apply] = useAction((change) => {
+  const apply = useHandler((change) => {
     haptics.tap();
     return store.save('kickSession', change(session, Date.now()));
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isKickSessionRunning, kickSessionLength } from '../../../../rules/pregnancy/index.js';
 import { MINUTE } from '../../../../rules/time/index.js';
 import { useFormat } from '../../../context/FormatContext.js';
-import { useAction } from '../../../context/useAction.js';
+import { useHandler } from '../../../context/useAction.js';
 import { useUndoableEdits } from '../../../context/useUndoableEdits.js';
 import ListRow from '../../ListRow.js';
 import RoundButton from '../../RoundButton.js';
@@ -17,7 +17,7 @@ const KickSessionRow = ({ session, now }) => {
   const length = format.duration(Math.max(MINUTE, kickSessionLength(session, now)));
   const summary = isKickSessionRunning(session, now) ? 'kicks.soFar' : 'kicks.summary';
 
-  const [handleDelete] = useAction(() => edits.remove(session, t('common.deleted')));
+  const handleDelete = useHandler(() => edits.remove(session, t('common.deleted')));
 
   return (
     <ListRow

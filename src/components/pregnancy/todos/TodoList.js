@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { isOwnTodo } from '../../../../rules/pregnancy/index.js';
 import { useServices } from '../../../context/ServicesContext.js';
-import { useAction } from '../../../context/useAction.js';
+import { useHandler } from '../../../context/useAction.js';
 import { useStore } from '../../../context/useRecords.js';
 import AppText from '../../AppText.js';
 import CheckRow from '../../CheckRow.js';
@@ -20,7 +20,7 @@ const TodoRow = ({ todo, detail }) => {
   const store = useStore();
   const { haptics } = useServices();
 
-  const [handleTick] = useAction((done) => {
+  const handleTick = useHandler((done) => {
     haptics.tap();
     return store.save('pregnancyTodo', { ...todo, done });
   });

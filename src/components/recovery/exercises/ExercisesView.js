@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { exerciseStageFor } from '../../../../rules/recovery/index.js';
 import { useFormat } from '../../../context/FormatContext.js';
-import { useAction } from '../../../context/useAction.js';
+import { useHandler } from '../../../context/useAction.js';
 import { useStore } from '../../../context/useRecords.js';
 import { exercises, exerciseSources, exerciseStages } from '../../../data/exercises/index.js';
 import ListRow from '../../ListRow.js';
@@ -35,7 +35,7 @@ const StagedExercises = () => {
   const { weeks, path, startDate, profileId } = useRecovery();
   const current = exerciseStageFor(exerciseStages, { weeks, path });
 
-  const [handlePath] = useAction((isGentler) =>
+  const handlePath = useHandler((isGentler) =>
     store.save('recoveryProfile', { id: profileId, path: isGentler ? 'caesarean' : 'standard' }),
   );
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { exerciseDayId, exerciseProgress } from '../../../../rules/recovery/index.js';
 import { useAccount } from '../../../context/SessionContext.js';
-import { useAction } from '../../../context/useAction.js';
+import { useHandler } from '../../../context/useAction.js';
 import { useToday } from '../../../context/useClock.js';
 import { useRecords } from '../../../context/useRecords.js';
 import { useUndoableEdits } from '../../../context/useUndoableEdits.js';
@@ -14,7 +14,7 @@ export const useExerciseProgress = () => {
   const date = useToday();
   const progress = exerciseProgress(useRecords('exerciseDay'), date);
 
-  const [markDone] = useAction((exerciseId) => {
+  const markDone = useHandler((exerciseId) => {
     const exerciseIds = [...new Set([...progress.doneToday, exerciseId])];
     return edits.save(
       'exerciseDay',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { moodEntryId } from '../../../../rules/recovery/index.js';
 import { useAccount } from '../../../context/SessionContext.js';
-import { useAction } from '../../../context/useAction.js';
+import { useHandler } from '../../../context/useAction.js';
 import { useToday } from '../../../context/useClock.js';
 import { useRecord } from '../../../context/useRecords.js';
 import { useUndoableEdits } from '../../../context/useUndoableEdits.js';
@@ -21,7 +21,7 @@ const MoodCheckIn = () => {
   const entry = useRecord('moodEntry', id);
 
   // The note is named so that a check-in deleted earlier today does not bring its own back.
-  const [handleScore] = useAction((score) =>
+  const handleScore = useHandler((score) =>
     edits.save('moodEntry', { id, date, score, note: entry?.note ?? null }, t('common.saved')),
   );
 
