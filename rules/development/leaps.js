@@ -1,7 +1,7 @@
-import { addDays, daysBetween, instantAt } from '../time/index.js';
+import { morningBefore } from '../reminders/morning.js';
+import { addDays, daysBetween } from '../time/index.js';
 
 const REMINDER_DAYS_BEFORE = 2;
-const REMINDER_CLOCK_MINUTES = 9 * 60;
 
 const statusOn = (date, startDate, easeDate) => {
   if (date < startDate) return 'ahead';
@@ -31,8 +31,4 @@ export const currentOrNextLeapOn = (child, date, leaps) =>
   null;
 
 export const leapReminderAt = (child, leap, timeZone) =>
-  instantAt(
-    addDays(startDateOf(child, leap), -REMINDER_DAYS_BEFORE),
-    REMINDER_CLOCK_MINUTES,
-    timeZone,
-  );
+  morningBefore(startDateOf(child, leap), REMINDER_DAYS_BEFORE, timeZone);

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { isOpenTimer, stopTimer } from '../care/index.js';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '../exports/index.js';
+import { parseJson } from '../json.js';
 import { instant, recordId } from '../records/fields.js';
 import { isPrivate, recordKinds, validateFields } from '../records/index.js';
 import { reasonFor } from './entries.js';
@@ -20,14 +21,6 @@ const identitySchema = z.object({
   authorId: recordId.nullish(),
   importId: recordId.nullish(),
 });
-
-const parseJson = (text) => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-};
 
 /** A timer that ran during the export ends there. */
 const withTimerStopped = (event, exportedAt) =>

@@ -22,6 +22,9 @@ export const listMaternityContacts = (contacts) => {
   });
 };
 
+export const findMaternityContact = (contacts, name) =>
+  listMaternityContacts(contacts).find((place) => place.name === name);
+
 export const contactToPhone = (contacts) =>
   listMaternityContacts(contacts).find(({ contact }) => contact?.role === 'midwife')?.contact ??
   null;

@@ -1,10 +1,10 @@
 import { isBorn } from '../children/index.js';
 import { derivedId } from '../records/ids.js';
 import { planFor, visitsOf, withStatus } from '../schedules/index.js';
-import { addDays, dateAt, instantAt } from '../time/index.js';
+import { dateAt } from '../time/index.js';
+import { morningBefore } from './morning.js';
 
 const DAYS_AHEAD = 7;
-const CLOCK_MINUTES = 9 * 60;
 const TABS = { checkup: 'checkups', vaccination: 'vaccinations' };
 
 /**
@@ -20,7 +20,7 @@ export const scheduleReminders = ({ children, records, now, timeZone, schedules 
 
     return visitsOf(withStatus(plan, 'upcoming')).map(({ date, appointments }) => ({
       id: derivedId(`${kind}Reminder`, child.id, date),
-      at: instantAt(addDays(date, -DAYS_AHEAD), CLOCK_MINUTES, timeZone),
+      at: morningBefore(date, DAYS_AHEAD, timeZone),
       text: {
         key: `schedules.${kind}.reminder`,
         values: {

@@ -42,14 +42,20 @@ export const describeCourse = ({ latest, course }, child, { t }) => {
   });
 };
 
+const directionOf = (change) => {
+  if (change === 0) return 'same';
+
+  return change > 0 ? 'up' : 'down';
+};
+
 /** The step from the point before the latest, or null if there is none. */
 export const describeLastStep = ({ indicator, points, latest }, { t, format }) => {
   const previous = points.filter(({ date }) => date < latest.date).at(-1);
   if (!previous) return null;
 
   const change = latest.value - previous.value;
-  const direction = ['down', 'same', 'up'][Math.sign(change) + 1];
-  return t(`growth.step.${direction}`, {
+
+  return t(`growth.step.${directionOf(change)}`, {
     amount: describeAmount(indicator, Math.abs(change), { format }),
     date: format.date(previous.date),
   });

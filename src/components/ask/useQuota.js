@@ -6,25 +6,23 @@ import { useIsForeground, useIsOnline } from '../../context/PhoneContext.js';
 import { useApi, useHousehold } from '../../context/SessionContext.js';
 import { useClockReading } from '../../context/useClock.js';
 import { createAskApi } from '../../services/api/askApi.js';
+import { whileCurrent } from '../../utils/whileCurrent.js';
 
 /** The server's count of free questions: undefined while unknown, and null where there is no limit. */
 export const useQuota = () => {
   const api = useApi(createAskApi);
   const { plan, timeZone } = useHousehold();
   const householdDay = useClockReading(MINUTE, (now) => dateAt(now, timeZone));
-  const canRead = [useIsOnline(), useIsForeground(), useIsFocused()].every(Boolean);
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const isFocused = useIsFocused();
+  const canRead = isOnline && isForeground && isFocused;
   const [quota, setQuota] = useState();
 
   useEffect(() => {
     if (!canRead) return undefined;
-    let isCurrent = true;
-    api
-      .readQuota()
-      .catch(() => undefined)
-      .then((latest) => isCurrent && setQuota(latest));
-    return () => {
-      isCurrent = false;
-    };
+    const reading = api.readQuota().catch(() => undefined);
+    return whileCurrent(reading, setQuota);
   }, [api, canRead, plan, householdDay]);
 
   return [quota, setQuota];

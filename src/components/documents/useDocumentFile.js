@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useIsOnline } from '../../context/PhoneContext.js';
 import { useSyncState } from '../../context/SessionContext.js';
+import { whileCurrent } from '../../utils/whileCurrent.js';
 
 /**
  * Loads a document's file or thumbnail with `load`. After a failure it tries again when the
@@ -18,14 +19,11 @@ export const useDocumentFile = (record, load) => {
   useEffect(() => {
     if (file) return undefined;
 
-    let isCurrent = true;
-    load(record).then(
-      (loaded) => isCurrent && setResult({ file: loaded }),
-      (failure) => isCurrent && setResult({ error: failure }),
+    const loading = load(record).then(
+      (loaded) => ({ file: loaded }),
+      (failure) => ({ error: failure }),
     );
-    return () => {
-      isCurrent = false;
-    };
+    return whileCurrent(loading, setResult);
   }, [file, record, load, attempt, isOnline, isServerFailing]);
 
   const retry = () => {

@@ -22,9 +22,8 @@ const HealthStoreKeeper = () => {
   const isForeground = useIsForeground();
   const [choice] = useHealthStoreChoice();
 
-  const storageKey = createStorageKeys({ userId: user.id, householdId: household.id }).local(
-    'health',
-  );
+  const owner = { userId: user.id, householdId: household.id };
+  const storageKey = createStorageKeys(owner).local('health');
   const copy = useMemo(
     () => healthStore && createHealthCopier({ store, healthStore, storage, storageKey }),
     [store, healthStore, storage, storageKey],

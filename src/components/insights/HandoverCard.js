@@ -20,7 +20,8 @@ const Summary = ({ news, now, onDismiss }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const store = useStore();
-  const names = news.authorIds.map(useAuthorName()).filter(Boolean).join(', ');
+  const authorName = useAuthorName();
+  const names = news.authorIds.map(authorName).filter(Boolean).join(', ');
   const wording = { t, format, now };
 
   const describeDose = ({ takenAt, medicationId }) =>

@@ -4,6 +4,7 @@ import { useIsOnline } from '../../context/PhoneContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useApi } from '../../context/SessionContext.js';
 import { createBillingApi } from '../../services/api/billingApi.js';
+import { whileCurrent } from '../../utils/whileCurrent.js';
 
 const LOADING = { status: 'loading' };
 
@@ -22,13 +23,10 @@ export const useOffer = () => {
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
-    let isCurrent = true;
-    loadOffer(billing, api)
-      .catch(() => ({ status: isOnline ? 'failed' : 'offline' }))
-      .then((loaded) => isCurrent && setOffer(loaded));
-    return () => {
-      isCurrent = false;
-    };
+    const failure = { status: isOnline ? 'failed' : 'offline' };
+    const loading = loadOffer(billing, api).catch(() => failure);
+
+    return whileCurrent(loading, setOffer);
   }, [billing, api, isOnline, attempt]);
 
   const retry = () => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { listMaternityContacts } from '../../../rules/pregnancy/index.js';
+import { findMaternityContact } from '../../../rules/pregnancy/index.js';
 import FormActions from '../../components/forms/FormActions.js';
 import TextField from '../../components/forms/TextField.js';
 import Sheet from '../../components/Sheet.js';
@@ -9,9 +9,8 @@ import { useRecords } from '../../context/useRecords.js';
 
 const MaternityContactScreen = ({ route }) => {
   const { t } = useTranslation();
-  const { id, name, role, contact } = listMaternityContacts(useRecords('emergencyContact')).find(
-    (place) => place.name === route.params.name,
-  );
+  const contacts = useRecords('emergencyContact');
+  const { id, name, role, contact } = findMaternityContact(contacts, route.params.name);
   const title = t(`maternity.contacts.${name}`);
   const form = useRecordForm({
     kind: 'emergencyContact',

@@ -25,7 +25,7 @@ const ContactRow = ({ name, contact }) => {
         tone="teal"
         title={contact?.label ?? t(`maternity.contacts.${name}`)}
         detail={contact?.number ?? t('maternity.addNumber')}
-        trailing={contact && null}
+        trailing={contact ? null : undefined}
         style={styles.contact}
         onPress={() => navigation.navigate('MaternityContact', { name })}
       />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { listMaternityContacts } from '../../../../rules/pregnancy/index.js';
+import { findMaternityContact } from '../../../../rules/pregnancy/index.js';
 import { useEmergencyCountry, useOwnNumbers } from '../../../context/EmergencyContext.js';
 import CallRow from '../../emergency/CallRow.js';
 import PublicLines from '../../emergency/PublicLines.js';
@@ -10,9 +10,7 @@ import TopicCard from '../../TopicCard.js';
 const SupportCard = () => {
   const { t } = useTranslation();
   const { country } = useEmergencyCountry();
-  const midwife = listMaternityContacts(useOwnNumbers()).find(
-    ({ name }) => name === 'midwife',
-  ).contact;
+  const { contact: midwife } = findMaternityContact(useOwnNumbers(), 'midwife');
 
   return (
     <TopicCard
