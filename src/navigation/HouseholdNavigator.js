@@ -1,7 +1,4 @@
-import GlanceKeeper from '../components/account/GlanceKeeper.js';
-import DocumentKeeper from '../components/documents/DocumentKeeper.js';
-import HealthStoreKeeper from '../components/growth/HealthStoreKeeper.js';
-import ReminderKeeper from '../components/reminders/ReminderKeeper.js';
+import Keepers from '../components/keepers/Keepers.js';
 import { usePreference } from '../context/PreferencesContext.js';
 import { useAccount, useSyncState } from '../context/SessionContext.js';
 import { useObservable } from '../context/useObservable.js';
@@ -32,14 +29,7 @@ const HouseholdNavigator = () => {
   return (
     <>
       <RouteStack routes={routes} />
-      {routes === mainRoutes && (
-        <>
-          <ReminderKeeper />
-          <DocumentKeeper />
-          <GlanceKeeper />
-          <HealthStoreKeeper />
-        </>
-      )}
+      {routes === mainRoutes && <Keepers />}
     </>
   );
 };

@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 
-import AppGuard from '../components/account/AppGuard.js';
+import AppGuard from '../components/frame/AppGuard.js';
 import { AccountContext, SessionContext } from '../context/SessionContext.js';
 import { useObservable } from '../context/useObservable.js';
 import { WorkspaceProvider } from '../context/WorkspaceProvider.js';

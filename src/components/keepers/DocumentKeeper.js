@@ -5,7 +5,7 @@ import { useServices } from '../../context/ServicesContext.js';
 import { useSyncState } from '../../context/SessionContext.js';
 import { useRecords } from '../../context/useRecords.js';
 import { keepUploading } from '../../services/documents/keepUploading.js';
-import { useDocumentLibrary, useRefusals } from './useDocumentLibrary.js';
+import { useDocumentLibrary, useRefusals } from '../documents/useDocumentLibrary.js';
 
 /** Uploads pending files and removes deleted ones, whichever screen is open. */
 const DocumentKeeper = () => {

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useHandler } from '../../context/useAction.js';
-import Interruption from '../frame/Interruption.js';
+import Interruption from './Interruption.js';
 
 const LockScreen = ({ onUnlocked }) => {
   const { t } = useTranslation();

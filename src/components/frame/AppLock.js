@@ -7,7 +7,7 @@ import { useIsForeground } from '../../context/PhoneContext.js';
 import { usePreference } from '../../context/PreferencesContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAccount } from '../../context/SessionContext.js';
-import Backdrop from '../frame/Backdrop.js';
+import Backdrop from './Backdrop.js';
 import LockScreen from './LockScreen.js';
 
 const LOCKS_AFTER = MINUTE;

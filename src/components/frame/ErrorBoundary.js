@@ -1,6 +1,6 @@
 import { Component } from 'react';
 
-import Interruption from '../frame/Interruption.js';
+import Interruption from './Interruption.js';
 
 class ErrorBoundary extends Component {
   state = { hasFailed: false };

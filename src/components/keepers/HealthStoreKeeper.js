@@ -8,7 +8,7 @@ import { useAccount } from '../../context/SessionContext.js';
 import { useRecords, useStore } from '../../context/useRecords.js';
 import { createHealthCopier } from '../../services/healthCopier.js';
 import { createStorageKeys } from '../../services/store/storageKeys.js';
-import { useHealthStoreChoice } from './useHealthStoreChoice.js';
+import { useHealthStoreChoice } from '../growth/useHealthStoreChoice.js';
 
 /** Copies measurements to the health store, whoever logged them and whichever screen is open. */
 const HealthStoreKeeper = () => {

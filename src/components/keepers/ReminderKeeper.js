@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsForeground } from '../../context/PhoneContext.js';
 import { usePreference } from '../../context/PreferencesContext.js';
-import { useReminderDelivery, useReminderService } from './useReminderDelivery.js';
-import { useNotificationTaps } from './useReminderTaps.js';
-import { useWantedReminders } from './useWantedReminders.js';
+import { useReminderDelivery, useReminderService } from '../reminders/useReminderDelivery.js';
+import { useNotificationTaps } from '../reminders/useReminderTaps.js';
+import { useWantedReminders } from '../reminders/useWantedReminders.js';
 
 const usePermissionPrompt = (shouldAsk) => {
   const service = useReminderService();
