@@ -70,8 +70,9 @@ export const switchSide = (feed, now) => ({
 /** A few seconds on one side of a real feed were a wrong tap, and belong to the other. */
 const withoutWrongTap = ({ leftMs, rightMs }) => {
   const total = leftMs + rightMs;
-  if (Math.min(leftMs, rightMs) >= LONGEST_WRONG_TAP || total < SHORTEST_REAL_FEED)
+  if (Math.min(leftMs, rightMs) >= LONGEST_WRONG_TAP || total < SHORTEST_REAL_FEED) {
     return { leftMs, rightMs };
+  }
   return leftMs > rightMs ? { leftMs: total, rightMs: 0 } : { leftMs: 0, rightMs: total };
 };
 

@@ -38,8 +38,9 @@ export const createSpeller = (texts) => {
     words.forEach((word, at) => {
       counts.set(word, (counts.get(word) ?? 0) + 1);
       const next = words[at + 1] ?? '';
-      if (Math.min(word.length, next.length) >= SHORTEST_PART)
+      if (Math.min(word.length, next.length) >= SHORTEST_PART) {
         runTogether.set(word + next, [word, next]);
+      }
     }),
   );
   const stems = new Set([...counts.keys()].map(stemOf));

@@ -60,8 +60,9 @@ export const suggestMatch = (source, { sources, children }) => {
     sources.some(
       (other) => other !== source && other.app === source.app && isNamesake(other, child),
     );
-  if (namesakes.length > 0)
+  if (namesakes.length > 0) {
     return namesakes.length === 1 && !isContested(namesakes[0]) ? namesakes[0].id : null;
+  }
 
   if (original && original.importId !== UNDONE_IMPORT) return LEAVE_OUT;
   if (source.record) return NEW_CHILD;

@@ -86,8 +86,9 @@ export const settleDateOrder = (writtenDates, { answer, usual }) => {
 
   const provesDayFirst = dates.some(({ first }) => first > MONTHS);
   const provesMonthFirst = dates.some(({ second }) => second > MONTHS);
-  if (provesDayFirst !== provesMonthFirst)
+  if (provesDayFirst !== provesMonthFirst) {
     return { dateOrder: provesDayFirst ? 'dayFirst' : 'monthFirst' };
+  }
   if (answer) return { dateOrder: answer };
 
   const doubtful = dates.find(

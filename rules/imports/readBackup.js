@@ -77,8 +77,9 @@ export const readBackup = (text, clock) => {
 
   const { data: backup } = backupSchema.safeParse(json);
   if (!backup) return { problem: 'damaged' };
-  if (sum(Object.values(backup.records), (list) => list.length) > MOST_ROWS)
+  if (sum(Object.values(backup.records), (list) => list.length) > MOST_ROWS) {
     return { problem: 'tooManyRows' };
+  }
 
   return {
     app: 'lullwren',

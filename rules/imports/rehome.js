@@ -30,8 +30,9 @@ const authorOf = ({ kind, authorId }, { user, household }) => {
 /** `childId` is the matched child's, or null for a record of the whole household or of one parent. */
 export const rehome = (record, { childId, exporterId, account }) => {
   const userId = account.user.id;
-  if (isPrivate(record))
+  if (isPrivate(record)) {
     return { ...record, childId, id: record.id.replace(exporterId, userId), authorId: userId };
+  }
 
   return {
     ...(childId ? underChild(record, childId) : record),
@@ -43,7 +44,8 @@ export const rehome = (record, { childId, exporterId, account }) => {
 export const freeChildId = (sourceId, children) => {
   const deletedIds = new Set(children.filter(({ deleted }) => deleted).map(({ id }) => id));
   let id = sourceId;
-  for (let attempt = 1; deletedIds.has(id); attempt += 1)
+  for (let attempt = 1; deletedIds.has(id); attempt += 1) {
     id = derivedId('child', sourceId, `again${attempt}`);
+  }
   return id;
 };

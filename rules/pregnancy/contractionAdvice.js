@@ -40,7 +40,8 @@ export const findReasonToPhone = ({ contractions, child, country, now, timeZone 
   if (recent.some((contraction) => isTooLong(contraction, now))) return 'tooLong';
   if (hasRun(withoutRepeats(recent), TOO_FREQUENT)) return 'tooFrequent';
   if (hasRun(withoutRepeats(recent), REGULAR)) return 'regular';
-  if (phonesWhenSteady(country) && hasBeenSteady(withoutRepeats(contractions), now))
+  if (phonesWhenSteady(country) && hasBeenSteady(withoutRepeats(contractions), now)) {
     return 'steady';
+  }
   return null;
 };

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useFeedback } from './FeedbackContext.js';
 
 /** Gives a function from any error to a sentence for the user. */

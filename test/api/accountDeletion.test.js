@@ -28,8 +28,9 @@ const tablesHolding = async ({ database }, texts) => {
   const holding = [];
   for (const { tablename } of tables) {
     const rows = await database.rows(`SELECT whole::text FROM ${tablename} AS whole`);
-    if (rows.some(({ whole }) => traces.some((trace) => whole.includes(trace))))
+    if (rows.some(({ whole }) => traces.some((trace) => whole.includes(trace)))) {
       holding.push(tablename);
+    }
   }
   return holding;
 };

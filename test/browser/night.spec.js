@@ -33,6 +33,7 @@ test('no frame is light from a cold start in the dark to a logged nappy', async 
   };
 
   expect(frames.length).toBeGreaterThan(3);
-  for (const frame of [...frames])
+  for (const frame of [...frames]) {
     expect(await phone.evaluate(meanBrightness, frame)).toBeLessThan(0.3);
+  }
 });

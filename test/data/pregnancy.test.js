@@ -39,8 +39,9 @@ describe('the weeks of pregnancy', () => {
 
     assert.ok(pregnancyWeeks.every((week) => week.todos.length > 0));
     assertDistinct(todos.map(({ id }) => id));
-    for (const todo of todos)
+    for (const todo of todos) {
       assert.equal(validateFields('pregnancyTodo', todo).problems, undefined);
+    }
   });
 
   it('each lead to a guide that exists', () => {

@@ -61,8 +61,9 @@ test('a date reads the same however it is spelt', () => {
     '3. Sep. 26',
     'September 3, 2026',
   ];
-  for (const typed of spellings)
+  for (const typed of spellings) {
     assert.equal(parseTypedDate(typed, '2026-10-01'), '2026-09-03', typed);
+  }
 });
 
 test('an impossible or unfinished date is not guessed', () => {
@@ -72,7 +73,8 @@ test('an impossible or unfinished date is not guessed', () => {
 });
 
 test('a clock time reads with any separator, or none', () => {
-  for (const typed of ['9:30', '09.30', '9,30', '930', '0930'])
+  for (const typed of ['9:30', '09.30', '9,30', '930', '0930']) {
     assert.equal(parseTypedClock(typed), 570);
+  }
   for (const typed of ['24:00', '9:60', '9:3', 'noon']) assert.equal(parseTypedClock(typed), null);
 });

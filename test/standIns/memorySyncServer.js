@@ -19,8 +19,9 @@ const store = (household, userId, changes) =>
     const onlyFor = recordKinds.get(record.kind).isPrivate ? userId : null;
     const key = [onlyFor, record.kind, record.id].join('/');
     const held = household.rows.get(key);
-    if (held && !supersedes(record, held.record))
+    if (held && !supersedes(record, held.record)) {
       return supersedes(held.record, record) ? [held] : [];
+    }
 
     household.cursor += 1;
     household.rows.set(key, { record, onlyFor, seq: household.cursor });
@@ -75,8 +76,9 @@ export const startMemorySyncServer = async () => {
 
     const member = membersByAuthorization.get(headers.authorization);
     if (!member) throw new ApiError('unauthorised');
-    if (body.householdId && body.householdId !== member.household.id)
+    if (body.householdId && body.householdId !== member.household.id) {
       throw new ApiError('notAMember');
+    }
 
     const answer = await sync(member, body);
     if (fault === 'lostReply') reply.raw.destroy();

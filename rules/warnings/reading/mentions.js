@@ -3,7 +3,6 @@ import { KEY_WORDS } from '../words/spelling.js';
 import { GAP } from './lexicon.js';
 import { addTo, remembering } from './maps.js';
 import { isDenied } from './negation.js';
-
 import { isClauseEnd, languageOf } from './tokens.js';
 
 const LONGEST_GAP = 3;

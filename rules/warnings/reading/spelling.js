@@ -75,8 +75,9 @@ export const createSpeller = (patterns, language) => {
   const targetsByInitial = new Map();
   for (const target of known) {
     const isKeyWord = keyWords.has(target);
-    if (isKeyWord || target.length >= LENGTH_FOR_ONE_SLIP)
+    if (isKeyWord || target.length >= LENGTH_FOR_ONE_SLIP) {
       addTo(targetsByInitial, target[0], { target, isKeyWord });
+    }
   }
 
   const longKeyWordsBySound = new Map(

@@ -31,8 +31,9 @@ export const useNewChildForm = ({ onCreated }) => {
   });
 
   const create = async ({ child, measurement }) => {
-    if (measurement)
+    if (measurement) {
       await store.save('measurement', { ...measurement, id: birthMeasurementId(id) });
+    }
     await store.save('child', { ...child, id });
     selectChild(id);
     onCreated();

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+
 import { playChoiceTick, playOn } from '../../../rules/development/index.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useHandler } from '../../context/useAction.js';

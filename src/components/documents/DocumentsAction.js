@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import AppButton from '../AppButton.js';
 import RoundButton from '../RoundButton.js';
 import Row from '../Row.js';

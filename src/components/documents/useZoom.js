@@ -1,5 +1,6 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
 import { SPACE } from '../../constants/theme.js';
 
 const MOST_ZOOM = 6;

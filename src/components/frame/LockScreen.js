@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useHandler } from '../../context/useAction.js';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { correctedAgeDaysOn } from '../../../rules/children/index.js';
 import { CHART_SPANS, fittingSpan, INDICATORS } from '../../../rules/growth/index.js';
 import { useFormat } from '../../context/FormatContext.js';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { useHandler } from '../../context/useAction.js';

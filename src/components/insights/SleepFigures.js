@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { DAYTIME } from '../../../rules/summaries/index.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { formatClock } from '../../utils/format.js';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { FIGURE_TONES } from '../../constants/careTypes.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { describeFigure } from '../../utils/describeEntry.js';

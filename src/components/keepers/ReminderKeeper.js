@@ -18,8 +18,9 @@ const usePermissionPrompt = (shouldAsk) => {
   }, [service, isForeground]);
 
   useEffect(() => {
-    if (shouldAsk)
+    if (shouldAsk) {
       service.requestPermission().then((answer) => setWasRefused(answer !== 'granted'));
+    }
   }, [service, shouldAsk, setWasRefused]);
 };
 

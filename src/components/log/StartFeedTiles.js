@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { sideToStartOn, startFeed } from '../../../rules/care/index.js';
 import { SIDES } from '../../../rules/records/kinds/care.js';
 import { useHandler } from '../../context/useAction.js';

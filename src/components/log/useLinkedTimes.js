@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+
 import { followFeedEdit } from '../../../rules/care/index.js';
 
 /** Keeps the start, the end and the minutes in step while one of them is typed. */

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import AppButton from '../AppButton.js';
 
 const ScheduleAction = ({ kind, child }) => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { FIGURE_TONES } from '../../constants/careTypes.js';
 import { RADIUS } from '../../constants/theme.js';
 import { useFormat } from '../../context/FormatContext.js';

@@ -1,5 +1,6 @@
 import { groups } from 'd3-array';
 import { useTranslation } from 'react-i18next';
+
 import { MOST_DOCUMENT_MEGABYTES } from '../../../rules/imports/limits.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useHandler } from '../../context/useAction.js';

@@ -18,12 +18,13 @@ const LeapScreen = ({ route }) => {
   const leap = leaps.find(({ number }) => number === route.params.leapNo);
   const title = t('discover.leaps.number', { number: leap.number });
 
-  if (!child)
+  if (!child) {
     return (
       <Screen title={title}>
         <NoChild />
       </Screen>
     );
+  }
 
   return (
     <Screen title={title} showsChild>

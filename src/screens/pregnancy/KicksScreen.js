@@ -36,8 +36,9 @@ const KicksScreen = ({ child }) => {
     />
   );
 
-  if (!isOngoing)
+  if (!isOngoing) {
     return <Screen title={t('kicks.title')}>{list || <Notice text={t('kicks.none')} />}</Screen>;
+  }
 
   return (
     <Screen title={t('kicks.title')} footer={<KickControls child={child} session={running} />}>

@@ -28,8 +28,9 @@ const ImportScreen = () => {
       <ImportOutcome progress={progress} count={addedCount} onRestart={() => setAddedCount(null)} />
     );
   }
-  if (picked)
+  if (picked) {
     return <ImportPreview picked={picked} onImport={handleImport} onBack={() => setPicked(null)} />;
+  }
   return <ImportStart onPicked={setPicked} />;
 };
 

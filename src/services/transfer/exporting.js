@@ -51,13 +51,13 @@ const gatherDocuments = async (documents, { library, onProgress }) => {
   for (const [index, record] of documents.entries()) {
     const { bytes, reason } = await fetchDocument(record);
     // Numbered, since two documents may have one title.
-    if (bytes)
+    if (bytes) {
       included.push({
         id: record.id,
         path: `documents/${index + 1} ${readableName(record)}`,
         bytes,
       });
-    else leftOut.push({ id: record.id, title: record.title, reason });
+    } else leftOut.push({ id: record.id, title: record.title, reason });
     onProgress?.((index + 1) / documents.length);
   }
   return { included, leftOut };

@@ -6,8 +6,9 @@ const FAILED_REQUEST = /^Failed to load resource/;
 const watchForErrors = (context, errors) => {
   context.on('weberror', (event) => errors.push(event.error().stack || event.error().message));
   context.on('console', (message) => {
-    if (message.type() === 'error' && !FAILED_REQUEST.test(message.text()))
+    if (message.type() === 'error' && !FAILED_REQUEST.test(message.text())) {
       errors.push(message.text());
+    }
   });
 };
 
