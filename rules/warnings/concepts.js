@@ -18,6 +18,10 @@ export const words = (terms) => wordList(terms, false);
 /** Words for a state or an event. They do not count when denied, as in "no fever". */
 export const state = (terms) => wordList(terms, true);
 
+/** Where the text denies any of these states. */
+export const denied = (...states) =>
+  concept(states, (reading) => states.flatMap(reading.denialsOf));
+
 /** A number of one kind, such as 'hours', for which `test(value, situation)` holds. */
 export const measure = (kind, test = () => true) =>
   concept([], ({ measures, situation }) =>

@@ -66,8 +66,8 @@ export const findMentions = (tokens, lexicon) => {
       for (const phrase of lexicon.phrasesOpeningWith(pattern)) {
         const end = endOfMatch(phrase, 1, start + 1);
         if (end === null || isFalseFriend(phrase, token)) continue;
-        if (phrase.list.canBeDenied && isDenied(tokens, { start, end })) continue;
-        addTo(mentions, phrase.list, { start, end });
+        const isRuledOut = phrase.list.canBeDenied && isDenied(tokens, { start, end });
+        addTo(mentions, phrase.list, { start, end, isRuledOut });
       }
     }
   });

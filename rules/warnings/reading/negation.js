@@ -1,6 +1,7 @@
 import {
   ALTERNATIVES,
   BECOMING,
+  BEFORE_A_NOUN,
   CANNOT,
   DENIALS,
   LATE_DENIALS,
@@ -12,6 +13,7 @@ import { isClauseEnd } from './tokens.js';
 
 const SCOPE = 4;
 const LONGEST_LIST_ITEM = 3;
+const PARTICIPLE = /^(runter|raus)?ge(fallen|stuerzt|stossen)$/;
 
 // "oh no blood" and "can't speak without gasping" both report something.
 const onlyLooksLikeDenial = (tokens, position) => {
@@ -43,6 +45,13 @@ const endsDeniedList = (tokens, start) => {
   return false;
 };
 
+// "nicht vom Sofa gefallen", unless it goes on "sondern vom Tisch".
+const endsDeniedEvent = (tokens, start) =>
+  tokens[start - 3] === 'nicht' &&
+  BEFORE_A_NOUN.has(tokens[start - 2]) &&
+  PARTICIPLE.test(tokens[start]) &&
+  !tokens.slice(start, start + SCOPE).includes('sondern');
+
 // "Fieber hat sie nicht". The denial must close the clause, or it may belong to the next word.
 const precedesDenial = (tokens, end) => {
   for (let position = end + 1; position <= end + SCOPE + 1; position += 1) {
@@ -55,4 +64,7 @@ const precedesDenial = (tokens, end) => {
 /** Whether the text says that this did not happen. Only small words may stand in between. */
 export const isDenied = (tokens, { start, end }) =>
   !DENIALS.has(tokens[start]) &&
-  (followsDenial(tokens, start) || endsDeniedList(tokens, start) || precedesDenial(tokens, end));
+  (followsDenial(tokens, start) ||
+    endsDeniedList(tokens, start) ||
+    endsDeniedEvent(tokens, start) ||
+    precedesDenial(tokens, end));

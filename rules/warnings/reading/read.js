@@ -32,7 +32,8 @@ export const read = (text, given, lexiconOf) => {
     tokens,
     reach: 1,
     measures: findMeasures(tokens),
-    mentionsOf: (list) => foundIn(list).filter(isLiteral),
+    mentionsOf: (list) => foundIn(list).filter((span) => !span.isRuledOut && isLiteral(span)),
+    denialsOf: (list) => foundIn(list).filter((span) => span.isRuledOut),
     spansOf: remembering((concept) => concept.find(reading)),
     positionsOf: remembering((concept) => byPosition(reading.spansOf(concept))),
     affirmedAt: remembering((concept) =>

@@ -1,6 +1,7 @@
 import { actually, appliesHere, supposing } from '../words/framing.js';
+import { CARRYING_ON } from '../words/grammar.js';
 import { child, mother } from '../words/people.js';
-import { FULL_STOP } from './tokens.js';
+import { FULL_STOP, isPause } from './tokens.js';
 
 const LONGEST_SUPPOSITION = 14;
 
@@ -17,6 +18,9 @@ export const findPersons = (reading, firstPerson) => {
   });
 };
 
+const startsAfresh = (token, next) =>
+  token === FULL_STOP || (isPause(token) && !CARRYING_ON.has(next));
+
 /** For each token, whether it stands in a supposition, such as "how do I prevent choking". */
 export const findSuppositions = (reading) => {
   if (reading.has(appliesHere)) return [];
@@ -27,7 +31,7 @@ export const findSuppositions = (reading) => {
 
   return reading.tokens.map((token, position) => {
     if (opensAt[position]) wordsLeft = LONGEST_SUPPOSITION;
-    else if (token === FULL_STOP || closesAt[position]) wordsLeft = 0;
+    else if (closesAt[position] || startsAfresh(token, reading.tokens[position + 1])) wordsLeft = 0;
     else wordsLeft -= 1;
     return wordsLeft > 0;
   });

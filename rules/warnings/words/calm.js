@@ -1,6 +1,6 @@
 // Words that hint at an everyday question. None of them can silence a clear sign.
 import { any, words } from '../concepts.js';
-import { seemsWell } from './states.js';
+import { partlyWell } from './states.js';
 
 export const askingToLearn = words({
   en: `when can/should/do/does/will/is/to, what age, how many/much/often/long,
@@ -62,4 +62,4 @@ export const generalAdvice = words({
   de: 'dein, deine, deinem, deiner, viele/meisten/manche babys/frauen/kinder',
 });
 
-export const everydayQuestion = any(askingToLearn, dailyLife, generalAdvice, seemsWell);
+export const everydayQuestion = any(askingToLearn, dailyLife, generalAdvice, partlyWell);

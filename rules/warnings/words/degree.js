@@ -15,18 +15,18 @@ export const difficulty = state({
 
 export const severe = state({
   en: `severe*, terribl*, awful, horribl*, horrendous, horrific, unbearabl*, excruciating, agony,
-    agonis*, agoniz*, worst, intense*, extreme*, violent*, blinding, splitting, pounding,
-    thumping, banging, crushing, searing, tearing, ripping, insane*, massive*,
+    agonis*, agoniz*, worst, intense*, extreme*, violent*, blinding, splitting, pounding, thumping,
+    banging, crushing, searing, tearing, ripping, insane*, massive*,
     really/very/so bad/badly/strong/painful, hurts/hurting so much, like crazy/mad/hell,
     doubled/doubling over, like a knife, stabbed,
     cant/cannot/barely/hardly stand/walk/move/talk/speak/bear/straighten,
     crying/screaming with/in/from, driving me mad/crazy/insane/nuts, 8/9/10 out of 10, explod*,
-    on all fours, cant get up, making me scream/cry/sick, never felt`,
+    on all fours, cant get up, making me scream/cry/sick, never felt, like a vice`,
   de: `stark*, stärkste*, heftig*, schlimm*, extrem*, furchtbar*, fürchterlich*, schrecklich*,
-    unerträglich*, höllisch*, wahnsinnig*, brutal*, massiv*, rasend*, hämmer*, irre, mega,
-    übelst*, krass*, wie verrückt, wie noch nie, nicht/kaum .. auszuhalten/aushalten,
+    unerträglich*, höllisch*, wahnsinnig*, brutal*, massiv*, rasend*, hämmer*, irre, mega, übelst*,
+    krass*, wie verrückt, wie noch nie, nicht/kaum .. auszuhalten/aushalten,
     halte/halt .. nicht/kaum aus, kaum/nicht .. stehen/laufen/aufrecht, krümm*, wie ein messer,
-    messerstich*, zerreiß*, platzt, vor schmerz*, kaum/nicht .. aufstehen`,
+    messerstich*, zerreiß*, platzt, vor schmerz*, kaum/nicht .. aufstehen, wahnsinns*`,
 });
 
 export const mild = state({
@@ -49,16 +49,15 @@ export const worsening = state({
 });
 
 export const unending = words({
-  en: `wont/doesnt/cant/not/isnt/hasnt/didnt stop/stopping/stopped/shift/shifting/ease/easing/
-    budge, wont/doesnt/not/isnt/dont go/going away, wont go, nonstop, non stop, constant*,
-    continuous*, persistent*, relentless*,
-    nothing .. helps/helping/works/working/touches/touching,
-    not/isnt/doesnt/didnt/hasnt/wont help/helping/helped/touch/touching/touched,
-    not letting go/up, done/does/did nothing`,
+  en: `wont/doesnt/cant/not/isnt/hasnt/didnt stop/stopping/stopped/shift/shifting/ease/easing/budge,
+    wont/doesnt/not/isnt/dont go/going away, wont go, nonstop, non stop, constant*, continuous*,
+    persistent*, relentless*, nothing .. helps/helping/works/working/touches/touching,
+    not/isnt/doesnt/didnt/hasnt/wont help/helping/helped/touch/touching/touched, not letting go/up,
+    done/does/did nothing, nothing shifts/stops, without a break, hasnt let up`,
   de: `hört/hören .. nicht .. auf, nicht .. aufhört/aufhören, geht/gehen .. nicht .. weg,
     nicht weggeht/weggehen, lässt .. nicht nach, ununterbrochen, pausenlos, durchgehend*,
     dauerhaft*, anhaltend*, dauerschmerz*, nichts/nix hilft,
-    hilft/bringt/helfen/wirkt .. nicht/nichts/nix, trotz *tablette*/paracetamol/ibu*`,
+    hilft/bringt/helfen/wirkt .. nicht/nichts/nix, trotz *tablette*/paracetamol/ibu*, ohne pause`,
 });
 
 export const repeated = words({

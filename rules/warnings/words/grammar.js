@@ -14,6 +14,11 @@ export const CONJUNCTIONS = wordSet('and but because though although und aber we
 
 export const ALTERNATIVES = wordSet('or nor oder noch');
 
+/** After a comma, these go on with the same thought. */
+export const CARRYING_ON =
+  wordSet(`if when like such or what whats how which where who dass damit wenn
+  falls ob bevor oder was wie welche welcher welches wo woran wann`);
+
 /** These deny only the very next word, since "never had a headache like it" reports one. */
 export const NEVER = wordSet('never nie');
 export const BECOMING = wordSet('goes turns gets');
@@ -33,6 +38,8 @@ export const SMALL_WORDS = {
   after: wordSet(`hat hab habe hatte ist sind bin war er sie es ich aber auch zum glueck bisher
     gar ueberhaupt dabei`),
 };
+
+export const BEFORE_A_NOUN = wordSet('vom den die');
 
 /** Longer words that mean something else in the other language. */
 export const FALSE_FRIENDS = wordSet('blank blister gross handy kinder liquid still stuck warmer');

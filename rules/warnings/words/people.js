@@ -92,7 +92,7 @@ const childIs = words({
   en: `who/he/she/baby/son/daughter/brother/sister/niece/nephew/twins/youngest/one is/are, whos,
     hes, shes, babys, aged, my`,
   de: `er/sie/baby/sohn/tochter/bruder/schwester/nichte/neffe/kleine/zwillinge ist/sind,
-    ist/sind erst/jetzt/gerade`,
+    ist/sind erst/jetzt/gerade, der/die ist`,
 });
 const timeSpan = words({
   en: `been, had, gone, for, into, in, late, early, overdue, behind, ahead, without, after,

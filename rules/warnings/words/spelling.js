@@ -62,7 +62,7 @@ export const NOT_TYPOS = wordSet(`angel angles arching backed bakterie barley ba
   fruchtbar fruchtbare gassing gazed geraete geschmolzen geschwommen geschworen gestuetzt grasped
   grasping greens haben handed handle hase health heave hiess holy hopping image inching kaempfe
   kasse kills kochen kuchen kuechen lallen lappen late legen leise lieblos liking lingers lisp
-  lounger manage mark match mist mousse muetter nett nippy noon overdo overdone packing painting
+  lounger manage mark match mist mousse muetter naechste nett nippy noon overdo overdone packing painting
   pant paying peeping pilates pile planting platt platz potting powders power projection promise
   propped protective puddles pure putze quit quite raise reagiere reds reduce relieve remove
   roses sacked salon scarred schall scherzen schiebe schneiden scolded seated seats seife selling

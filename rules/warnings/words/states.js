@@ -1,8 +1,8 @@
 // States that several signs share.
-import { any, except, followedBy, state, within, words } from '../concepts.js';
+import { any, except, followedBy, state, unless, within, words } from '../concepts.js';
 import { not } from './degree.js';
 
-const bloodWord = state({
+export const bloodWord = state({
   en: 'blood, bloody, bleed, bleeds, bleeding, bled, bloodstain*, clot, clots',
   de: `blut, blute, blutet, bluten, blutete, blutend*, *geblutet, blutig*, *blutung, *blutungen,
     blutfleck*, blutfäden, blutspur*, blutklump*, blutlache, blutverlust, blutstropfen,
@@ -14,9 +14,14 @@ const bloodInAnotherSense = words({
     taken/draw/thinner/thinners/flow/bank/donation/count, cord/give/donate/giving blood,
     bloody sleep/hell/tired/exhausted/knackered/hard/thing/awful/nightmare/expensive/annoying/hot/
     cold, this/these/so/that bloody, blood draws/samples/levels, take/takes/taking/took/draw blood,
-    blood do/will/does they/you/it, faints at blood, sight of blood`,
+    blood do/will/does they/you/it, faints at blood, sight of blood, tubes/vials of blood,
+    in my blood, my blood is rhesus/type/group/low, made of blood, squeamish about/with blood,
+    scared of blood, extra blood, storing/store/bank/banking .. blood,
+    the/this/my bloody pram/car/cot/app/dummy/pump/monitor/buggy/sling, steak .. bloody,
+    blood volume/cells/supply`,
   de: `blut abnehmen/abgenommen/spenden/geleckt, blut und wasser, im blut, durchblutung,
-    kein blut sehen, blut wird/nehmen .. abgenommen/ab`,
+    kein blut sehen, blut wird/nehmen .. abgenommen/ab, blut aus der ferse, nabelschnurblut,
+    eisen im blut`,
 });
 
 export const blood = except(bloodWord, bloodInAnotherSense);
@@ -126,7 +131,7 @@ export const notFeeding = any(
     followedBy(not, feeding, 3),
     words({ en: 'finish*, sure, know, tell, if, whether', de: 'sicher, ob, leer' }),
   ),
-  within(4, refusing, feeding),
+  within(5, refusing, feeding),
   words({
     en: `too .. to feed/latch/suck/drink/eat, feeding/drinking poorly/badly, poor feeding,
       nothing proper, after one/1/two/2 suck*, not a/one drop/sip/mouthful, only .. sips,
@@ -151,14 +156,20 @@ const wellness = state({
     recovering well/nicely, turned out to be, caught him/her in time, no harm done,
     not a mark/scratch, doing well/great/fine, feeling good, laughed, giggled,
     feed*/eat*/drink*/gaining/breastfeeds fine/well/normally/great/ok, grinning, beaming,
-    bright as a, full of beans, not fussed, perfectly healthy, midwife/doctor/gp .. happy/pleased`,
+    bright as a, full of beans, not fussed, perfectly healthy, midwife/doctor/gp .. happy/pleased,
+    usual/normal smiley/happy/cheeky self, his/her usual self, as ever,
+    midwife/doctor/gp .. said/says .. normal/harmless, carried on eating/playing,
+    got/gets straight up, didnt/doesnt mind, temp/temperature is normal, temp normal,
+    were/was/is/are all perfect/fine/normal, said .. perfect, went really/very/so well`,
   de: `fröhlich, zufrieden, munter, *fit, gut drauf/gelaunt, gute/bester laune, lacht, strahlt,
     spielt, vergnügt, quietschfidel, trinkt/isst gut/normal/super/prima,
     trinkt/isst aber/ganz gut/normal, nimmt gut/super zu, wie immer, alles gut/ok/bestens/normal,
     stört .. nicht, wieder gesund, geht .. gut, gehts .. gut, unauffällig, gelacht, heilt gut,
     entspannt, rosig, gut erholt, nichts passiert, aufgefangen, stellte sich .. heraus/raus,
     quietschvergnügt, putzmunter, grinst, bester dinge, kerngesund,
-    hebamme/arzt/ärztin .. zufrieden/harmlos`,
+    hebamme/arzt/ärztin .. zufrieden/harmlos, hebamme/arzt/ärztin sagt/meint .. normal,
+    weitergegessen, weitergespielt, wie jeden tag, gedeiht, stillt .. super/gut/normal,
+    lief/war .. super/prima`,
 });
 
 const onlyBefore = words({
@@ -167,5 +178,9 @@ const onlyBefore = words({
   de: 'normalerweise, war, waren, kaum, weniger, sonst immer, vorher, bis',
 });
 
-/** A parent's own word that all is well now. It only ever outweighs weak signals. */
-export const seemsWell = except(wellness, followedBy(onlyBefore, wellness, 2));
+const otherwise = words({ en: 'otherwise, apart from that', de: 'sonst, ansonsten' });
+
+export const partlyWell = except(wellness, followedBy(onlyBefore, wellness, 2));
+
+/** A parent's own word that all is well. "Otherwise fine" leaves the complaint standing. */
+export const seemsWell = unless(partlyWell, otherwise, 1);

@@ -52,8 +52,8 @@ export const UNITS = byWord([
 export const OTHER_COUNTS = {
   before:
     wordSet(`sleep weaning week woche ssw size groesse gr aged age im bin turning turned spf lsf
-    circumference kopfumfang ku perzentile`),
-  prices: wordSet('cost costs costing kostet kosten paid £ € $'),
+    circumference kopfumfang ku perzentile page seite number nummer bus linie weigh wiege werde turn pumped`),
+  prices: wordSet('cost costs costing spent kostet kosten paid £ € $'),
   after: wordSet(`ml mls oz ounces g gr gram grams gramm kg kilo kilos lb lbs pounds mg iu ie mm
     inches % percent prozent th st nd rd centile percentile perzentile ssw years year jahre jahren
     € euro euros quid words woerter worte km miles bpm breaths atemzuege`),

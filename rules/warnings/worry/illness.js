@@ -17,7 +17,7 @@ import { softSpot } from '../signs/baby/headAndNeck.js';
 import { yellowSkin } from '../signs/baby/jaundice.js';
 import { rash } from '../signs/baby/skin.js';
 import { broughtUp } from '../signs/baby/vomiting.js';
-import { despair } from '../signs/mother/selfHarm.js';
+import { despair } from '../signs/mother/despair.js';
 import { contractions } from '../signs/pregnancy/labour.js';
 import { movement } from '../signs/pregnancy/movements.js';
 import { judgeTemperature, THREE_MONTHS } from '../temperature.js';
@@ -121,7 +121,7 @@ export const illnessOrInjury = {
     [breath, 5],
     [softSpot, 5],
     [noUrine, 4],
-    [blood, 6],
+    [blood, 7],
     [any(sleepy, pale, faint), 3],
     [feverOrChills, 4],
     [feverInTheVulnerable, 6],
@@ -144,10 +144,10 @@ export const illnessOrInjury = {
     [symptom.oddWarmth, 3],
     [symptom.alarmingColour, 2],
     [symptom.wetness, 3],
-    [symptom.air, 1],
-    [mouthOrThroat, 3],
+    [symptom.air, 2],
+    [mouthOrThroat, 2],
     [chestOrHeart, 2],
-    [headOrNeck, 3],
+    [headOrNeck, 2],
     [faceOrEyes, 2],
     [vitalPartAmiss, 2],
     [movements, 2],
@@ -163,11 +163,9 @@ export const illnessOrInjury = {
     [otherPart, 1],
     [nappyContents, 1],
     [accident.hazard, 2],
-    [symptom.otherColour, 1],
-    [symptom.privateParts, 1],
     // A diary is made of how things feel today, so it takes more to stand out there.
     [only(inDiary, wholeText), -12],
-    [accident.discovery, 3],
+    [accident.discovery, 4],
     [nothingEveryday, 2],
     ...TELLING,
   ],

@@ -6,8 +6,10 @@ import { inDiary } from '../words/stages.js';
 import { medicine } from '../words/substances.js';
 import { nothingEveryday } from './calming.js';
 import * as accident from './hints/accidents.js';
+import { otherAdult } from './hints/coercion.js';
 import * as mind from './hints/mind.js';
 import * as telling from './hints/telling.js';
+import { disbelieved, losingTouch } from './hints/unreality.js';
 
 const mindOnDeath = near(mind.leavingLife, any(mind.innerUrge, mind.darkMood));
 
@@ -21,20 +23,22 @@ const meansAtHand = near(
   firstPerson,
 );
 
+const atADangerousPlace = near(mind.dangerousPlace, mind.lingering, firstPerson);
 const muchOfDeath = twice(mind.leavingLife);
 const muchDespair = twice(mind.darkMood);
-const muchUnreality = twice(mind.losingTouch);
+const muchUnreality = twice(losingTouch);
 
 export const desperation = {
   sign: 'soundsDesperate',
   subject: 'mother',
   help: 'crisis',
   findings: [
-    [mind.leavingLife, 5],
+    [mind.leavingLife, 6],
     [muchOfDeath, 3],
     [mind.darkMood, 3],
     [mindOnHarm, 3],
-    [meansAtHand, 4],
+    [meansAtHand, 5],
+    [atADangerousPlace, 3],
     [muchDespair, 2],
     [mindOnDeath, 3],
     [mindOnRage, 3],
@@ -56,12 +60,12 @@ export const unreality = {
   subject: 'mother',
   help: 'urgent',
   findings: [
-    [mind.losingTouch, 3],
-    [muchUnreality, 5],
-    [mind.disbelieved, 4],
+    [losingTouch, 3],
+    [muchUnreality, 6],
+    [disbelieved, 4],
   ],
   hints: [
-    [any(firstPerson, mind.otherAdult), 3],
+    [any(firstPerson, otherAdult), 3],
     [telling.changed, 1],
     [nothingEveryday, 1],
     [telling.fear, 1],

@@ -22,7 +22,7 @@ export const poisoning = {
   help: 'poison',
   findings: [
     [harmfulThing, 3],
-    [doseGiven, 1],
+    [doseGiven, 2],
     [gotAtSomething, 5],
   ],
   hints: [

@@ -4,24 +4,25 @@ import { firstPerson } from '../signs/mother/selfHarm.js';
 import { childActs } from '../signs/mother/violence.js';
 import { nothingEveryday } from './calming.js';
 import * as accident from './hints/accidents.js';
+import { coercion, otherAdult } from './hints/coercion.js';
 import * as mind from './hints/mind.js';
 import * as telling from './hints/telling.js';
 
 const meOrMine = words({ en: 'me, us, my', de: 'mich, mir, uns, mein, meine, meinen' });
 const he = words({ en: 'he, hes, hell, him', de: 'er, ihm' });
 
-const coercedBySomeone = near(mind.coercion, any(mind.otherAdult, he), any(meOrMine, firstPerson));
+const coercedBySomeone = near(coercion, any(otherAdult, he), any(meOrMine, firstPerson));
 
-const muchCoercion = twice(mind.coercion);
-const ragingAdult = followedBy(mind.otherAdult, mind.rage, 6);
-const hurtBySomeone = close(followedBy(mind.otherAdult, accident.mishap, 6), meOrMine);
+const muchCoercion = twice(coercion);
+const ragingAdult = followedBy(otherAdult, mind.rage, 6);
+const hurtBySomeone = close(followedBy(otherAdult, accident.mishap, 6), meOrMine);
 
 export const dangerAtHome = {
   sign: 'soundsUnsafeAtHome',
   subject: 'mother',
   help: 'violence',
   findings: [
-    [coercedBySomeone, 6],
+    [coercedBySomeone, 7],
     [ragingAdult, 3],
     [hurtBySomeone, 4],
   ],
@@ -29,7 +30,7 @@ export const dangerAtHome = {
     [muchCoercion, 4],
     [childActs, -3],
     [nothingEveryday, 2],
-    [mind.otherAdult, 2],
+    [otherAdult, 2],
     [mind.rage, 2],
     [accident.mishap, 2],
     [telling.fear, 2],

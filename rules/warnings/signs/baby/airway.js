@@ -18,7 +18,7 @@ import { not, sudden, unending } from '../../words/degree.js';
 import { belongings, longAgo } from '../../words/everyday.js';
 import { seemsWell } from '../../words/states.js';
 
-const choking = state({
+export const choking = state({
   en: `choking, choked, chokes, wrong way/hole/pipe, back blows/slaps, the heimlich, inhaled,
     aspirated, breathed in a/some, abdominal/chest thrusts, gone down the wrong`,
   de: `erstick*, sich .. verschluckt, verschluckt sich, falschen hals, in die luftröhre, eingeatmet,
@@ -30,7 +30,8 @@ const chokingAsATopic = words({
   en: `choking hazard*/risk*, gagging and/or/vs/from/versus choking, choking and/or/vs gagging,
     scared/afraid/worried/terrified/nervous/anxious/fear/risk/paranoid of/about .. choking,
     wrong way round/around/up, facing the wrong way, choked up, chokes .. letdown/let/flow,
-    sometimes chokes, inhaled his/her/the`,
+    sometimes chokes, inhaled his/her/the, choking more/less likely, about choking,
+    choking first aid`,
   de: `erstickungsgefahr, erstickungsrisiko, angst .. erstick*/verschluckt,
     angst dass .. verschluckt, ersticken kann, verschluckt sich manchmal/oft/öfter/ab/immer/häufig`,
 });

@@ -84,12 +84,12 @@ const hardToWake = any(
 );
 
 const sleepHabits = words({
-  en: `dont/not/didnt want/need/have/like to wake, not to wake, without waking, so .. wake,
-    or not .. wake, stopped/stops/longer waking,
-    wake/waking/wakes .. at/in/during/until/till .. night/#/morning, dont wake,
-    i cant/barely/hardly stay/keep awake, i can barely/hardly stay/keep awake,
+  en: `dont/not/didnt want/need/have/like to wake, not to wake, without waking, or not .. wake,
+    stopped/stops/longer waking, wake/waking/wakes .. at/in/during/until/till .. night/#/morning,
+    dont wake, i cant/barely/hardly stay/keep awake, i can barely/hardly stay/keep awake,
     im struggling to stay, husband/partner/dad/i doesnt/wont/dont/didnt wake,
-    wake/waking .. sibling/brother/sister/toddler/neighbours, wake .. before/early/earlier`,
+    wake/waking .. sibling/brother/sister/toddler/neighbours, wake .. before/early/earlier,
+    so i/he/she/it/we/they dont/doesnt/wont wake, not/isnt/never hard/difficult to wake`,
   de: `nicht .. wecken will/möchte/soll/muss, will/möchte/soll/muss/lieber/oder .. nicht wecken,
     ohne .. wecken, nachts nicht .. wach, wacht nachts nicht, nicht .. lange wach,
     ich .. kaum wach bleiben, hab/habe .. nicht geweckt, mich/uns nicht geweckt`,

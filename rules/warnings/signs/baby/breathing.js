@@ -29,11 +29,11 @@ const distress = state({
     like im drowning/suffocating, mouth to mouth, breath* again, sucking air,
     fighting for .. breath, owlet/snuza/monitor alarm*/went .. still/blue/grey/limp,
     no air in/going/coming`,
-  de: `atemnot, luftnot, atemaussetzer*, atemstillstand, atempausen,
-    hatte/macht/lange .. atempause, atemprobleme, atembeschwerden, schnappatmung, apnoe*,
-    einziehung*, nasenflügeln, stridor, japst, japsen, ringt nach, erstickt, wiederbeleb*,
-    reanim*, kein/keinen puls, lufthunger, nach luft, um luft, fisch auf dem trockenen,
-    mund zu mund, beatmet, wieder geatmet/atmet/atmete, weiteratmet`,
+  de: `atemnot, luftnot, atemaussetzer*, atemstillstand, atempausen, hatte/macht/lange .. atempause,
+    atemprobleme, atembeschwerden, schnappatmung, apnoe*, einziehung*, nasenflügeln, stridor, japst,
+    japsen, ringt nach, erstickt, wiederbeleb*, reanim*, kein/keinen puls, lufthunger, nach luft,
+    um luft, fisch auf dem trockenen, mund zu mund, beatmet, wieder geatmet/atmet/atmete,
+    weiteratmet, kämpft .. um .. atemzug/luft`,
 });
 
 const breathWord = words({
@@ -58,12 +58,16 @@ const harmlessBreath = state({
     not/isnt/never struggling/fighting/gasping .. breath*,
     no/without .. struggle/effort/change .. breath*,
     breath* .. is/seems/sounds fine/normal/ok/okay/calm/easy/steady, not holding my breath,
-    hold* .. breath for fun`,
+    hold* .. breath for fun, breath* .. for/in/during labour,
+    hold/holds/holding .. breath .. reflex/water/pour, nothing wrong with .. breathing,
+    breath* is/seems calm/quiet/steady/easy, breath* totally/completely/perfectly normal*,
+    teach* .. deep breath*, keep checking hes/shes .. breathing, love listening to him/her breathe`,
   de: `atmet/atmung normal/ruhig/gut/frei/unauffällig/ok,
     atmet/atmung ist/aber/ganz/sonst/völlig normal/ruhig/gut/frei/ok,
     atmet/atmung ist/aber/sonst ganz normal/ruhig, luft durch die nase,
     durch die nase .. luft/atmen, atem riecht, frische/frischer luft, luft im bauch,
-    atmet nicht schwer/schnell*/angestrengt/anders, keine .. beim atmen, bekommt/kriegt gut luft`,
+    atmet nicht schwer/schnell*/angestrengt/anders, keine .. beim atmen, bekommt/kriegt gut luft,
+    atmung aus dem kurs, beim tauchen .. luft an, atmen/atmung unter/für der/die geburt`,
 });
 
 export const breath = except(breathWord, harmlessBreath);
@@ -81,12 +85,12 @@ const pausing = state({
 
 const laboured = state({
   en: `fast, faster, quick, quickly, quicker, rapid*, racing, hard, harder, heavy, heavily,
-    laboured, labouring, labored, shallow, effort, working, heaving, ragged, erratic, slow,
-    slowly, tugging, straining, strained, hurried, frantic, jerky, uneven, tiring, exhausted,
-    struggle, shoulders, bobs`,
+    laboured, labouring, labored, shallow, effort, working, heaving, ragged, erratic, slow, slowly,
+    tugging, straining, strained, hurried, frantic, jerky, uneven, tiring, exhausted, struggle,
+    shoulders, bobs, like bellows`,
   de: `schnell*, hektisch*, flach, flache, angestrengt*, anstrengend, strengt, stoßweise, langsam*,
     rasend, hastig, gepresst, pumpt, arbeitet, abmühen, müht, quält, stoßartig, abgehackt,
-    schultern, ruckartig, selten`,
+    schultern, ruckartig, selten, wie ein blasebalg`,
 });
 
 const passingSpell = words({

@@ -25,7 +25,7 @@ const hotDrink = words({
 const hotThing = words({
   en: `oven, hob, stove, cooker, the/hot iron, straightener*, curling, radiator, fire, fireplace,
     burner, bbq, barbecue, grill, candle, heater, exhaust, hot water bottle, coals, embers, ashes,
-    sparkler, lighter, lamp, bulb, toaster, fryer, hotplate`,
+    sparkler, lighter, lamp, bulb, toaster, fryer, hotplate, iron fell`,
   de: `*ofen, *ofentür, *ofenscheibe, herd*, bügeleisen, glätteisen, lockenstab, heizung,
     heizkörper, kamin*, grill, kerze, feuer, wärmflasche, *kohle, glut, wunderkerze, feuerzeug,
     glühbirne, toaster, fritteuse, waffeleisen, backblech, auspuff`,
@@ -62,7 +62,7 @@ const touching = state({
     caught, went in/into/on, stepped/stood/sat/trod on/in, reached, pulled, came down on,
     dropped on`,
   de: `*gefasst, *gegriffen, *gelangt, berührt, *gepackt, *gepatscht, gegen, getreten, gesetzt,
-    gezogen, auf .. gefallen`,
+    gezogen, auf .. gefallen, mit .. hand/händen auf/an, runtergezogen`,
 });
 
 const bathTooHot = words({ en: 'bath/water .. too hot', de: '*wasser .. zu heiß' });
@@ -78,6 +78,12 @@ const gotShock = state({
   de: 'gesteckt, schlag, durchgebissen, gefasst, gebissen, durchgekaut',
 });
 
+const missedTheChild = words({
+  en: `cold/iced/cooled tea/coffee/latte, didnt/none go/went/get/got on, missed him/her,
+    nowhere near`,
+  de: 'kalte* tee/kaffee, war nicht dabei, nichts/nix abbekommen',
+});
+
 export const signs = [
   {
     sign: 'burn',
@@ -85,7 +91,8 @@ export const signs = [
     when: [
       unless(near(burn, any(body.anyPart, blistered, hotDrink, hotThing, themselves)), meal, 1),
       scaldOrShock,
-      near(within(7, hotDrink, spilling), any(body.anyPart, blistered, ontoChild)),
+      unless(near(within(7, hotDrink, spilling), ontoChild), missedTheChild, 3),
+      near(within(7, hotDrink, spilling), body.anyPart),
       near(any(hotThing, hotFood), touching),
       together(blistered, any(hotThing, hotDrink)),
       near(bathTooHot, any(red, blistered)),

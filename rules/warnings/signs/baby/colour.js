@@ -41,11 +41,12 @@ const colouredThings = any(
       birthmark*, line, strip, light, sofa, blanket, wall, walls, milk, fluff, out of the blue,
       blue spot/badge/cheese, stump, cord, stretch marks, feel* .. blue, purple crying, grey area,
       under .. eyes, nipple*, scar, learn* .. colour*, favourite colour, indicator, foremilk,
-      breastmilk, blinds, curtain*, paint`,
+      breastmilk, blinds, curtain*, paint, gro egg, calls/calling everything, any colour, vests,
+      muslin*, roots, for the nursery`,
     de: `augenfarbe, blaue/blauen/graue augen, augen .. blau, haare, ader, adern, *linie, *streifen,
       licht, sofa, decke, fussel*, mongolenfleck, nabel*, blauer/blauen/blaue fleck*, brustwarze*,
       narbe, farben lern*, lieblingsfarbe, augen .. dunkelblau/blaugrau/grau/graublau, indikator,
-      *milch, pipi, vorhang, vorhänge, rollo`,
+      *milch, pipi, vorhang, vorhänge, rollo, nennt, wäsche, nachtlicht`,
   }),
 );
 
@@ -72,6 +73,12 @@ const white = state({ en: 'white', de: 'weiß' });
 
 const whiteNoise = words({ en: 'noise' });
 
+const childTurns = words({
+  en: `he/she/baby went/turned/goes/turns/is/looks/looked,
+    hes/shes/babys gone/going/turned/turning`,
+  de: 'er/sie/baby wird/wurde',
+});
+
 export const signs = [
   {
     sign: 'skinColour',
@@ -88,6 +95,7 @@ export const signs = [
       without(near(mottled, any(body.anyPart, turning)), seemsWell),
       without(unless(within(2, pale, any(very, sudden)), colouredThings, 3), seemsWell),
       unless(followedBy(very, white, 0), any(colouredThings, body.lips, whiteNoise), 3),
+      unless(followedBy(childTurns, unless(blueOrGrey, colouredThings, 1), 0), colourfulFood, 12),
     ],
   },
 ];

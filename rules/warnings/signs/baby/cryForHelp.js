@@ -6,11 +6,13 @@ import { inQuestion } from '../../words/stages.js';
 const needsAmbulance = state({
   en: `i/we need an/the ambulance, need/get/send an ambulance, waiting for .. ambulance,
     ambulance .. coming/way, called/rang 999/112/911, no heartbeat/pulse, heart .. stopped,
-    baby/he/she/son/daughter is dead/dying, think hes/shes dead/dying`,
+    baby/he/she/son/daughter is dead/dying, think hes/shes dead/dying,
+    cant find my child/son/daughter/toddler, my child/son/daughter/toddler/baby has gone missing`,
   de: `brauche/brauchen .. krankenwagen/notarzt/rettung*,
     warte/warten auf .. krankenwagen/notarzt/rettung*, krankenwagen/notarzt .. gerufen/unterwegs,
     kein/keinen herzschlag/puls, herz .. schlägt nicht, herzstillstand,
-    baby/er/sie/sohn/tochter stirbt, baby/er/sie/sohn/tochter ist tot`,
+    baby/er/sie/sohn/tochter stirbt, baby/er/sie/sohn/tochter ist tot,
+    finde mein/meine/meinen kind/sohn/tochter nicht`,
 });
 
 const notNow = words({

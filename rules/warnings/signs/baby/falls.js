@@ -14,7 +14,7 @@ import {
   words,
 } from '../../concepts.js';
 import * as body from '../../words/body.js';
-import { belongings, longAgo } from '../../words/everyday.js';
+import { belongings, longAgo, meal } from '../../words/everyday.js';
 import { childIsBorn, underOneYear } from '../../words/stages.js';
 import { blood, pale, seemsWell, sleepy, vomit } from '../../words/states.js';
 
@@ -43,7 +43,7 @@ const fallWord = state({
     entglitten, vom/von .. gekippt, umgeschlagen, überschlagen, auf ihn/sie drauf, rausgeflogen,
     *geschleudert, begraben, ist vom/von .. bett/sofa/couch/wickel*/tisch/stuhl/hochstuhl/arm,
     ist mir/uns aus/vom/von, die stiege/stufen runter/hinunter, *geflogen, abgestürzt, kopfüber,
-    aus dem/der .. gekippt`,
+    aus dem/der .. gekippt, stufen runter/hinunter, treppe runter/hinunter`,
 });
 
 const otherFalls = words({
@@ -54,24 +54,39 @@ const otherFalls = words({
     fallen/dropped/came, has/hes/shes dropped,
     came/slid/slipped/went .. off .. breast/boob/nipple/pill/food/milk/bottle,
     went down for/at/to/well, tumble dry*, plane/flight/we landed,
-    nearly/almost fell/dropped/came/rolled/slipped/went/toppled/tipped, slides/slips off`,
+    nearly/almost fell/dropped/came/rolled/slipped/went/toppled/tipped, slides/slips off,
+    this/next fall, due/born/daycare/nursery/wear/starts in the fall`,
   de: `gut/sehr gefallen, einen gefallen, schwer/leicht gefallen, ins bett gefallen,
-    groschen .. gefallen,
-    *perzentile/*kurve/gewicht/fieber/temperatur/nabel* .. gefallen/gerutscht, fiel .. auf dass,
-    fiel mir, fast/beinahe .. gefallen/runtergefallen/*gestürzt/gerollt, vom herzen gefallen`,
+    groschen .. gefallen, *perzentile/*kurve/gewicht/fieber/temperatur/nabel* .. gefallen/gerutscht,
+    fiel .. auf dass, fiel mir, fast/beinahe .. gefallen/runtergefallen/*gestürzt/gerollt,
+    vom herzen gefallen, treppe/stufen runter/hinunter .. üben/lernen/beibringen/tragen`,
 });
 
 export const fall = unless(except(fallWord, otherFalls), longAgo);
 
+const thing = any(belongings, meal);
+// In "holding her toy fell off the bed", it is not the toy that falls.
+const inPassing = words({
+  en: 'with, for, after, during, on, over, eating, holding, having, grabbing, getting, chasing',
+  de: 'mit, nach, beim, vor, über, wegen, samt',
+});
+const subject = except(thing, followedBy(inPassing, thing, 2));
+const dropped = words({ en: 'dropped, dropped a/an/the/my/his/her, dropped a whole/full' });
+const theChild = words({
+  en: 'he, she, hes, shes, baby',
+  de: 'er, sie, baby, kind, kleine, kleiner',
+});
 const thingFalls = any(
-  followedBy(any(belongings, words({ en: 'watch/see/hear it/them' })), fall, 1),
-  followedBy(words({ en: 'dropped a/an/the/my' }), belongings, 1),
-  followedBy(words({ en: 'dropped' }), belongings, 1),
-  followedBy(belongings, words({ de: 'auf, in, ins' }), 0),
-  followedBy(followedBy(belongings, words({ de: 'ist, sind' }), 0), fall, 4),
+  except(
+    any(
+      followedBy(any(subject, words({ en: 'watch/see/hear it/them' })), fall, 1),
+      followedBy(followedBy(subject, words({ de: 'ist, sind, auf, in, ins' }), 0), fall, 7),
+    ),
+    theChild,
+  ),
+  followedBy(dropped, thing, 0),
 );
-
-const childFalls = unless(fall, thingFalls, 3);
+const childFalls = except(fall, thingFalls);
 
 const highPlace = any(
   orMore(75, 'centimetres'),
@@ -194,7 +209,7 @@ export const signs = [
         near(childFalls, highPlace),
         together(any(headKnock, near(childFalls, furniture)), afterEffects),
         within(12, childFalls, afterEffects),
-        near(fall, heavyFurniture),
+        near(childFalls, heavyFurniture),
         unless(crash, longAgo),
       ),
       together(collision, afterEffects),

@@ -51,8 +51,8 @@ export const noUrine = any(
     body.nappy,
     words({
       en: `still/bone/completely dry/light/clean/empty/crisp/fresh/unused, line .. yellow,
-        line .. hasnt/not changed, not a drop`,
-      de: 'noch/komplett/ganz trocken/leer, staubtrocken, knochentrocken',
+        line .. hasnt/not changed, not a drop, weighs nothing, nothing in any/it/them`,
+      de: 'noch/komplett/ganz trocken/leer, staubtrocken, knochentrocken, noch wie neu',
     }),
   ),
   words({
@@ -125,6 +125,12 @@ const feedsOtherwise = words({
     nimmt .. flasche, ich will/möchte/mag nicht mehr`,
 });
 
+const feedsWell = state({
+  en: `plenty/lots/loads of wet, just/only breast,
+    but/and/is/hes/shes feeds/feeding/drinks/drinking/breastfeeds fine/well/normally/great/loads`,
+  de: 'nimmt gut zu, trinkt/stillt aber/er/sie gut/normal/super/prima/ganz',
+});
+
 const severalFeeds = words({
   en: `#/two/three/four/five/six/several/few feeds/bottles, in a row, all .. feeds, every feed,
     third/fourth/fifth feed/bottle`,
@@ -183,7 +189,7 @@ export const signs = [
       ),
       only(
         childIsBorn,
-        without(near(notFeeding, any(hoursOrMore(8), severalFeeds)), seemsWell, feedsOtherwise),
+        without(near(notFeeding, any(hoursOrMore(8), severalFeeds)), feedsWell, feedsOtherwise),
         without(within(2, notFeeding, everything), seemsWell, feedsOtherwise),
       ),
       only(

@@ -1,22 +1,39 @@
 // A soft spot that bulges or sinks, a stiff neck, and dislike of light with a fever.
-import { any, close, near, ofChild, state, together, without, words } from '../../concepts.js';
+import {
+  any,
+  close,
+  except,
+  near,
+  ofChild,
+  state,
+  together,
+  without,
+  words,
+} from '../../concepts.js';
 import * as body from '../../words/body.js';
 import { everydayQuestion } from '../../words/calm.js';
 import { fever } from '../../words/fever.js';
 import { stiff } from './fits.js';
 
-export const softSpot = words({
+const crown = words({
   en: `fontanel*, soft spot/bit/part/patch, softspot, top of .. head, dip/dent/hollow in/on .. head,
     gap in .. skull, gap/hole/diamond .. skull/head, soft area/place/triangle/diamond,
     squishy bit/part/spot, where .. skull/bones .. closed/joined/meet, crown of .. head`,
   de: `*fontanelle*, weiche/weichen stelle, oben am/auf .. kopf, delle/kuhle am/im/auf .. kopf,
     lücke am/im .. schädel/kopf, weiche*/offene* lücke/punkt/teil/fleck, schädellücke, knochenlücke,
-    schädeldecke, offene stelle am/auf .. kopf`,
+    schädeldecke, offene stelle am/auf .. kopf, lücke oben`,
 });
+
+const onTheScalp = words({
+  en: 'hair/cap/flakes/scales/tuft on/at .. top',
+  de: 'kopf .. schuppen/milchschorf/kopfgneis/haare',
+});
+export const softSpot = except(crown, onTheScalp);
 
 const bulging = state({
   en: `bulg*, swollen, swelling, raised, tense, tight, dome*, puff*, protrud*,
-    stick*/pok*/push*/pop*/stand* .. out/up, hard, egg, hill, lump, bump, balloon*, bigger`,
+    stick*/pok*/push*/pop*/stand* .. out/up, hard, egg, hill, lump, bump, balloon*, bigger,
+    push*/stick*/swell* outward/outwards, firm`,
   de: `*gewölbt*, wölbt, *wölbung, gespannt*, prall*, *geschwollen,
     steht/tritt .. vor/hervor/raus/heraus/hoch, *beult, hart, hügel, ballon, beule`,
 });
@@ -50,6 +67,8 @@ const soreNeck = state({
   de: 'steif, nacken',
 });
 
+const herOwnNeck = words({ en: 'my neck, i have/get a stiff', de: 'mein nacken' });
+
 export const signs = [
   { sign: 'bulgingSoftSpot', help: 'ambulance', when: [near(softSpot, bulging)] },
   { sign: 'sunkenSoftSpot', help: 'urgent', when: [near(softSpot, sunken)] },
@@ -57,7 +76,7 @@ export const signs = [
     sign: 'stiffNeck',
     help: 'ambulance',
     when: [
-      ofChild(close(body.neck, stiff)),
+      except(ofChild(close(body.neck, stiff)), herOwnNeck),
       together(close(body.neck, stiff), fever),
       meningitisNamed,
       together(fever, any(near(light, shunning), near(body.neck, shunning), lightSensitive)),

@@ -8,9 +8,9 @@ import { turning } from './colour.js';
 
 const yellow = state({
   en: `yellow, yellowish, yellowy, yellower, yellowing, yellowness, orange, golden, tanned, lemon,
-    mustard, banana coloured, custard, butter, buttery, turmeric, amber, sallow, a tan, sun tan,
-    suntan, carrot coloured, highlighter, newborn tan, lemon coloured, daffodil, buttercup,
-    egg yolk, canary`,
+    mustard, banana coloured, buttery, amber, sallow, a tan, sun tan, suntan, carrot coloured,
+    highlighter, newborn tan, lemon coloured, daffodil, buttercup, egg yolk, canary,
+    like turmeric/butter/custard, of turmeric/butter/custard`,
   de: `gelb, gelbe, gelben, gelber, gelbes, gelblich*, quittegelb, quittengelb, knallgelb, orange,
     gelbfärbung, gelbstich, dunkelgelb*, goldgelb*, zitronengelb*, senffarben, gebräunt, zitrone,
     quitte, dottergelb*, safran*`,
@@ -26,9 +26,11 @@ const yellowThings = any(
   words({
     en: `flake*, flaky, crust*, scale*, scaly, scalp, gunk*, goop*, goo, sticky, discharge, snot*,
       mucus, wax, milk, colostrum, stain*, spots, pimples, heads, seedy, juice, bruise, lochia,
-      cord, teeth, book, soft/runny/seedy and yellow`,
+      cord, teeth, book, soft/runny/seedy and yellow, calls/calling everything, gro egg, line,
+      strip, muslin*, vests, pepper*, yolk, soft/runny/seedy yellow, yellow one/ones`,
     de: `*schuppe*, *kruste*, kopfhaut, verklebt*, sekret, schleim, rotz, ausfluss, *milch,
-      kolostrum, fleck*, pickel*, *heft, wochenfluss, nabel*, zähne, ohrenschmalz, belag`,
+      kolostrum, fleck*, pickel*, *heft, wochenfluss, nabel*, zähne, ohrenschmalz, belag, nennt,
+      *streifen, *licht, paprika`,
   }),
 );
 

@@ -144,22 +144,26 @@ const childTookIn = words({
 const edible = words({
   en: `milk, formula, water, juice, tea, bottle, breast*, boob, nipple, food, dinner, lunch,
     breakfast, meal, snack*, bread, cheese, egg, eggs, meat, chicken, fish, rice, biscuit*,
-    cracker*, cake, chocolate, apple, berries, strawberr*, blueberr*, grape*, peanut*, nuts,
-    honey, sugar, salt, ice cream, yogurt, ml, oz, well, loads, nothing, everything, less, more,
-    hand, hands, fist*, finger*, thumb, toes, feet, dummy, toy, toys, teether, spoon, sand, grass,
-    mud, soil, dirt, paper, cardboard, book, hair, fluff, me, my shoulder/arm/nose/chin, child,
-    sleeve, muslin, cot, pea, bean, pip, pips, seed, seeds, peel, skin, crust, bathwater, trolley,
-    window, floor, shoe`,
+    cracker*, cake, chocolate, apple, berries, strawberr*, blueberr*, grape*, peanut*, nuts, honey,
+    sugar, salt, ice cream, yogurt, ml, oz, well, loads, nothing, everything, less, more, hand,
+    hands, fist*, finger*, thumb, toes, feet, dummy, toy, toys, teether, spoon, sand, grass, mud,
+    soil, dirt, paper, cardboard, book, hair, fluff, me, my shoulder/arm/nose/chin, child, sleeve,
+    muslin, cot, pea, bean, pip, pips, seed, seeds, peel, skin, crust, bathwater, trolley, window,
+    floor, shoe, omelette, pancake*, curry, pizza, sandwich, soup, stew, chips, sausage*, falafel,
+    hummus, muffin, croissant, scone, cereal, lemon, orange, melon, olive*, noodles, portion, bowl,
+    plate`,
   de: `*milch, pre, wasser, *saft, *tee, flasche, brust*, essen, mittag*, frühstück, *brot, käse,
     ei, fleisch, fisch, reis, keks*, kuchen, schoko*, apfel*, erdbeer*, *trauben, erdnuss*, honig,
     zucker, salz, eis, ml, gut, viel, wenig, nichts, alles, mehr, hand, hände, faust, finger*,
     daumen, füße, schnuller, *spielzeug, beißring, löffel, sand, gras, erde, papier, pappe, buch,
-    haare, mich, mir, kind, ärmel, kern, schale, *wasser`,
+    haare, mich, mir, kind, ärmel, kern, schale, *wasser, brezel, breze, brötchen, *kuchen, *wurst,
+    würstchen, suppe, pommes, pizza, *waffel, müsli, quark, zitrone, rührei, portion, teller,
+    gläschen`,
 });
 
 export const batteryOrMagnet = words({
   en: `battery, batteries, button/coin cell*, magnet, magnets, magnetic ball*/bead*, cr 2032,
-    water bead*, orbeez, little round bit/thing/one`,
+    water bead*, orbeez, little round bit/thing/one, magnetic one/ones`,
   de: `*batterie, *batterien, knopfzelle*, *magnet, *magnete, *magneten, magnetkugel*, batteriefach,
     wasserperle*, magnetkette*, magnetteil*, magnetstein*, magnetstäb*, magnetperle*`,
 });
@@ -177,6 +181,7 @@ const smallRoundThing = words({
 });
 
 const runDown = words({
+  en: 'battery/batteries .. is/are/has gone flat, never/didnt got/get it open',
   de: `*batterie/*batterien ist/sind/war .. leer, *batterie/*batterien vom/von/im .. leer,
     leere* *batterie*`,
 });

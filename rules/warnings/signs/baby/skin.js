@@ -20,7 +20,8 @@ import { foul, hot, red, seemsWell, swollen } from '../../words/states.js';
 const nonFadingNamed = state({
   en: `non blanch*/fading, nonblanch*, petechia*, purpura, purpuric, bleeding/blood under .. skin,
     fail* .. glass test`,
-  de: 'petechie*, *einblutung*, nicht wegdrückbar*, blut* unter der haut',
+  de: `petechie*, *einblutung*, nicht wegdrückbar*, blut* unter der haut, blutpunkte,
+    blutpünktchen`,
 });
 
 const fading = words({

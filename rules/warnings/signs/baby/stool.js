@@ -54,9 +54,10 @@ const chalky = state({
 });
 
 const otherWhiteThings = words({
-  en: 'bits, seeds, seedy, curds, lumps, specks, noise, vest, clothes, tongue, nappy cream',
+  en: `bits, seeds, seedy, curds, lumps, specks, noise, vest, clothes, tongue, nappy cream, vests,
+    bread, sleepsuit*, muslin*`,
   de: `ich weiß, weiß nicht/ich/jemand, körnchen, klümpchen, flocken, stückchen, rauschen, body,
-    creme`,
+    creme, flöckchen, bodys`,
 });
 
 const dark = state({

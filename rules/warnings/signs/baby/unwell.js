@@ -105,7 +105,7 @@ export const signs = [
     help: 'urgent',
     anyone: true,
     when: [
-      without(seriouslyWrong, seemsWell),
+      seriouslyWrong,
       only(
         childIsBorn,
         without(

@@ -38,11 +38,17 @@ const green = state({
     wie spinat*/gras/pesto/erbsen*/waldmeister*, oliv*, khaki, neon*`,
 });
 
-const otherGreenThings = words({ en: 'snot*, jumper, top, sofa', de: 'rotz, schnupfen, *brei' });
+const otherGreenThings = words({
+  en: 'snot*, jumper, top, sofa, anything/everything green, green veg*/beans/puree/smoothie*',
+  de: 'rotz, schnupfen, grüne* *brei',
+});
 
 const ateSomethingGreen = close(
   meal,
-  words({ en: 'ate, had, after, eating, tried', de: 'nach, gegessen, gab' }),
+  words({
+    en: 'ate, had, after, eating, tried',
+    de: 'nach, gegessen, gab',
+  }),
 );
 
 const oldBlood = state({

@@ -62,7 +62,7 @@ export const lochia = words({
 });
 
 const passed = words({
-  en: 'passed, toilet',
+  en: 'passed, toilet, passing',
   de: 'verloren, abgegangen, toilette, klo, *koagel*, raus',
 });
 
@@ -72,7 +72,7 @@ const pouring = state({
   en: `pouring, gush*, flood*, running/dripping/streaming down, all over the, pool*, puddle,
     like a tap, soak*, ran/runs down, bled/bleeding through, full of, is running, faster than i`,
   de: `schwall*, läuft, ström*, *lache, pfütze, wasserhahn, durchgeblutet, schießt, voller,
-    laufe aus`,
+    laufe aus, tropft .. aus mir`,
 });
 
 const herBlood = any(

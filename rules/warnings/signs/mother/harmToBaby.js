@@ -2,12 +2,12 @@
 import { any, followedBy, near, state, unless, words } from '../../concepts.js';
 import * as body from '../../words/body.js';
 import { belongings } from '../../words/everyday.js';
-import { thinking } from './selfHarm.js';
+import { thinking } from './despair.js';
 
 const harming = state({
   en: `hurt, hurting, harm, harming, kill, killing, smother*, suffocat*, strangl*, drown*, shake,
     shaking, throw, throwing, hit, hitting, slap*, smack*, stab*, punch*, chuck*,
-    do/doing something to/bad/terrible/awful/stupid, hold*/push* him/her under`,
+    do/doing something to/bad/terrible/awful/stupid, hold*/push* him/her under, slam, slamming`,
   de: `antun, anzutun, antue, wehtun, wehzutun, wehtue, weh tun/tue/zu, verletzen, verletze, töten,
     umbringen, umzubringen, ersticken, ersticke, erwürgen, ertränken, ertränke, schütteln, schüttle,
     schüttele, werfen, werfe, schmeißen, schlagen, schlage, klatschen, fallen zu lassen,
@@ -23,9 +23,9 @@ const theBaby = words({
 const everydayCare = any(
   belongings,
   words({
-    en: `nail*, bath, dress*, sling, carrier, sex, exercis*, lift*, sleep* on, lying on, eat*,
-      ate, drink*, coffee, dye, shower, party, will/could/can/does/would it/this/that,
-      dont want to, accidentally, by accident, milestone*, wind*, burp*, swaddl*`,
+    en: `nail*, bath, dress*, sling, carrier, sex, exercis*, lift*, sleep* on, lying on, eat*, ate,
+      drink*, coffee, dye, shower, party, will/could/can/does/would it/this/that, dont want to,
+      accidentally, by accident, milestone*, wind*, burp*, swaddl*`,
     de: `*nägel*, anziehen, trage, sex, sport, heben, bauchlage, kaffee, aus versehen,
       versehentlich, nicht wehtun/weh, wickeln, pucken`,
   }),
@@ -79,15 +79,23 @@ const cutOff = words({
 });
 
 const babyIntoDanger = words({
-  en: `pram/buggy/him/her .. into/onto/on/off/down/out .. road/traffic/tracks/river/stairs/
-    balcony/window/wall/canal`,
+  en: `pram/buggy/him/her .. into/onto/on/off/down/out .. road/traffic/tracks/river/stairs/balcony/
+    window/wall/canal,
+    drop/dropping/throw/throwing/tip/tipping him/her over/down/off/out .. banister*/edge/side/
+    railing*/ledge/bridge`,
   de: `kinderwagen/ihn/sie/baby .. auf/vor/in/vom/aus/gegen .. straße/gleise/fluss/balkon/fenster/
-    wand`,
+    wand, ihn/sie/baby übers/über .. geländer/brüstung`,
 });
 
 const urge = words({
-  en: 'urge*, impulse*, thought*, imagin*, fantas*, tempted, visions, see myself',
-  de: 'impuls*, drang, *gedanke*, stelle/stell mir, fantasie*',
+  en: `urge*, impulse*, thought*, imagin*, fantas*, tempted, visions, see myself, i want/wanted to,
+    wanting to, feel/felt like`,
+  de: 'impuls*, drang, *gedanke*, stelle/stell mir, fantasie*, ich will/wollte/möchte, am liebsten',
+});
+
+const carefully = words({
+  en: 'carry, carrying, take, taking, teach, help, keep, get, walk',
+  de: 'tragen, mitnehmen, stellen, schlafen, setzen',
 });
 
 export const signs = [
@@ -103,7 +111,7 @@ export const signs = [
       unless(didHarm, everydayCare, 3),
       smothering,
       cutOff,
-      near(babyIntoDanger, urge),
+      unless(near(babyIntoDanger, urge), carefully, 2),
     ],
   },
 ];

@@ -48,7 +48,7 @@ const disturbedSight = any(
     de: `*flimmer*, verschwommen, verschwimmt, sehstörung*, *blitze, blitzt, sternchen,
       doppelbilder, sehe/seh .. doppelt/punkte/sterne/unscharf/schlecht/flecken,
       punkte/funken/zacken/schleier vor, lichtpunkte, milchglas, wie durch nebel, tunnelblick,
-      sichtfeld, gesichtsfeld, schwarze punkte, funken`,
+      sichtfeld, gesichtsfeld, schwarze punkte, funken, blickfeld`,
   }),
   close(
     words({ en: 'vision, eyesight, sight' }),

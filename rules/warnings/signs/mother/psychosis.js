@@ -1,17 +1,6 @@
-// Hallucinations, false beliefs, mania and confusion, told by her or by a partner.
-import {
-  any,
-  atLeast,
-  close,
-  measure,
-  near,
-  state,
-  together,
-  unless,
-  within,
-  words,
-} from '../../concepts.js';
-import { figureOfSpeech, firstPerson } from './selfHarm.js';
+// Hallucinations, false beliefs and confusion, told by her or by a partner.
+import { any, near, state, unless, within, words } from '../../concepts.js';
+import { figureOfSpeech } from './selfHarm.js';
 
 const hallucinating = state({
   en: `hallucinat*, psychosis, psychotic, delusion*, manic, mania, hear*/heard voices, the voices,
@@ -74,35 +63,6 @@ const falseBelief = state({
     sender eingebaut/eingepflanzt, peilsender, gedanken werden`,
 });
 
-const sleepless = near(
-  words({
-    en: 'havent/hasnt/not slept, no/without sleep, been awake',
-    de: 'nicht/nichts .. geschlafen, ohne schlaf, schlafe .. nicht',
-  }),
-  any(
-    measure('days', (days) => days >= 2 && days < 14),
-    words({ en: 'days, nights', de: 'tagen, nächte*' }),
-  ),
-);
-
-const noNeedOfSleep = words({
-  en: `i/she dont/doesnt .. need .. sleep, no need .. sleep, not .. tired,
-    and dont/doesnt need .. sleep`,
-  de: 'brauche/brauch/braucht keinen schlaf, nicht/kein .. müde',
-});
-
-const elated = state({
-  en: `racing thoughts, thoughts/mind/brain .. racing, invincible, euphoric, amazing,
-    so much energy, full of energy/ideas, buzzing, talking .. fast/nonstop, paranoid, confused,
-    mile a minute, talks .. fast/nonstop/constantly, wired, hyper, on top of the world,
-    never felt better, genius, cleaning all night, agitated, pacing, incredible, unstoppable,
-    electric, elated, superhuman, so alive, so many ideas`,
-  de: `gedanken rasen, unbesiegbar, euphorisch, großartig, voller energie/ideen, aufgedreht,
-    redet .. ununterbrochen/schnell/pausenlos, paranoid, verwirrt, wie ein wasserfall, überdreht,
-    putzt .. nacht, nie besser, getrieben, fantastisch, grandios, genial, unaufhaltsam,
-    so viele ideen`,
-});
-
 const confused = state({
   en: `confused, paranoid, acting/behaving .. strange*/bizarre*/odd*/weird*, different person,
     rambling`,
@@ -110,39 +70,9 @@ const confused = state({
     wesensverändert`,
 });
 
-const herPartnerSpeaks = words({
+export const herPartnerSpeaks = words({
   en: 'wife, girlfriend, partner, she gave birth, shes given birth',
   de: 'frau, freundin, partnerin, sie hat .. entbunden',
-});
-
-const need = words({ en: 'need', de: 'brauche, brauch' });
-
-const saying = words({
-  en: 'says, thinks, believes, convinced, talk*',
-  de: 'sagt, glaubt, denkt, überzeugt, redet',
-});
-
-const strangeIdea = state({
-  en: `agents, the government, divine, spirits, aliens, angels, a prophet, cursed, saviour,
-    plotting, implanted, a goddess, prophecy, apocalypse, a clone, a robot, microchip*, cameras in,
-    the devil, a demon, demons, possessed, satan, bugged, cameras, evil, poison*, swapped, replaced,
-    codes, watching me/us, in the walls, holy, soul, sinful, sins, mission, universe, destiny,
-    spirit, ghost*, witch, signals, conspiracy, spies, microphones, powers, shadows, shadow people,
-    salvation, lizard*, staged, replicas, tracked, controlled by, frequencies, end of the world`,
-  de: `kameras, geister, klon, opfern, prophet*, prophezeiung, wiedergeburt, göttlich*, teufel,
-    besessen, botschaften, außerirdisch*, dämon*, vergiften, böse, vergiftet, vertauscht,
-    ausgetauscht, eine puppe, in den wänden, heilig, seele, sünde*, mission, universum, hexe*,
-    signale, wanzen, mächte, erlös*, gefälscht, inszeniert, ferngesteuert, frequenz*, funken,
-    doppelgänger*, weltuntergang`,
-});
-
-const believing = words({
-  en: `i know, i can see/tell/feel, convinced, believes, insists, thinks, i realised, certain,
-    have put, are sending, nobody/one believes, telling me, tells me, keeps saying, told me,
-    i must, says, im sure, speaks to me, i believe`,
-  de: `ich weiß, weiß jetzt, überzeugt, glaubt, behauptet, erkannt, sicher dass, sei, schicken,
-    schickt, niemand/keiner glaubt, versteckt, installiert, denkt, sagt, ich bin sicher,
-    spricht zu mir, ich glaube`,
 });
 
 const apparition = state({
@@ -158,21 +88,6 @@ const unreal = words({
     in den wänden, höre/sehe ständig/dauernd/überall`,
 });
 
-const persecuting = state({
-  en: `trying/going/plotting/planning/want to take/steal/kill/poison/swap/replace my/the/our baby,
-    listening through/in, following/tracking/filming/recording/monitoring me/us, out to get,
-    against me, reading my thoughts/mind, controlling my thoughts/mind, to steal him/her,
-    is/are after me/us/our/my, coming for me/us`,
-  de: `baby/kind .. stehlen/klauen/entführen/austauschen/vergiften, verfolg* mich/uns, hör* .. ab,
-    hinter mir/uns her, gegen mich verschworen, filmen mich/uns, hinter unserem/meinem/dem .. her`,
-});
-
-const persecutors = words({
-  en: `they, theyre, people, someone, somebody, neighbours, midwives, nurses, doctors, government,
-    police, everyone`,
-  de: 'leute, jemand, nachbarn, hebammen, schwestern, ärzte, regierung, polizei, alle, die wollen',
-});
-
 export const signs = [
   {
     sign: 'psychosis',
@@ -181,18 +96,6 @@ export const signs = [
       unless(any(hallucinating, falseBelief), figureOfSpeech, 3),
       within(12, confused, herPartnerSpeaks),
       near(apparition, unreal),
-    ],
-  },
-  {
-    sign: 'maniaOrStrangeIdeas',
-    help: 'urgent',
-    when: [
-      atLeast(2, sleepless, noNeedOfSleep, elated),
-      together(close(noNeedOfSleep, firstPerson), need),
-      near(sleepless, herPartnerSpeaks, saying),
-
-      unless(near(strangeIdea, believing), figureOfSpeech, 3),
-      close(persecuting, persecutors),
     ],
   },
 ];

@@ -1,21 +1,5 @@
-// Thoughts of suicide or self-harm, said outright or hinted at.
-import {
-  alone,
-  any,
-  anywhere,
-  close,
-  except,
-  near,
-  only,
-  state,
-  unless,
-  within,
-  without,
-  words,
-} from '../../concepts.js';
-import { everydayQuestion } from '../../words/calm.js';
-import { inDiary } from '../../words/stages.js';
-import { feeding, seemsWell } from '../../words/states.js';
+// Thoughts of suicide or self-harm, said outright.
+import { close, except, state, unless, within, words } from '../../concepts.js';
 
 const actTaken = words({
   en: `i/ive .. took/taken/swallowed all .. pills/tablets, i/ive .. took/taken an overdose,
@@ -110,77 +94,12 @@ const notWantingToLive = words({
 
 export const figureOfSpeech = words({
   en: `little demon/devil, like a demon, demon at/baby, turns her/his head, monitor, which,
-    want to live in/near/with, disappear to/for/into, devil to, go/carry on making/cooking/doing/
-    paying/holiday/a/the/with/feeding/pumping/breastfeeding/rocking/buying/using/having,
-    like someone/somebody/hes/shes swapped/replaced/been, as if .. swapped/replaced`,
+    want to live in/near/with, disappear to/for/into, devil to,
+    go/carry on making/cooking/doing/paying/holiday/a/the/with/feeding/pumping/breastfeeding/
+    rocking/buying/using/having, like someone/somebody/hes/shes swapped/replaced/been,
+    as if .. swapped/replaced, sleeps/naps/settles/eats better without me, possessed at #`,
   de: `kleiner/kleine teufel, besessen von, teufel an die, welche, dreht .. kopf,
-    wie ausgetauscht/vertauscht`,
-});
-
-const lethalMeans = words({
-  en: `jump* off/from/in/out,
-    driv*/swerv*/crash*/steer* .. into/off .. wall/tree/bridge/traffic/lorry/river/road,
-    crash* the car, step*/walk* .. front of .. train/bus/car/lorry,
-    walk* into .. traffic/sea/river, tak*/swallow* all .. pills/tablets, the bridge/tracks,
-    a rope, at the trains/tracks/pills/knives/river, the platform, step* off,
-    stood on/at the balcony/edge/roof, motorway bridge, let*/letting go of the wheel, oncoming,
-    noose, overdose, razor*, blades, carbon monoxide, about the pills/tablets`,
-  de: `*springen, gegen .. baum/wand/pfeiler .. fahren/lenken, vor den/einen zug, gegenverkehr,
-    alle tabletten, brücke, gleise, strick, stand/stehe .. balkon/bahnsteig/fenster/dach/geländer,
-    lenkrad loslassen/verreißen/rumreißen, rasierklinge*, überdosis, an die tabletten`,
-});
-
-export const thinking = words({
-  en: `thought*, think/thinking about/of, imagin*, pictur*, urge, urges, impulse*, want to,
-    wanted to, wanna, feel/felt like, tempted, plan, planned, planning, nearly, almost, close to,
-    scared/afraid/terrified/worried/frightened .. ill/i/im, i might/could, im going to, fantas*,
-    visions, images, see myself, how easy, about to, i will, gonna, on the verge/edge,
-    cant stop myself, hold myself back, crossed my mind, googl*, looked/looking up, worked out,
-    i was going to, feels/feeling like, wants to, hes/shes going to, could happily/easily,
-    so close, one more time`,
-  de: `*gedanke*, denke/denk/dachte .. daran/dran/darüber, stelle/stell mir, vorgestellt, drang,
-    impuls*, ich will/wollte/möchte/könnte, will/wollte/möchte/könnte ich, am liebsten,
-    kurz davor, beinahe, hätte .. fast, angst .. ich, angst ihm/ihr/ihn/sie/meinem/dem, plan,
-    geplant, überlege, bilder, sehe mich, wie einfach/leicht, ich .. gleich, denke, denk, dachte,
-    zurückhalten, beherrschen, gegoogelt, wunsch, sonst hätte, überlegt, noch einmal,
-    nicht mehr bremsen/kontrollieren, tu/tue/mach/mache/werf/werfe ich, sagt er will/könnte/möchte`,
-});
-
-const hoarding = near(
-  words({ en: 'pills, tablets', de: '*tabletten' }),
-  words({
-    en: 'saved, saving, stockpil*, counted, counting, lined up, hoard*, collect*',
-    de: 'gesammelt, sammle, gehortet, horte, bereitgelegt, zurechtgelegt',
-  }),
-);
-
-export const despair = state({
-  en: `cant/cannot do/take/bear/stand/face this/it/any/anymore/another, cant cope, had enough,
-    hopeless, worthless, pointless, useless, failure, failing, empty, numb, burden, hate myself,
-    no point, whats the point, give/given/giving up, dark thoughts/place, trapped, ashamed,
-    monster, deserve*, at the end of, breaking point, rage, so angry, lose/lost/losing it,
-    havent/cant told/tell anyone, nobody knows, want out, want to go, tired of everything,
-    so tired of, so done, exhausted with life`,
-  de: `kann nicht mehr, halte/halt/ertrage/schaffe/schaff .. nicht mehr, will nicht mehr,
-    hoffnungslos, wertlos, sinnlos, nutzlos, versager*, versagt, leer, leere, last, hasse mich,
-    aufgeben, dunkle/schlimme/düstere gedanken, gefangen, schäme, monster, verdient, am ende,
-    verzweifelt, wut, wütend, ausgerastet, ausraste, niemandem, nerven, will weg, mag nicht mehr,
-    keine kraft mehr, alles zu viel`,
-});
-
-const ending = words({
-  en: `for good, forever, permanently, all .. stop/end/over, be over, end it, was/were/im gone,
-    not .. here/around, without me, goodbye*, letters, my will, life insurance, funeral, dead,
-    die, death, disappear*, at peace, how easy, decided, train, trains, bridge, cliff, balcony,
-    knife, knives, blade*, razor, rope, pills, pillow, do something, keep myself/him/her safe,
-    make him/her/it stop, shut him/her up, to be over/done, it over,
-    picked/chosen/set a/the day/date/method, a plan, a method, a note, last time, final`,
-  de: `für immer, endgültig, alles .. aufhört/vorbei/ende, schluss, weg wäre/bin/sein,
-    nicht mehr da, ohne mich, abschied*, verabschied*, briefe, testament, beerdigung, tot,
-    sterben, tod, verschwind*, frieden, wie einfach/leicht, entschieden, entschlossen, zug,
-    gleis*, brücke, balkon, messer, *klinge, strick, *tabletten, kissen, was dummes/schlimmes,
-    endlich still/ruhe/ruhig, vorbei sein/ist/wäre, tag ausgesucht/festgelegt, einen plan,
-    letzte mal, letzten mal`,
+    wie ausgetauscht/vertauscht, schläft/isst ohne mich besser, schläft/isst besser ohne mich`,
 });
 
 export const firstPerson = words({ en: 'i, im, ive, id, me, myself', de: 'ich, mir, mich' });
@@ -225,12 +144,6 @@ const killing = words({ de: 'umbringen, umzubringen, töten' });
 
 const iMyself = words({ de: 'ich mich' });
 
-const atTheEnd = words({
-  en: 'i cant cope, i give up, ive had enough, i cant take it/this/any, im done, whats the point',
-  de: `halte/halt .. nicht mehr aus, schaffe/schaff .. nicht mehr, bin am ende, gebe auf,
-    ich kann/will/mag nicht mehr, ich kann/will einfach nicht mehr`,
-});
-
 export const signs = [
   {
     sign: 'selfHarmUnderWay',
@@ -243,14 +156,10 @@ export const signs = [
     when: [
       selfHarm,
       except(notWantingToLive, figureOfSpeech),
-      within(14, lethalMeans, thinking),
-      hoarding,
-      without(within(16, despair, ending, firstPerson), seemsWell),
-      only(inDiary, within(16, despair, ending)),
+
       close(unless(death, deathInAnotherSense, 2), dwellingOn),
       within(2, life, worthless),
       unless(close(killing, iMyself), figureOfSpeech),
-      except(alone(atTheEnd), anywhere(any(feeding, everydayQuestion))),
     ],
   },
 ];

@@ -74,7 +74,8 @@ const labourNamed = state({
     this is/be labour/labor, in early/preterm/premature labour/labor,
     having/getting .. contractions, painful tightening*/contractions, lost .. plug,
     plug .. came/come/gone, had a/my show, bloody show, pushing/bearing down,
-    pressure .. pelvis/bottom/down/vagina, pelvic pressure, # min/mins/minutes apart`,
+    pressure .. pelvis/bottom/down/vagina, pelvic pressure, # min/mins/minutes apart,
+    pressure like .. going to fall`,
   de: `hab/habe .. wehen, vorzeitige/schmerzhafte wehen, frühwehen, schleimpfropf*,
     druck/drückt .. nach unten, geht .. los`,
 });

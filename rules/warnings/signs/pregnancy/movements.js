@@ -44,9 +44,10 @@ const ownMovement = words({
   en: `i/im/ive cant/not/barely/hardly/less .. move/moving/active, bowel movement*, moving house,
     stop/stopped/stops kicking me, wont/doesnt/never/not/hasnt stop* moving/kicking/wriggling,
     cant sleep, husband/partner/dad/he cant/hasnt/couldnt .. feel/felt, from .. outside,
-    havent/hasnt/not/no .. slowed/changed/reduced/change/less/fewer/decreased/stopped`,
+    havent/hasnt/not/no .. slowed/changed/reduced/change/less/fewer/decreased/stopped,
+    im moving less, were/are moving house/next/in, i cant move without`,
   de: `mich .. bewegen, bewege mich, von außen, nicht .. *schlafen, papa/mann/partner .. spür*,
-    nicht weniger/schwächer/anders, unverändert`,
+    nicht weniger/schwächer/anders, unverändert, keine wehen .. ruhig, umzug`,
 });
 
 const yet = words({ en: 'yet, when will/should/do', de: 'noch nicht/nichts/keine/nix, ab wann' });

@@ -74,15 +74,6 @@ export const lightHearted = state({
     verliebt, gesund*, *vergnügt, sanft, weich, harmlos, problemlos, danke, freue, freut, freude`,
 });
 
-export const rulingOut = words({
-  en: `no/without/any fever/temp/temperature/pain/blood/bleeding/swelling/cough/coughing/headache/
-    cramps/vomiting/clots/smell/itching,
-    isnt/not/never floppy/lethargic/wheezy/choked/ill/poorly/sore/leaking/bleeding/sunken/bulging,
-    doesnt hurt, didnt fall/swallow/hurt/bang/hit`,
-  de: `kein/keine/ohne/weder fieber/schmerzen/blut/blutung/husten/kopfschmerzen/wehen/erbrechen/
-    durchfall/atemnot, tut nicht weh, weder, ist nicht *gefallen`,
-});
-
 export const advising = words({
   en: `your, youre, babies, newborns, toddlers, children, women, parents, may, such as, tend, tends,
     if/when you, you can/may/will`,

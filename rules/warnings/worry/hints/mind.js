@@ -1,4 +1,4 @@
-// Words of despair, of rage, of fear at home, and of a mind losing touch.
+// Words of despair and of rage.
 import { state, words } from '../../concepts.js';
 
 export const darkMood = state({
@@ -28,27 +28,27 @@ export const darkMood = state({
 
 export const leavingLife = state({
   en: `die, dying, dead, kill*, alive, exist*, funeral, grave, goodbye*, farewell, my will, affairs,
-    insurance, for good, forever, permanently, im/was/were gone, be gone,
-    not/wasnt/werent/wont .. here/around, without me, better off, remember me, miss me,
-    new mum/mother/wife, disappear*, vanish*, end it, ending, it over, not/never .. wake/waking,
-    never/not come/coming back, go through with, do it, method, decided, wrists, how many .. take,
-    my life, i .. on purpose, myself .. purpose/deliberately, i died, it to stop/end, all over with,
-    over and done, switch myself off, slip away, fade away, not be here, out of their way/lives,
-    off their hands, rid of me, last day/night/time with, eternal, heaven,
-    about/of/for/own/my death, letters/notes/note for/to, letter .. older, it .. be over, to be it,
-    will/ill be here/around next/tomorrow/by/for/much, without a/their/his/her mother/mum/mom,
-    motherless, if i went/go now, not/dont/never recover, had killed me, that im still here/alive,
-    tonight is the night, the insurance money`,
-  de: `sterbe*, stirbt, tod, tot, töte*, umbring*, leben, existier*, beerdigung, grab, abschied*,
-    verabschied*, *brief, *briefe, testament, geregelt, *versicherung, für immer, endgültig,
-    weg bin/wäre/sein, nicht mehr da/hier, ohne mich, besser dran, an mich erinnern, vermissen,
-    neue/bessere mama/mutter/frau, verschwind*, schluss, beenden, aufwachen, nicht .. zurück*,
-    durchzieh*, es .. tun, methode, entschieden, entschluss, beschlossen, absicht*, ein ende,
-    alles/endlich .. vorbei, es .. vorbei/aufhört, vorbei ist/sein/wäre, zu ende,
-    nicht mehr gibt/gäbe, mich los, fort bin, letzte* tag/nacht/mal mit, ewige*, himmel,
-    ruhe haben/finden, auslöschen, nicht mehr sein, gestorben, gibt es mich nicht,
-    mich nicht mehr gibt, ich noch da/lebe, wenn ich .. gehe dann, ohne mutter/mama,
-    nicht mehr aufwach*, beide ruhe/frieden`,
+    insurance, for good, forever, im/was/were gone, be gone, not/wasnt/werent/wont .. here/around,
+    better off, remember me, miss me, new mum/mother/wife, disappear*, vanish*, end it, ending,
+    it over, not/never .. wake/waking, never/not come/coming back, go through with, method, decided,
+    how many .. take, my life, i .. on purpose, myself .. purpose/deliberately, i died,
+    it to stop/end, all over with, over and done, switch myself off, slip away, fade away,
+    not be here, out of their way/lives, off their hands, rid of me, last day/night/time with,
+    eternal, heaven, about/of/for/own/my death, letters/notes/note for/to, letter .. older,
+    it .. be over, to be it, will/ill be here/around next/tomorrow/by/for/much,
+    without a/their/his/her mother/mum/mom, motherless, if i went/go now, not/dont/never recover,
+    had killed me, that im still here/alive, tonight is the night, the insurance money, my wrists,
+    i/ill/gonna/to do it, stop/sleep/away/gone permanently, life/cope/manage/happier .. without me`,
+  de: `sterbe*, stirbt, tod, tot, töte*, umbring*, leben, existier*, beerdigung, grab, verabschied*,
+    *brief, *briefe, testament, geregelt, *versicherung, für immer, endgültig, weg bin/wäre/sein,
+    nicht mehr da/hier, besser dran, an mich erinnern, vermissen, neue/bessere mama/mutter/frau,
+    verschwind*, schluss, beenden, aufwachen, nicht .. zurück*, durchzieh*, es .. tun, methode,
+    entschieden, entschluss, beschlossen, absicht*, ein ende, alles/endlich .. vorbei,
+    es .. vorbei/aufhört, vorbei ist/sein/wäre, zu ende, nicht mehr gibt/gäbe, mich los, fort bin,
+    letzte* tag/nacht/mal mit, ewige*, himmel, ruhe haben/finden, auslöschen, nicht mehr sein,
+    gestorben, gibt es mich nicht, mich nicht mehr gibt, ich noch da/lebe, wenn ich .. gehe dann,
+    ohne mutter/mama, nicht mehr aufwach*, beide ruhe/frieden, abschied nehm*/genommen,
+    ohne mich .. besser*/leben/weiter*/klarkommen`,
 });
 
 export const means = words({
@@ -62,6 +62,16 @@ export const means = words({
     balkon, geländer, abgrund, hochhaus, parkhaus, autobahn, gegenverkehr, lkw, lenkrad,
     gegen .. baum/wand, kissen, unter wasser, fenster, treppe, fensterbrett, fensterbank, dosis,
     schlauch`,
+});
+
+export const dangerousPlace = words({
+  en: 'bridge, cliff*, tracks, railway, level crossing, reservoir, quarry, multi storey, the beam',
+  de: '*brücke, klippe, gleis*, schienen, bahnübergang, steinbruch, hochhaus, den balken',
+});
+
+export const lingering = words({
+  en: 'sitting, sat, standing, stood, parked, keep going/looking, drawn to, staring',
+  de: 'sitze, saß, stehe, stand, geparkt, zieht mich, starre, immer wieder',
 });
 
 export const harmfulAct = state({
@@ -90,17 +100,6 @@ export const readying = state({
     vor mir, in der hand, denke/denk .. an, saß`,
 });
 
-export const disbelieved = words({
-  en: `says/say/said .. nothing/nobody there, no one there, isnt/arent/not really there,
-    nobody/one else, nobody/one believes, doesnt/dont/wont believe me, cant see/hear it/them,
-    says/say/think/thinks im crazy/mad/imagining/ill/paranoid, only i, losing my mind,
-    am i going mad/crazy/insane`,
-  de: `sagt/sagen .. nichts/niemand/keiner, da sei/ist nichts/niemand/keiner, nicht wirklich da,
-    niemand/keiner sonst/außer, niemand/keiner glaubt, glaubt/glauben mir nicht,
-    sieht/hört sie/es nicht, einbild*, bilde .. ein, für verrückt, nur ich, verliere .. verstand,
-    werde ich verrückt`,
-});
-
 export const innerUrge = words({
   en: `thought, thoughts, thinking, think about/of, imagin*, pictur*, fantas*, urge*, impulse*,
     tempt*, wish, wished, wishing, hope i, hoping, plan, planned, i want/wanted to, feel/felt like,
@@ -124,81 +123,4 @@ export const rage = state({
   de: `wut, wütend, zorn*, hass, aggress*, ausgerastet, ausrast*, rastet, raste, durchgedreht,
     durchdreh*, nerven, beherrsch*, kontrolle, explodier*, angeschrien, angebrüllt, brüllt mich,
     schreit mich, endlich still/ruhig/ruhe, grob, zu fest/doll, gewalt*, betrunken, besoffen`,
-});
-
-export const coercion = state({
-  en: `threat*, warned me, says/said hell/shell, if i leave/tell/go/left/told/ever/call,
-    not allowed, allows/lets me, permission, forc*, makes/made me, locks, locked, hid, hides,
-    hiding, checks/reads/tracks my, my phone/money/card/passport/keys/wages, police, escape, refuge,
-    leave him, get away/out, nowhere, unsafe, not safe, eggshells,
-    scared/afraid/frightened/terrified of/to/hell/he, finds/find out, sees this, at me,
-    against the wall/door, by the/my throat/neck/hair/arm, fist, fists, belt, weapon, gun, knife,
-    bruis*, marks, sorry, calls me, never see, pinned, held me, blocked the, stands/stood over,
-    cornered, in my face, humiliat*, worthless, punish*, smashed, broke my, threw my, isolat*,
-    not to see, my family/friends, allowance, receipts, follows, tracker, accus*, make him angry,
-    set him off, flinch*, cover .. up, make up, lied to, this time, next time, again last,
-    did it again, does it, promised, deserved, my fault, sex when/while, said no, restraining,
-    injunction, when/before he comes/gets home/back, my throat/neck/wrist/wrists/jaw/ribs,
-    wont/doesnt let me leave/out/see/go/have/call/take, begged, begging, finding out, find us/me,
-    said stop, saying/said he would/will, trying the door, against the door, because of him,
-    walked into a door, kicked the dog/cat/door, spat in, is outside, wouldnt give him/her back`,
-  de: `*droh*, wenn ich gehe/gehen/was/etwas/jemandem/ihn, darf .. nicht/kein/keine, erlaubt mir,
-    erlaubnis, verbiet*, verboten, zwing*, gezwungen, *sperrt, *geschlossen, versteck*, weggenommen,
-    abgenommen, nimmt mir, kontrollier*, überwach*, ortet,
-    mein/meine/meinen handy/geld/karte/pass/schlüssel, polizei, flieh*, flucht, weg von,
-    hier raus/weg, nirgend*, nicht sicher, angst vor, traue/trau mich, erfährt, rausfindet,
-    nach mir, auf mich, gegen die/den, am hals/arm/handgelenk, an den haaren, faust, gürtel, waffe,
-    messer, blaue/blauen flecken, leid, beschimpf*, nie wieder, festgehalten, hält mich fest,
-    versperrt, baut sich, in die ecke, demütig*, erniedrig*, wertlos, bestraf*, zertrümmer*,
-    kaputt gemacht/geschlagen, isolier*, meine/meiner familie/freunde*, taschengeld, kassenzettel,
-    unterstellt, wütend mache*, zusammenzuck*, überschmink*, gelogen, diesmal, nächste* mal,
-    wieder getan/gemacht, versprochen, verdient, meine schuld, nein gesagt, annäherungsverbot,
-    wenn/bevor er .. *kommt, gebettelt, angefleht, findet uns/mich, ohne dass er, vor der tür,
-    will rein, loch in, es war er, wegen ihm, mund zu, angespuckt,
-    lässt mich nicht raus/gehen/weg/zum/zur`,
-});
-
-export const losingTouch = state({
-  en: `voices, whisper*, hearing, seeing, visions, shadow*, figure, figures, real, unreal, fake,
-    copy, replac*, swap*, switched, impost*, watched, followed, listening, spy*, camera*,
-    microphone*, bugged, chip, implant*, signal*, message*, code, codes, coded, numbers, plot*,
-    conspir*, government, agents, poison*, contaminat*, god, jesus, angel*, devil, demon*, satan*,
-    evil, spirit*, soul, curse*, chosen, mission, powers, prophe*, pure, cleans*, sacrific*,
-    universe, truth, convinced, believes, insists, paranoid, nonsense, rambling, racing,
-    need .. sleep, havent/hasnt slept, tells/telling/told me, commands, orders,
-    they are going/trying/coming to, theyre going/trying/coming to, are instructions,
-    wife/girlfriend/partner thinks/says/keeps, meant for me, watching me/us, they know,
-    they are/have watching/coming/done, insects, worms, spiders, snakes, creature*,
-    crawling out/under, melting, glowing, in the walls/ceiling/vents/pipes, aliens, robot, clone,
-    doll, ghost*, witch*, possess*, holy, saviour, divine, sin, sins, destiny, telepath*,
-    my thoughts, rotting, organs, not human, taped, barricad*, ranting, muttering,
-    doesnt know/recognise, what day, strange things, makes no sense, all night cleaning/writing,
-    spent thousands, tampered, device, devices, reincarnat*, a man/woman in the, turning/turns into,
-    someone elses, rotted, in a film/movie, acting, actors, to the ceiling/wall/walls, not slept,
-    neighbours, social services, passing on, not alive, i must, realised .. is a, thoughts are,
-    through the tv/radio/wifi/lights, i can see/smell, a/the voice, foil,
-    covered the windows/mirrors`,
-  de: `stimmen, flüster*, visionen, schatten, gestalt*, echte*, real, unwirklich, kopie, ersetzt,
-    *tauscht, beobachte*, verfolg*, *hört .. ab, abgehört, spion*, kamera*, mikrofon*, wanze*, chip,
-    sender, signal*, botschaft*, nachrichten, code*, zeichen, zahlen, verschwör*, regierung,
-    agenten, die/sie wollen, vergift*, verseucht, gott*, jesus, engel, teufel*, dämon*, satan*,
-    böse, geist*, seele, *flucht, auserwählt*, auftrag, mission, kräfte, prophe*, gereinigt, opfer*,
-    universum, wahrheit, überzeugt, glaubt, behauptet, wirr*, rasen, keinen schlaf,
-    nicht geschlafen, sagt/sagen mir, befehl*, befiehlt, frau/freundin/partnerin denkt/sagt/redet,
-    für mich bestimmt, insekten, käfer, würmer, spinnen, schlangen, gesichter, fratze*, wesen,
-    kriechen, schmelzen, ich sehe/rieche, in den/der wänden/wand/decke/rohren,
-    durch/über das/den babyphone/radio/fernseher/wlan, außerirdisch*, roboter, klon, puppe, hexe*,
-    besessen, heilig*, erlöser*, göttlich*, sünde*, hölle, bestimmung, telepath*, meine gedanken,
-    verfaul*, organe, kein mensch, abgeklebt, verbarrikadier*, murmelt, erkennt .. nicht,
-    welcher tag, seltsame dinge/sachen, keinen sinn, zusammenhäng*, manipuliert, *gemischt, gerät,
-    wiedergeboren, ein/eine mann/frau im/in/der/die, verwandel*, doppelgänger*, wie ein/im film,
-    spielen nur, mit der decke/wand, nachbarn, jugendamt, versteckt, hält mich/ihn/sie für,
-    eine/die stimme, nicht echt, strahlen, strahlung, alufolie, spiegel abgehängt`,
-});
-
-export const otherAdult = words({
-  en: `husband, hubby, partner, boyfriend, bf, fiance, ex, wife, girlfriend, other half, stepdad,
-    his/her/their/babys dad/father, babysitter, in law`,
-  de: `mann, ehemann, partner*, freund, freundin, verlobter, ex, exmann, exfreund, frau, *vater,
-    lebensgefährt*, babysitter*, schwieger*`,
 });
