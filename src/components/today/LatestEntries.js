@@ -48,9 +48,11 @@ const LatestCard = ({ icon, tone, name, when, what, onPress, children }) => (
         {name}
       </AppText>
     </Row>
-    <AppText variant="label">{when}</AppText>
+    <AppText variant="label" centred>
+      {when}
+    </AppText>
     {Boolean(what) && (
-      <AppText variant="caption" tone="muted">
+      <AppText variant="caption" tone="muted" centred>
         {what}
       </AppText>
     )}
@@ -125,7 +127,13 @@ const LatestEntries = ({ events, now }) => {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  card: { flex: 1, alignItems: 'flex-start', gap: SPACE.xs, padding: SPACE.md, paddingRight: 6 },
+  card: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: 6,
+    paddingVertical: SPACE.md,
+  },
   name: { flexShrink: 1, fontWeight: '600' },
 });
 

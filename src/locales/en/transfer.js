@@ -156,7 +156,7 @@ export default {
     spreadsheets: { title: 'Spreadsheets', detail: 'The same records as CSV, in local time' },
     documents: { title: 'Documents', detail: 'Your photos and PDFs' },
     private:
-      'The file includes your own For you notes and Ask thread, and has no password. Keep it somewhere safe.',
+      'The file includes your own “For you” notes and Ask thread, and has no password. Keep it somewhere safe.',
     create: 'Export as one zip file',
     progress: 'Preparing the export',
     incomplete_one: 'Every record is in your export, but 1 document could not be included.',

@@ -32,6 +32,7 @@ export const arriving = {
       ['Continue', until('Where are you just now?')],
       view('pregnancy', 'We’re expecting'),
       view('baby', ['Back', 'Baby is here']),
+      view('a date left out', ['Continue', until('day, month and year')]),
       view('details', [typing('Name', 'Ida'), typing('Date of birth', '1.6.26'), 'Continue']),
       view('size', 'Continue'),
     ),

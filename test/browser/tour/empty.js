@@ -1,6 +1,6 @@
 import { DAY } from '../../../rules/time/index.js';
 import { logNappy } from '../support/steps.js';
-import { screen, segment, sheet, tab } from './stops.js';
+import { screen, segment, sheet, tab, view } from './stops.js';
 
 const logWithWrongClock = async (phone) => {
   await phone.clock.setSystemTime(Date.now() + 3 * DAY);
@@ -22,7 +22,11 @@ export const nothingLogged = {
       ),
       screen('Household', 'Household'),
     ),
-    tab('Today', screen('Refused', [logWithWrongClock, '.*not accepted'])),
+    tab(
+      'Today',
+      view('offline', [(phone) => phone.goOffline(), (phone) => logNappy(phone)]),
+      screen('Refused', [(phone) => phone.goOnline(), logWithWrongClock, '.*not accepted']),
+    ),
   ],
 };
 
