@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 
 import { fromStored, parseAmount } from '../../../rules/units/index.js';
@@ -33,4 +34,4 @@ const AmountField = ({ control, name, label, hint, unit, style, children, ...inp
   );
 };
 
-export default AmountField;
+export default memo(AmountField);

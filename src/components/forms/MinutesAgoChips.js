@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -29,4 +30,4 @@ const styles = StyleSheet.create({
   chip: { flex: 1, alignSelf: 'stretch', paddingHorizontal: SPACE.xs },
 });
 
-export default MinutesAgoChips;
+export default memo(MinutesAgoChips);

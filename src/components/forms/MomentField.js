@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -57,10 +57,13 @@ const MomentField = ({ control, name, label, hint, placeholder, after, withShort
     onChange(instantAt(picked, clockMinutesAt(shown, timeZone), timeZone));
   };
 
-  const handleShortcut = (instant) => {
-    setPickedDate(null);
-    onChange(instant);
-  };
+  const handleShortcut = useCallback(
+    (instant) => {
+      setPickedDate(null);
+      onChange(instant);
+    },
+    [onChange],
+  );
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error}>
@@ -101,4 +104,4 @@ const styles = StyleSheet.create({
   half: { flex: 1, alignSelf: 'stretch' },
 });
 
-export default MomentField;
+export default memo(MomentField);

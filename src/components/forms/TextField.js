@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 
 import FieldFrame from './FieldFrame.js';
@@ -22,4 +23,4 @@ const TextField = ({ control, name, label, hint, style, ...inputProps }) => {
   );
 };
 
-export default TextField;
+export default memo(TextField);

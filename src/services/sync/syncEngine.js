@@ -4,6 +4,9 @@ import { createObservable } from '../observable.js';
 
 const LONGEST_REST = 5 * MINUTE;
 
+// Lets a new entry be drawn before its upload is set up.
+const UPLOAD_DELAY_MS = 100;
+
 const restAfter = (failures, { retryAfter = 0 }) => {
   const doubling = Math.min(2 ** (failures - 1) * SECOND, POLL_INTERVAL);
   return Math.max(doubling, Math.min(retryAfter, LONGEST_REST));
@@ -82,7 +85,7 @@ export const createSyncEngine = ({ store, send }) => {
 
   const wake = () => idling.abort();
 
-  store.subscribeToQueue(wake);
+  store.subscribeToQueue(() => setTimeout(wake, UPLOAD_DELAY_MS));
 
   return {
     state,
