@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { Animated, Platform, Pressable, StyleSheet } from 'react-native';
 
-import { COMPACT_FONT_SCALE, RADIUS, SPACE } from '../constants/theme.js';
+import { RADIUS, SPACE } from '../constants/theme.js';
 import { useTone } from '../context/usePalette.js';
+import { useScreenSize } from '../context/useScreenSize.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
@@ -11,13 +12,14 @@ const PRESSED_SCALE = 0.94;
 /** A colour tile that springs when pressed. Tiles in a Row share its width and height. */
 const Tile = ({ icon, label, detail, tone = 'primary', soft = false, compact, ...props }) => {
   const colours = useTone(tone);
+  const { compactFontScale } = useScreenSize();
   const [scale] = useState(() => new Animated.Value(1));
   const color = soft ? colours.ink : colours.onFill;
   const surface = { backgroundColor: soft ? colours.soft : colours.fill, transform: [{ scale }] };
   const textProps = {
     centred: true,
     style: { color },
-    maxFontSizeMultiplier: compact ? COMPACT_FONT_SCALE : undefined,
+    maxFontSizeMultiplier: compact ? compactFontScale : undefined,
   };
 
   const springTo = (toValue) =>
@@ -54,7 +56,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.xs,
     minHeight: 108,
-    padding: SPACE.md,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.md,
     borderRadius: RADIUS.tile,
   },
   compact: { gap: 2, minHeight: 68, paddingHorizontal: 0, paddingVertical: SPACE.sm },

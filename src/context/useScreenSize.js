@@ -1,5 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
+import { COMPACT_FONT_SCALE } from '../constants/theme.js';
+
+const SMALLEST_WIDTH = 320;
 const NARROW_BELOW = 360;
 const SHORT_BELOW = 700;
 
@@ -7,5 +10,10 @@ const SHORT_BELOW = 700;
 export const useScreenSize = () => {
   const { width, height, fontScale } = useWindowDimensions();
 
-  return { isNarrow: width / fontScale < NARROW_BELOW, isShort: height / fontScale < SHORT_BELOW };
+  return {
+    isNarrow: width / fontScale < NARROW_BELOW,
+    isShort: height / fontScale < SHORT_BELOW,
+    // Bars are full on the smallest phone, so their labels can only grow as the phone widens.
+    compactFontScale: Math.min(Math.max(1, width / SMALLEST_WIDTH), COMPACT_FONT_SCALE),
+  };
 };

@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText.js';
 import Icon from '../components/Icon.js';
 import Tappable from '../components/Tappable.js';
-import { COMPACT_FONT_SCALE, RADIUS, TAB_BAR_HEIGHT } from '../constants/theme.js';
+import { RADIUS, TAB_BAR_HEIGHT } from '../constants/theme.js';
 import { usePalette } from '../context/usePalette.js';
+import { useScreenSize } from '../context/useScreenSize.js';
 
 const ICONS = {
   Today: 'wb-twilight',
@@ -21,6 +22,7 @@ const ICONS = {
 const Tab = ({ name, isActive, onPress }) => {
   const { t } = useTranslation();
   const { tones } = usePalette();
+  const { compactFontScale } = useScreenSize();
   const tone = isActive ? 'primary' : 'muted';
 
   return (
@@ -32,7 +34,7 @@ const Tab = ({ name, isActive, onPress }) => {
         variant="caption"
         tone={tone}
         numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        maxFontSizeMultiplier={compactFontScale}
         style={isActive && styles.activeLabel}
       >
         {t(`tabs.${name}`)}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, RADIUS, SPACE, TOUCH_TARGET } from '../../constants/theme.js';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../constants/theme.js';
 import { useChild } from '../../context/ChildContext.js';
 import { useFormat } from '../../context/FormatContext.js';
 import { usePalette } from '../../context/usePalette.js';
@@ -11,20 +11,19 @@ import AppText from '../AppText.js';
 import Icon from '../Icon.js';
 import Tappable from '../Tappable.js';
 
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
-
 const ChildSwitcher = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const palette = usePalette();
   const format = useFormat();
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, compactFontScale } = useScreenSize();
   const child = useChild();
 
   if (!child) return null;
 
   const name = format.childName(child);
   const age = format.age(child);
+  const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: compactFontScale };
 
   return (
     <Tappable
@@ -37,10 +36,10 @@ const ChildSwitcher = () => {
       onPress={() => navigation.navigate('Children')}
     >
       <View style={styles.text}>
-        <AppText variant="label" {...ONE_LINE}>
+        <AppText variant="label" {...oneLine}>
           {name}
         </AppText>
-        <AppText variant="caption" tone="muted" {...ONE_LINE}>
+        <AppText variant="caption" tone="muted" {...oneLine}>
           {age}
         </AppText>
       </View>

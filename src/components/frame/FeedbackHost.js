@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { SPACE, TAB_BAR_HEIGHT } from '../../constants/theme.js';
@@ -10,8 +10,11 @@ import AppButton from '../AppButton.js';
 import AppText from '../AppText.js';
 import Toast from './Toast.js';
 
+const MOST_OF_WINDOW = 0.8;
+
 const Question = ({ title, message, confirmLabel, cancelLabel, isDestructive, answer }) => {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
 
   // It would cover the answers.
   useEffect(() => Keyboard.dismiss(), []);
@@ -19,7 +22,11 @@ const Question = ({ title, message, confirmLabel, cancelLabel, isDestructive, an
   return (
     <Dialog visible onDismiss={() => answer(false)}>
       <View role="alertdialog" aria-label={title}>
-        <View style={styles.question}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={{ maxHeight: height * MOST_OF_WINDOW }}
+          contentContainerStyle={styles.question}
+        >
           <AppText role="heading" variant="title">
             {title}
           </AppText>
@@ -35,7 +42,7 @@ const Question = ({ title, message, confirmLabel, cancelLabel, isDestructive, an
             tone="neutral"
             onPress={() => answer(false)}
           />
-        </View>
+        </ScrollView>
       </View>
     </Dialog>
   );

@@ -9,7 +9,7 @@ import Row from '../Row.js';
 
 const Header = ({ title, onBack, children }) => {
   const { t } = useTranslation();
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, compactFontScale } = useScreenSize();
   const [ownVariant, besideBackVariant] = isNarrow ? ['heading', 'strong'] : ['title', 'heading'];
 
   return (
@@ -19,7 +19,7 @@ const Header = ({ title, onBack, children }) => {
         role={title ? 'heading' : undefined}
         variant={onBack ? besideBackVariant : ownVariant}
         numberOfLines={2}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        maxFontSizeMultiplier={onBack ? compactFontScale : COMPACT_FONT_SCALE}
         style={styles.title}
       >
         {title}

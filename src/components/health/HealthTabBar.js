@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { COMPACT_FONT_SCALE, RADIUS, SPACE, TOUCH_TARGET } from '../../constants/theme.js';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../constants/theme.js';
 import { useTone } from '../../context/usePalette.js';
 import { useScreenSize } from '../../context/useScreenSize.js';
 import AppText from '../AppText.js';
@@ -13,7 +13,7 @@ import Tappable from '../Tappable.js';
 const HealthTabBar = ({ tabs, value, onChange }) => {
   const { t } = useTranslation();
   const { soft } = useTone('primary');
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, compactFontScale } = useScreenSize();
 
   return (
     <Card role="tablist" aria-label={t('health.title')} style={styles.bar}>
@@ -34,7 +34,7 @@ const HealthTabBar = ({ tabs, value, onChange }) => {
               tone={tone}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              maxFontSizeMultiplier={compactFontScale}
               style={isNarrow && styles.narrowLabel}
             >
               {t(`health.tabs.${name}`)}

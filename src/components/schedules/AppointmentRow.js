@@ -36,7 +36,7 @@ const AppointmentRow = ({ appointment }) => {
       onPress={() => navigation.navigate('Appointment', { kind, childId, id })}
     >
       {Boolean(remark) && (
-        <AppText variant="caption" tone="muted" numberOfLines={2}>
+        <AppText variant="caption" tone="muted" numberOfLines={4}>
           {remark}
         </AppText>
       )}

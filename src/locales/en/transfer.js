@@ -37,7 +37,7 @@ export default {
     private: {
       title: 'The private notes are mine',
       detail:
-        'Another account made this export. Turn this on to bring its For you notes and Ask thread.',
+        'Another account made this export. Turn this on to bring its “For you” notes and Ask thread.',
     },
     plan: {
       title_zero: 'Nothing new to add',

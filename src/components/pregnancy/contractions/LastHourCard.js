@@ -19,7 +19,7 @@ const LastHourCard = ({ contractions, lastHour, now }) => {
     <Card role="group" aria-label={t('contractions.lastHour')}>
       <Heading>{t('contractions.lastHour')}</Heading>
       <Row gap="xs">
-        <Stat tone="breast" value={count} label={t('contractions.count', { count })} />
+        <Stat tone="breast" value={count} label={t('contractions.count')} />
         <Stat tone="breast" value={average(duration)} label={t('contractions.averageLength')} />
         <Stat tone="breast" value={average(interval)} label={t('contractions.averageInterval')} />
       </Row>
