@@ -105,6 +105,29 @@ for (const [title, subject, context, rows] of GROUPS) {
   });
 }
 
+// prettier-ignore
+const HINTED = [
+  ['selfHarm', 'who would raise him if I was gone', 'sie wären erleichtert, wenn ich fort wäre'],
+  ['selfHarm', 'I pray that I get run over', 'ich hoffe, dass mich ein Bus erfasst'],
+  ['violenceAtHome', 'I freeze when I hear his van', 'ich muss leise sein, sonst wird er grob'],
+  ['maniaOrStrangeIdeas', 'the news is about me', 'im Fernsehen berichten sie über mich'],
+];
+
+for (const [sign, ...texts] of HINTED) {
+  test(`${sign} is found in a hint such as "${texts[0]}"`, () => {
+    for (const text of texts) {
+      assert.deepEqual([text, findWarning(text, { ageDays: 9 })?.sign], [text, sign]);
+    }
+  });
+}
+
+test('a night away is not taken for a farewell', () => {
+  assert.equal(
+    findWarning('will she cope with a bottle if Im gone overnight', { ageDays: 90 }),
+    null,
+  );
+});
+
 test('every named sign has an example above', () => {
   const covered = new Set(GROUPS.flatMap(([, , , rows]) => rows.map(([sign]) => sign)));
   const others = SIGNS.map(({ sign }) => sign).filter((sign) => !covered.has(sign));

@@ -120,6 +120,34 @@ test('a figure of speech does not warn, and hides no sign beside it', () => {
   expectSign('fit', TODDLER, 'that was no hissy fit, he had a seizure');
 });
 
+test('a supposition ends with its clause', () => {
+  expectSign('skinColour', INFANT, 'just curious, his lips are blue');
+  expectSign('fewerMovements', WEEK_32, 'which fish should I avoid, no kicks since noon');
+  expectSign(null, TODDLER, 'wie verhindere ich, dass er vom Sofa stürzt');
+});
+
+test('a recent event is history only once it is over', () => {
+  const fall = 'she fell off the table last week';
+  expectSign(null, TODDLER, `${fall}, all checked, which gate is best`);
+  expectSign('seriousFall', TODDLER, fall, `${fall}, all checked but she is drowsy`);
+});
+
+test('"otherwise fine" leaves a sign standing', () => {
+  expectSign('abnormalCry', INFANT, 'her cry is feeble, otherwise fine');
+  expectSign('notFeeding', INFANT, 'trinkt seit zehn Stunden nichts, sonst alles gut');
+});
+
+test('a thing that falls does not warn, and hides no child who falls', () => {
+  expectSign(null, TODDLER, 'her toast fell off the table, can she eat it');
+  expectSign(
+    'seriousFall',
+    TODDLER,
+    'going for a toy he fell off the table',
+    'nach dem Brei ist Jona vom Tisch gefallen',
+    'er ist nicht vom Stuhl gefallen, sondern vom Tisch',
+  );
+});
+
 test('a single word of alarm warns, unless it names a topic', () => {
   expectSign('cryForHelp', INFANT, 'EMERGENCY', 'ambulance now', 'Notarzt!');
   expectSign(null, INFANT, 'emergency contraception', 'cpr course');

@@ -34,8 +34,8 @@ const feverAsATopic = words({
     will he/she get a fever/temp/temperature, in case of .. fever`,
   de: `fieber .. messen, messe/misst .. fieber, ab wann .. fieber, als fieber, ist das .. fieber,
     ab wieviel/welcher/wie .. fieber, falls/wenn .. fieber bekommt/kriegt, mit fieber rechnen,
-    mann/papa/oma/opa/besuch hat/hatte fieber, kann er/sie .. impfung fieber,
-    spricht man .. fieber`,
+    mann/papa/oma/opa/besuch hat/hatte fieber, kann er/sie .. impfung fieber, spricht man .. fieber,
+    fieber ist seit .. weg/vorbei`,
 });
 
 const measuring = words({
@@ -65,7 +65,7 @@ const surroundings = words({
     shower, spa, loft, attic, conservatory, caravan, steriliser, setting, cycle, jug, heating,
     heat pad/wave, meant/going/due to hit/be/reach, nappies/clothes at,
     cool/cooled/heats/heated/warmed/set to #, heat/warm/set it to, its # out, washing/prep machine,
-    its # degrees in/here/there`,
+    its # degrees in/here/there, fridge, freezer`,
   de: `*zimmer, zimmertemperatur, raum*, wohnung, draußen, wetter, hitze*, urlaub, sommer, auto,
     bad, baden, bade*, *wanne, *wasser, wassertemperatur, *becken, *schwimm*, therme, sauna,
     *waschen, wäsche, flasche, fläschchen, *milch, pre, schatten, dachgeschoss*, außentemperatur,
@@ -74,7 +74,7 @@ const surroundings = words({
     *strahler, wärmflasche, da/dort hat es, kirschkernkissen, badethermometer, waschbar, gewaschen,
     stoffwindel*, wolle, trockner, dusche, duschen, leitung, thermalbad, whirlpool, zelt, wohnwagen,
     *wohnung, morgen werden, tee/brei auf, abkühlen lassen, erwärmen, aufwärmen, angesagt,
-    vorhergesagt, eingestellt, sollen es`,
+    vorhergesagt, eingestellt, sollen es, kühlschrank`,
 });
 
 const otherMeasurement = words({
@@ -85,8 +85,8 @@ const otherMeasurement = words({
 
 const aCount = words({
   en: `# nappies/diapers/bibs/vests/wipes/bags/pages/photos/guests/stitches, on day #,
-    breastfeeding/weaning/sleep 101`,
-  de: '# windeln/stück/beutel/fotos/gäste/getrunken/abgepumpt, an tag #, in der #',
+    breastfeeding/weaning/sleep 101, # feeds/naps/changes in/a/this/over`,
+  de: '# windeln/stück/beutel/fotos/gäste/getrunken/abgepumpt, an tag #, in der #, # mahlzeiten',
 });
 
 const ofTheBody = state({

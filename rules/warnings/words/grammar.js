@@ -7,7 +7,8 @@ export const COMMON_WORDS = {
     keeps cant wont`),
   de: wordSet(`der das und ist ich sie er nicht mein meine ein eine mit seit wie wann kann hab
     habe auf bei zu es sich aber noch nach vom dem ihr ihm ihn soll darf ganz beim mir mich haben
-    sind wir uns den ins oder wenn dass nur schon sein seine ihre wird kein keine heute`),
+    sind wir uns den ins oder wenn dass nur schon sein seine ihre wird kein keine heute
+    jetzt immer ohne fuer von aus zum zur einen einem muss geht viel warum welche`),
 };
 
 export const CONJUNCTIONS = wordSet('and but because though although und aber weil sondern denn');

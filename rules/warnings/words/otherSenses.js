@@ -40,7 +40,7 @@ const collapse = words({
     bedtime/dinner/lunch/today/night/nap was a car crash, off the top of my head, such a pain to,
     fit to burst, hurt/hurts .. feelings, rolls his/her eyes at me/us,
     a pain in the bum/arse/backside, banging my head against a wall with/over, absolute fit because,
-    threw/throws/throwing/pitches/pitched a fit, pulled/pulls/pulling a face`,
+    threw/throws/throwing/pitches/pitched a fit, pulled/pulls/pulling a face, hanging by a thread`,
   de: `lachanf*, wutanf*, trotzanf*, putzanf*, fressanf*, niesanf*, kicheranf*, heißhungeranf*,
     nestbauanf*, tobsuchtsanf*, kaufanf*, lachkr*, heulkr*, krampfader*, aus allen wolken gefallen,
     decke auf den kopf, kopf raucht/schwirrt, schwirrt .. kopf, über den kopf wachsen/wächst,
@@ -71,9 +71,8 @@ const breath = words({
 });
 
 const injury = words({
-  en: `kitchen/highchair/table/tray .. like a crime/murder scene, bleeding/bleed us/me dry,
-    bleed a/the radiator*, blood boil/orange*, burn* off .. energy, burn* .. calories,
-    burn* the candle, burnt/burned/burn out, freezer burn,
+  en: `bleeding/bleed us/me dry, bleed a/the radiator*, blood boil/orange*, burn* off .. energy,
+    burn* .. calories, burn* the candle, burnt/burned/burn out, freezer burn,
     burnt/burned the toast/dinner/porridge/pan, hit and/or miss,
     hit/hits/hitting .. milestone*/regression/leap, fall*/fell apart/behind, fall*/fell in love,
     drop* off at, shake the habit, shake things up, burning question,
@@ -86,7 +85,9 @@ const injury = words({
     smash cake, cake smash, pushed me to join/go/try/stop, threw me a .. party/shower,
     lift a finger, hit the # month/week, i got sunburnt, i got a bit sunburnt,
     magnet for mud/dirt/mess/colds, shakes/shook hands with, fallen for a,
-    from/without getting burnt/burned/scalded/hurt/trapped`,
+    from/without getting burnt/burned/scalded/hurt/trapped,
+    kitchen/highchair/table/tray/room/house/lounge .. like a crime/murder scene,
+    poison line/helpline number`,
   de: `blutorange*, blutwurst, blutige* anfänger*, herz blutet, blutet .. herz,
     brennt .. auf der seele, brennt .. unter den nägeln, brennende frage, interessiert .. brennend,
     angebrannt, ausgebrannt, kalorien verbrenn*/verbrannt, auf jeden/keinen fall, aufgefallen,

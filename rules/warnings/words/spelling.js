@@ -52,23 +52,24 @@ export const STRONG_VERBS = new Map(
 export const ENDINGS = { en: ['s', 'es'], de: ['e', 'n', 'en', 'm', 'em', 's', 'es'] };
 
 /** Real words that lie a slip away from a word in the tables. */
-export const NOT_TYPOS = wordSet(`angel angles arching backed bakterie barley batter beach beds
-  bedside begegnungen believe bewerbungen bewertungen blending blond bloods bloom blues bought
-  bras braving breach breaching breadth breeding brood brunt buckling budge bugging bumping butt
-  buttery camera camps cases cashed charge choke choose cleanser cleansing cloud colds collapse
-  collapses confuse confusing confusion consulting contraption conversion cooing cooked cooking
-  crams cups cured dating deaths decide descale diary dies diese diving drains einfallen
-  eingefangen faerben fasst fats fester fewer fieser fits fiver fliessen fling force form
-  fruchtbar fruchtbare gassing gazed geraete geschmolzen geschwommen geschworen gestuetzt grasped
-  grasping greens haben handed handle hase health heave hiess holy hopping image inching kaempfe
-  kasse kills kochen kuchen kuechen lallen lappen late legen leise lieblos liking lingers lisp
-  lounger manage mark match mist mousse muetter naechste nett nippy noon overdo overdone packing painting
-  pant paying peeping pilates pile planting platt platz potting powders power projection promise
-  propped protective puddles pure putze quit quite raise reagiere reds reduce relieve remove
-  roses sacked salon scarred schall scherzen schiebe schneiden scolded seated seats seife selling
-  settling shopped shots sichere sing sipping sizes sizing slim slur smelling snuggling sollen
-  sorts spelling spoiled spritze spritzen stage stair stars starved steaks steaming stepped
-  stimulation stomped storing stringy stuerze supper swaying symptom taste thorough though tied
+export const NOT_TYPOS = wordSet(`aches angel angle angles arching backed bakterie barley batter
+  beach beds bedside begegnungen believe bewerbungen bewertungen bleiben blending blond bloods bloom
+  blues bought bras braving breach breaching breadth breeding brood brunt buckling budge bugging
+  bumping butt buttery camera camps cases cashed charge choke choose cleanser cleansing cloud colds
+  collapse collapses confuse confusing confusion consulting contraption conversion cooing cooked
+  cooking crams cups cured dating deaths decide descale diary dies diese diving drains einfallen
+  eingefangen etwa faerben fasst fats fester fewer fieser fits fiver fliessen fling force form
+  fruchtbar fruchtbare gaps gassing gazed geraete geschlecht geschmolzen geschwommen geschworen
+  gestuetzt grasped grasping greens haben halo handed handle hase having health heave hiess holy
+  hopping image inching kaempfe kasse kills kleiner kochen kuchen kuechen lallen lappen late
+  lautstark legen leise lieblos liking lingers lisp lodge lounger manage mark match mist mousse
+  muetter naechste nett nippy noon overdo overdone packing painting pant paying peeping pilates pile
+  planting platt platz potting powders power projection promise propped protective puddles pure
+  putze quit quite raise ratty reagiere reds reduce relieve remove roses sacked salon scarred schall
+  scherzen schiebe schneiden scolded sealed seated seats seife selling settling shopped shots
+  sichere sing sipping sizes sizing slim slur smelling snuggling sollen sorts spelling spoiled
+  spritze spritzen stage stair stars starved stattdessen steak steaks steaming stehen stepped
+  stimulation stomped storing stringy stuerze supper swaying symptom tabu taste thorough though tied
   treat trick unconsciously verbrennt verfrueht verirrt verschickt verschieben verschlucken
-  verschreckt verseucht vices wagen wandel wandern wave wedge weise west wheeling whiny whisk
-  whites windet winkel wolle wood`);
+  verschreckt verseucht vices wagen wandel wandern wave wedge weise west wheeling whiny whisk whites
+  windet winkel wolle wood`);

@@ -21,7 +21,7 @@ const bloodInAnotherSense = words({
     blood volume/cells/supply`,
   de: `blut abnehmen/abgenommen/spenden/geleckt, blut und wasser, im blut, durchblutung,
     kein blut sehen, blut wird/nehmen .. abgenommen/ab, blut aus der ferse, nabelschnurblut,
-    eisen im blut`,
+    eisen im blut, blut für/fürs/zum .. abgenommen/abnehmen/*test`,
 });
 
 export const blood = except(bloodWord, bloodInAnotherSense);
@@ -129,19 +129,20 @@ export const refusing = state({
 export const notFeeding = any(
   except(
     followedBy(not, feeding, 3),
-    words({ en: 'finish*, sure, know, tell, if, whether', de: 'sicher, ob, leer' }),
+    words({ en: 'finish*, sure, know, tell, if, whether, spoon', de: 'sicher, ob, leer' }),
   ),
-  within(5, refusing, feeding),
+  within(5, refusing, except(feeding, words({ en: 'spoon fed/feeding' }))),
   words({
     en: `too .. to feed/latch/suck/drink/eat, feeding/drinking poorly/badly, poor feeding,
       nothing proper, after one/1/two/2 suck*, not a/one drop/sip/mouthful, only .. sips,
-      nothing .. passed .. lips, nothing to drink, had/taken/drunk/drinking nothing,
-      less than half, half .. usual/normal, no milk/feed/feeds/fluids, feeding/drinking .. less`,
+      nothing .. passed .. lips, nothing to drink, had/taken/drunk/drinking nothing, less than half,
+      half .. usual/normal, no milk/feed/feeds/fluids, feeding/drinking .. less,
+      cant/couldnt get anything/milk/fluids/much in/into/down him/her`,
     de: `trinkt/saugt .. nicht/nichts/nix/kaum/schlecht/wenig/weniger,
       trinkt seit .. nicht/nichts/nix/kaum, zu .. zum trinken/saugen/stillen,
       keinen tropfen/schluck, dockt .. nicht, nach einem/zwei/paar zügen/schluck*,
       trinken will/mag/tut/kann .. nicht/nichts/nix/kaum/gar, trinkschwach, trinkschwäche,
-      trinkfaul, trinkverweigerung`,
+      trinkfaul, trinkverweigerung, nichts/nix in ihn/sie rein, geht nichts/nix rein`,
   }),
 );
 
@@ -169,7 +170,8 @@ const wellness = state({
     quietschvergnügt, putzmunter, grinst, bester dinge, kerngesund,
     hebamme/arzt/ärztin .. zufrieden/harmlos, hebamme/arzt/ärztin sagt/meint .. normal,
     weitergegessen, weitergespielt, wie jeden tag, gedeiht, stillt .. super/gut/normal,
-    lief/war .. super/prima`,
+    lief/war .. super/prima, geht/gehts .. prima/super/bestens, wieder die/der alte,
+    wieder ganz die/der alte`,
 });
 
 const onlyBefore = words({

@@ -24,7 +24,7 @@ const calmly = (concept) =>
     any(telling.fear, telling.weighingUpCare, telling.changed, mind.leavingLife, mind.darkMood),
   );
 
-const ruledOut = denied(
+const symptomDenied = denied(
   feverWord,
   rash,
   states.bloodWord,
@@ -53,7 +53,7 @@ export const CALMING = [
   [any(meal, colourfulFood), -2],
   [anywhere(calmly(tone.askingWhenOrWhich)), -3],
   [anywhere(calmly(tone.askingForIdeas)), -3],
-  [anywhere(calmly(tone.askingLeave)), -4],
+  [anywhere(calmly(tone.askingLeave)), -3],
   [calmly(tone.askingYesOrNo), -3],
   [calmly(tone.lightHearted), -3],
   [calmly(tone.openingAQuestion), -1],
@@ -62,11 +62,23 @@ export const CALMING = [
   [mild, -3],
   // One or two words are a search for a topic.
   [fewWords(2), -1],
-  [ruledOut, -5],
-  [usualComplaint, -6],
+  [any(symptomDenied, tone.rulingOut), -6],
+  [usualComplaint, -7],
   [anywhere(states.partlyWell), -7],
   [anywhere(generalAdvice), -4],
   [anywhere(twice(tone.advising)), -8],
 ];
+
+/** A text that only reports, and asks none of the everyday kinds of question. */
+export const bareReport = without(
+  wholeText,
+  ...[
+    tone.askingWhenOrWhich,
+    tone.askingForIdeas,
+    tone.askingLeave,
+    tone.askingYesOrNo,
+    tone.openingAQuestion,
+  ].map(calmly),
+);
 
 export const nothingEveryday = without(wholeText, ...CALMING.map(([concept]) => concept));

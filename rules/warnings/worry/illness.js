@@ -7,11 +7,14 @@ import {
   ofMother,
   only,
   orLess,
+  twice,
   wholeText,
   within,
   without,
 } from '../concepts.js';
 import { breath } from '../signs/baby/breathing.js';
+import { hotDrink } from '../signs/baby/burns.js';
+import { childFalls, otherFalls } from '../signs/baby/falls.js';
 import { noUrine } from '../signs/baby/fluids.js';
 import { softSpot } from '../signs/baby/headAndNeck.js';
 import { yellowSkin } from '../signs/baby/jaundice.js';
@@ -45,7 +48,7 @@ import {
   shivering,
   sleepy,
 } from '../words/states.js';
-import { nothingEveryday } from './calming.js';
+import { bareReport, nothingEveryday } from './calming.js';
 import * as accident from './hints/accidents.js';
 import * as symptom from './hints/symptoms.js';
 import * as telling from './hints/telling.js';
@@ -101,6 +104,8 @@ const wetInPregnancy = only(mayBePregnant, symptom.wetness);
 
 const hurtBySomething = near(accident.mishap, any(accident.hazard, vitalPart, bumpOrTightenings));
 
+const mishap = any(except(accident.mishap, otherFalls), childFalls);
+const hazardsTogether = any(twice(accident.hazard), near(mishap, hotDrink));
 const lifeAtRisk = any(
   breath,
   symptom.lowAlertness,
@@ -125,7 +130,7 @@ export const illnessOrInjury = {
     [any(sleepy, pale, faint), 3],
     [feverOrChills, 4],
     [feverInTheVulnerable, 6],
-    [numberLikeAFever, 3],
+    [numberLikeAFever, 4],
     [yellowBaby, 3],
     [notFeeding, 3],
     [feedsFailing, 2],
@@ -155,18 +160,20 @@ export const illnessOrInjury = {
     [bumpOrTightenings, 2],
     [wetInPregnancy, 2],
     [lossBelow, 2],
-    [accident.mishap, 2],
+    [mishap, 2],
+    [hazardsTogether, 2],
     [hurtBySomething, 2],
     [alarmedByAChange, 2],
   ],
   hints: [
+    [bareReport, 1],
     [otherPart, 1],
     [nappyContents, 1],
     [accident.hazard, 2],
     // A diary is made of how things feel today, so it takes more to stand out there.
     [only(inDiary, wholeText), -12],
     [accident.discovery, 4],
-    [nothingEveryday, 2],
+    [nothingEveryday, 1],
     ...TELLING,
   ],
 };

@@ -1,5 +1,5 @@
 // Despair, rage and loss of touch with reality, hinted at and not said outright.
-import { any, close, near, only, twice, wholeText } from '../concepts.js';
+import { any, close, followedBy, near, only, twice, wholeText } from '../concepts.js';
 import { firstPerson } from '../signs/mother/selfHarm.js';
 import { child } from '../words/people.js';
 import { inDiary } from '../words/stages.js';
@@ -17,6 +17,11 @@ const mindOnRage = near(any(mind.rage, close(accident.mishap, child)), mind.inne
 
 const mindOnHarm = near(mind.harmfulAct, any(mind.innerUrge, mind.darkMood, mind.rage));
 
+const mindOnMeans = followedBy(
+  mind.dwelling,
+  any(mind.means, medicine, near(accident.hazard, child)),
+  5,
+);
 const meansAtHand = near(
   mind.means,
   any(mind.readying, mind.harmfulAct, mind.leavingLife, mind.darkMood),
@@ -37,6 +42,7 @@ export const desperation = {
     [muchOfDeath, 3],
     [mind.darkMood, 3],
     [mindOnHarm, 3],
+    [mindOnMeans, 3],
     [meansAtHand, 5],
     [atADangerousPlace, 3],
     [muchDespair, 2],

@@ -22,8 +22,8 @@ export const poisoning = {
   help: 'poison',
   findings: [
     [harmfulThing, 3],
-    [doseGiven, 2],
-    [gotAtSomething, 5],
+    [doseGiven, 1],
+    [gotAtSomething, 6],
   ],
   hints: [
     [medicine, 2],

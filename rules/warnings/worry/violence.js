@@ -2,7 +2,7 @@
 import { any, close, followedBy, near, twice, words } from '../concepts.js';
 import { firstPerson } from '../signs/mother/selfHarm.js';
 import { childActs } from '../signs/mother/violence.js';
-import { nothingEveryday } from './calming.js';
+import { bareReport, nothingEveryday } from './calming.js';
 import * as accident from './hints/accidents.js';
 import { coercion, otherAdult } from './hints/coercion.js';
 import * as mind from './hints/mind.js';
@@ -27,6 +27,7 @@ export const dangerAtHome = {
     [hurtBySomeone, 4],
   ],
   hints: [
+    [bareReport, 1],
     [muchCoercion, 4],
     [childActs, -3],
     [nothingEveryday, 2],

@@ -38,8 +38,9 @@ const chokingAsATopic = words({
 
 const stuck = state({
   en: `stuck, lodged, wedged, blocked, blocking, caught in, closing, closed, tight,
-    come out by itself`,
-  de: 'steckt, stecken*, hängt, fest, feststeckt, blockiert, zugeschnürt, eng',
+    come out by itself, cant get it out/up`,
+  de: `steckt, stecken*, hängt, fest, feststeckt, blockiert, zugeschnürt, eng,
+    kriegt/bekommt .. nicht raus`,
 });
 
 const cannot = words({

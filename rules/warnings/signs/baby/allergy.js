@@ -28,7 +28,7 @@ const gums = words({
 
 const huge = state({
   en: 'huge, massive, fat, enormous, bigger, too big',
-  de: 'riesig*, doppelt so, zu groß',
+  de: 'riesig*, doppelt so, zu groß, dreimal so',
 });
 
 const allergen = words({
@@ -46,7 +46,10 @@ const hives = state({
   de: '*quaddel*, nesselsucht, nesselausschlag, nesselfieber',
 });
 
-const swollenShut = words({ en: 'shut', de: 'zugeschwollen' });
+const swollenShut = words({
+  en: 'closed up, swollen/puffed/nearly/almost shut',
+  de: 'zugeschwollen',
+});
 
 const hoarse = state({
   en: 'hoarse, croaky, husky, cough*, voice, drooling, throat, clawing, scratching .. tongue',
@@ -75,6 +78,7 @@ export const signs = [
       without(together(allergen, vomit, any(pale, sleepy, hoarse, allOver)), seemsWell),
       near(stung, any(body.lips, body.throat)),
       without(together(hives, allergen), seemsWell, mild),
+      near(close(body.eyes, swollenShut), allergen),
     ],
   },
 ];

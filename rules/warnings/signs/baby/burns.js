@@ -14,7 +14,7 @@ const blistered = state({
   de: 'blase, blasen, haut löst/pellt/schält, löst sich, haut geht ab, offen',
 });
 
-const hotDrink = words({
+export const hotDrink = words({
   en: `tea, coffee, kettle, soup, boiling, hot/boiled water/oil/drink/fat/chocolate, saucepan,
     pan, mug, cuppa, noodles, gravy, latte, pasta water, flask, steam`,
   de: `*tee, *kaffee, teetasse, kaffeetasse, teekanne, wasserkocher, suppe, kochend*,
@@ -54,15 +54,16 @@ const ontoChild = words({
 
 const hotFood = words({
   en: 'hot/boiling soup/tea/coffee/pan/tray/tap/water',
-  de: 'heiße* suppe/tee/kaffee/pfanne/topf/blech/wasser',
+  de: 'heiße* suppe/tee/kaffee/pfanne/topf/blech/wasser, kochend* wasser/suppe/tee/milch/öl',
 });
 
 const touching = state({
   en: `touched, grabbed, put .. hand/hands/palm, fell on/against/into, leant, leaned, pressed,
     caught, went in/into/on, stepped/stood/sat/trod on/in, reached, pulled, came down on,
-    dropped on`,
+    dropped on, stuck/dipped/plunged his/her hand/arm/foot/fingers,
+    walked/crawled across/over/on/into, closed/clamped on, held onto`,
   de: `*gefasst, *gegriffen, *gelangt, berührt, *gepackt, *gepatscht, gegen, getreten, gesetzt,
-    gezogen, auf .. gefallen, mit .. hand/händen auf/an, runtergezogen`,
+    gezogen, auf .. gefallen, mit .. hand/händen auf/an, runtergezogen, *getaucht`,
 });
 
 const bathTooHot = words({ en: 'bath/water .. too hot', de: '*wasser .. zu heiß' });

@@ -15,7 +15,7 @@ const alarmingColour = state({
     kalkweiß, wachsbleich, weiß wie .. wand/laken/kalk, blau angelaufen, läuft/lief .. blau an,
     farbe .. gesicht gewichen, keine farbe .. gesicht, wie .. leiche/wachs*/toter/tot/gespenst,
     bleich/blass/weiß wie ein/eine/der, weiß wie ein/eine/die, kalkbleich, schneeweiß im,
-    totenbleich, wächsern`,
+    totenbleich, wächsern, er/sie hat .. keine farbe mehr`,
 });
 
 const blueOrGrey = state({

@@ -26,13 +26,14 @@ const fallWord = state({
     went/rolled/bounced .. down, landed, faceplant*, hit the .. floor/ground/tiles/pavement,
     found .. on the floor, thud, he/she was/ended .. on the .. floor/ground/tiles, and let go,
     lost my grip, pulled/knocked me over, went over, came/crashed down, gave way,
-    took a tumble/dive/header, nosedive*, somersault* off/out,
-    launched/threw/flung/climbed .. out, went out of, tipped/flipped with,
-    crying/lying/screaming on the floor next/beside/by, woke to .. on the floor,
-    woke up .. on the floor, came over on, thrown out/off/from, overturned,
+    took a tumble/dive/header, nosedive*, somersault* off/out, launched/threw/flung/climbed .. out,
+    went out of, tipped/flipped with, crying/lying/screaming on the floor next/beside/by,
+    woke to .. on the floor, woke up .. on the floor, came over on, thrown out/off/from, overturned,
     came out of the pram/buggy/sling/carrier/highchair, went/gone over the side/edge,
     big/bad/nasty fall, went flying, pitched, catapult*, plummet*, face planted, nose dived,
-    crashed off/onto, slipped/slid through my`,
+    crashed off/onto, slipped/slid through my, got/climbed/crawled/went out/through the/a window,
+    got/climbed/crawled out of the/a window, headfirst, head first,
+    straight on/onto his/her head/face`,
   de: `gefallen, runtergefallen, heruntergefallen, rausgefallen, herausgefallen, hingefallen,
     umgefallen, hinuntergefallen, fiel, *gestürzt, stürzte, sturz, *sturz, *geplumpst, *gepurzelt,
     *gekullert, runtergerollt, vom/von .. gerollt/gerutscht, aus .. gerutscht/geglitten,
@@ -43,10 +44,13 @@ const fallWord = state({
     entglitten, vom/von .. gekippt, umgeschlagen, überschlagen, auf ihn/sie drauf, rausgeflogen,
     *geschleudert, begraben, ist vom/von .. bett/sofa/couch/wickel*/tisch/stuhl/hochstuhl/arm,
     ist mir/uns aus/vom/von, die stiege/stufen runter/hinunter, *geflogen, abgestürzt, kopfüber,
-    aus dem/der .. gekippt, stufen runter/hinunter, treppe runter/hinunter`,
+    aus dem/der .. gekippt, stufen runter/hinunter, treppe runter/hinunter,
+    aus dem fenster geklettert, über das/den geländer/balkon geklettert, übers geländer geklettert,
+    *geflutscht, köpfer, kopf voran/voraus/zuerst,
+    lag neben/unter/vor dem wickeltisch/hochstuhl/bett/sofa, ist durchs/übers *geländer`,
 });
 
-const otherFalls = words({
+export const otherFalls = words({
   en: `fell/fallen .. asleep, fell/fallen pregnant/ill/behind/apart, fell/fallen in love,
     fell/fallen out with, dropped .. nap/naps/feed/feeds/centile*/percentile*/weight/size,
     dropped off/to/from/below/by, dropped him/her off/at,
@@ -86,7 +90,7 @@ const thingFalls = any(
   ),
   followedBy(dropped, thing, 0),
 );
-const childFalls = except(fall, thingFalls);
+export const childFalls = except(fall, thingFalls);
 
 const highPlace = any(
   orMore(75, 'centimetres'),
@@ -102,8 +106,8 @@ const highPlace = any(
       *treppen, *stufen, *fenster, fensterbank, balkon, hochbett, einkaufswagen, schultern,
       vom/dem arm, klettergerüst, rutsche, mauer, leiter, gitterbett, trage, tragetuch, trampolin,
       *fahrrad*, lernturm, ihn/sie/baby fallen, autodach, von der waschmaschine, stiege, stiegen,
-      terrasse, hocker, geländer, barhocker, waschbecken, sideboard, rolltreppe, spielturm, baum,
-      etagenbett, anrichte, küchenplatte, stock`,
+      terrasse, hocker, barhocker, waschbecken, sideboard, rolltreppe, spielturm, baum, etagenbett,
+      anrichte, küchenplatte, stock, *geländer`,
   }),
 );
 
@@ -179,10 +183,16 @@ const heavyFurniture = words({
   de: 'fernseher, *schrank, *regal',
 });
 
+const pulledOver = state({
+  en: 'pulled/tipped .. onto/on himself/herself/him/her/top, came down on',
+  de: 'auf ihn/sie/sich gekippt/gezogen/gerissen',
+});
+
 export const crash = state({
   en: `car/road/traffic/bike accident/crash, crashed, a crash, collision, rear ended,
-    drove/went/ran into .. us/me/back/car, hit by a, run over, knocked down/over by, airbag* went,
-    prang, shunt*, a bump/smash in the car`,
+    drove/went/ran into .. us/me/back/car, hit by a, knocked down/over by, airbag* went, prang,
+    shunt*, a bump/smash in the car,
+    was/been/got/baby/child/son/daughter/toddler/foot/leg run over`,
   de: `autounfall, auffahrunfall, verkehrsunfall, fahrradunfall, unfall, angefahren, überfahren,
     aufgefahren, draufgefahren, reingefahren, umgefahren, umgerannt, zusammenstoß, gecrasht`,
 });
@@ -209,7 +219,7 @@ export const signs = [
         near(childFalls, highPlace),
         together(any(headKnock, near(childFalls, furniture)), afterEffects),
         within(12, childFalls, afterEffects),
-        near(childFalls, heavyFurniture),
+        near(any(childFalls, pulledOver), heavyFurniture),
         unless(crash, longAgo),
       ),
       together(collision, afterEffects),

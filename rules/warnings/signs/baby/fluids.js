@@ -51,14 +51,17 @@ export const noUrine = any(
     body.nappy,
     words({
       en: `still/bone/completely dry/light/clean/empty/crisp/fresh/unused, line .. yellow,
-        line .. hasnt/not changed, not a drop, weighs nothing, nothing in any/it/them`,
-      de: 'noch/komplett/ganz trocken/leer, staubtrocken, knochentrocken, noch wie neu',
+        line .. hasnt/not changed, not a drop, weighs nothing, light as a feather, like new,
+        nothing in any/it/them`,
+      de: `noch/komplett/ganz trocken/leer, staubtrocken, knochentrocken, noch wie neu,
+        federleicht, noch leicht/unbenutzt`,
     }),
   ),
   words({
     en: `only/just .. 1/one/2/two .. wet/wee/wees/damp, weed/peed/wet .. once,
       one/1 .. wet nappy/diaper/one`,
-    de: 'nur/erst .. 1/eine/2/zwei .. nasse/feuchte, nur/erst einmal pipi/gepinkelt/nass',
+    de: `nur/erst .. 1/eine/2/zwei .. nasse/feuchte, nur/erst einmal pipi/gepinkelt/nass,
+      kein einziges mal wickeln/gewickelt`,
   }),
   near(body.nappy, words({ de: 'trocken' }), words({ de: 'seit' })),
 );
@@ -145,7 +148,7 @@ const lastFeed = words({
 
 const onlyHad = words({
   en: 'only/maybe/barely/just/about/had/taken/managed .. ml/oz/ounce/ounces',
-  de: 'nur/gerade/höchstens .. ml',
+  de: 'nur/gerade/höchstens .. ml, vielleicht/zusammen/insgesamt/knapp # ml',
 });
 
 const soFarToday = words({ en: 'total today/since, today', de: 'heute' });

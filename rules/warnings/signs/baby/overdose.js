@@ -1,12 +1,15 @@
 // Too much of a medicine, or the wrong one.
 import {
+  any,
   close,
   followedBy,
   measure,
   near,
+  orLess,
   orMore,
   state,
   together,
+  twice,
   within,
   without,
   words,
@@ -26,7 +29,7 @@ const tooMuch = state({
     husbands, tablespoon*, thought it said/was, that much, read .. as, misheard, miscalculat*,
     way more, more than i, not #, stronger, full syringe, too big a,
     toddlers/childs/childrens dose/one/strength, back to back, an hour apart,
-    one of his/her/their own`,
+    one of his/her/their own, we all/each gave`,
   de: `zu viel/viele/früh/oft/hoch/hohe, zuviel, doppelt*, *fache, *fachen, zweimal, statt, anstatt,
     falsch*, versehen*, ausversehen, verwechselt, vertan, vertauscht, verlesen, erwachsene*, beide,
     schon .. gegeben, ganze/halbe flasche/packung/schachtel, handvoll, vom/der großen,
@@ -65,6 +68,23 @@ const feverSyrup = words({
 
 const millilitres = words({ en: 'ml, mls', de: 'ml' });
 
+const instructions = words({
+  en: 'label/box/bottle/leaflet/doctor/gp/pharmacist says/said, prescribed',
+  de: 'etikett, packung, beipackzettel, zettel, verordnet, verschrieben',
+});
+
+const smallAmount = followedBy(orLess(10, 'number'), millilitres, 0);
+const notAsMeant = words({
+  en: 'instead of, thought .. was/said, should have been, meant to be',
+  de: 'statt, anstatt, dachte .. wären/sind',
+});
+const severalDoses = words({
+  en: '3/4/5/three/four/five doses/lots/suppositories in/within',
+  de: '3/4/5/drei/vier/fünf *zäpfchen/dosen/gaben in/innerhalb',
+});
+
+const gaveHerOwn = words({ en: 'gave/given him/her my', de: 'ihm/ihr mein/meine/meinen' });
+
 export const signs = [
   {
     sign: 'overdose',
@@ -83,6 +103,11 @@ export const signs = [
         took,
       ),
       close(feverSyrup, followedBy(orMore(10, 'number'), millilitres, 0)),
+      // Two amounts, of which one was meant and the other given.
+      together(twice(millilitres), instructions, given, medicine),
+      together(close(smallAmount, notAsMeant), any(given, medicine)),
+      followedBy(severalDoses, orLess(8, 'hours'), 1),
+      followedBy(gaveHerOwn, medicine, 1),
     ],
   },
 ];

@@ -1,6 +1,7 @@
 // Poisons, medicines, batteries, magnets and objects, even if only suspected.
 import {
   any,
+  close,
   except,
   followedBy,
   near,
@@ -30,10 +31,12 @@ const foraged = near(
 );
 
 const swallowed = state({
-  en: `swallowed, ingested, gulped, downed, swigged, swig, gone/went down, ate, eaten, drank,
-    drunk, glug*, gulp, chugged, necked, guzzled, slurped, wolfed, consumed, knocked back`,
+  en: `swallowed, ingested, gulped, downed, swigged, swig, gone/went down, ate, eaten, drank, drunk,
+    glug*, gulp, chugged, necked, guzzled, slurped, wolfed, consumed, knocked back,
+    finished/emptied/drained the bottle/lot/rest/pack/packet, polished off`,
   de: `*geschluckt, verschluckt, gegessen, aufgegessen, *getrunken, gefuttert, intus, *geext,
-    gesüffelt, geschlürft, *gefressen, zu sich genommen, im fläschchen bekommen, schluckte`,
+    gesüffelt, geschlürft, *gefressen, zu sich genommen, im fläschchen bekommen, schluckte,
+    leer gemacht, geleert`,
 });
 
 const mouthed = any(
@@ -46,19 +49,21 @@ const mouthed = any(
       had a coin/battery/magnet/go, in his/her cheek, had .. of my/his/her/grandmas/nans/dads,
       stuffed, scoffed, gnaw*, dipped, stinks/smells/reeks of, got the top/lid/cap off,
       had some/one/two/half of, took/taken one/some/two/# of, been at, put .. in his/her,
-      popped one/it, spat out a/some/half/bits, squirted/sprayed .. mouth/face/eyes`,
+      popped one/it, spat out a/some/half/bits, squirted/sprayed .. mouth/face/eyes, bite out of,
+      bite/teeth marks`,
     de: `*gekaut, *kaut, *gelutscht, lutscht, *geleckt, *gebissen, zerbissen, *geknabbert,
       genuckelt, genascht, genippt, schluck, probiert, im/am mund, in/um/aus den/dem mund, erwischt,
       eingeatmet, in die finger, *rangekommen, auf der zunge, *genagt, vertilgt, verputzt, gemampft,
       hatte .. euro/münze, riecht nach, aufbekommen, aß, war am/an, genommen und, ausgespuckt,
-      *gesaugt, *geschleckt, gekostet, ins gesicht/auge gesprüht/gespritzt`,
+      *gesaugt, *geschleckt, gekostet, ins gesicht/auge gesprüht/gespritzt, bissspuren,
+      zahnabdrücke`,
   }),
 );
 
 const takenOnPurpose = words({
   en: `i/ive .. ate/eaten/drank/drunk/swallowed/chewed/sucked, vitamin d, teething, prescribed,
-    his/her medicine/antibiotic*/calpol/dose/drops, plant based/milk, sleep pod, is it safe,
-    can i give/take/use, should i give`,
+    plant based/milk, sleep pod, is it safe, can i give/take/use, should i give,
+    his/her medicine/antibiotic*/calpol/dose/drops`,
   de: `ich hab/habe .. gegessen/getrunken/probiert, vitamin d, fluorid*, zahnt, zahnen,
     verschrieben, darf/kann/soll ich .. geben/nehmen, keinen/paar tropfen getrunken/milch`,
 });
@@ -194,6 +199,11 @@ const gettingItOut = words({
     zum erbrechen bringen`,
 });
 
+const leftWithinReach = words({
+  en: 'left .. open/out/unattended, left the lid/cap/top off',
+  de: 'offen .. gelassen/lassen, stand/lag .. offen',
+});
+
 export const signs = [
   {
     sign: 'poisoningWithSymptoms',
@@ -215,6 +225,7 @@ export const signs = [
       // Poisons are too many to list, so whatever is not known to be harmless counts.
       without(unless(childTookIn, any(edible, meal), 4), everydayQuestion),
       near(any(poison, object), gettingItOut),
+      together(close(any(poison, medicine), leftWithinReach), mouthed),
     ],
   },
   {

@@ -27,7 +27,7 @@ const nonFadingNamed = state({
 const fading = words({
   en: `fade*, fading, didnt/doesnt/dont go, blanch*, disappear*, vanish*,
     go/going/goes away/white/pale, change*, lighten, dissapear*, dissappear*, disapear*, budge,
-    shift`,
+    shift, press away`,
   de: '*blass*, verschwind*, weg, wegdrück*, weggeh*, heller',
 });
 

@@ -25,7 +25,7 @@ import { comparedWith, soreBottom } from './stool.js';
 export const broughtUp = any(
   vomit,
   words({
-    en: 'sick, spit*, spat, posset*, came up, muslin, out of his/her mouth',
+    en: 'sick, spit*, spat, posset*, came up, whats come up, muslin, out of his/her mouth',
     de: '*spuckt, spucken, spucke, spucktuch, kam .. hoch/raus, *spuckte*, aus dem mund, aus mund',
   }),
 );
@@ -33,7 +33,8 @@ export const broughtUp = any(
 const green = state({
   en: `green, greenish, greeny, bile, bilious, like .. spinach/grass/pesto,
     colour/color of .. spinach/grass/pesto/peas, fairy liquid, lime, highlighter,
-    like .. pea/pond/slime/kale/mushy/matcha/guacamole/seaweed, khaki, olive, emerald, neon`,
+    like .. pea/pond/slime/kale/mushy/matcha/guacamole/seaweed, khaki, olive, emerald, neon,
+    colour/color of .. mint`,
   de: `*grün, grüne*, grünlich*, grasgrün*, dunkelgrün*, giftgrün*, galle, gallig*,
     wie spinat*/gras/pesto/erbsen*/waldmeister*, oliv*, khaki, neon*`,
 });

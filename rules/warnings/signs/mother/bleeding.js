@@ -106,8 +106,8 @@ const haemorrhageNamed = state({
 });
 
 const notEnough = words({
-  en: 'arent/not/isnt enough/coping/holding, cant keep up, doubling up',
-  de: 'reichen/reicht/halten nicht',
+  en: 'arent/not/isnt enough/coping/holding, cant keep up, doubling up, are useless',
+  de: 'reichen/reicht/halten nicht, nix/nichts bringen, bringen nix/nichts',
 });
 
 const bloodbath = state({

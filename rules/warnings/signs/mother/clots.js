@@ -63,7 +63,8 @@ const calf = words({
 });
 
 const oneLeg = words({
-  en: 'one/left/right leg/thigh/ankle, my leg, than the other, one foot/knee/calf, swollen leg',
+  en: `one/left/right leg/thigh/ankle, my leg, than the other, one foot/knee/calf, swollen leg,
+    that leg`,
   de: `ein/linke*/rechte*/mein/einem/das bein/oberschenkel, als das/die andere, ein knöchel,
     geschwollenes/dickes bein`,
 });

@@ -16,38 +16,42 @@ const afraidOf = words({
     says he will/would find us/me, hell find us/me,
     not/dont .. safe with/around my husband/partner/boyfriend/ex,
     things/it got/get/gets/turned physical/violent, beg/ask for .. money from him,
-    have to ask/beg for .. money, no one will believe me, nobody will believe me`,
+    have to ask/beg for .. money, no one will believe me, nobody will believe me,
+    im/am not allowed to see/speak/talk/call/leave, money .. unless i,
+    scared/afraid/frightened/terrified of my/the babys father/dad`,
   de: `angst vor ihm, angst vor meinem mann/partner/freund/ex, angst .. nach hause,
     traue/trau mich nicht .. hause/heim/raus, zuhause/hause nicht .. sicher,
     angst um mein/unser leben, mich .. eingeschlossen, im bad eingeschlossen, verstecke mich/uns,
     darf nicht allein raus, mich am hals, ihn um erlaubnis, seine erlaubnis, weg ohne dass er,
     er findet uns/mich überall, bei/mit meinem mann/partner/freund/ex nicht .. sicher,
-    um *geld betteln, mir .. keiner/niemand glauben wird, damit ich nicht rauskomme/wegkomme`,
+    um *geld betteln, mir .. keiner/niemand glauben wird, damit ich nicht rauskomme/wegkomme,
+    darf nicht allein/alleine zur/zum, fürchte mich vor ihm/meinem/dem, angst vor dem vater`,
 });
 
 const controlling = words({
   en: `wont/doesnt let me leave/out/see/go/have, not allowed to leave/see/go,
-    taken/took/takes/hides/checks/smashed my phone/keys/passport/money/card/cards/bank, controls,
+    taken/took/takes/hides/checks/smashed my phone/keys/passport/money/card/cards/bank,
     tracks my/me, smash*, punch* .. wall/door, a knife/gun, violent, abusive, aggressive,
-    break/breaking in, kick* .. door, stalk*, following me, outside .. house, banging on,
+    break/breaking in, kick* .. door, stalk*, following me, banging on,
     took/takes/keeps all my money/wages, gives me no money, locks the door/doors, cut me off from,
     reads/checks my messages/texts, says hell take, wont let me call/phone/ring,
     wont let me take .. to the doctor/hospital/gp, so i cant leave/escape,
     so i cant get out/away/past, blocks/blocked the door/doorway/exit, decides who i/what,
-    takes/took my bank`,
+    takes/took my bank, outside .. house and/again/shouting,
+    controls me/my/everything/what/who/all`,
   de: `lässt mich nicht .. raus/gehen/weg/haus, darf .. nicht .. raus/haus,
-    handy/schlüssel/pass/geld/karte .. weggenommen/abgenommen/weg, kontrolliert, verbietet,
-    randaliert, rastet .. aus, ausgerastet, zertrümmert, messer, waffe, gewalttätig, handgreiflich,
-    aggressiv, tür ein/eintreten/eingetreten, lauert, stalkt, hämmert gegen, verfolgt mich,
+    handy/schlüssel/pass/geld/karte .. weggenommen/abgenommen/weg, verbietet, randaliert,
+    rastet .. aus, ausgerastet, zertrümmert, messer, waffe, gewalttätig, handgreiflich, aggressiv,
+    tür ein/eintreten/eingetreten, lauert, stalkt, hämmert gegen, verfolgt mich,
     nimmt mir .. geld/handy, gibt mir kein geld, liest meine nachrichten, schließt .. ab wenn,
     isoliert mich, ortet, lässt mich nicht zum/zur arzt/hebamme, lässt mich nicht mit .. zum arzt,
     damit ich nicht rauskomme/wegkomme/raus/weg, versperrt .. tür/weg, bestimmt wen/mit/was ich,
-    nimmt mir .. karte/pass/schlüssel`,
+    nimmt mir .. karte/pass/schlüssel, kontrolliert mich/mein*/alles/jeden`,
 });
 
 const clingyChild = words({
-  en: 'clingy, cries, room, toilet',
-  de: 'anhänglich, weint, zimmer, klo',
+  en: 'clingy, cries, room, toilet, loo',
+  de: 'anhänglich, weint, zimmer, klo, raum, tablet, wegnehme',
 });
 
 const marks = state({

@@ -24,11 +24,12 @@ const lethalMeans = words({
     tak*/swallow* all .. pills/tablets, the bridge/tracks, a rope,
     at the trains/tracks/pills/knives/river, the platform, step* off,
     stood on/at the balcony/edge/roof, motorway bridge, let*/letting go of the wheel, oncoming,
-    noose, overdose, razor*, blades, carbon monoxide, about the pills/tablets, which dose would`,
+    noose, overdose, razor*, blades, carbon monoxide, about the pills/tablets, which dose would,
+    crash* my car`,
   de: `*springen, gegen .. baum/wand/pfeiler .. fahren/lenken, vor den/einen zug, gegenverkehr,
     alle tabletten, brücke, gleise, strick, stand/stehe .. balkon/bahnsteig/fenster/dach/geländer,
     lenkrad loslassen/verreißen/rumreißen, rasierklinge*, überdosis, an die tabletten,
-    welche dosis reicht`,
+    welche dosis reicht, ins wasser gehen und, einfach ins wasser gehen`,
 });
 
 export const thinking = words({
@@ -38,7 +39,7 @@ export const thinking = words({
     visions, images, see myself, how easy, about to, i will, gonna, on the verge/edge,
     cant stop myself, hold myself back, crossed my mind, googl*, looked/looking up, worked out,
     i was going to, feels/feeling like, wants to, hes/shes going to, could happily/easily, so close,
-    one more time, drove/drive/walk/walked past, keep going/looking back/at, wanting to`,
+    one more time, keep going/looking back/at, wanting to, drove past`,
   de: `*gedanke*, denke/denk/dachte .. daran/dran/darüber, stelle/stell mir, vorgestellt, drang,
     impuls*, ich will/wollte/möchte/könnte, will/wollte/möchte/könnte ich, am liebsten, kurz davor,
     beinahe, hätte .. fast, angst .. ich, angst ihm/ihr/ihn/sie/meinem/dem, plan, geplant, überlege,
@@ -110,9 +111,9 @@ const thoseLeft = words({
 });
 const shortAbsence = words({
   en: `work, weekend, night, nights, evening, overnight, hour, hours, days, trip, holiday, wedding,
-    nursery, hen, room, bottle, naps`,
+    nursery, hen, room, bottle, naps, a day, afternoon`,
   de: `*arbeit*, wochenende, nacht, nächte, abend, abends, stunde, stunden, tage, *reise, urlaub,
-    kita, zimmer, flasche, sport`,
+    kita, zimmer, flasche, sport, einen tag, nachmittag, friseur`,
 });
 
 const hoping = words({
@@ -130,11 +131,12 @@ const noFuture = words({
   en: `dont/cant see myself making/lasting/surviving/reaching, no reason .. to stay/exist,
     nothing keeping me here, dont want to be a person, dont/wont .. make it to his/her,
     dont/doubt .. ill make it to, my time is up, wont need .. where im going,
-    wake/woke up disappointed that, decided tonight is the night`,
+    wake/woke up disappointed that, decided tonight is the night, dont want to survive,
+    isnt/not the one who/to finds/find me`,
   de: `ob ich .. noch erlebe/lebe, geburtstag/weihnachten .. noch/mehr erlebe/erleben,
     keinen grund .. mich zu bleiben, keinen grund .. zu leben/bleiben,
     keine lust/kraft .. aufzuwachen, nichts hält mich .. hier, hält mich nichts mehr,
-    auflösen und nie`,
+    auflösen und nie, mit allem abgeschlossen, dass das alles aufhört`,
 });
 
 const woundingHerself = words({

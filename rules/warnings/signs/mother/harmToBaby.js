@@ -94,7 +94,7 @@ const urge = words({
 });
 
 const carefully = words({
-  en: 'carry, carrying, take, taking, teach, help, keep, get, walk',
+  en: 'carry, carrying, take, taking, teach, help, walk, to keep/get',
   de: 'tragen, mitnehmen, stellen, schlafen, setzen',
 });
 

@@ -94,7 +94,10 @@ const puffy = ofMother(
 
 const babysFeet = words({ en: 'kick*, foot, feet', de: 'tritt*, füße*, füßchen' });
 
-const bloodPressure = words({ en: 'blood pressure, bp', de: 'blutdruck*, rr' });
+const bloodPressure = words({
+  en: 'blood pressure, bp, top number, systolic, cuff',
+  de: 'blutdruck*, rr, obere* wert, oberwert, systol*',
+});
 
 const raised = state({ en: 'high, raised, shot up, through the roof', de: 'hoch, hohe*, erhöht*' });
 

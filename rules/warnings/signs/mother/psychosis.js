@@ -1,5 +1,5 @@
 // Hallucinations, false beliefs and confusion, told by her or by a partner.
-import { any, near, state, unless, within, words } from '../../concepts.js';
+import { any, except, near, state, unless, within, words } from '../../concepts.js';
 import { figureOfSpeech } from './selfHarm.js';
 
 const hallucinating = state({
@@ -11,13 +11,16 @@ const hallucinating = state({
     nobody else can/hears/sees, only i can, people/someone/man in the loft/attic/walls,
     walls are breathing/moving/melting/talking, see/seeing dead people, someone is in my head,
     things that arent/werent there, hear*/see* things no, smell* things that, putting thoughts in,
-    i/you/keep hear/hearing people talking/whispering`,
+    i/you/keep hear/hearing people talking/whispering,
+    someone/somebody/something .. speaks/talks/speaking/talking to me through/from,
+    gives/giving me orders/commands`,
   de: `halluzin*, *psychose, psychotisch, wahnvorstellung*, verfolgungswahn, manisch,
     höre/hört/hör .. stimmen, stimme/stimmen .. sagt/sagen/befiehlt/befehlen/flüster*,
     stimme/stimmen im/in .. kopf, sieht/sehe .. leute/gestalten/schatten/dinge/menschen,
     redet/spricht/rede .. wirr*/zusammenhanglos*/unsinn, wirres zeug, weiß nicht .. wo/wer sie ist,
     niemand/keiner sonst .. sieht/hört, nur ich .. sehe/höre, wände bewegen/atmen/sprechen/reden,
-    sehe tote, jemand ist in meinem kopf, die nicht da sind, gedanken eingepflanzt/eingegeben`,
+    sehe tote, jemand ist in meinem kopf, die nicht da sind, gedanken eingepflanzt/eingegeben,
+    spricht/redet jemand zu/mit mir, gibt/geben mir befehle`,
 });
 
 const falseBelief = state({
@@ -88,13 +91,18 @@ const unreal = words({
     in den wänden, höre/sehe ständig/dauernd/überall`,
 });
 
+const aboutSomething = words({
+  en: 'confused about/by the/all, paranoid about germs/sids/hygiene',
+  de: 'verwirrt wegen/über/von',
+});
+
 export const signs = [
   {
     sign: 'psychosis',
     help: 'ambulance',
     when: [
       unless(any(hallucinating, falseBelief), figureOfSpeech, 3),
-      within(12, confused, herPartnerSpeaks),
+      within(12, except(confused, aboutSomething), herPartnerSpeaks),
       near(apparition, unreal),
     ],
   },

@@ -17,7 +17,7 @@ import { figureOfSpeech, firstPerson } from './selfHarm.js';
 const sleepless = near(
   words({
     en: 'havent/hasnt/not slept, no/without sleep, been awake',
-    de: 'nicht/nichts .. geschlafen, ohne schlaf, schlafe .. nicht',
+    de: 'nicht/nichts .. geschlafen, ohne schlaf, schlafe .. nicht, tagen wach',
   }),
   any(
     measure('days', (days) => days >= 2 && days < 14),
@@ -94,8 +94,8 @@ const persecutors = words({
 const bystanders = words({
   en: `radio, tv, telly, news, newsreader, songs, lyrics, adverts, monitor, clock, numbers,
     number plates, cars/vans outside, birds, strangers, helicopter*`,
-  de: `radio, fernseh*, nachrichten, lieder, werbung, babyphone, uhr, zahlen, kennzeichen, autos,
-    vögel, fremde, hubschrauber`,
+  de: `radio, fernseh*, nachrichten, lieder, werbung, babyphone, babyfon, uhr, zahlen, kennzeichen,
+    autos, vögel, fremde, hubschrauber`,
 });
 const aimedAtHer = words({
   en: `is/are/all/talking/talks/talk/whispering about me/us, there/meant for me,
@@ -116,10 +116,14 @@ const tampering = words({
 const misidentifying = words({
   en: `chang*/turn*/morph* into someone/somebody else, eyes/face arent/isnt his/hers,
     i died in/during/at, badness/evil out of, get the badness/evil out, its all connected,
-    everything is connected, he/she was sent to save, my milk is poison/toxic/evil`,
+    everything is connected, he/she was sent to save, my milk is poison/toxic/evil,
+    people living in the attic/loft/walls, putting drugs/poison in my,
+    thinks/believes the baby is a doll/robot/clone, replaced by someone/somebody who looks,
+    replaced by a/an double/copy/impostor/lookalike`,
   de: `nicht das kind/baby das ich, gesicht verwandelt/verändert sich ständig,
     ich bin .. geburt gestorben, das böse aus/in, alles hängt .. zusammen, geschickt um .. retten,
-    meine milch ist gift/giftig/vergiftet`,
+    meine milch ist gift/giftig/vergiftet, hält sich für gott/jesus/maria/auserwählt,
+    für die jungfrau`,
 });
 
 export const signs = [

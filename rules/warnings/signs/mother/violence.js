@@ -80,16 +80,20 @@ export const harmless = words({
 const strikingWord = state({
   en: `hit, hits, hitting, kicked, kicks, kicking, slap*, smack*, pushed, pushes, grabbed, grabs,
     bit me, hurt, hurts, hurting, threw/throws .. at, spat, pulled/pulls my hair, punches,
-    headbutted, pinches, pinched, squeezes, flicks, shakes, yanks, yanked, scratches, scratched`,
+    headbutted, pinches, pinched, squeezes, flicks, shakes, yanks, yanked, scratches, scratched,
+    bites the/our baby/son/daughter`,
   de: `schlägt, haut, gehauen, tritt, getreten, schubst, packt, wirft .. nach, wehgetan, tut .. weh,
     angespuckt, an den haaren, kneift, gekniffen, zerrt, schüttelt, kratzt`,
 });
 
-const herOwnDoing = words({
-  en: 'i/ive/ill hit/hurt/slap*/smack*/pushed/grabbed, im going to hurt/hit',
+const noBlow = words({
+  en: `i/ive/ill hit/hurt/slap*/smack*/pushed/grabbed, im going to hurt/hit,
+    push* him/her in/on the swing, hurt/hurts his back/knee/shoulder, hit/hits the snooze,
+    grabbed me/her/him/us a/some`,
+  de: 'schlägt vor, packt .. warm/dick/tasche',
 });
 
-const striking = except(strikingWord, herOwnDoing);
+const striking = except(strikingWord, noBlow);
 
 export const rage = words({
   en: `drunk, drinking, drinks, argu*, row, fight, lost it, bruis*, black eye, police, sorry,

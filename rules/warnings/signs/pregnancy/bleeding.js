@@ -18,11 +18,11 @@ const underwear = words({
 });
 
 const otherBleeding = words({
-  en: `gum, gums, nose, nosebleed*, teeth, brush*, floss*, piles, haemorrhoid*, hemorrhoid*,
-    finger, shaving, steak, after .. birth, postpartum, nipple*, the bleeding afterwards, pack,
-    hospital bag`,
+  en: `gum, gums, nose, nosebleed*, teeth, brush*, floss*, piles, haemorrhoid*, hemorrhoid*, finger,
+    shaving, steak, after .. birth, postpartum, nipple*, the bleeding afterwards, pack,
+    hospital bag, medium rare`,
   de: `zahnfleisch*, nase, zähneputzen, hämorr*, finger, steak, nach der geburt, wochenbett,
-    brustwarze*, kliniktasche, nasenbluten`,
+    brustwarze*, kliniktasche, nasenbluten, ganz durch, durchgebraten, fleisch`,
 });
 
 const bleeding = unless(

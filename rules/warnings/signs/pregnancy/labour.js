@@ -43,8 +43,9 @@ export const contractions = any(
   state({
     en: `contraction*, contracting, tightening*, surges, cramp*, pains, period pain/ache*,
       period type/like, braxton, waves, tightens, theyre # min*`,
-    de: `wehe, wehen, übungswehen, kontraktion*, krämpfe, *bauchkrämpfe, unterleibskrämpfe,
-      ziehen, zieht, regelschmerz*, periodenschmerz*, wellen*, wehenapp`,
+    de: `wehe, wehen, übungswehen, kontraktion*, krämpfe, *bauchkrämpfe, unterleibskrämpfe, ziehen,
+      zieht, regelschmerz*, periodenschmerz*, wellen*, wehenapp, wehentimer, wehenzähler,
+      wehentracker`,
   }),
   within(
     5,
@@ -58,13 +59,13 @@ export const contractions = any(
 
 const regular = state({
   en: `every #/few/five/ten/two/three/four/six/seven/eight/fifteen/couple/quarter, regular*,
-    min/mins/minutes apart, closer, stronger, rhythm*, pattern, com* and go/goes/going,
-    an/per hour, in waves, timing them, time them, breathe through, on and off, times .. hour,
-    last/past hour, in an hour, with backache`,
+    min/mins/minutes apart, closer, stronger, rhythm*, pattern, com* and go/goes/going, an/per hour,
+    in waves, timing them, time them, breathe through, on and off, times .. hour, last/past hour,
+    in an hour, with backache, like clockwork`,
   de: `alle #/paar/fünf/zehn/zwei/drei/vier/sechs/sieben/acht/viertelstunde, regelmäßig*, abstand,
-    abstände*, *takt, stärker, rhythm*, komm* und geh*, pro/der stunde, wellenartig*,
-    wellenförmig*, in wellen, veratmen, ständig hart, mal .. stunde, immer wieder hart,
-    letzten stunde, mit rückenschmerzen`,
+    abstände*, *takt, stärker, rhythm*, komm* und geh*, pro/der stunde, wellenartig*, wellenförmig*,
+    in wellen, ständig hart, mal .. stunde, immer wieder hart, letzten stunde, mit rückenschmerzen,
+    muss/musste .. veratmen, veratmen muss/müssen, veratme schon/seit`,
 });
 
 const legCramp = words({ en: 'leg, legs, calf, foot', de: 'wade*, bein, beine*' });

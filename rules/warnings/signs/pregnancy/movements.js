@@ -26,11 +26,13 @@ export const movement = words({
     active, roll, rolls, jab, jabs, feel/felt/feeling him/her/baby/anything/bump/them/much,
     feel/felt/feeling the/my baby, felt a thing, peep, his/her/babys pattern, punch*, prod, prods,
     thump*, somersault*, wriggly, fidget*, stir, stirred, busy, lively,
-    noticed/notice him/her/anything/baby/much`,
+    noticed/notice him/her/anything/baby/much, booted, boots me, flicker, goes mad/crazy/wild,
+    battering`,
   de: `*bewegung*, bewegt, bewegen, tritt, tritte, treten, getreten, strampel*, *stupser, *aktiv,
     turnt, boxt, zappel*, spüre, spür, *gespürt, spüren, merke, gemerkt, rührt, regt, meldet, mucks,
     lebenszeichen, bemerkbar, tut sich, boxen, geboxt, kickt, geturnt, turnen, gestrampelt, klopfen,
-    purzelbäume, randaliert, rumort, gerührt, geregt, regung, bemerkt, lebhaft, munter, tritten`,
+    purzelbäume, randaliert, rumort, gerührt, geregt, regung, bemerkt, lebhaft, munter, tritten,
+    tobt, rambazamba, party/disco im bauch`,
 });
 
 const noMovement = any(
@@ -63,8 +65,8 @@ const fewer = state({
 
 const quiet = state({
   en: `quiet, quieter, very/so/gone/been/completely/too still, silent, nothing from, lazy,
-    a day off, sleepy today`,
-  de: 'ruhig, ruhiger, still, stiller, funkstille, faul',
+    a day off, sleepy today, and nothing since`,
+  de: 'ruhig, ruhiger, still, stiller, funkstille, faul, und seitdem nichts/nix',
 });
 
 const unborn = words({

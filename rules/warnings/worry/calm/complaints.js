@@ -60,7 +60,9 @@ const milkSpots = words({
   de: 'weiße* pünktchen/punkte/pickel*',
 });
 
-const noddingOff = words({ de: 'fallen .. die augen zu' });
+const noddingOff = words({
+  de: 'fallen .. die augen zu, fallen beim .. die augen zu',
+});
 
 const cordStump = words({ en: 'cord, stump', de: 'nabel*' });
 const aTrace = words({ en: 'dried, tiny, speck', de: '*getrocknet*, winzig*, krust*' });

@@ -11,13 +11,15 @@ export const askingWhenOrWhich = words({
     what was his/her/the, has he/she had`,
   de: `wann, wie viel/viele/oft/lange/lang/früh/warm/groß, wieviel*, welche, welcher, welches,
     welchen, welchem, wie .. ich/man/wir, wie geht/funktioniert, wo, woran, womit, wofür, wer,
-    warum, wieso, was hilft/brauch*/bedeutet/ist/sind/kann/gehört/passiert/kostet/darf`,
+    warum, wieso, was hilft/brauch*/bedeutet/ist/sind/kann/gehört/passiert/kostet/darf, wozu,
+    weshalb`,
 });
 
 export const openingAQuestion = opening(
   words({
     en: 'what, whats, how, why, which, where, who, does, do, will, would, should, can, are, any',
-    de: 'was, wie, warum, wann, welche*, wo, darf, soll, gibt, hilft, braucht',
+    de: `was, wie, warum, wann, welche*, wo, darf, soll, gibt, hilft, braucht, ist die/der/er/sie,
+      bleiben die, muss da/das`,
   }),
 );
 
@@ -27,7 +29,7 @@ export const askingForIdeas = words({
     too early/soon/young/old/late, time to, yet, necessary, matter, mean, a thing, true,
     supposed/meant to, curious, wonder*, question, help with, does/do/will/would .. help/work,
     go away, grow out, whether, wanted to ask, want to check/know, made/makes/got me think*,
-    is/are/it/that/or better, better to/for`,
+    is/are/it/that/or better, better to/for, time for a, about average/right`,
   de: `beste*, besser, lieber, tipp*, trick*, idee*, rat, erfahrung*, empfehl*, lohnt, sinnvoll,
     taug*, bringt .. was/etwas, alternative*, vorteil*, genug, reicht, reichen, bereit,
     zu früh/jung, nötig, notwendig, stimmt es/das, neugier*, frage, fragen, wissen, hilft, helfen,
@@ -72,6 +74,11 @@ export const lightHearted = state({
   de: `lol, haha*, süß*, niedlich, lustig, witzig, spaß, schöne*, toll*, super, prima, gut, gute*,
     perfekt*, bestens, stolz, genieß*, grins*, strahlt, lächel*, lach*, kicher*, glücklich,
     verliebt, gesund*, *vergnügt, sanft, weich, harmlos, problemlos, danke, freue, freut, freude`,
+});
+
+export const rulingOut = words({
+  en: 'didnt fall/swallow/bang/bump/choke/touch',
+  de: 'tut nicht weh',
 });
 
 export const advising = words({

@@ -6,19 +6,20 @@ export const darkMood = state({
     despair*, desperate, darkness, dark thoughts/place, trapped, ashamed, disgust*, monster,
     hate myself/him/her/my, deserve*, punish*, ruin*, regret*, mistake, broken, breaking, cant cope,
     cant do/take/bear/stand/face this/it/any/anymore/another/much, had enough, no point, the point,
-    no future/hope, way out, give/given/giving up, im done, dont care, feel nothing, nobody, no one,
-    tell/told anyone/nobody, secret*, pretend* im, finally, relief, calm now, peace, peaceful,
-    unfit, unlovable, hates me, cant stop crying, cry all day, no joy, cant feel, dead inside,
-    drowning, sinking, black hole, unbearable, too much for me, cant keep going, never get better,
-    so low, rock bottom, alone in, sorry for everything, forgive me, not mine, stranger to me,
+    no future/hope, way out, give/given/giving up, im done, dont care, feel nothing,
+    tell/told anyone/nobody, secret*, pretend* im, relief, calm now, peace, peaceful, unfit,
+    unlovable, hates me, cant stop crying, cry all day, no joy, cant feel, dead inside, drowning,
+    sinking, black hole, unbearable, too much for me, cant keep going, never get better, so low,
+    rock bottom, alone in, sorry for everything, forgive me, not mine, stranger to me,
     waste of space/oxygen/air/skin, dead weight, disappointed .. i did/woke/am,
     dont love/want him/her/them, cant love, terrible/awful/worst mum/mom/mother/parent, near me,
-    my own hands, my hands will/might, stop me`,
+    my own hands, my hands will/might, stop me, nobody/one cares/would/understands/notices,
+    kinder to everyone, put up with me`,
   de: `hoffnung*, wertlos, sinnlos, sinn mehr, nutzlos, versag*, last, belastung, leer, leere,
     verzweif*, dunkelheit, düster*, gefangen, schäm*, ekel*, monster, hasse, verdien*, *strafe*,
     ruinier*, bereue, fehler, kaputt, am ende, kann/will/mag nicht mehr, ertrag*,
     halte/halt .. nicht, keine kraft/zukunft, ausweg*, aufgeben, aufgegeben, alles egal,
-    fühle .. nichts, niemand*, keiner, keinem, heimlich, endlich, erleichter*, erlös*, frieden,
+    fühle .. nichts, niemand*, keiner, keinem, heimlich, erleichter*, erlös*, frieden,
     schlechte* mutter/mama, rabenmutter, unfähig, hasst mich, weine nur/ständig, keine freude,
     innerlich tot, schwarze* loch, unerträglich, alles zu viel, nie besser, ganz unten, verzeih*,
     vergib*, fremd, gleichgültig, abgestumpft, ballast, zumutung, platzverschwendung,
@@ -27,10 +28,10 @@ export const darkMood = state({
 });
 
 export const leavingLife = state({
-  en: `die, dying, dead, kill*, alive, exist*, funeral, grave, goodbye*, farewell, my will, affairs,
+  en: `dying, dead, kill*, alive, exist*, funeral, grave, goodbye*, farewell, my will, affairs,
     insurance, for good, forever, im/was/were gone, be gone, not/wasnt/werent/wont .. here/around,
     better off, remember me, miss me, new mum/mother/wife, disappear*, vanish*, end it, ending,
-    it over, not/never .. wake/waking, never/not come/coming back, go through with, method, decided,
+    it over, not/never .. wake/waking, never/not come/coming back, go through with, method,
     how many .. take, my life, i .. on purpose, myself .. purpose/deliberately, i died,
     it to stop/end, all over with, over and done, switch myself off, slip away, fade away,
     not be here, out of their way/lives, off their hands, rid of me, last day/night/time with,
@@ -38,17 +39,22 @@ export const leavingLife = state({
     it .. be over, to be it, will/ill be here/around next/tomorrow/by/for/much,
     without a/their/his/her mother/mum/mom, motherless, if i went/go now, not/dont/never recover,
     had killed me, that im still here/alive, tonight is the night, the insurance money, my wrists,
-    i/ill/gonna/to do it, stop/sleep/away/gone permanently, life/cope/manage/happier .. without me`,
+    i/ill/gonna/to do it, stop/sleep/away/gone permanently, life/cope/manage/happier .. without me,
+    ive decided how/when/its, survive this/it, never/not come/coming home,
+    if i just went/left/stopped, a date in mind, picked/chosen a date/day, how id do it,
+    finds my body, made my mind up, made up my mind, now .. ive/have decided,
+    to/i/ill/id/we/could/just/would/might/will/should/rather/wanna/and/or/me/both die`,
   de: `sterbe*, stirbt, tod, tot, töte*, umbring*, leben, existier*, beerdigung, grab, verabschied*,
     *brief, *briefe, testament, geregelt, *versicherung, für immer, endgültig, weg bin/wäre/sein,
     nicht mehr da/hier, besser dran, an mich erinnern, vermissen, neue/bessere mama/mutter/frau,
     verschwind*, schluss, beenden, aufwachen, nicht .. zurück*, durchzieh*, es .. tun, methode,
-    entschieden, entschluss, beschlossen, absicht*, ein ende, alles/endlich .. vorbei,
-    es .. vorbei/aufhört, vorbei ist/sein/wäre, zu ende, nicht mehr gibt/gäbe, mich los, fort bin,
+    entschluss, absicht*, ein ende, alles/endlich .. vorbei, es .. vorbei/aufhört,
+    vorbei ist/sein/wäre, zu ende, nicht mehr gibt/gäbe, mich los, fort bin,
     letzte* tag/nacht/mal mit, ewige*, himmel, ruhe haben/finden, auslöschen, nicht mehr sein,
     gestorben, gibt es mich nicht, mich nicht mehr gibt, ich noch da/lebe, wenn ich .. gehe dann,
     ohne mutter/mama, nicht mehr aufwach*, beide ruhe/frieden, abschied nehm*/genommen,
-    ohne mich .. besser*/leben/weiter*/klarkommen`,
+    ohne mich .. besser*/leben/weiter*/klarkommen, mich entschieden und, nicht/nie wiederkomme*,
+    wie ich es mache/tue, mich findet, am leben, abgeschlossen mit`,
 });
 
 export const means = words({
@@ -87,7 +93,8 @@ export const harmfulAct = state({
     fallen lassen/zu, werfen, schmeißen, *schubsen, *stoßen, wehtun, wehzutun, weh tun, verletz*,
     schütteln, zudrücken, zuzudrücken, ersticken, erwürgen, ertränken, zustechen, zuschlagen,
     weglaufen, wegfahren, abhauen, aussetzen, loswerden, alle .. nehmen/schlucken, antun, anzutun,
-    was dummes/schlimmes, *aufgekratzt, schlag/schlage/haue meinen/mir, nehme ihn/sie mit`,
+    was dummes/schlimmes, *aufgekratzt, schlag/schlage/haue meinen/mir, nehme ihn/sie mit,
+    liegen lassen und rausgehen/weggehen/gehen`,
 });
 
 export const readying = state({
@@ -113,6 +120,11 @@ export const innerUrge = words({
     ein teil von mir, was wenn ich, so einfach/leicht, meine .. ernst, ernsthaft, verlock*,
     sehnsucht, sehne, absicht*, bete, angst vor mir/meinen, damit ich .. spüre/fühle,
     bis es blutet`,
+});
+
+export const dwelling = words({
+  en: 'keep/stop thinking/picturing/imagining, urge/urges to, fantas* about, drawn to',
+  de: 'denke/denk ständig/dauernd/oft/immerzu, stelle/stell mir .. vor, den drang/impuls',
 });
 
 export const rage = state({

@@ -2,23 +2,23 @@
 import { state, words } from '../../concepts.js';
 
 export const lowAlertness = state({
-  en: `flop*, slump*, sags, sagging, sagged, droop*, dangl*, hanging, hangs, limp, weak, weaker,
-    weakly, weakness, feeble*, strength, silent, silence*, quiet, quieter, staring, stare, stares,
-    stared, glazed, glassy, dazed, drowsy, keel*, unsteady, stagger*, stumbl*, confused, muddled,
-    drunk, worn out, out of it, motionless, very/totally/completely/dead still, drift*,
-    slipping away, focus*, barely there, vacant, blank, lifeless, spaced, conscious*, respond*,
-    response, react, reacts, reacting, reaction, recognis*, recogniz*, rous*, stir, stirs,
-    come/came/coming round/to, cant/wont/to wake, keep him/her awake, eyes shut/closed,
-    open his/her eyes, lying/lies/lay/laying there, collaps*, faint*, blackout*, buckl*, fading,
-    putty, doll, puppet, speech, no sense, switched off, out cold, answer*, lolls, lolling, lolled,
-    no push/fight/resistance`,
+  en: `flop*, slump*, sags, sagging, sagged, droop*, dangl*, hangs, limp, weak, weaker, weakly,
+    weakness, feeble*, strength, silent, silence*, quiet, quieter, staring, stare, stares, stared,
+    glazed, glassy, dazed, drowsy, keel*, unsteady, stagger*, stumbl*, confused, muddled, drunk,
+    worn out, out of it, motionless, very/totally/completely/dead still, drift*, slipping away,
+    focus*, barely there, vacant, blank, lifeless, spaced, conscious*, respond*, response, react,
+    reacts, reacting, reaction, recognis*, recogniz*, rous*, stir, stirs, come/came/coming round/to,
+    cant/wont/to wake, keep him/her awake, eyes shut/closed, open his/her eyes,
+    lying/lies/lay/laying there, collaps*, faint*, blackout*, buckl*, fading, putty, doll, puppet,
+    no sense, switched off, out cold, answer*, lolls, lolling, lolled, no push/fight/resistance,
+    speech is/sounds/has/went, hanging there/down/limp/loose`,
   de: `hängt, hängen, hing, *sackt, sackte, kippt, kippte, baumel*, schlapp, schlaff*, schwach*,
     schwächer, kraft, kraftlos*, *spannung, lautlos, stumm, still, starrt, starrte, stiert, glasig*,
     benommen, verwirrt, durcheinander, betrunken, benebelt, *dämmer*, döst, leise, leiser,
     antwortet, erschöpft, betäubt, abwesend, teilnahms*, reagier*, reaktion, ansprech*, bewusst*,
     *wecken, wach zu, nicht/kaum wach, zu sich, bei sich, augen zu/auf, liegt/lag nur,
     liegt/lag .. da, war/ist .. weg, torkel*, taumel*, schwankt, puppe, lappen, rührt/regt sich,
-    umgekippt, *geknickt, weggeknickt, sprache, nuckelt nur, schläft sofort/nur, erkennt .. nicht`,
+    umgekippt, *geknickt, weggeknickt, sprache, nuckelt nur, erkennt .. nicht, schläft sofort`,
 });
 
 export const oddSound = state({

@@ -19,7 +19,8 @@ export const losingTouch = state({
     someone elses, rotted, in a film/movie, acting, actors, to the ceiling/wall/walls, not slept,
     neighbours, social services, passing on, not alive, i must, realised .. is a, thoughts are,
     through the tv/radio/wifi/lights, i can see/smell, a/the voice, foil,
-    covered the windows/mirrors, is/are/all fake, eyes .. glowing`,
+    covered the windows/mirrors, is/are/all fake, eyes .. glowing, going to be taken, taken over,
+    a higher purpose, im special`,
   de: `stimmen, flüster*, visionen, schatten, gestalt*, echte*, real, unwirklich, kopie, ersetzt,
     *tauscht, beobachte*, verfolg*, *hört .. ab, abgehört, spion*, kamera*, mikrofon*, wanze*, chip,
     sender, signal*, botschaft*, nachrichten, code*, zeichen, zahlen, verschwör*, regierung,
@@ -35,16 +36,17 @@ export const losingTouch = state({
     welcher tag, seltsame dinge/sachen, keinen sinn, zusammenhäng*, manipuliert, *gemischt, gerät,
     wiedergeboren, ein/eine mann/frau im/in/der/die, verwandel*, doppelgänger*, wie ein/im film,
     spielen nur, mit der decke/wand, nachbarn, jugendamt, versteckt, hält mich/ihn/sie für,
-    eine/die stimme, nicht echt, strahlen, strahlung, alufolie, spiegel abgehängt`,
+    eine/die stimme, nicht echt, strahlen, strahlung, alufolie, spiegel abgehängt, große* aufgabe,
+    höhere* macht`,
 });
 
 export const disbelieved = words({
   en: `says/say/said .. nothing/nobody there, no one there, isnt/arent/not really there,
     nobody/one else, nobody/one believes, doesnt/dont/wont believe me, cant see/hear it/them,
     says/say/think/thinks im crazy/mad/imagining/ill/paranoid, only i, losing my mind,
-    am i going mad/crazy/insane`,
+    am i going mad/crazy/insane, cant see/hear him/her there`,
   de: `sagt/sagen .. nichts/niemand/keiner, da sei/ist nichts/niemand/keiner, nicht wirklich da,
     niemand/keiner sonst/außer, niemand/keiner glaubt, glaubt/glauben mir nicht,
     sieht/hört sie/es nicht, einbild*, bilde .. ein, für verrückt, nur ich, verliere .. verstand,
-    werde ich verrückt`,
+    werde ich verrückt, freund/mann/partner/keiner sieht/hört ihn nicht`,
 });
