@@ -82,9 +82,9 @@ const goingUnder = state({
   en: `slip*/slid/went/gone/was/been .. under/underwater, fell/fallen/toppled/tipped .. in/into,
     face down, submerged, pulled/fished him/her out, head under, under the water,
     found him/her under/floating, face in the water, swallowed .. water and, found him/her in`,
-  de: `untergegangen, untergetaucht, unter/unters wasser, reingefallen, hineingefallen,
-    rausgezogen, in/ins .. gefallen/gerutscht/gekippt/gestürzt, gesicht nach unten,
-    gesicht im wasser, kopf unten/unter, trieb im`,
+  de: `untergegangen, untergetaucht, unter/unters wasser, reingefallen, hineingefallen, rausgezogen,
+    in/ins .. gefallen/gerutscht/gekippt/gestürzt, gesicht nach unten, gesicht im wasser,
+    kopf unten/unter, trieb im, lag im *teich/pool/bach/see`,
 });
 
 const water = words({

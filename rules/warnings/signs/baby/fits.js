@@ -37,10 +37,10 @@ const otherFits = words({
 });
 
 const jerking = state({
-  en: `jerk*, twitch*, spasm*, shaking, shakes, shook, jolt*, judder*, trembl*, shudder*,
-    flicker*, crunch*, jack knif*, jackknif*, head drops/nods, fold* forward, thrash*,
-    body was going, ticking, pedal*, lip smack*, pulsing, pulling to one side, electrocuted,
-    vibrating, quiver*, spasming, bucking, flailing`,
+  en: `jerk*, twitch*, spasm*, shaking, shakes, shook, jolt*, judder*, trembl*, shudder*, flicker*,
+    crunch*, jack knif*, jackknif*, head drops/nods, fold* forward, thrash*, body was going,
+    ticking, pedal*, lip smack*, pulsing, pulling to one side, electrocuted, vibrating, quiver*,
+    spasming, bucking, flailing, head keeps dropping/nodding`,
   de: `zuck, zuckt, zucken, zuckte, zuckten, gezuckt, *zuckung*, zitter*, gezittert, ruckartig*,
     krampfen, klappt .. zusammen/vorne, klappmesser, wie unter strom, vibriert, gezappelt wie,
     geruckt, ruckelt, im gleichtakt`,
@@ -48,7 +48,8 @@ const jerking = state({
 
 const rhythmic = state({
   en: `rhythm*, in clusters/runs/batches, clusters of, in a row, uncontrollabl*, one side,
-    whole body, all over, violently, in beats, in time, in sync, repetitive*`,
+    whole body, all over, violently, in beats, in time, in sync, repetitive*,
+    in little runs/bursts/clusters`,
   de: `rhythm*, im takt, in serie*, hintereinander, unkontrolliert*, einseitig,
     ganzen/ganzer/ganze körper, gleichtakt, gleichmäßig*`,
 });

@@ -40,7 +40,8 @@ const shakenThings = any(
 
 const shakingNamed = words({
   en: `gave/given him/her/baby .. shake, shook him, shook the/my/our baby, been/was shaken,
-    one/single/quick/little shake .. damage/harm/hurt, shake a/your/the baby`,
+    one/single/quick/little shake .. damage/harm/hurt, shake a/your/the baby,
+    gave/given him/her .. of a shake/rattle`,
   de: 'schütteltrauma, hab/habe ihn/sie .. geschüttelt, schadet/schlimm/gefährlich .. schütteln',
 });
 

@@ -39,7 +39,8 @@ export const yellowSkin = unless(yellow, yellowThings, 3);
 const jaundice = unless(
   any(
     state({
-      en: 'jaundice*, bilirubin, a simpson, a minion, fake tan',
+      en: `jaundice*, bilirubin, a simpson, a minion, fake/spray tan,
+        the yellow has reached/spread`,
       de: '*gelbsucht, *ikterus, bilirubin*, quittegelb, quittengelb',
     }),
     unless(near(yellowSkin, any(body.anyPart, turning)), any(colourfulFood, meal)),

@@ -50,7 +50,7 @@ const mouthed = any(
       stuffed, scoffed, gnaw*, dipped, stinks/smells/reeks of, got the top/lid/cap off,
       had some/one/two/half of, took/taken one/some/two/# of, been at, put .. in his/her,
       popped one/it, spat out a/some/half/bits, squirted/sprayed .. mouth/face/eyes, bite out of,
-      bite/teeth marks`,
+      bite/teeth marks, as a straw/drink/lolly/teether`,
     de: `*gekaut, *kaut, *gelutscht, lutscht, *geleckt, *gebissen, zerbissen, *geknabbert,
       genuckelt, genascht, genippt, schluck, probiert, im/am mund, in/um/aus den/dem mund, erwischt,
       eingeatmet, in die finger, *rangekommen, auf der zunge, *genagt, vertilgt, verputzt, gemampft,

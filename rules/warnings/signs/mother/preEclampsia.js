@@ -95,8 +95,8 @@ const puffy = ofMother(
 const babysFeet = words({ en: 'kick*, foot, feet', de: 'tritt*, füße*, füßchen' });
 
 const bloodPressure = words({
-  en: 'blood pressure, bp, top number, systolic, cuff',
-  de: 'blutdruck*, rr, obere* wert, oberwert, systol*',
+  en: 'blood pressure, bp, top number, systolic, cuff, machine/monitor says/said/reads # and',
+  de: 'blutdruck*, rr, obere* wert, oberwert, systol*, gerät zeigt #, oben # unten',
 });
 
 const raised = state({ en: 'high, raised, shot up, through the roof', de: 'hoch, hohe*, erhöht*' });

@@ -31,8 +31,8 @@ const bleeding = unless(
       blood,
       state({
         en: `spotting, miscarrying, having a miscarriage, losing the/my baby, like a period,
-          period .. started`,
-        de: 'wie .. periode/regel, verliere .. baby/kind',
+          period .. started, period has come/arrived`,
+        de: 'wie .. periode/regel, meine tage/periode/regel bekommen, verliere .. baby/kind',
       }),
       within(
         5,
@@ -62,10 +62,11 @@ const ruptureNamed = state({ de: 'blasensprung, blasenriss' });
 
 export const leaking = state({
   en: `gush*, trickl*, leak*, drip*, dribbl*, soak*, wet, damp, drenched, puddle,
-    running/ran/pouring down/out, a pop, losing, seeping, oozing, spurt*, splash*, sodden, sopping`,
+    running/ran/pouring down/out, a pop, losing, seeping, oozing, spurt*, splash*, sodden, sopping,
+    more/it/something runs/comes out of me, more runs out, runs down`,
   de: `schwall*, tröpfel*, tropft, läuft, lief, *gelaufen, rinnt, sicker*, *nass, nasse*, feucht,
     durchnässt, durchgeweicht, pfütze, plopp, verliere, laufe aus, abgegangen, abgeht, suppt,
-    tröpfchenweise, schubweise, pitschnass`,
+    tröpfchenweise, schubweise, pitschnass, kommt was/etwas warmes/nasses`,
 });
 
 const gush = words({

@@ -53,8 +53,9 @@ const usualAches = words({
 });
 
 const itching = state({
-  en: 'itch*, scratch*, clawing, driving me mad/crazy/insane, ants, crawling, claw',
-  de: '*juck*, *kratz*, ameisen, kribbel*',
+  en: `itch*, scratch*, clawing, driving me mad/crazy/insane, ants, crawling, claw, nettles,
+    prickl*`,
+  de: '*juck*, *kratz*, ameisen, kribbel*, brennnessel*',
 });
 
 const atNightOrAllOver = words({

@@ -76,9 +76,9 @@ const labourNamed = state({
     having/getting .. contractions, painful tightening*/contractions, lost .. plug,
     plug .. came/come/gone, had a/my show, bloody show, pushing/bearing down,
     pressure .. pelvis/bottom/down/vagina, pelvic pressure, # min/mins/minutes apart,
-    pressure like .. going to fall`,
+    pressure like .. going to fall, # min/mins/minutes between`,
   de: `hab/habe .. wehen, vorzeitige/schmerzhafte wehen, frühwehen, schleimpfropf*,
-    druck/drückt .. nach unten, geht .. los`,
+    druck/drückt .. nach unten, geht .. los, # min/minuten abstand`,
 });
 
 const every = words({ en: 'every', de: 'alle' });

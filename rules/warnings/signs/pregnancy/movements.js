@@ -27,12 +27,12 @@ export const movement = words({
     feel/felt/feeling the/my baby, felt a thing, peep, his/her/babys pattern, punch*, prod, prods,
     thump*, somersault*, wriggly, fidget*, stir, stirred, busy, lively,
     noticed/notice him/her/anything/baby/much, booted, boots me, flicker, goes mad/crazy/wild,
-    battering`,
+    battering, taps`,
   de: `*bewegung*, bewegt, bewegen, tritt, tritte, treten, getreten, strampel*, *stupser, *aktiv,
     turnt, boxt, zappel*, spüre, spür, *gespürt, spüren, merke, gemerkt, rührt, regt, meldet, mucks,
     lebenszeichen, bemerkbar, tut sich, boxen, geboxt, kickt, geturnt, turnen, gestrampelt, klopfen,
     purzelbäume, randaliert, rumort, gerührt, geregt, regung, bemerkt, lebhaft, munter, tritten,
-    tobt, rambazamba, party/disco im bauch`,
+    tobt, rambazamba, party/disco im bauch, stups, trittzähler, kickzähler`,
 });
 
 const noMovement = any(
@@ -60,13 +60,13 @@ const fewer = state({
     feeble, faint, subdued, lazy, lazier, muted, completely off, is off, awol`,
   de: `weniger, wenig, seltener, schwächer, schwach*, ruhiger, ruhig, still, nachgelassen,
     verändert, anders, vermindert*, nur .. einmal/zweimal/1/2/3, hektisch*, träge, funkstille,
-    zaghaft, faul, lahm`,
+    zaghaft, faul, lahm, auf null`,
 });
 
 const quiet = state({
   en: `quiet, quieter, very/so/gone/been/completely/too still, silent, nothing from, lazy,
     a day off, sleepy today, and nothing since`,
-  de: 'ruhig, ruhiger, still, stiller, funkstille, faul, und seitdem nichts/nix',
+  de: 'ruhig, ruhiger, still, stiller, funkstille, faul, und seitdem nichts/nix, wie eingeschlafen',
 });
 
 const unborn = words({
