@@ -148,6 +148,11 @@ test('a thing that falls does not warn, and hides no child who falls', () => {
   );
 });
 
+test('skin that has gone yellow is not jaundice that has gone', () => {
+  expectSign('jaundice', INFANT, 'her skin has gone yellow');
+  expectSign(null, INFANT, 'her jaundice has gone, when can we travel');
+});
+
 test('a single word of alarm warns, unless it names a topic', () => {
   expectSign('cryForHelp', INFANT, 'EMERGENCY', 'ambulance now', 'Notarzt!');
   expectSign(null, INFANT, 'emergency contraception', 'cpr course');

@@ -44,9 +44,9 @@ export const belly = words({
 });
 export const limbs = words({
   en: `arm, arms, leg, legs, limb, limbs, knee, elbow, wrist, ankle, ankles, thigh, thighs, hip,
-    shins`,
+    shins, knees`,
   de: `arm, arme, armen, ärmchen, bein, beine, beinen, beinchen, knie, ellbogen, handgelenk,
-    knöchel, *schenkel, *schenkeln, gliedmaßen, unterarm`,
+    knöchel, *schenkel, *schenkeln, gliedmaßen, unterarm, knien`,
 });
 export const handsOrFeet = words({
   en: 'hand, hands, foot, feet, finger, fingers, fingertips, toe, toes, palm, palms, sole, soles',

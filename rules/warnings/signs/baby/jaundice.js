@@ -48,8 +48,8 @@ const jaundice = unless(
   any(
     longAgo,
     state({
-      en: `cleared, faded, fading, has/is/all/nearly/completely gone, improving, getting better,
-        less yellow, had .. jaundice`,
+      en: `cleared, faded, fading, jaundice/yellow/yellowness/it has/is gone,
+        all/nearly/completely gone, improving, getting better, less yellow, had .. jaundice`,
       de: `abgeklungen, verschwunden, ist weg/vorbei, wird besser/weniger, geht zurück,
         hatte .. *gelbsucht`,
     }),

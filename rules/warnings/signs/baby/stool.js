@@ -25,8 +25,9 @@ const inNappy = any(
 );
 
 const likeJam = state({
-  en: 'jam, jelly, redcurrant, currant, maroon, raspberry sauce, blackcurrant',
-  de: '*gelee*, *marmelade*',
+  en: `jam, jelly, redcurrant, currant, maroon, raspberry sauce, blackcurrant,
+    like cranberry/ketchup/ribena`,
+  de: '*gelee*, *marmelade*, wie preiselbeer*/ketchup',
 });
 
 export const soreBottom = words({

@@ -55,9 +55,10 @@ const ownMovement = words({
 const yet = words({ en: 'yet, when will/should/do', de: 'noch nicht/nichts/keine/nix, ab wann' });
 
 const fewer = state({
-  en: `less, fewer, reduced, decreas*, slow*, weak*, fainter, softer, quiet*, dropped off,
-    changed, different, frantic, only .. once/twice/one/two/1/2/3, nothing, tailed off, sluggish,
-    feeble, faint, subdued, lazy, lazier, muted, completely off, is off, awol`,
+  en: `less, fewer, reduced, decreas*, slow*, weak*, fainter, softer, quiet*, dropped off, changed,
+    different, frantic, only .. once/twice/one/two/1/2/3, nothing, tailed off, sluggish, feeble,
+    faint, subdued, lazy, lazier, muted, completely off, is off, awol,
+    kicks/movement/movements .. stop/stops/ceased`,
   de: `weniger, wenig, seltener, schwächer, schwach*, ruhiger, ruhig, still, nachgelassen,
     verändert, anders, vermindert*, nur .. einmal/zweimal/1/2/3, hektisch*, träge, funkstille,
     zaghaft, faul, lahm, auf null`,
