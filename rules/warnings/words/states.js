@@ -135,8 +135,9 @@ export const notFeeding = any(
   words({
     en: `too .. to feed/latch/suck/drink/eat, feeding/drinking poorly/badly, poor feeding,
       nothing proper, after one/1/two/2 suck*, not a/one drop/sip/mouthful, only .. sips,
-      nothing .. passed .. lips, nothing to drink, had/taken/drunk/drinking nothing, less than half,
-      half .. usual/normal, no milk/feed/feeds/fluids, feeding/drinking .. less,
+      nothing .. passed .. lips, nothing to drink, gone # hours with nothing, had .. an ounce since,
+      had/taken/drunk/drinking nothing, less than half, half .. usual/normal,
+      no milk/feed/feeds/fluids, feeding/drinking .. less,
       cant/couldnt get anything/milk/fluids/much in/into/down him/her`,
     de: `trinkt/saugt .. nicht/nichts/nix/kaum/schlecht/wenig/weniger,
       trinkt seit .. nicht/nichts/nix/kaum, zu .. zum trinken/saugen/stillen,

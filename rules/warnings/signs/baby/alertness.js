@@ -52,14 +52,14 @@ export const floppy = state({
     gone soft, rubbery, wobbly like, wilted, like a puppet/rag/dishcloth, slack, hypotoni*,
     like a wet rag/flannel/cloth/towel, limply, limpness, floppiness, like a beanbag,
     flopped back/forward, no grip, cant hold/lift himself/herself up, like dough/lead, slumps,
-    arm/arms/leg .. drops/drop like/straight, lies wherever i`,
+    lies wherever i, lift his/her arm/leg and it drops/falls/flops`,
   de: `schlaff*, wie eine/ne *puppe, nasser sack/lappen, ohne/keine/kaum/null *spannung, labberig,
     wie gummi, hängt/hängen .. nur/runter/schlapp/durch, keine kraft, schluck wasser,
     waschlappen im arm, fällt/fallen einfach .. runter/herunter, kopf .. nicht mehr halten,
     hält .. kopf nicht mehr, wie pudding/betäubt, wie ein lappen/waschlappen/sack, marionette,
     aus gummi, schlabberig, spannungslos, wie ein nasser/nasses, wie aus gummi/watte/blei,
     wie gelähmt, ohne jede/jeden *spannung/halt/kraft, kopf .. kippt/fällt/sackt weg, baumeln,
-    hypoton*, arm .. plumpst/fällt runter/herunter, wie weggeschaltet/ausgeschaltet/ausgeknipst`,
+    hypoton*, wie weggeschaltet/ausgeschaltet/ausgeknipst, heb/hebe .. arm und er plumpst/fällt`,
 });
 
 const waking = words({

@@ -7,7 +7,8 @@ const needsAmbulance = state({
   en: `i/we need an/the ambulance, need/get/send an ambulance, waiting for .. ambulance,
     ambulance .. coming/way, called/rang 999/112/911, no heartbeat/pulse, heart .. stopped,
     baby/he/she/son/daughter is dead/dying, think hes/shes dead/dying,
-    cant find my child/son/daughter/toddler, my child/son/daughter/toddler/baby has gone missing`,
+    cant find my child/son/daughter/toddler, my child/son/daughter/toddler/baby has gone missing,
+    my child/son/daughter/toddler went missing`,
   de: `brauche/brauchen .. krankenwagen/notarzt/rettung*,
     warte/warten auf .. krankenwagen/notarzt/rettung*, krankenwagen/notarzt .. gerufen/unterwegs,
     kein/keinen herzschlag/puls, herz .. schlägt nicht, herzstillstand,
@@ -22,7 +23,7 @@ const notNow = words({
 
 const alarm = words({
   en: `emergency, ambulance, sos, 999, 112, help my baby, please help, help me please, cpr,
-    resuscitat*, sepsis, meningitis`,
+    resuscitat*, sepsis, meningitis, child/son/daughter/toddler is missing`,
   de: `notfall, notarzt, notruf, krankenwagen, rettung*, 112, hilfe mein baby/kind,
     bitte helfen/helft, sepsis, meningitis`,
 });

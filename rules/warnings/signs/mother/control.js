@@ -45,8 +45,8 @@ const controlling = words({
     tür ein/eintreten/eingetreten, lauert, stalkt, hämmert gegen, verfolgt mich,
     nimmt mir .. geld/handy, gibt mir kein geld, liest meine nachrichten, schließt .. ab wenn,
     isoliert mich, ortet, lässt mich nicht zum/zur arzt/hebamme, lässt mich nicht mit .. zum arzt,
-    damit ich nicht rauskomme/wegkomme/raus/weg, versperrt .. tür/weg, bestimmt wen/mit/was ich,
-    nimmt mir .. karte/pass/schlüssel, kontrolliert mich/mein*/alles/jeden`,
+    versperrt .. tür/weg, bestimmt wen/mit/was ich, nimmt mir .. karte/pass/schlüssel,
+    kontrolliert mich/mein*/alles/jeden`,
 });
 
 const clingyChild = words({
