@@ -54,10 +54,11 @@ const describeWeek = (figure, week) => {
   const total = FIGURES[figure].format(week.totals[figure], week.volumeUnit);
   const loggedDays = daysLogging(week.days, figure).length;
   const gaps = loggedDays < WEEK_DAYS ? `, with entries on ${loggedDays} of them` : '';
+  const unfinished = week.days.at(-1)[figure] > 0 ? ' The average leaves out today.' : '';
   const spacing =
     figure === 'feeds' && week.feedIntervalMs ? `, ${duration(week.feedIntervalMs)} apart` : '';
 
-  return `Your log shows ${average} a day on average${spacing}, and ${total} in all over the last ${WEEK_DAYS} days${gaps}.`;
+  return `Your log shows ${average} a day on average${spacing}, and ${total} in all over the last ${WEEK_DAYS} days${gaps}.${unfinished}`;
 };
 
 /** What the log holds of one figure: on the day that `period` names, or else over the week. */

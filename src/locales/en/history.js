@@ -16,7 +16,7 @@ export default {
     week: {
       title: 'Last 7 days',
       average: 'Daily average',
-      total: 'In all',
+      total: 'In all, with today',
       interval: 'Between feeds',
       captions: {
         feeds: 'Feeds a day',
