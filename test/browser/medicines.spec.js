@@ -65,7 +65,9 @@ test('doses that two parents logged unaware are both kept and pointed out', asyn
   for (const phone of [anna, ben]) await expect(phone.getByText('logged twice')).toBeVisible();
   expect(await family.storedRecords('medDose')).toHaveLength(2);
 
-  await button(anna, 'Got it').click();
+  // The handover card may show as well, with a button of the same name.
+  const notice = anna.locator('[aria-live]').filter({ hasText: 'logged twice' });
+  await button(notice, 'Got it').click();
   await expect(anna.getByText('logged twice')).toBeHidden();
   await expect(ben.getByText('logged twice')).toBeVisible();
 });
