@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -48,10 +48,12 @@ export const useRecordForm = ({
   const [original] = useState(record);
   // Chosen once, so that tapping Save again cannot make a second record.
   const [id] = useState(() => record?.id ?? defaults.id ?? edits.createId());
+  const valuesOfButton = useRef(null);
 
   const validate = (values) => {
     const context = { now: Date.now(), timeZone, previous: original };
-    const result = validateFields(kind, toFields(values), context);
+    const fields = toFields({ ...values, ...valuesOfButton.current });
+    const result = validateFields(kind, fields, context);
     const problems = result.problems ?? findProblems(result.value, context);
     return problems.length > 0 ? { problems } : result;
   };
@@ -77,12 +79,22 @@ export const useRecordForm = ({
     await onSaved?.(saved);
   };
 
-  const save = useHandler(() => form.handleSubmit(saveFields)());
+  /** For a button that chooses and saves. Setting its values would redraw a form about to close. */
+  const saveWith = useHandler(async (values) => {
+    valuesOfButton.current = values;
+    try {
+      await form.handleSubmit(saveFields)();
+    } finally {
+      valuesOfButton.current = null;
+    }
+  });
+
+  const save = () => saveWith(null);
 
   const remove = useHandler(async () => {
     close();
     await edits.remove(original, t('common.deleted'));
   });
 
-  return { ...form, isEditing: Boolean(original), save, remove, close };
+  return { ...form, isEditing: Boolean(original), save, saveWith, remove, close };
 };

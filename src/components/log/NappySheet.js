@@ -17,11 +17,6 @@ const NappySheet = (entry) => {
     label: t(`log.nappy.${value}`),
   }));
 
-  const handleChoose = (nappy) => {
-    form.setValue('nappy', nappy);
-    form.save();
-  };
-
   if (form.isEditing) {
     return (
       <EntrySheet form={form}>
@@ -37,7 +32,13 @@ const NappySheet = (entry) => {
   }
 
   const tiles = options.map(({ value, icon, label }) => (
-    <Tile key={value} tone="nappy" icon={icon} label={label} onPress={() => handleChoose(value)} />
+    <Tile
+      key={value}
+      tone="nappy"
+      icon={icon}
+      label={label}
+      onPress={() => form.saveWith({ nappy: value })}
+    />
   ));
 
   return <EntrySheet form={form} footer={<Row>{tiles}</Row>} />;

@@ -15,8 +15,7 @@ const StartFeedTiles = ({ form }) => {
   const handleStart = useHandler((side) => {
     const chosen = form.getValues('startAt');
     const isBackdated = chosen !== form.formState.defaultValues.startAt;
-    form.setValues(startFeed(side, isBackdated ? chosen : Date.now()));
-    return form.save();
+    return form.saveWith(startFeed(side, isBackdated ? chosen : Date.now()));
   });
 
   return (
