@@ -29,7 +29,7 @@ const openToday = async (now, colorScheme, { seedFamily, openPhone }) => {
   await row(phone, 'Next nappy').waitFor();
   // Looking away once clears the handover card, which a new phone shows.
   await phone.toBackground();
-  await button(phone, 'Got it').waitFor({ state: 'hidden' });
+  await button(phone, 'Mark as read').waitFor({ state: 'hidden' });
   await phone.toForeground();
   return phone;
 };

@@ -28,7 +28,7 @@ test('the parent who takes over is told what the other logged, once', async ({
   await expect(card).toContainText('Logged by Ben');
   await expect(card).toContainText('1 feed · 130 ml');
   await expect(card).toContainText('Very hungry');
-  await button(card, 'Got it').click();
+  await button(card, 'Mark as read').click();
   await expect(card).toBeHidden();
 });
 

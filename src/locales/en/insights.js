@@ -1,5 +1,9 @@
 export default {
-  handover: { title: 'Since you last looked', loggedBy: 'Logged by {{names}}', dismiss: 'Got it' },
+  handover: {
+    title: 'Since you last looked',
+    loggedBy: 'Logged by {{names}}',
+    dismiss: 'Mark as read',
+  },
 
   trackRecord: {
     met: '{{met}} of the last {{total}} windows were met',
