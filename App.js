@@ -7,15 +7,21 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import AppProviders from './src/components/frame/AppProviders.js';
 import Interruption from './src/components/frame/Interruption.js';
+import { loadIconFonts } from './src/components/Icon.js';
 import RootNavigator from './src/navigation/RootNavigator.js';
 import { startApp } from './src/services/startApp.js';
+
+const prepare = async (services) => {
+  const [started] = await Promise.all([startApp(services), loadIconFonts()]);
+  return started;
+};
 
 const App = ({ services }) => {
   const [started, setStarted] = useState(null);
 
   useEffect(() => {
     if (started) services.splash.hide();
-    else startApp(services).then(setStarted);
+    else prepare(services).then(setStarted);
   }, [services, started]);
 
   // The splash stays up until the theme is known, so that no light frame shows at night.

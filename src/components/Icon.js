@@ -4,6 +4,10 @@ import { memo } from 'react';
 
 import { useInk } from '../context/usePalette.js';
 
+/** For start-up, so that the first screen has its icons. A failure must not keep the app from opening. */
+export const loadIconFonts = () =>
+  Promise.allSettled([MaterialIcons.loadFont(), MaterialCommunityIcons.loadFont()]);
+
 /** Decoration only. The community set, which Paper needs anyway, has the bottle that Material lacks. */
 const Icon = ({ name, size = 22, tone = 'text', color, style }) => {
   const ink = useInk(tone);

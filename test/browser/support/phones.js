@@ -19,7 +19,9 @@ const setVisibility = (page, visibilityState) =>
     document.dispatchEvent(new Event('visibilitychange'));
   }, visibilityState);
 
-const untilStarted = (page) => page.locator('#root > *').first().waitFor({ state: 'attached' });
+// Whatever the first screen is, it offers Emergency.
+const untilStarted = (page) =>
+  page.getByLabel('Emergency', { exact: true }).first().waitFor({ state: 'attached' });
 
 /** What a person can do to a phone, beside using the app. */
 const controlsOf = (page) => {
