@@ -10,10 +10,10 @@ import AppButton from '../AppButton.js';
 import CallRow from '../emergency/CallRow.js';
 import EmergencyNumbers from '../emergency/EmergencyNumbers.js';
 import Intro from '../Intro.js';
-import RoundButton from '../RoundButton.js';
 import RowGroup from '../RowGroup.js';
 import Backdrop from './Backdrop.js';
 import Header from './Header.js';
+import SosButton from './SosButton.js';
 
 const Emergency = ({ onBack }) => {
   const { t } = useTranslation();
@@ -57,12 +57,7 @@ const Interruption = ({ reason, onContinue }) => {
       ) : (
         <>
           <Header>
-            <RoundButton
-              icon="sos"
-              tone="danger"
-              label={t('emergency.title')}
-              onPress={() => setShowsEmergency(true)}
-            />
+            <SosButton onPress={() => setShowsEmergency(true)} />
           </Header>
           <ScrollView contentContainerStyle={styles.content}>
             <Intro
