@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useTimeZone } from '../../context/PhoneContext.js';
-import { useAccountApi, useHousehold } from '../../context/SessionContext.js';
+import { useAccountApi, useHasPlus, useHousehold } from '../../context/SessionContext.js';
 import { useHandler } from '../../context/useAction.js';
 import CountryRow from '../CountryRow.js';
 import ListRow from '../ListRow.js';
@@ -13,6 +13,7 @@ const HouseholdSettings = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const household = useHousehold();
+  const hasPlus = useHasPlus();
   const timeZone = useTimeZone();
   const handleChange = useHandler(useAccountApi().updateHousehold);
 
@@ -23,7 +24,7 @@ const HouseholdSettings = () => {
           icon="auto-awesome"
           tone="amber"
           title={t('settings.subscription')}
-          detail={t(`settings.plans.${household.plan}`)}
+          detail={t(hasPlus ? 'settings.plans.plus' : 'settings.plans.free')}
           onPress={() => navigation.navigate('Paywall')}
         />
         <CountryRow
